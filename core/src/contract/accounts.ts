@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { instant, storableText, text } from './common';
+
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'That e-mail address is too long')
+  .pipe(z.email('Enter an e-mail address like name@example.com'));
+
+const password = z.string().max(200, 'Use at most 200 characters');
+const newPassword = password.min(10, 'Use at least 10 characters');
+const token = z.string().min(1).max(200);
+
+export const registerBody = z.object({
+  email,
+  password: newPassword,
+  displayName: storableText().trim().min(1, 'Enter your name').max(80, 'Use at most 80 characters'),
+});
+/** Confirming an address and resetting a password both set the password with a mailed token. */
+export const setPasswordBody = z.object({ token, password: newPassword });
+export const emailBody = z.object({ email });
+export const signInBody = z.object({ email, password: password.min(1, 'Enter your password') });
+export const redeemBody = z.object({ token });
+export const refreshBody = z.object({ refreshToken: token });
+
+export const tokensReply = z.object({ sessionToken: z.string(), refreshToken: z.string(), parentId: z.string() });
+
+export const prefs = z.object({
+  paperStarted: z.boolean(),
+  stalled: z.boolean(),
+  challengeDeadline: z.boolean(),
+  challengeReport: z.boolean(),
+});
+
+export const meReply = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  tourSeen: z.boolean(),
+  prefs,
+  deletionRequestedAt: instant.nullable(),
+});
+export const pushTokenBody = z.object({ token: text(4096).nullable() });
+
+export type RegisterBody = z.infer<typeof registerBody>;
+export type SetPasswordBody = z.infer<typeof setPasswordBody>;
+export type SignInBody = z.infer<typeof signInBody>;
+export type Tokens = z.infer<typeof tokensReply>;
+export type Prefs = z.infer<typeof prefs>;
+export type Me = z.infer<typeof meReply>;

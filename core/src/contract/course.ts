@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import {
+  assignmentType,
+  capped,
+  choiceKey,
+  dayInput,
+  id,
+  instant,
+  instantInput,
+  label,
+  paperKind,
+  subject,
+  text,
+  track,
+  yearLevel,
+} from './common';
+import { LIMITS } from './limits';
+
+export const termBody = z
+  .object({ label: label(80), startsOn: dayInput, endsOn: dayInput })
+  .refine((term) => term.startsOn <= term.endsOn, { path: ['endsOn'], error: 'must not be before the first day' })
+  .refine((term) => !(Date.parse(term.endsOn) - Date.parse(term.startsOn) > 366 * 86_400_000), {
+    path: ['endsOn'],
+    error: 'must be within a year of the first day',
+  });
+
+export const courseBody = z.object({ name: label(120), track });
+export const classBody = z.object({ name: label(120), courseId: id });
+
+export const childBody = z.object({
+  firstName: label(80),
+  nickname: text(40).trim().nullish(),
+  yearLevel,
+  track,
+  classIds: capped(z.array(id), 50, 'classes'),
+});
+
+export const questionBody = z
+  .object({
+    stemMd: label(50_000),
+    choices: capped(z.array(z.object({ key: choiceKey, textMd: label(5_000) })), 5, 'choices'),
+    correctKey: choiceKey.nullable(),
+    explanationMd: text(50_000),
+    marks: z.int().min(1).max(1_000),
+  })
+  .superRefine(({ choices, correctKey }, context) => {
+    const keys = choices.map((choice) => choice.key);
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    if (new Set(keys).size < keys.length) refuse('choices', 'must not repeat a letter');
+    if (keys.length === 1) refuse('choices', 'must be two or more, or none for writing');
+    if (correctKey === null ? keys.length > 0 : !keys.includes(correctKey)) {
+      refuse('correctKey', 'must be the letter of one of the choices, or empty for writing');
+    }
+  });
+
+export const paperBody = z.object({
+  courseId: id,
+  title: label(200),
+  subject,
+  kind: paperKind,
+  allowedSeconds: z.int().min(1).max(86_400),
+  passPercent: z.int().min(0).max(100).default(50),
+  questions: capped(z.array(questionBody).min(1), LIMITS.questionsPerPaper, 'questions'),
+});
+
+export const assignmentBody = z
+  .object({
+    paperId: id,
+    classId: id,
+    dueDate: dayInput,
+    type: assignmentType,
+    opensAt: instantInput.nullish(),
+    closesAt: instantInput.nullish(),
+  })
+  .refine(({ opensAt, closesAt }) => !opensAt || !closesAt || Date.parse(opensAt) < Date.parse(closesAt), {
+    path: ['closesAt'],
+    error: 'must be after the opening time',
+  });
+
+export const linkCodeReply = z.object({ code: z.string(), expiresAt: instant });
+export const studentLinkReply = z.object({ url: z.string() });
+
+export const deletionRequestsReply = z.object({
+  requests: z.array(
+    z.object({
+      id: z.string(),
+      email: z.string().nullable(),
+      requestedAt: instant,
+      status: z.enum(['pending', 'done']),
+    }),
+  ),
+});
+
+export type TermBody = z.infer<typeof termBody>;
+export type CourseBody = z.infer<typeof courseBody>;
+export type ClassBody = z.infer<typeof classBody>;
+export type ChildBody = z.infer<typeof childBody>;
+export type QuestionBody = z.infer<typeof questionBody>;
+export type PaperBody = z.infer<typeof paperBody>;
+export type AssignmentBody = z.infer<typeof assignmentBody>;
+export type LinkCodeReply = z.infer<typeof linkCodeReply>;
+export type DeletionRequestsReply = z.infer<typeof deletionRequestsReply>;

@@ -1,0 +1,10 @@
+/** Stated limits, apart from the schemas so that a page can read them without loading zod. */
+export const LIMITS = {
+  questionsPerPaper: 200,
+  eventsPerCall: 1_000,
+  eventsPerAttempt: 20_000,
+  writingCharacters: 50_000,
+  bodyBytes: 5 * 1024 * 1024,
+  rosterRows: 20_000,
+  reminderCharacters: 80,
+} as const;

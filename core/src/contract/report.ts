@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { attemptState, choiceKey, instant, paperKind, subject } from './common';
+
+const reportQuestion = z.object({
+  id: z.string(),
+  index: z.number(),
+  isWriting: z.boolean(),
+  chosenKey: choiceKey.nullable(),
+  writtenText: z.string().nullable(),
+  correct: z.boolean().nullable().describe('Null for writing, and on a paper that was never submitted.'),
+  score: z.number().nullable(),
+  marks: z.number(),
+  secondsSpent: z.number(),
+  flagged: z.boolean(),
+  feedbackHtml: z.string().nullable(),
+});
+
+export const reportReply = z.object({
+  attemptId: z.string(),
+  childId: z.string(),
+  paperId: z.string(),
+  title: z.string(),
+  subject,
+  kind: paperKind,
+  state: attemptState,
+  startedAt: instant,
+  submittedAt: instant.nullable(),
+  score: z.number().nullable(),
+  maxScore: z.number(),
+  percent: z.number().nullable(),
+  passed: z.boolean().nullable(),
+  passPercent: z.number(),
+  activeSeconds: z.number(),
+  idleSeconds: z.number(),
+  allowedSeconds: z.number(),
+  questions: z.array(reportQuestion),
+});
+
+export type ReportQuestion = z.infer<typeof reportQuestion>;
+export type Report = z.infer<typeof reportReply>;

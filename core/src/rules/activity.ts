@@ -1,0 +1,120 @@
+import type { EventType } from '../contract/attempts';
+import type { AttemptState, ChoiceKey } from '../contract/common';
+import { runClock, type PaperClock } from './paper-clock';
+import { MINUTE } from './time';
+
+export const IDLE_AFTER = MINUTE;
+export const STALLED_AFTER = 5 * MINUTE;
+export const ABANDONED_AFTER = 60 * MINUTE;
+
+export interface ActivityEvent {
+  seq: number;
+  at: number;
+  type: EventType;
+  questionIndex: number | null;
+  chosenKey: ChoiceKey | null;
+  /** Of the draft, on a writing answer. */
+  words: number;
+  flagged: 0 | 1;
+}
+
+/**
+ * An attempt's events, folded. It is stored as JSON, so a change to its shape needs a migration.
+ * The lists hold one entry per question; a list each takes a fifth of the space of an object each.
+ */
+export interface Activity {
+  /** Stands at the last sign of work. */
+  clock: PaperClock;
+  lastSeq: number;
+  lastEventAt: number;
+  lastWorkAt: number;
+  /** The start, or the moment the attempt was last reopened. */
+  openedAt: number;
+  submittedAt: number | null;
+  visits: number[];
+  flags: (0 | 1)[];
+  picks: (ChoiceKey | null)[];
+  words: number[];
+  /** The event that holds the latest draft, or 0. */
+  draftSeqs: number[];
+}
+
+export const countWords = (text: string): number => text.match(/\S+/g)?.length ?? 0;
+
+export function startActivity(startedAt: number, questionCount: number): Activity {
+  const each = <Value>(value: Value): Value[] => new Array<Value>(questionCount).fill(value);
+  return {
+    clock: {
+      zeroAt: startedAt,
+      idleFrom: startedAt + IDLE_AFTER,
+      elapsedSeconds: 0,
+      idleSeconds: 0,
+      stretches: [],
+      currentIndex: 0,
+      seconds: each(0),
+    },
+    lastSeq: 0,
+    lastEventAt: startedAt,
+    lastWorkAt: startedAt,
+    openedAt: startedAt,
+    submittedAt: null,
+    visits: each(0),
+    flags: each<0 | 1>(0),
+    picks: each(null),
+    words: each(0),
+    draftSeqs: each(0),
+  };
+}
+
+function noteWork(activity: Activity, at: number): void {
+  const gap = at - activity.lastWorkAt;
+  if (gap >= ABANDONED_AFTER) {
+    activity.clock.zeroAt += gap;
+    activity.openedAt = at;
+  } else {
+    runClock(activity.clock, at);
+  }
+  activity.lastWorkAt = at;
+  activity.clock.idleFrom = at + IDLE_AFTER;
+}
+
+function noteQuestion(activity: Activity, event: ActivityEvent, index: number): void {
+  const slot = index - 1;
+  if (event.type === 'flag') activity.flags[slot] = event.flagged;
+  if (event.type !== 'question_view' && event.type !== 'answer') return;
+  if (activity.clock.currentIndex !== index) activity.visits[slot] = (activity.visits[slot] ?? 0) + 1;
+  activity.clock.currentIndex = index;
+  if (event.type !== 'answer') return;
+  activity.picks[slot] = event.chosenKey;
+  activity.words[slot] = event.words;
+  activity.draftSeqs[slot] = event.words > 0 ? event.seq : 0;
+}
+
+function applyEvent(activity: Activity, event: ActivityEvent): void {
+  activity.lastSeq = event.seq;
+  if (activity.submittedAt !== null) return;
+  const at = Math.max(event.at, activity.lastEventAt);
+  activity.lastEventAt = at;
+  if (event.type === 'idle') {
+    activity.clock.idleFrom = Math.min(activity.clock.idleFrom, at);
+    return;
+  }
+  noteWork(activity, at);
+  if (event.type === 'submit') activity.submittedAt = at;
+  if (event.questionIndex !== null) noteQuestion(activity, event, event.questionIndex);
+}
+
+/** Applies, in place and in sequence order, the events that come after those already folded. */
+export function foldEvents(activity: Activity, events: readonly ActivityEvent[]): Activity {
+  for (const event of [...events].sort((a, b) => a.seq - b.seq)) {
+    if (event.seq > activity.lastSeq) applyEvent(activity, event);
+  }
+  return activity;
+}
+
+/** A stored state may lag the clock by a moment; abandonment is decided here. */
+export function stateAt(attempt: { state: AttemptState; lastWorkAt: number }, now: number): AttemptState {
+  return attempt.state === 'in_progress' && now - attempt.lastWorkAt >= ABANDONED_AFTER ? 'abandoned' : attempt.state;
+}
+
+export const isFinished = (state: AttemptState): boolean => state !== 'in_progress' && state !== 'abandoned';

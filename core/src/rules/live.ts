@@ -1,0 +1,68 @@
+import type { AttemptState } from '../contract/common';
+import type { Live, LivePaper, LiveQuestion } from '../contract/live';
+import type { Activity } from './activity';
+import { paceOf, type Progress } from './pace';
+import { clockAt, type PaperClock } from './paper-clock';
+import { iso } from './time';
+
+type TimeFigures = Pick<
+  Live,
+  'elapsedSeconds' | 'activeSeconds' | 'idleSeconds' | 'stretches' | 'pace' | 'expectedSeconds'
+>;
+export type LiveFigures = Omit<Live, 'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt'>;
+
+function timeFigures(clock: PaperClock, paper: LivePaper, progress: Progress): TimeFigures {
+  const { elapsedSeconds, idleSeconds, stretches } = clock;
+  const { pace, expectedSeconds } = paceOf(paper, progress, elapsedSeconds);
+  return { elapsedSeconds, activeSeconds: elapsedSeconds - idleSeconds, idleSeconds, stretches, pace, expectedSeconds };
+}
+
+function describeQuestion(activity: Activity, seconds: number, slot: number): LiveQuestion {
+  const answered = activity.picks[slot] !== null || activity.words[slot] !== 0;
+  const flagged = activity.flags[slot] === 1;
+  const visits = activity.visits[slot] ?? 0;
+  let status: LiveQuestion['status'] = visits > 0 ? 'skipped' : 'unseen';
+  if (answered) status = 'answered';
+  if (flagged) status = 'flagged';
+  if (activity.clock.currentIndex === slot + 1) status = 'current';
+  return { index: slot + 1, status, answered, flagged, seconds, visits };
+}
+
+/** What a watching parent may know: never a pick, a key or a score. An ended paper's clock stands still. */
+export function liveFigures(activity: Activity, paper: LivePaper, state: AttemptState, now: number): LiveFigures {
+  const clock = state === 'in_progress' ? clockAt(activity.clock, now) : activity.clock;
+  const questions = clock.seconds.map((seconds, slot) => describeQuestion(activity, seconds, slot));
+  const answered = questions.filter((question) => question.answered).length;
+  const wordCount = activity.words.reduce((total, words) => total + words, 0);
+  return {
+    serverNow: iso(now),
+    state,
+    paper,
+    lastEventAt: iso(activity.lastEventAt),
+    lastWorkAt: iso(activity.lastWorkAt),
+    clockZeroAt: iso(clock.zeroAt),
+    idleFrom: iso(clock.idleFrom),
+    answered,
+    wordCount,
+    currentIndex: clock.currentIndex,
+    questions,
+    ...timeFigures(clock, paper, { answered, wordCount }),
+  };
+}
+
+/**
+ * What the server would say at `now` (by its clock) if the child did nothing more: the ticking between
+ * polls. Unchanged questions keep their identity, so only the current cell redraws.
+ */
+export function advanceLive<Figures extends LiveFigures>(live: Figures, now: number): Figures {
+  if (live.state !== 'in_progress') return live;
+  const { elapsedSeconds, idleSeconds, stretches, currentIndex } = live;
+  const seconds = live.questions.map((question) => question.seconds);
+  const zeroAt = Date.parse(live.clockZeroAt);
+  const idleFrom = Date.parse(live.idleFrom);
+  const clock = clockAt({ zeroAt, idleFrom, elapsedSeconds, idleSeconds, stretches, currentIndex, seconds }, now);
+  const questions = live.questions.map((question, slot) =>
+    question.seconds === clock.seconds[slot] ? question : { ...question, seconds: clock.seconds[slot] ?? 0 },
+  );
+  return { ...live, serverNow: iso(now), questions, ...timeFigures(clock, live.paper, live) };
+}

@@ -1,0 +1,57 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
+const WORKSPACES = ['server', 'mobile', 'student', 'demo', 'e2e', 'bench'];
+
+/** Within the app, a layer imports only those after it. */
+const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'constants'];
+
+const workspaces = (names) => ({
+  group: names.flatMap((name) => [`@tracker/${name}/*`, `**/${name}/src/*`]),
+  message: 'This workspace may not depend on that one; see docs/architecture.md.',
+});
+const otherWorkspaces = workspaces(WORKSPACES);
+const serverOnlyRules = {
+  group: ['@tracker/core/rules/sydney', '@tracker/core/rules/assignment-window', 'dayjs/plugin/timezone'],
+  allowTypeImports: true,
+  message: "dayjs's timezone plugin is unreliable on Hermes; the server sends instants and plain days.",
+};
+const forbid = (files, ...patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const forbidInApp = (folder, layers) =>
+  forbid([`mobile/src/${folder}/**`], otherWorkspaces, serverOnlyRules, {
+    regex: `^@/(${layers.join('|')})`,
+    message: `Imports run down this list: ${APP_LAYERS.join(', ')}.`,
+  });
+
+export default defineConfig(
+  globalIgnores(['**/dist*/', '**/.expo/', '**/expo-env.d.ts', 'data/', 'demo-data/']),
+  { ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: `${import.meta.dirname}/mobile/tsconfig.json` } } },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  forbid(['core/**', 'student/**', 'demo/**', 'server/**'], otherWorkspaces),
+  ...APP_LAYERS.slice(1).map((layer, above) =>
+    forbidInApp(
+      layer,
+      APP_LAYERS.slice(0, above + 1).map((name) => `${name}/`),
+    ),
+  ),
+  forbidInApp('app', ['app/']),
+  forbidInApp('components/ui', ['app/', 'components/(?!ui/)']),
+);

@@ -1,0 +1,24 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { ChildPicker } from '@/components/children/ChildPicker';
+import { TabBar } from '@/components/shell/TabBar';
+import { InsideTabs } from '@/components/ui/Screen';
+import { usePalette } from '@/hooks/palette';
+import { useSittingsPoll } from '@/hooks/sittings';
+
+export default function TabsLayout(): ReactNode {
+  const palette = usePalette();
+  useSittingsPoll();
+  return (
+    <InsideTabs value>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
+      >
+        <Tabs.Screen name="index" />
+      </Tabs>
+      <ChildPicker />
+    </InsideTabs>
+  );
+}

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { useActiveChildStore } from '@/hooks/activeChild';
+import { openChildPicker } from '@/hooks/children';
+import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+
+import { ChildPicker } from './ChildPicker';
+
+beforeEach(openChildPicker);
+
+function enterCode(code) {
+  fireEvent.changeText(screen.getByLabelText('Link code'), code);
+  fireEvent.press(screen.getByRole('button', { name: 'Link child' }));
+}
+
+it('shows each child’s outstanding work, and switches child', async () => {
+  answerCalls({
+    'GET /children': { children: [sampleChild, { ...sampleChild, id: 'leo', firstName: 'Leo', outstanding: 3 }] },
+  });
+  renderPart(<ChildPicker />);
+  fireEvent.press(await screen.findByText('3 to do'));
+  expect(useActiveChildStore.getState().childId).toBe('leo');
+  expect(screen.queryByText('Your children')).toBeNull();
+});
+
+it('refuses a malformed code without asking the server', async () => {
+  const calls = answerCalls({ 'GET /children': { children: [] } });
+  renderPart(<ChildPicker />);
+  await screen.findByText('No child linked yet');
+  enterCode('ABC1');
+  await screen.findByText(/A link code has 8 characters/);
+  expect(calls.map((call) => call.route)).toEqual(['GET /children']);
+});
+
+it('keeps a refused code in the field, with the reason beside it', async () => {
+  answerCalls({
+    'GET /children': { children: [] },
+    'POST /children/link': () => Promise.reject(refusal(409, 'code_used')),
+  });
+  renderPart(<ChildPicker />);
+  enterCode('abcd-2345');
+  await screen.findByText('Code already used');
+  expect(screen.getByLabelText('Link code')).toHaveDisplayValue('abcd-2345');
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Callout } from '@/components/ui/Callout';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { selectChild } from '@/hooks/activeChild';
+import { closeChildPicker, useActiveChild, useChildPicker, useChildren } from '@/hooks/children';
+
+import { ChildAvatar } from './ChildAvatar';
+import { LinkCodeForm } from './LinkCodeForm';
+
+const trackLabels = { oc: 'Opportunity Class', selective: 'Selective' } as const;
+
+export function ChildPicker(): ReactNode {
+  const open = useChildPicker((state) => state.open);
+  const children = useChildren().data;
+  const active = useActiveChild();
+  return (
+    <Sheet title="Your children" visible={open} onClose={closeChildPicker}>
+      {children?.length === 0 && (
+        <Callout
+          icon="child"
+          tone="accent"
+          title="No child linked yet"
+          message="Enter the code from your child’s course."
+        />
+      )}
+      {active && (
+        <View role="radiogroup" aria-label="Your children" className="gap-2 pb-2">
+          {children?.map((child) => (
+            <OptionRow
+              key={child.id}
+              label={child.firstName}
+              detail={`Year ${child.yearLevel} · ${trackLabels[child.track]}`}
+              selected={child.id === active.id}
+              leading={<ChildAvatar firstName={child.firstName} />}
+              tag={child.outstanding > 0 && <Badge tone="warning" label={`${child.outstanding} to do`} />}
+              onPress={() => {
+                selectChild(child.id);
+                closeChildPicker();
+              }}
+            />
+          ))}
+        </View>
+      )}
+      <LinkCodeForm />
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Sitting } from '@tracker/core/contract/live';
+import { secondOnClock } from '@tracker/core/rules/paper-clock';
+import { clockText } from '@tracker/core/rules/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Hero } from '@/components/ui/Hero';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { selectChild } from '@/hooks/activeChild';
+import { useChild } from '@/hooks/children';
+import { useServerNow } from '@/hooks/clock';
+import { useOnline, useScreenInView } from '@/hooks/presence';
+import { useSittings } from '@/hooks/sittings';
+
+import { paceLooks } from './pace';
+
+/** A banner for each paper that any linked child is sitting; nothing when there is none. */
+export function LiveBanners(): ReactNode {
+  const { data, isError } = useSittings();
+  const connected = useOnline() && !isError;
+  return data?.map((sitting) => <LiveBanner key={sitting.attemptId} sitting={sitting} connected={connected} />);
+}
+
+function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boolean }): ReactNode {
+  const { attemptId, childId, paper, answered, wordCount, pace } = sitting;
+  const name = useChild(childId)?.firstName ?? 'Your child';
+  const now = useServerNow(useScreenInView() && connected ? 250 : null);
+  const elapsed = Math.max(sitting.elapsedSeconds, secondOnClock(Date.parse(sitting.clockZeroAt), now));
+  const writing = paper.subject === 'writing';
+  const headline = `${name} ${connected ? 'is' : 'was'} sitting a paper`;
+
+  const watch = (): void => {
+    selectChild(childId);
+    router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
+  };
+
+  return (
+    <Tappable aria-label={`Watch live: ${headline}, ${paper.title}`} onPress={watch}>
+      <Hero className="gap-4">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={connected ? 'live' : 'offline'} tone="glass" size={48} />
+          <View className="flex-1">
+            <Text variant="section" color="on-fill">
+              {headline}
+            </Text>
+            <Text color="on-fill-soft" numberOfLines={2}>
+              {paper.title}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Badge tone="glass" icon="timer" label={`${clockText(elapsed)} of ${clockText(paper.allowedSeconds)}`} />
+          <Badge
+            tone="glass"
+            label={writing ? `${wordCount} words` : `${answered} of ${paper.questionCount} answered`}
+          />
+          {!writing && <Badge tone="glass" label={paceLooks[pace].label} />}
+        </View>
+        <View className="flex-row items-center gap-4">
+          <View className="flex-1">
+            <ProgressBar label="Time used" value={elapsed / paper.allowedSeconds} color="on-fill" track="glass" />
+          </View>
+          <View className="flex-row items-center gap-1">
+            <Text weight="bold" color="on-fill">
+              {connected ? 'Watch live' : 'Reconnecting…'}
+            </Text>
+            <Icon name="chevronRight" size={18} color="on-fill" />
+          </View>
+        </View>
+      </Hero>
+    </Tappable>
+  );
+}

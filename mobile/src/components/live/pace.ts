@@ -1,0 +1,10 @@
+import type { Pace } from '@tracker/core/contract/live';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/tokens';
+
+export const paceLooks: Record<Pace, { label: string; icon: IconName; tone: Tone }> = {
+  ahead: { label: 'Ahead', icon: 'trendUp', tone: 'success' },
+  on_pace: { label: 'On pace', icon: 'check', tone: 'info' },
+  behind: { label: 'Behind', icon: 'trendDown', tone: 'warning' },
+};

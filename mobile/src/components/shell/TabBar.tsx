@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useActiveChild } from '@/hooks/children';
+
+const tabs = [
+  { route: 'index', label: 'Today', icon: 'today' },
+  { route: 'homework', label: 'Homework', icon: 'homework' },
+  { route: 'progress', label: 'Progress', icon: 'progress' },
+  { route: 'leaderboard', label: 'Leaderboard', icon: 'leaderboard' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const outstanding = useActiveChild()?.outstanding ?? 0;
+  return (
+    <View className="border-t border-outline bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-[640px] flex-row self-center">
+        {tabs.map(({ route, label, icon }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const color = selected ? 'accent' : 'muted';
+          const count = route === 'homework' ? outstanding : 0;
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              aria-label={count > 0 ? `${label}, ${count} to do` : label}
+              onPress={() => navigation.navigate(route)}
+              className="grow items-center gap-0.5 pb-2 pt-1.5"
+            >
+              <View className={`rounded-full px-4 py-1 ${selected ? 'bg-accent-tint' : 'bg-card'}`}>
+                <Icon name={icon} size={24} color={color} />
+                {count > 0 && (
+                  <View className="absolute -top-0.5 left-8 min-w-[18px] items-center rounded-full bg-danger-fill px-1 py-px">
+                    <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
+                      {count > 99 ? '99+' : count}
+                    </Text>
+                  </View>
+                )}
+              </View>
+              <Text variant="caption" weight="semibold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

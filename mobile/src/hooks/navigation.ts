@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+export function goHome(): void {
+  router.dismissTo('/');
+}
+
+/** A screen opened from a link or a notice has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,0 +1,58 @@
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Sitting, SittingsReply } from '@tracker/core/contract/live';
+import type { Report } from '@tracker/core/contract/report';
+import { SECOND } from '@tracker/core/rules/time';
+
+import { api } from '@/services/http';
+import { queryClient, queryKeys } from '@/services/queryClient';
+
+import { useScreenInView } from './presence';
+
+const POLL_MS = 3 * SECOND;
+
+const missingFrom = (others: Sitting[], sittings: Sitting[]): Sitting[] =>
+  sittings.filter((sitting) => !others.some((other) => other.attemptId === sitting.attemptId));
+
+/** A question shows its key, so it goes unless its report proves that it is from another paper. */
+function dropRetakenQuestions({ childId, paperId }: Sitting): void {
+  void queryClient.resetQueries({
+    predicate: ({ queryKey: [scope, attemptId, part] }) => {
+      if (scope !== 'attempt' || part !== 'question') return false;
+      const report = queryClient.getQueryData<Report>(queryKeys.report(String(attemptId)));
+      return !report || (report.childId === childId && report.paperId === paperId);
+    },
+  });
+}
+
+function followSittings(before: Sitting[], after: Sitting[]): void {
+  const started = missingFrom(before, after);
+  const ended = missingFrom(after, before);
+  started.forEach(dropRetakenQuestions);
+  const changed = [...started, ...ended];
+  if (changed.length === 0) return;
+  const stale = [
+    queryKeys.children,
+    ...[...new Set(changed.map(({ childId }) => childId))].map((childId) => queryKeys.child(childId)),
+    ...changed.map(({ attemptId }) => queryKeys.report(attemptId)),
+  ];
+  for (const queryKey of stale) void queryClient.invalidateQueries({ queryKey });
+}
+
+const sittingsQuery = queryOptions({
+  queryKey: queryKeys.sittings,
+  queryFn: async ({ signal }): Promise<Sitting[]> => {
+    const { sittings } = await api.get<SittingsReply>('/sittings', { signal });
+    followSittings(queryClient.getQueryData<Sitting[]>(queryKeys.sittings) ?? [], sittings);
+    return sittings;
+  },
+});
+
+/** The tab layout runs the one poll; everything else reads it through `useSittings`. */
+export function useSittingsPoll(): void {
+  useQuery({ ...sittingsQuery, enabled: useScreenInView(), refetchInterval: POLL_MS, notifyOnChangeProps: [] });
+}
+
+/** The open attempts of every linked child. Like Live, they are never kept offline. */
+export function useSittings(): UseQueryResult<Sitting[]> {
+  return useQuery({ ...sittingsQuery, enabled: false });
+}

@@ -1,0 +1,34 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from './apiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { offline?: boolean };
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure shows at once with Retry, so that nobody waits through several time-outs.
+    queries: { retry: false },
+    // Nothing is queued for later: a reminder that waited for a network could outlive its paper.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Spread into a query's options to keep its reply readable offline and after a restart. */
+export const keptOffline = { meta: { offline: true }, gcTime: Infinity } as const;
+
+/** Each function gives a prefix; add what else the reply depends on: `queryKeys.child(id, 'homework')`. */
+export const queryKeys = {
+  children: ['children'] as const,
+  sittings: ['sittings'] as const,
+  /** Fetched again whenever that child starts or ends a paper, and dropped when the child is unlinked. */
+  child: (childId: string, ...rest: unknown[]): unknown[] => ['child', childId, ...rest],
+  attempt: (attemptId: string, ...rest: unknown[]): unknown[] => ['attempt', attemptId, ...rest],
+  report: (attemptId: string): unknown[] => ['attempt', attemptId, 'report'],
+  /** Dropped when the child sits that attempt's paper again. */
+  question: (attemptId: string, questionId: string): unknown[] => ['attempt', attemptId, 'question', questionId],
+};

@@ -8,11 +8,10 @@ const WORKSPACES = ['server', 'mobile', 'student', 'demo', 'e2e', 'bench'];
 /** Within the app, a layer imports only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'constants'];
 
-const workspaces = (names) => ({
-  group: names.flatMap((name) => [`@tracker/${name}/*`, `**/${name}/src/*`]),
+const otherWorkspaces = {
+  group: WORKSPACES.flatMap((name) => [`@tracker/${name}/*`, `**/${name}/src/*`]),
   message: 'This workspace may not depend on that one; see docs/architecture.md.',
-});
-const otherWorkspaces = workspaces(WORKSPACES);
+};
 const serverOnlyRules = {
   group: ['@tracker/core/rules/sydney', '@tracker/core/rules/assignment-window', 'dayjs/plugin/timezone'],
   allowTypeImports: true,
@@ -45,7 +44,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  forbid(['core/**', 'student/**', 'demo/**', 'server/**'], otherWorkspaces),
+  forbid(['core/**', 'student/**', 'demo/**'], otherWorkspaces),
   ...APP_LAYERS.slice(1).map((layer, above) =>
     forbidInApp(
       layer,

@@ -1,0 +1,60 @@
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { dependencies } from '../package.json';
+
+const WEB_APP = 'dist/app';
+const WEB_APP_STAMP = 'mobile/dist/sources.sha256';
+const WEB_APP_SOURCES = ['core/src', 'mobile/src', 'mobile/assets'];
+
+const filesIn = (folder: string, recursive = true): string[] =>
+  readdirSync(folder, { recursive, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort();
+
+function webAppFingerprint(): string {
+  const sources = WEB_APP_SOURCES.filter(existsSync).flatMap((folder) => filesIn(folder));
+  const files = ['package-lock.json', ...filesIn('mobile', false), ...sources];
+  const hash = createHash('sha256');
+  for (const file of files.filter((name) => !/\.test\.|\.d\.ts$/.test(name)))
+    hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** The export takes a minute, so it runs only when its sources have changed. */
+function buildWebApp(): void {
+  const fingerprint = webAppFingerprint();
+  if (!existsSync(WEB_APP_STAMP) || readFileSync(WEB_APP_STAMP, 'utf8') !== fingerprint) {
+    // To standard error, because `npm pack` prints its result on standard output.
+    execSync('npm run build:web', { cwd: 'mobile', stdio: ['ignore', process.stderr, process.stderr] });
+    writeFileSync(WEB_APP_STAMP, fingerprint);
+  }
+  cpSync('mobile/dist', WEB_APP, { recursive: true });
+}
+
+async function buildServer(): Promise<void> {
+  await build({
+    entryPoints: ['server/src/main.ts'],
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  });
+}
+
+function compressAssets(): void {
+  for (const file of filesIn(WEB_APP).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
+rmSync('dist', { recursive: true, force: true });
+await buildServer();
+buildWebApp();
+compressAssets();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attemptState, capped, choiceKey, id, instantInput, storableText, text } from './common';
+import { capped, choiceKey, id, instantInput, storableText, text } from './common';
 import { LIMITS } from './limits';
 
 export const attemptBody = z.object({ childId: id, paperId: id, assignmentId: id.nullish(), startedAt: instantInput });
@@ -28,7 +28,7 @@ export const eventBody = z
   });
 
 export const eventsBody = z.object({ events: capped(z.array(eventBody), LIMITS.eventsPerCall, 'events') });
-export const attemptReply = z.object({ state: attemptState, lastSeq: z.number() });
+export const attemptReply = z.object({ lastSeq: z.number(), submitted: z.boolean() });
 
 export const marksBody = z.object({
   marks: capped(

@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import { LIMITS } from '@tracker/core/contract/limits';
+import fastify, { type FastifyServerOptions } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { ZodType } from 'zod';
+import { FEATURES } from './features';
+import { guardRoutes } from './http/credentials';
+import { refusalOfIssues, sendError } from './http/errors';
+import { publishOpenApi } from './http/openapi';
+import { notFound, tooSoon } from './http/refusal';
+import type { App } from './http/routes';
+import type { Services } from './services';
+
+/** Smaller replies fit a few packets, and compressing them costs more than it saves. */
+const COMPRESS_FROM_BYTES = 8_192;
+
+export async function buildApp(services: Services, logger: FastifyServerOptions['logger']): Promise<App> {
+  const app = fastify({
+    logger,
+    // An address can hold a mailed token, so requests are not logged.
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    trustProxy: (_address, hop) => hop < services.config.proxies,
+    frameworkErrors: sendError,
+    routerOptions: { ignoreTrailingSlash: true },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<ZodType>(({ schema, httpPart = 'body' }) => (data) => {
+    const parsed = schema.safeParse(data);
+    return parsed.success ? { value: parsed.data } : { error: refusalOfIssues(parsed.error, httpPart) };
+  });
+  // Parsing drops whatever a reply's schema does not name, so a stray column cannot leak.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('such route')));
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  guardRoutes(app, services);
+  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, { ttl }) => tooSoon('Too many requests from this network', ttl),
+  });
+  await publishOpenApi(app);
+
+  app.get('/health', { config: { caller: 'anyone' } }, async () => {
+    await sql`select 1`.execute(services.store.db);
+    return { status: 'ok' };
+  });
+  for (const routes of FEATURES) app.register(async (scope) => routes(scope.withTypeProvider(), services));
+  return app;
+}

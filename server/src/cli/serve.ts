@@ -1,0 +1,14 @@
+import { systemClock } from '../clock';
+import type { Config } from '../config';
+import type { App } from '../http/routes';
+import { startServer } from '../server';
+import { openServices } from '../services';
+
+export async function serve(config: Config): Promise<App> {
+  // The bundle stands in the build's output folder, beside the pages.
+  const services = await openServices(config, systemClock, import.meta.dirname);
+  const app = await startServer(services, { level: 'warn' });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  console.log(`Test Tracker is running at ${config.publicUrl}`);
+  return app;
+}

@@ -1,0 +1,26 @@
+import DataLoader from 'dataloader';
+
+const LARGEST_BATCH = 500;
+
+/**
+ * Merges calls that arrive together, or while the last batch is running, into one. A lone call waits
+ * for nothing, and under load the cost of a query or a disk sync is shared. Nothing is cached.
+ */
+export function batched<Input, Output>(
+  run: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
+): (input: Input) => Promise<Output> {
+  let running: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader<Input, Output>(
+    (inputs) => {
+      const outputs = run(inputs);
+      running = Promise.allSettled([outputs]);
+      return outputs;
+    },
+    {
+      cache: false,
+      maxBatchSize: LARGEST_BATCH,
+      batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
+    },
+  );
+  return (input) => loader.load(input);
+}

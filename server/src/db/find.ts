@@ -1,0 +1,27 @@
+import { notFound } from '../http/refusal';
+import type { Db, Tables } from './tables';
+
+const NOUNS = {
+  courses: 'course',
+  classes: 'class',
+  children: 'child',
+  papers: 'paper',
+  assignments: 'assignment',
+  attempts: 'attempt',
+  deletionRequests: 'deletion request',
+} as const;
+
+/** For the course, which may see everything. A parent's lookups go through `http/access.ts`. */
+export async function findById<Name extends keyof typeof NOUNS>(
+  db: Db,
+  table: Name,
+  id: string,
+): Promise<Tables[Name]> {
+  const row = await db
+    .selectFrom(table as 'courses')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound(`${NOUNS[table]} "${id}"`);
+  return row as Tables[Name];
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND } from '@tracker/core/rules/time';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { chunks } from './chunks';
+import type { Engine } from './engine';
+import type { Tables } from './tables';
+
+const CHANNEL = 'attempt_changed';
+const WRITE_LOCK = 7_414_220;
+/** A notification holds 8,000 bytes, and an id at most 64. */
+const IDS_PER_NOTIFICATION = 100;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** A dropped connection also fails the query that is using it, which is where it is reported. */
+const ignore = (): void => {};
+
+/** Listens until the returned function is called. While the connection is down, polls just run their two seconds. */
+function listen(options: pg.ClientConfig, onPayload: (payload: string) => void): () => Promise<void> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  let closed = false;
+  const connect = (): void => {
+    const current = (client = new pg.Client(options));
+    current.on('error', ignore).on('notification', ({ payload = '' }) => onPayload(payload));
+    current.once('end', () => {
+      if (!closed) retry = setTimeout(connect, SECOND);
+    });
+    current
+      .connect()
+      .then(() => current.query(`listen ${CHANNEL}`))
+      .catch(() => current.end());
+  };
+  connect();
+  return () => {
+    closed = true;
+    clearTimeout(retry);
+    return client.end();
+  };
+}
+
+export function openPostgres(connectionString: string, onChange: (attemptIds: string[]) => void): Engine {
+  const options = { connectionString, types, connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+  const pool = new pg.Pool(options).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const thisServer = randomUUID();
+  const stopListening = listen(options, (payload) => {
+    const [sender, ...attemptIds] = payload.split(' ');
+    if (sender !== thisServer) onChange(attemptIds);
+  });
+  return {
+    db,
+    async lockWrites(transaction) {
+      await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(transaction);
+    },
+    async announce(transaction, attemptIds) {
+      for (const ids of chunks(attemptIds, IDS_PER_NOTIFICATION)) {
+        await sql`select pg_notify(${CHANNEL}, ${[thisServer, ...ids].join(' ')})`.execute(transaction);
+      }
+    },
+    async close() {
+      await Promise.all([stopListening(), db.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { EventEmitter } from 'node:events';
+import pLimit from 'p-limit';
+import type { Clock } from '../clock';
+import { StartupError, type Config } from '../config';
+import type { Engine } from './engine';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+import type { Db } from './tables';
+
+/** What an action is given. Its queries must use this `db`: on SQLite the store's own would wait for ever. */
+export interface Write {
+  db: Db;
+  now: number;
+  /** Attempts whose held polls wake after the commit. */
+  changedAttempts: Set<string>;
+}
+
+export interface Store {
+  /** For reads. */
+  db: Db;
+  /**
+   * Runs an action in one transaction. Writes take turns on both engines, even between servers, so an
+   * action may check and then write with no race. Keep slow work, such as hashing, outside it.
+   */
+  write<Result>(action: (write: Write) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` when the attempt changes, on any server, until the returned function is called. */
+  watch(attemptId: string, listener: () => void): () => void;
+  close(): Promise<void>;
+}
+
+function createStore(config: Pick<Config, 'databaseUrl' | 'dataDir'>, clock: Clock): Store {
+  const changes = new EventEmitter().setMaxListeners(0);
+  // The prefix keeps an attempt named "error" or "newListener" from meaning anything to the emitter.
+  const eventOf = (attemptId: string): string => `/${attemptId}`;
+  const wake = (attemptIds: Iterable<string>): void => {
+    for (const attemptId of attemptIds) changes.emit(eventOf(attemptId));
+  };
+  const engine: Engine = config.databaseUrl ? openPostgres(config.databaseUrl, wake) : openSqlite(config.dataDir);
+  // Waiting here, not on the database's lock, leaves the pool's connections free for reads.
+  const inTurn = pLimit(1);
+  return {
+    db: engine.db,
+    async write(action) {
+      const changedAttempts = new Set<string>();
+      const result = await inTurn(() =>
+        engine.db.transaction().execute(async (db) => {
+          await engine.lockWrites(db);
+          const outcome = await action({ db, now: clock(), changedAttempts });
+          await engine.announce(db, [...changedAttempts]);
+          return outcome;
+        }),
+      );
+      wake(changedAttempts);
+      return result;
+    },
+    watch(attemptId, listener) {
+      changes.on(eventOf(attemptId), listener);
+      return () => void changes.off(eventOf(attemptId), listener);
+    },
+    close: () => inTurn(() => engine.close()),
+  };
+}
+
+export async function openStore(config: Pick<Config, 'databaseUrl' | 'dataDir'>, clock: Clock): Promise<Store> {
+  let store: Store | undefined;
+  try {
+    store = createStore(config, clock);
+    await store.write(({ db }) => migrate(db));
+    return store;
+  } catch (error) {
+    await store?.close();
+    if (error instanceof StartupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new StartupError(`The database at ${setting} cannot be opened: ${message || code}`);
+  }
+}

@@ -1,0 +1,158 @@
+import type { EventType } from '@tracker/core/contract/attempts';
+import type {
+  AssignmentType,
+  AttemptState,
+  ChoiceKey,
+  PaperKind,
+  Subject,
+  Track,
+  YearLevel,
+} from '@tracker/core/contract/common';
+import type { NoticeType } from '@tracker/core/contract/notices';
+import type { Kysely } from 'kysely';
+
+// On both engines instants are milliseconds, days are `YYYY-MM-DD`, marks are hundredths and flags are 0 or 1.
+export type Flag = 0 | 1;
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
+
+export type MailKind = 'confirm' | 'sign_in' | 'reset' | 'already_registered';
+export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset';
+
+export interface Tables {
+  terms: { id: string; label: string; startsOn: string; endsOn: string };
+  courses: { id: string; name: string; track: Track };
+  classes: { id: string; name: string; courseId: string };
+  children: {
+    id: string;
+    firstName: string;
+    nickname: string;
+    yearLevel: YearLevel;
+    track: Track;
+    studentTokenHash: string | null;
+  };
+  /** A row per spell in a class; past spells decide past terms' boards. */
+  memberships: { childId: string; classId: string; joinedAt: number; leftAt: number | null };
+  papers: {
+    id: string;
+    courseId: string;
+    title: string;
+    subject: Subject;
+    kind: PaperKind;
+    allowedSeconds: number;
+    passPercent: number;
+    questionCount: number;
+    maxScore: number;
+    /** Each question's letters, joined by commas ("ABCD,ABC,"), so that intake checks an answer from one row. */
+    choiceKeys: string;
+  };
+  questions: {
+    id: string;
+    paperId: string;
+    index: number;
+    stemMd: string;
+    /** JSON: `{ key, textMd }[]`. */
+    choices: string;
+    correctKey: ChoiceKey | null;
+    explanationMd: string;
+    marks: number;
+  };
+  images: { id: string; mediaType: string; bytes: Buffer };
+  assignments: {
+    id: string;
+    paperId: string;
+    classId: string;
+    dueDate: string;
+    type: AssignmentType;
+    opensAt: number | null;
+    closesAt: number | null;
+    createdAt: number;
+  };
+  attempts: {
+    id: string;
+    childId: string;
+    paperId: string;
+    assignmentId: string | null;
+    /** Read it through `stateAt`. */
+    state: AttemptState;
+    startedAt: number;
+    lastWorkAt: number;
+    submittedAt: number | null;
+    /** Null until the state is `marked`. */
+    score: number | null;
+    /** The child's first submission of this paper: the one that a leaderboard counts. */
+    isFirst: Flag;
+    hasStalled: Flag;
+    lastReminderAt: number | null;
+    revision: number;
+    eventCount: number;
+    /** JSON: the folded `Activity`. */
+    activity: string;
+  };
+  events: {
+    attemptId: string;
+    seq: number;
+    at: number;
+    /** The time as sent, which `at` replaces when it was ahead of the server's clock. */
+    claimedAt: number;
+    type: EventType;
+    questionIndex: number | null;
+    chosenKey: ChoiceKey | null;
+    flagged: Flag;
+    words: number;
+    writtenText: string | null;
+  };
+  writingMarks: { attemptId: string; questionIndex: number; score: number; feedbackMd: string };
+  parents: {
+    id: string;
+    email: string;
+    displayName: string;
+    passwordHash: string;
+    createdAt: number;
+    confirmedAt: number | null;
+    tourSeen: Flag;
+    pushToken: string | null;
+    paperStarted: Flag;
+    stalled: Flag;
+    challengeDeadline: Flag;
+    challengeReport: Flag;
+  };
+  tokens: {
+    hash: string;
+    purpose: TokenPurpose;
+    parentId: string;
+    /** Shared by every token that descends from one sign-in. */
+    signInId: string | null;
+    expiresAt: number;
+    spentAt: number | null;
+  };
+  links: { parentId: string; childId: string; linkedAt: number };
+  linkCodes: { hash: string; childId: string; expiresAt: number; usedAt: number | null };
+  reminders: {
+    id: string;
+    attemptId: string;
+    parentId: string;
+    text: string;
+    sentAt: number;
+    atSecond: number;
+    deliveredAt: number | null;
+  };
+  notices: {
+    id: number;
+    parentId: string;
+    type: NoticeType;
+    /** What the notice is about; unique with the parent and type, so that none is raised twice. */
+    topic: string;
+    childId: string;
+    paperId: string;
+    attemptId: string | null;
+    assignmentId: string | null;
+    createdAt: number;
+  };
+  /** Mail still to be sent. Its token is made at sending, so no secret is stored in the clear. */
+  mails: { id: string; parentId: string; kind: MailKind; createdAt: number; dueAt: number; tries: number };
+  throttles: { id: string; key: string; expiresAt: number };
+  deletionRequests: { id: string; parentId: string | null; requestedAt: number };
+}
+
+export type Db = Kysely<Tables>;
+export type Row<Name extends keyof Tables> = Tables[Name];

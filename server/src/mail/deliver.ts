@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SECOND } from '@tracker/core/rules/time';
+import nodemailer from 'nodemailer';
+import type { Config } from '../config';
+import type { Message } from './messages';
+
+const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND, socketTimeout: 20 * SECOND };
+
+export const outboxDir = (dataDir: string): string => join(dataDir, 'outbox');
+
+/** Plain text, not MIME, whose line wrapping would break a link that a person has to copy. */
+async function writeToOutbox(dataDir: string, to: string, { subject, text }: Message, now: number): Promise<void> {
+  const folder = outboxDir(dataDir);
+  const file = join(folder, `${now}-${randomUUID()}`);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFile(`${file}.part`, `To: ${to}\nSubject: ${subject}\n\n${text}`, { mode: 0o600 });
+  await rename(`${file}.part`, `${file}.txt`);
+}
+
+export async function deliver(config: Config, to: string, message: Message, now: number): Promise<void> {
+  if (!config.smtpUrl) return writeToOutbox(config.dataDir, to, message, now);
+  await nodemailer
+    .createTransport({ url: config.smtpUrl, ...TIMEOUTS })
+    .sendMail({ from: config.mailFrom, to, ...message });
+}

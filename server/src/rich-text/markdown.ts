@@ -1,0 +1,36 @@
+import markdownIt from 'markdown-it';
+import { asTyped } from './as-typed';
+import { maths } from './maths';
+
+/** Where each uploaded image can be drawn from, by its id. */
+export type ImageSources = ReadonlyMap<string, string>;
+
+const NO_IMAGES: ImageSources = new Map();
+
+// Raw HTML is escaped by default.
+const markdown = markdownIt({ breaks: true }).use(asTyped).use(maths);
+
+export const { escapeHtml } = markdown.utils;
+
+// Only uploaded images are drawn, so that opening a question loads nothing from outside.
+markdown.renderer.rules.image = (tokens, position, _options, env) => {
+  const token = tokens[position];
+  const source = (env?.images as ImageSources).get(String(token?.attrGet('src')));
+  const description = escapeHtml(token?.content ?? '');
+  return source ? `<img src="${escapeHtml(source)}" alt="${description}">` : `[image: ${description}]`;
+};
+
+export const renderBlock = (text: string, images = NO_IMAGES): string => markdown.render(text, { images });
+
+/** For a choice, which is never a list or a heading. */
+export const renderInline = (text: string, images = NO_IMAGES): string => markdown.renderInline(text, { images });
+
+/** The ids of the images that a text shows, once per showing. */
+export function imageIdsIn(text: string): string[] {
+  if (!text.includes('![')) return [];
+  return markdown
+    .parse(text, {})
+    .flatMap((block) => block.children ?? [])
+    .filter((token) => token.type === 'image')
+    .map((token) => String(token.attrGet('src')));
+}

@@ -1,0 +1,28 @@
+import type { FastifyServerOptions } from 'fastify';
+import { buildApp } from './app';
+import { StartupError } from './config';
+import type { App } from './http/routes';
+import { startJobs } from './jobs/schedule';
+import type { Services } from './services';
+
+/** Node's default of 511 drops connections when a cohort's parents all arrive at once. */
+const BACKLOG = 8_192;
+
+/** Listens and runs the jobs. `app.close()` drains requests, then stops the jobs and closes the database. */
+export async function startServer(services: Services, logger: FastifyServerOptions['logger']): Promise<App> {
+  const { config, store } = services;
+  const app = await buildApp(services, logger);
+  const stopJobs = startJobs(services, app.log);
+  app.addHook('onClose', async () => {
+    await stopJobs();
+    await store.close();
+  });
+  await app.ready();
+  try {
+    await app.listen({ host: config.host, port: config.port, backlog: BACKLOG });
+  } catch (error) {
+    await app.close();
+    throw new StartupError(`HOST and PORT cannot be listened on: ${(error as Error).message}`);
+  }
+  return app;
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { touchAttempts } from '../attempts/touch-attempts';
+import { findById } from '../db/find';
+import type { Write } from '../db/store';
+
+/** Asking again while one is pending changes nothing. */
+export async function requestDeletion({ db, now }: Write, parentId: string): Promise<void> {
+  await db
+    .insertInto('deletionRequests')
+    .values({ id: randomUUID(), parentId, requestedAt: now })
+    .onConflict((conflict) => conflict.column('parentId').doNothing())
+    .execute();
+}
+
+/** The schema cascades to the parent's sign-ins, links, notices, reminders and mail. The child's results stay. */
+export async function completeDeletion(write: Write, requestId: string): Promise<void> {
+  const { db } = write;
+  const { parentId } = await findById(db, 'deletionRequests', requestId);
+  if (parentId === null) return;
+  const reminded = await db
+    .selectFrom('reminders')
+    .select('attemptId')
+    .distinct()
+    .where('parentId', '=', parentId)
+    .execute();
+  await db.deleteFrom('parents').where('id', '=', parentId).execute();
+  await touchAttempts(
+    write,
+    reminded.map(({ attemptId }) => attemptId),
+  );
+}

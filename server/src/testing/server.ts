@@ -1,0 +1,80 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { loadConfig } from '../config';
+import { JOBS } from '../jobs/schedule';
+import { startServer } from '../server';
+import { openServices } from '../services';
+import { createDatabase } from './database';
+
+export const COURSE_KEY = 'test-course-key-0123456789abcdef';
+export const DIST_DIR = join(import.meta.dirname, '../../../dist');
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await new Promise((done) => probe.close(done));
+  return port;
+}
+
+export function scratchDir() {
+  const dir = mkdtempSync(join(tmpdir(), 'tracker-test-'));
+  onTestFinished(() => rmSync(dir, { recursive: true, force: true }));
+  return dir;
+}
+
+/** Stands still unless `running`, so that a test can land on a boundary exactly. */
+export function testClock(at, running = false) {
+  const real = () => (running ? Date.now() : 0);
+  let offset = Date.parse(at) - real();
+  const clock = () => real() + offset;
+  clock.advance = (milliseconds) => void (offset += milliseconds);
+  clock.set = (instant) => clock.advance(new Date(instant).getTime() - clock());
+  return clock;
+}
+
+/** Settings for an empty server on this project's engine, cleaned up when the test ends. */
+export async function emptyServerEnv() {
+  const database = await createDatabase();
+  onTestFinished(database.drop);
+  return { PORT: String(await freePort()), DATA_DIR: scratchDir(), DATABASE_URL: database.url, COURSE_KEY };
+}
+
+/** The real server on loopback, with its jobs running, until the test ends. */
+export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = false, env = {} } = {}) {
+  const config = loadConfig({ ...(await emptyServerEnv()), ...env });
+  const clock = testClock(at, running);
+  const server = {
+    url: `http://127.0.0.1:${config.port}`,
+    config,
+    clock,
+    log: [],
+    services: undefined,
+    app: undefined,
+    async start() {
+      server.services = await openServices(config, clock, DIST_DIR);
+      const stream = { write: (line) => server.log.push(line) };
+      server.app = await startServer(server.services, { level: 'warn', stream });
+    },
+    async stop() {
+      const closed = server.app.close();
+      server.app.server.closeAllConnections();
+      await closed;
+    },
+    async restart() {
+      await server.stop();
+      await server.start();
+    },
+    /** Runs every job now, rather than waiting for its turn. */
+    async sweep() {
+      for (const job of Object.values(JOBS)) await job.run(server.services);
+    },
+  };
+  await server.start();
+  onTestFinished(server.stop);
+  return server;
+}

@@ -1,21 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-/** Set by the `postgres` test project; the role must be allowed to create databases. */
-const adminUrl = process.env.TEST_ENGINE === 'postgres' ? process.env.TEST_DATABASE_URL : undefined;
+export interface ScratchDatabase {
+  /** Undefined means SQLite. */
+  url: string | undefined;
+  drop(): Promise<void>;
+}
 
-export const onPostgres = adminUrl !== undefined;
+/** Set in the `postgres` test project; the role must be allowed to create databases. */
+const projectUrl = process.env.TEST_ENGINE === 'postgres' ? process.env.TEST_DATABASE_URL : undefined;
 
-async function asAdmin(statement) {
-  const client = new pg.Client(adminUrl);
+export const onPostgres = projectUrl !== undefined;
+
+export async function runOnPostgres(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty PostgreSQL database in that project; elsewhere no address, which means SQLite. */
-export async function createDatabase() {
+/** An empty PostgreSQL database where there is a cluster to make it in. */
+export async function createDatabase(adminUrl = projectUrl): Promise<ScratchDatabase> {
   if (!adminUrl) return { url: undefined, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await asAdmin(`create database ${name}`);
-  return { url: new URL(`/${name}`, adminUrl).href, drop: () => asAdmin(`drop database ${name} with (force)`) };
+  await runOnPostgres(adminUrl, `create database ${name}`);
+  return {
+    url: new URL(`/${name}`, adminUrl).href,
+    drop: () => runOnPostgres(adminUrl, `drop database ${name} with (force)`),
+  };
 }

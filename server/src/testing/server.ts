@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
@@ -9,17 +7,9 @@ import { JOBS } from '../jobs/schedule';
 import { startServer } from '../server';
 import { openServices } from '../services';
 import { createDatabase } from './database';
+import { DIST_DIR, freePort } from './process';
 
 export const COURSE_KEY = 'test-course-key-0123456789abcdef';
-export const DIST_DIR = join(import.meta.dirname, '../../../dist');
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await new Promise((done) => probe.close(done));
-  return port;
-}
 
 export function scratchDir() {
   const dir = mkdtempSync(join(tmpdir(), 'tracker-test-'));

@@ -1,0 +1,33 @@
+import axe from 'axe-core';
+
+/** Fading text would be measured at the wrong contrast, so this waits until the page's styles hold still. */
+async function settle() {
+  await document.fonts.ready;
+  const styles = () =>
+    [...document.body.querySelectorAll('*')]
+      .map((element) => getComputedStyle(element))
+      .map(({ opacity, color }) => opacity + color)
+      .join();
+  for (let before; before !== styles();) {
+    before = styles();
+    for (let frame = 0; frame < 5; frame += 1) await new Promise(requestAnimationFrame);
+  }
+}
+
+/** axe's serious and critical faults on the page as it stands, light and dark: `expect(await axeFaults(page)).toEqual([])`. */
+export async function axeFaults(page) {
+  // Evaluated, since the pages' content security policy refuses an added script.
+  await page.evaluate(axe.source);
+  const faults = [];
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(settle);
+    // No script runs in a question's frame, so axe would wait for it in vain.
+    const { violations } = await page.evaluate(() => window.axe.run({ iframes: false, resultTypes: ['violations'] }));
+    for (const { id, impact, nodes } of violations) {
+      if (impact !== 'serious' && impact !== 'critical') continue;
+      faults.push(...nodes.map((node) => `${colorScheme} ${id}: ${node.html.slice(0, 300)} ${node.failureSummary}`));
+    }
+  }
+  return faults;
+}

@@ -7,6 +7,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { ApiError } from '@/services/apiError';
 import { watchDevice } from '@/services/device';
 import { postAnonymously, revoke } from '@/services/http';
+import { withdrawNotices } from '@/services/notices/pushGateway';
 import { openOfflineCache, wipeOfflineCache } from '@/services/offlineCache';
 import { restoreServerClock } from '@/services/serverClock';
 import { onTokensChange, readTokens, writeTokens } from '@/services/tokens';
@@ -36,6 +37,7 @@ function followTokens(): void {
   const parentId = readTokens()?.parentId ?? null;
   const before = useSession.getState();
   if (parentId === before.parentId) return;
+  if (before.parentId) void withdrawNotices(before.parentId);
   void wipeOfflineCache().then(() => {
     if (parentId && parentId === readTokens()?.parentId) return openOfflineCache(parentId);
   });

@@ -20,6 +20,12 @@ jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return { getItem: (key) => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value) };
 });
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+}));
 // Parts are tested apart from navigation, which the browser tests cover.
 jest.mock('expo-router', () => ({
   router: Object.fromEntries(

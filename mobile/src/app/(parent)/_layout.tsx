@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { SendToSignIn } from '@/components/auth/SendToSignIn';
+import { NoticeBanners } from '@/components/notices/NoticeBanners';
 import { PlainStack } from '@/components/shell/PlainStack';
 import { useSession } from '@/hooks/session';
 
@@ -10,6 +11,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Fragment key={parentId}>
       <PlainStack />
+      <NoticeBanners />
     </Fragment>
   );
 }

@@ -1,0 +1,3 @@
+import './services/notices/backgroundTask';
+
+import 'expo-router/entry';

@@ -1,0 +1,19 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import { collectNotices } from './pushGateway';
+
+const TASK = 'collect-notices';
+
+// The system may start the app with no screen, so the app's entry file imports this module.
+defineTask(TASK, async () => {
+  try {
+    await collectNotices();
+    return BackgroundTaskResult.Success;
+  } catch {
+    return BackgroundTaskResult.Failed;
+  }
+});
+
+/** The system decides when it runs: every 15 minutes at best. */
+export const enableBackgroundTask = (): Promise<void> => registerTaskAsync(TASK, { minimumInterval: 15 });

@@ -1,0 +1,2 @@
+/** A closed page runs nothing. */
+export const enableBackgroundTask = (): Promise<void> => Promise.resolve();

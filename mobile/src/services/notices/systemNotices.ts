@@ -1,0 +1,85 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { NoticeMessage } from './message';
+
+export type NoticePermission = 'granted' | 'denied' | 'undetermined';
+
+const CHANNEL = 'papers';
+
+const contentOf = (message: NoticeMessage, scheduled: boolean): Notifications.NotificationContentInput => ({
+  title: message.title,
+  body: message.body,
+  data: { message, scheduled },
+});
+
+const permissionOf = ({ granted, status }: Notifications.NotificationPermissionsStatus): NoticePermission =>
+  granted ? 'granted' : status === Notifications.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+
+// With the app open, a polled notice already has its in-app banner; a scheduled one has none.
+Notifications.setNotificationHandler({
+  handleNotification: async ({ request }) => {
+    const scheduled = request.content.data?.scheduled === true;
+    return { shouldShowBanner: scheduled, shouldShowList: true, shouldPlaySound: scheduled, shouldSetBadge: false };
+  },
+});
+
+/** The system's own notifications, raised by this phone and never by a vendor. */
+export const systemNotices = {
+  canSchedule: true as boolean,
+
+  permission: async (): Promise<NoticePermission> => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission(): Promise<NoticePermission> {
+    // Android asks nothing until a channel exists.
+    if (Platform.OS === 'android') {
+      const importance = Notifications.AndroidImportance.HIGH;
+      await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Papers and challenges', importance });
+    }
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  /** False where there is no page to open. */
+  async openSettings(): Promise<boolean> {
+    await Linking.openSettings();
+    return true;
+  },
+
+  async show(message: NoticeMessage): Promise<void> {
+    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL } : null;
+    await Notifications.scheduleNotificationAsync({
+      identifier: message.id,
+      content: contentOf(message, false),
+      trigger,
+    });
+  },
+
+  /** `at` is by the phone's clock. */
+  async schedule(message: NoticeMessage, at: number): Promise<void> {
+    await Notifications.scheduleNotificationAsync({
+      identifier: message.id,
+      content: contentOf(message, true),
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  },
+
+  cancel: (id: string): Promise<void> => Notifications.cancelScheduledNotificationAsync(id),
+
+  async clear(): Promise<void> {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
+  /** Also hears of the tap that launched the app. */
+  onOpen(handler: (message: NoticeMessage) => void): () => void {
+    const open = (response: Notifications.NotificationResponse | null): void => {
+      const message = response?.notification.request.content.data?.message as NoticeMessage | undefined;
+      if (!message) return;
+      Notifications.clearLastNotificationResponse();
+      handler(message);
+    };
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

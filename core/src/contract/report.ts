@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attemptState, choiceKey, instant, paperKind, subject } from './common';
+import { attemptState, choiceKey, day, instant, paperKind, subject } from './common';
 
 const reportQuestion = z.object({
   id: z.string(),
@@ -36,5 +36,11 @@ export const reportReply = z.object({
   questions: z.array(reportQuestion),
 });
 
+/** A submitted attempt, as a row of a list. */
+export const attemptSummary = reportReply
+  .pick({ attemptId: true, title: true, subject: true, score: true, maxScore: true, percent: true, passed: true })
+  .extend({ submittedOn: day.describe('In Sydney.') });
+
+export type AttemptSummary = z.infer<typeof attemptSummary>;
 export type ReportQuestion = z.infer<typeof reportQuestion>;
 export type Report = z.infer<typeof reportReply>;

@@ -9,3 +9,7 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export function openReport(attemptId: string): void {
+  router.push({ pathname: '/report/[attemptId]', params: { attemptId } });
+}

@@ -25,6 +25,8 @@ export function paceOf(
   };
 }
 
-/** Whether a question took more than twice its share of the allowed time. */
-export const isSlowQuestion = ({ questionCount, allowedSeconds }: PaperSize, seconds: number): boolean =>
-  seconds * questionCount > 2 * allowedSeconds;
+/** Twice a question's share of the allowed time. */
+export const slowAfterSeconds = ({ questionCount, allowedSeconds }: PaperSize): number =>
+  (2 * allowedSeconds) / questionCount;
+
+export const isSlowQuestion = (paper: PaperSize, seconds: number): boolean => seconds > slowAfterSeconds(paper);

@@ -12,13 +12,14 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { selectChild } from '@/hooks/activeChild';
+
 import { useChild } from '@/hooks/children';
 import { useServerNow } from '@/hooks/clock';
 import { useOnline, useScreenInView } from '@/hooks/presence';
 import { useSittings } from '@/hooks/sittings';
 
 import { paceLooks } from './pace';
+import { progressText } from './wording';
 
 /** A banner for each paper that any linked child is sitting; nothing when there is none. */
 export function LiveBanners(): ReactNode {
@@ -28,15 +29,14 @@ export function LiveBanners(): ReactNode {
 }
 
 function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boolean }): ReactNode {
-  const { attemptId, childId, paper, answered, wordCount, pace } = sitting;
+  const { attemptId, childId, paper, pace } = sitting;
   const name = useChild(childId)?.firstName ?? 'Your child';
   const now = useServerNow(useScreenInView() && connected ? 250 : null);
   const elapsed = Math.max(sitting.elapsedSeconds, secondOnClock(Date.parse(sitting.clockZeroAt), now));
-  const writing = paper.subject === 'writing';
+
   const headline = `${name} ${connected ? 'is' : 'was'} sitting a paper`;
 
   const watch = (): void => {
-    selectChild(childId);
     router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
   };
 
@@ -55,17 +55,14 @@ function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boole
           </View>
         </View>
         <View className="flex-row flex-wrap gap-2">
-          <Badge tone="glass" icon="timer" label={`${clockText(elapsed)} of ${clockText(paper.allowedSeconds)}`} />
-          <Badge
-            tone="glass"
-            label={writing ? `${wordCount} words` : `${answered} of ${paper.questionCount} answered`}
-          />
-          {!writing && <Badge tone="glass" label={paceLooks[pace].label} />}
+          <Badge tone="glass" label={progressText(sitting)} />
+          <Badge tone="glass" icon={paceLooks[pace].icon} label={paceLooks[pace].label} />
         </View>
-        <View className="flex-row items-center gap-4">
-          <View className="flex-1">
-            <ProgressBar label="Time used" value={elapsed / paper.allowedSeconds} color="on-fill" track="glass" />
-          </View>
+        <ProgressBar label="Time used" value={elapsed / paper.allowedSeconds} color="on-fill" track="glass" />
+        <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-4">
+          <Text color="on-fill-soft" tabular>
+            {clockText(elapsed)} of {clockText(paper.allowedSeconds)}
+          </Text>
           <View className="flex-row items-center gap-1">
             <Text weight="bold" color="on-fill">
               {connected ? 'Watch live' : 'Reconnecting…'}

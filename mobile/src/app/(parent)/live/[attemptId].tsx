@@ -1,12 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { LiveView } from '@/components/live/LiveView';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export default function LiveRoute(): ReactNode {
+  const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
   return (
     <Screen>
-      <ScreenHeader title="Live" />
+      <LiveView key={attemptId} attemptId={attemptId} />
     </Screen>
   );
 }

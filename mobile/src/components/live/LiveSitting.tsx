@@ -1,0 +1,56 @@
+import type { Live } from '@tracker/core/contract/live';
+import { isFinished } from '@tracker/core/rules/activity';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { ScreenScroll } from '@/components/ui/Screen';
+import { selectChild } from '@/hooks/activeChild';
+import { useChild } from '@/hooks/children';
+import { useTickingLive } from '@/hooks/live';
+
+import { ActivityBar } from './ActivityBar';
+import { LiveHeader } from './LiveHeader';
+import { LiveStatus } from './LiveStatus';
+import { PaceHero } from './PaceHero';
+import { QuestionStrip } from './QuestionStrip';
+import { ReminderAction } from './ReminderAction';
+import { ReminderLog } from './ReminderLog';
+import { ReportAction } from './ReportAction';
+import { isSingleWritingTask } from './wording';
+import { WritingProgress } from './WritingProgress';
+
+interface LiveSittingProps {
+  attemptId: string;
+  reply: Live;
+  failing: boolean;
+}
+
+export function LiveSitting({ attemptId, reply, failing }: LiveSittingProps): ReactNode {
+  const { live, connection } = useTickingLive(reply, failing);
+  const name = useChild(live.childId)?.firstName ?? 'Your child';
+  const [openedBeforeEnd] = useState(!isFinished(reply.state));
+  const frozen = connection !== 'live';
+  // The screen stays, rather than moving on by itself, when it has to say that a reminder never appeared.
+  const missedReminder = live.reminders.at(-1)?.status === 'not_shown';
+
+  useEffect(() => selectChild(reply.childId), [reply.childId]);
+
+  return (
+    <>
+      <LiveHeader live={live} name={name} frozen={frozen} />
+      <LiveStatus live={live} name={name} connection={connection} />
+      <ScreenScroll>
+        <PaceHero live={live} frozen={frozen} />
+        {missedReminder && <ReminderLog reminders={live.reminders} />}
+        {live.paper.subject === 'writing' && <WritingProgress live={live} frozen={frozen} />}
+        {!isSingleWritingTask(live.paper) && <QuestionStrip live={live} />}
+        <ActivityBar live={live} />
+        {!missedReminder && <ReminderLog reminders={live.reminders} />}
+      </ScreenScroll>
+      {live.state === 'in_progress' ? (
+        <ReminderAction attemptId={attemptId} live={live} name={name} frozen={frozen} />
+      ) : (
+        <ReportAction attemptId={attemptId} automatic={openedBeforeEnd && isFinished(live.state) && !missedReminder} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Live } from '@tracker/core/contract/live';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { SectionHead } from '@/components/ui/SectionHead';
+import { Text } from '@/components/ui/Text';
+
+import { QuestionGrid } from './QuestionGrid';
+import { StripLegend } from './StripLegend';
+import { questionFacts, withoutCurrent } from './wording';
+
+export function QuestionStrip({ live }: { live: Live }): ReactNode {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const toggle = useCallback((index: number) => setSelectedIndex((before) => (before === index ? null : index)), []);
+  const questions = live.state === 'in_progress' ? live.questions : live.questions.map(withoutCurrent);
+  const described = questions[(selectedIndex ?? live.currentIndex) - 1];
+
+  return (
+    <Card flush className="gap-2 px-3 py-4">
+      <View testID="question-detail" className="px-1">
+        <SectionHead
+          title={described ? `Question ${described.index}` : 'Questions'}
+          trailing={
+            <Text variant="caption" color="muted">
+              {selectedIndex === null ? 'Tap any for its details' : 'Tap it again to close'}
+            </Text>
+          }
+        />
+        <Text color="secondary" tabular>
+          {described ? sentenceCase(questionFacts(described, live.paper).join(' · ')) : 'None opened yet'}
+        </Text>
+      </View>
+      <QuestionGrid
+        questions={questions}
+        paper={live.paper}
+        selectedIndex={selectedIndex}
+        focusIndex={live.currentIndex}
+        onPress={toggle}
+      />
+      <StripLegend paper={live.paper} />
+    </Card>
+  );
+}
+
+const sentenceCase = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -4,6 +4,7 @@ import { childRoutes } from './children/routes';
 import { collegeRoutes } from './college/routes';
 import type { Routes } from './http/routes';
 import { imageRoutes } from './images/routes';
+import { leaderboardRoutes } from './leaderboard/routes';
 import { liveRoutes } from './live/routes';
 import { noticeRoutes } from './notices/routes';
 import { paperRoutes } from './papers/routes';
@@ -19,6 +20,7 @@ export const FEATURES: Routes[] = [
   childRoutes,
   collegeRoutes,
   imageRoutes,
+  leaderboardRoutes,
   liveRoutes,
   noticeRoutes,
   paperRoutes,

@@ -4,15 +4,30 @@ const SHORT_NAME = 4;
 const TRIES_BEFORE_NUMBERING = 30;
 
 /** Letters whose accent is part of the shape, which Unicode does not decompose. */
-const PLAIN_LETTERS: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const PLAIN_LETTERS: Record<string, string> = {
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  ı: 'i',
+  ħ: 'h',
+  ð: 'd',
+  þ: 'th',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+
+/** These scripts put no spaces between words, so a short name cannot be looked for as a whole one. */
+const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
 
 /** Text without case, accents or extra spaces. Two nicknames with one key count as the same. */
 export const nicknameKey = (text: string): string =>
   text
-    .toLowerCase()
     .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(/[đłøıßæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '')
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
 
@@ -24,7 +39,7 @@ export function holdsName(nickname: string, firstName: string): boolean {
   const parts = wordsOf(firstName);
   const fullName = parts.join('');
   const holds = (name: string): boolean =>
-    name.length < SHORT_NAME ? words.includes(name) : words.some((word) => word.includes(name));
+    name.length < SHORT_NAME && !UNSPACED.test(name) ? words.includes(name) : words.some((word) => word.includes(name));
   return parts.some(holds) || holds(fullName) || (parts.length > 1 && words.join('').includes(fullName));
 }
 

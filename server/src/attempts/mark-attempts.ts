@@ -3,6 +3,7 @@ import { selectInChunks } from '../db/chunks';
 import type { Write } from '../db/store';
 import type { Row } from '../db/tables';
 import { groupBy } from '../group-by';
+import { restampMarks } from '../leaderboard/totals';
 import { raiseNotices } from '../notices/raise-notices';
 import { listQuestionKeys } from '../papers/queries';
 import { activityOf } from './queries';
@@ -31,6 +32,7 @@ export async function markAttempts(write: Write, paperId: string, attempts: read
   for (const [score, group] of byScore) {
     const ids = group.map(({ id }) => id);
     await touchAttempts(write, ids, { score, state: score === null ? 'marking' : 'marked' });
+    await restampMarks(write, ids);
   }
   return [...byScore].flatMap(([score, group]) => (score === null ? [] : group.map(({ id }) => id)));
 }

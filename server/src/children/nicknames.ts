@@ -11,6 +11,10 @@ export interface Naming extends Pick<ChildBody, 'firstName' | 'nickname'> {
   classIds: string[];
 }
 
+/** One made only of invisible characters would be a blank row, so it counts as none. */
+const givenNickname = ({ nickname }: Naming): string | undefined =>
+  nickname && nicknameKey(nickname) ? nickname : undefined;
+
 async function loadTaken(db: Db, children: readonly Naming[]): Promise<Set<string>> {
   const renamed = new Set(children.map(({ id }) => id));
   const classmates = await selectInChunks(
@@ -51,15 +55,15 @@ export async function chooseNicknames(db: Db, children: readonly Naming[]): Prom
   // Nicknames that stay are settled first, so that no row takes one from a later row.
   for (const child of children) {
     const stored = child.storedNickname;
-    if (stored && (child.nickname || stored) === stored && isUsable(child, stored)) choose(child, stored);
+    if (stored && (givenNickname(child) ?? stored) === stored && isUsable(child, stored)) choose(child, stored);
   }
   for (const child of children) {
-    if (chosen.has(child) || !child.nickname) continue;
-    if (holdsName(child.nickname, child.firstName))
-      chosen.set(child, invalid("nickname: must not hold the child's first name"));
-    else if (clashes(child, child.nickname))
+    const given = givenNickname(child);
+    if (chosen.has(child) || !given) continue;
+    if (holdsName(given, child.firstName)) chosen.set(child, invalid("nickname: must not hold the child's first name"));
+    else if (clashes(child, given))
       chosen.set(child, conflict('nickname_taken', 'nickname: a classmate already has it'));
-    else choose(child, child.nickname);
+    else choose(child, given);
   }
   return children.map((child) => {
     const settled = chosen.get(child);

@@ -29,6 +29,8 @@ export interface Tables {
     yearLevel: YearLevel;
     track: Track;
     studentTokenHash: string | null;
+    /** Changes whenever the child's marks do; see `leaderboard/totals.ts`. */
+    marksStamp?: string;
   };
   /** A row per spell in a class; past spells decide past terms' boards. */
   memberships: { childId: string; classId: string; joinedAt: number; leftAt: number | null };

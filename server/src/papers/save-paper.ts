@@ -19,11 +19,12 @@ function questionRows(paperId: string, questions: PaperBody['questions']): Row<'
   }));
 }
 
-/** A changed key or mark marks every submitted attempt again. */
+/** A changed key or mark marks every submitted attempt again, as does a move to another course's boards. */
 export async function savePaper(write: Write, id: string, { questions, ...paper }: PaperBody): Promise<void> {
   const { db } = write;
   await findById(db, 'courses', paper.courseId);
   const before = await listQuestionKeys(db, id);
+  const stored = await db.selectFrom('papers').select('courseId').where('id', '=', id).executeTakeFirst();
   const attempts = db.selectFrom('attempts').where('paperId', '=', id);
   if (before.length !== questions.length && (await attempts.select('id').limit(1).executeTakeFirst())) {
     throw conflict('paper_attempted', `questions: must stay at ${before.length} now that the paper has an attempt`);
@@ -36,7 +37,10 @@ export async function savePaper(write: Write, id: string, { questions, ...paper 
   await db.deleteFrom('questions').where('paperId', '=', id).execute();
   await db.insertInto('questions').values(rows).execute();
 
-  if (before.every((old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks)) return;
+  const sameKey = before.every(
+    (old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks,
+  );
+  if (sameKey && stored?.courseId === paper.courseId) return;
   const submitted = await attempts.select(['id', 'activity']).where('submittedAt', 'is not', null).execute();
   await markAttempts(write, id, submitted);
 }

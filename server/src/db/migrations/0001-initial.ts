@@ -10,7 +10,7 @@ create table classes (id text primary key, name text not null, "courseId" text n
 
 create table children (
   id text primary key, "firstName" text not null, nickname text not null, "yearLevel" integer not null,
-  track text not null, "studentTokenHash" text unique);
+  track text not null, "studentTokenHash" text unique, "marksStamp" text not null default '');
 
 create table memberships (
   "childId" ${CHILD}, "classId" text not null references classes (id), "joinedAt" bigint not null, "leftAt" bigint,

@@ -9,6 +9,7 @@ import { FEATURES } from './features';
 import { guardRoutes } from './http/credentials';
 import { refusalOfIssues, sendError } from './http/errors';
 import { publishOpenApi } from './http/openapi';
+import { limitPolls } from './http/poll-limit';
 import { notFound, tooSoon } from './http/refusal';
 import type { App } from './http/routes';
 import type { Services } from './services';
@@ -19,8 +20,7 @@ const COMPRESS_FROM_BYTES = 8_192;
 export async function buildApp(services: Services, logger: FastifyServerOptions['logger']): Promise<App> {
   const app = fastify({
     logger,
-    // An address can hold a mailed token, so requests are not logged.
-    disableRequestLogging: true,
+    return503OnClosing: false,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,
     trustProxy: (_address, hop) => hop < services.config.proxies,
@@ -46,6 +46,7 @@ export async function buildApp(services: Services, logger: FastifyServerOptions[
   });
 
   guardRoutes(app, services);
+  limitPolls(app, services.config.maxPolls);
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

@@ -4,18 +4,23 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { newSecret } from './secrets';
 
-export interface Config {
+export interface Storage {
+  dataDir: string;
+  databaseUrl: string | undefined;
+}
+
+export interface Config extends Storage {
   host: string;
   port: number;
   /** With no trailing slash. */
   publicUrl: string;
-  dataDir: string;
-  databaseUrl: string | undefined;
   courseKey: string;
   smtpUrl: string | undefined;
   mailFrom: string;
   /** How many reverse proxies stand in front, whose forwarded addresses are believed. */
   proxies: number;
+  /** How many polls may be open at once. */
+  maxPolls: number;
 }
 
 /** A fault that the person starting the server can mend; it is shown without a stack trace. */
@@ -23,6 +28,7 @@ export class StartupError extends Error {}
 
 const PORT = 'must be a whole number from 1 to 65535';
 const PROXIES = 'must be the number of proxies in front of the server, from 0 to 9';
+const POLLS = 'must be a whole number above 0';
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -43,6 +49,7 @@ const settings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address like smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   TRUST_PROXY: z.coerce.number(PROXIES).int(PROXIES).min(0, PROXIES).max(9, PROXIES).default(0),
+  MAX_POLLS: z.coerce.number(POLLS).int(POLLS).min(1, POLLS).default(10_000),
 });
 
 export const courseKeyFile = (dataDir: string): string => join(dataDir, 'course-key');
@@ -60,13 +67,22 @@ function prepareDataDir(dataDir: string, givenKey: string | undefined): string {
   }
 }
 
-export function loadConfig(env: NodeJS.ProcessEnv): Config {
+function readSettings(env: NodeJS.ProcessEnv): z.output<typeof settings> {
   const parsed = settings.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
   if (!parsed.success) {
     throw new StartupError(parsed.error.issues.map((issue) => `${issue.path.join()} ${issue.message}`).join('\n'));
   }
-  const { HOST, PORT, PUBLIC_URL, DATA_DIR, DATABASE_URL, COURSE_KEY, SMTP_URL, MAIL_FROM, TRUST_PROXY } = parsed.data;
-  const dataDir = resolve(DATA_DIR);
+  return parsed.data;
+}
+
+export function loadStorage(env: NodeJS.ProcessEnv): Storage {
+  const { DATA_DIR, DATABASE_URL } = readSettings(env);
+  return { dataDir: resolve(DATA_DIR), databaseUrl: DATABASE_URL };
+}
+
+export function loadConfig(env: NodeJS.ProcessEnv): Config {
+  const { HOST, PORT, PUBLIC_URL, COURSE_KEY, SMTP_URL, MAIL_FROM, TRUST_PROXY, MAX_POLLS } = readSettings(env);
+  const { dataDir, databaseUrl } = loadStorage(env);
   const courseKey = prepareDataDir(dataDir, COURSE_KEY);
   if (!settings.shape.COURSE_KEY.safeParse(courseKey).success) {
     throw new StartupError(`COURSE_KEY in ${courseKeyFile(dataDir)} is damaged: delete the file to get a new key`);
@@ -78,10 +94,11 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
     port: PORT,
     publicUrl: address.origin,
     dataDir,
-    databaseUrl: DATABASE_URL,
+    databaseUrl,
     courseKey,
     smtpUrl: SMTP_URL,
     mailFrom: MAIL_FROM ?? `Test Tracker <no-reply@${address.hostname}>`,
     proxies: TRUST_PROXY,
+    maxPolls: MAX_POLLS,
   };
 }

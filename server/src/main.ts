@@ -1,7 +1,9 @@
 import { program } from 'commander';
 import { version } from '../../package.json';
+import { backUp } from './backup/back-up';
+import { restore } from './backup/restore';
 import { serve } from './cli/serve';
-import { loadConfig, StartupError } from './config';
+import { loadConfig, loadStorage, StartupError } from './config';
 
 program.name('test-tracker').version(version).description('Selective School Test Tracker');
 
@@ -9,6 +11,19 @@ program
   .command('serve')
   .description('run the server; settings come from the environment')
   .action(async () => void (await serve(loadConfig(process.env))));
+
+program
+  .command('backup <file>')
+  .description('save the whole database to a new file; the server may be running')
+  .action(async (file: string) => console.log(`Saved ${await backUp(loadStorage(process.env), file)} rows to ${file}`));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty SQLite or PostgreSQL database')
+  .action(async (file: string) => console.log(`Restored ${await restore(loadStorage(process.env), file)} rows`));
+
+// Whatever this program writes holds children's records, and is for its own user alone.
+process.umask(0o077);
 
 try {
   await program.parseAsync();

@@ -13,7 +13,13 @@ export async function startServer(services: Services, logger: FastifyServerOptio
   const { config, store } = services;
   const app = await buildApp(services, logger);
   const stopJobs = startJobs(services, app.log);
+  // Node closes only the connections that are idle when closing begins, not those that finish afterwards.
+  let closingIdle: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    closingIdle = setInterval(() => app.server.closeIdleConnections(), 100);
+  });
   app.addHook('onClose', async () => {
+    clearInterval(closingIdle);
     await stopJobs();
     await store.close();
   });

@@ -49,7 +49,7 @@ export function startActivity(startedAt: number, questionCount: number): Activit
       idleFrom: startedAt + IDLE_AFTER,
       elapsedSeconds: 0,
       idleSeconds: 0,
-      stretches: [],
+      turns: [],
       currentIndex: 0,
       seconds: each(0),
     },

@@ -2,7 +2,7 @@ import type { AttemptState } from '../contract/common';
 import type { Live, LivePaper, LiveQuestion } from '../contract/live';
 import type { Activity } from './activity';
 import { paceOf, type Progress } from './pace';
-import { clockAt, type PaperClock } from './paper-clock';
+import { clockAt, stretchesOf, turnsOf, type PaperClock } from './paper-clock';
 import { iso } from './time';
 
 type TimeFigures = Pick<
@@ -12,7 +12,8 @@ type TimeFigures = Pick<
 export type LiveFigures = Omit<Live, 'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt'>;
 
 function timeFigures(clock: PaperClock, paper: LivePaper, progress: Progress): TimeFigures {
-  const { elapsedSeconds, idleSeconds, stretches } = clock;
+  const { elapsedSeconds, idleSeconds } = clock;
+  const stretches = stretchesOf(clock);
   const { pace, expectedSeconds } = paceOf(paper, progress, elapsedSeconds);
   return { elapsedSeconds, activeSeconds: elapsedSeconds - idleSeconds, idleSeconds, stretches, pace, expectedSeconds };
 }
@@ -56,11 +57,12 @@ export function liveFigures(activity: Activity, paper: LivePaper, state: Attempt
  */
 export function advanceLive<Figures extends LiveFigures>(live: Figures, now: number): Figures {
   if (live.state !== 'in_progress') return live;
-  const { elapsedSeconds, idleSeconds, stretches, currentIndex } = live;
+  const { elapsedSeconds, idleSeconds, currentIndex } = live;
+  const turns = turnsOf(live.stretches);
   const seconds = live.questions.map((question) => question.seconds);
   const zeroAt = Date.parse(live.clockZeroAt);
   const idleFrom = Date.parse(live.idleFrom);
-  const clock = clockAt({ zeroAt, idleFrom, elapsedSeconds, idleSeconds, stretches, currentIndex, seconds }, now);
+  const clock = clockAt({ zeroAt, idleFrom, elapsedSeconds, idleSeconds, turns, currentIndex, seconds }, now);
   const questions = live.questions.map((question, slot) =>
     question.seconds === clock.seconds[slot] ? question : { ...question, seconds: clock.seconds[slot] ?? 0 },
   );

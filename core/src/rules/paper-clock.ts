@@ -9,7 +9,8 @@ export interface PaperClock {
   idleFrom: number;
   elapsedSeconds: number;
   idleSeconds: number;
-  stretches: Stretch[];
+  /** The seconds at which work turned to idling, then back, and so on. The clock starts working. */
+  turns: number[];
   currentIndex: number;
   /** Per question, in order. */
   seconds: number[];
@@ -18,12 +19,20 @@ export interface PaperClock {
 export const secondOnClock = (zeroAt: number, instant: number): number =>
   Math.max(0, Math.floor((instant - zeroAt) / SECOND));
 
-function extend(stretches: Stretch[], kind: Stretch['kind'], from: number, to: number): void {
-  if (to <= from) return;
-  const last = stretches.at(-1);
-  if (last?.kind === kind) stretches[stretches.length - 1] = { kind, from: last.from, to };
-  else stretches.push({ kind, from, to });
+const kindAfter = (turnCount: number): Stretch['kind'] => (turnCount % 2 === 0 ? 'working' : 'idle');
+
+function extend(turns: number[], kind: Stretch['kind'], from: number, to: number): void {
+  if (to > from && kindAfter(turns.length) !== kind) turns.push(from);
 }
+
+export function stretchesOf({ turns, elapsedSeconds }: PaperClock): Stretch[] {
+  return [0, ...turns]
+    .map((from, position) => ({ kind: kindAfter(position), from, to: turns[position] ?? elapsedSeconds }))
+    .filter(({ from, to }) => to > from);
+}
+
+export const turnsOf = (stretches: readonly Stretch[]): number[] =>
+  stretches.filter(({ kind, from }) => from > 0 || kind === 'idle').map(({ from }) => from);
 
 /**
  * Lets time pass, with no event, until `instant`. It changes `clock` in place, so that folding a long
@@ -34,8 +43,8 @@ export function runClock(clock: PaperClock, instant: number): void {
   const to = secondOnClock(clock.zeroAt, instant);
   if (to <= from) return;
   const turn = Math.min(to, Math.max(from, secondOnClock(clock.zeroAt, clock.idleFrom)));
-  extend(clock.stretches, 'working', from, turn);
-  extend(clock.stretches, 'idle', turn, to);
+  extend(clock.turns, 'working', from, turn);
+  extend(clock.turns, 'idle', turn, to);
   clock.elapsedSeconds = to;
   clock.idleSeconds += to - turn;
   const current = clock.currentIndex - 1;
@@ -43,7 +52,7 @@ export function runClock(clock: PaperClock, instant: number): void {
 }
 
 export function clockAt(clock: PaperClock, instant: number): PaperClock {
-  const later = { ...clock, stretches: [...clock.stretches], seconds: [...clock.seconds] };
+  const later = { ...clock, turns: [...clock.turns], seconds: [...clock.seconds] };
   runClock(later, instant);
   return later;
 }

@@ -24,6 +24,6 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
     seen.add(questionIndex);
     return { attemptId, questionIndex, score: toHundredths(score), feedbackMd };
   });
-  await upsert(db, 'writingMarks', rows, { key: ['attemptId', 'questionIndex'] });
+  await upsert(db, 'writingMarks', rows);
   await markAndReport(write, attempt, await findById(db, 'papers', attempt.paperId));
 }

@@ -31,7 +31,7 @@ async function saveMemberships({ db, now }: Write, children: readonly Enrolment[
     }
   }
   const rows = [...left.map((spell) => ({ ...spell, leftAt: now })), ...joined];
-  await upsert(db, 'memberships', rows, { key: ['childId', 'classId', 'joinedAt'] });
+  await upsert(db, 'memberships', rows);
 }
 
 /** Creates or updates children with distinct ids, all or none. Each leaves any class that is not listed. */

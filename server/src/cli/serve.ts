@@ -7,6 +7,7 @@ import { openServices } from '../services';
 export async function serve(config: Config): Promise<App> {
   // The bundle stands in the build's output folder, beside the pages.
   const services = await openServices(config, systemClock, import.meta.dirname);
+  // Below "warn" Fastify logs each address, and an address can hold a mailed token.
   const app = await startServer(services, { level: 'warn' });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
   console.log(`Test Tracker is running at ${config.publicUrl}`);

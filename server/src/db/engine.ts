@@ -3,9 +3,13 @@ import type { Db } from './tables';
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   db: Db;
+  /** Never queues behind reads, so that intake keeps priority under load. */
+  writer: Db;
   /** Makes this transaction the only writer, across servers, until it ends. */
   lockWrites(transaction: Db): Promise<void>;
   /** Tells other servers, if the transaction commits, that these attempts changed. */
   announce(transaction: Db, attemptIds: string[]): Promise<void>;
+  /** Reads the database as it stood at one moment, while writes go on. */
+  readSnapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }

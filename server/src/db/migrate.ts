@@ -8,11 +8,15 @@ const MIGRATIONS = [initial];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
+export async function storedFormat(db: Db): Promise<number> {
+  const { rows } = await sql<{ version: number | null }>`select max(version) as version from migrations`.execute(db);
+  return rows[0]?.version ?? 0;
+}
+
 /** Runs inside a write, whose lock lets two servers start at once and whose rollback undoes a half-made change. */
 export async function migrate(db: Db): Promise<void> {
   await sql`create table if not exists migrations (version integer primary key)`.execute(db);
-  const { rows } = await sql<{ version: number | null }>`select max(version) as version from migrations`.execute(db);
-  const stored = rows[0]?.version ?? 0;
+  const stored = await storedFormat(db);
   if (stored > FORMAT_VERSION) {
     throw new StartupError(
       `The database has format ${stored}, from a newer release; this one reads up to format ${FORMAT_VERSION}. ` +

@@ -4,12 +4,14 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { chunks } from './chunks';
 import type { Engine } from './engine';
-import type { Tables } from './tables';
+import type { Db, Tables } from './tables';
 
 const CHANNEL = 'attempt_changed';
 const WRITE_LOCK = 7_414_220;
 /** A notification holds 8,000 bytes, and an id at most 64. */
 const IDS_PER_NOTIFICATION = 100;
+
+const TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -42,10 +44,16 @@ function listen(options: pg.ClientConfig, onPayload: (payload: string) => void):
   };
 }
 
-export function openPostgres(connectionString: string, onChange: (attemptIds: string[]) => void): Engine {
-  const options = { connectionString, types, connectionTimeoutMillis: 5 * SECOND, keepAlive: true };
+function openPool(options: pg.PoolConfig): Db {
   const pool = new pg.Pool(options).on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function openPostgres(connectionString: string, onChange: (attemptIds: string[]) => void): Engine {
+  const options = { connectionString, types, ...TIMEOUTS };
+  const db = openPool({ ...options, query_timeout: 15 * SECOND });
+  // A server that freezes in a write would otherwise keep the lock from the others for ever.
+  const writer = openPool({ ...options, max: 1, idle_in_transaction_session_timeout: 60 * SECOND });
   const thisServer = randomUUID();
   const stopListening = listen(options, (payload) => {
     const [sender, ...attemptIds] = payload.split(' ');
@@ -53,6 +61,8 @@ export function openPostgres(connectionString: string, onChange: (attemptIds: st
   });
   return {
     db,
+    writer,
+    readSnapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
     async lockWrites(transaction) {
       await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(transaction);
     },
@@ -62,7 +72,7 @@ export function openPostgres(connectionString: string, onChange: (attemptIds: st
       }
     },
     async close() {
-      await Promise.all([stopListening(), db.destroy()]);
+      await Promise.all([stopListening(), db.destroy(), writer.destroy()]);
     },
   };
 }

@@ -7,8 +7,8 @@ import type { Tables } from './tables';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tracker.sqlite');
 
-export function openSqlite(dataDir: string): Engine {
-  const connection = new Database(sqliteFile(dataDir));
+export function openSqlite(file: string): Engine {
+  const connection = new Database(file);
   connection.pragma('journal_mode = WAL');
   // An acknowledged event must outlive a power cut, not only a crash.
   connection.pragma('synchronous = FULL');
@@ -30,5 +30,13 @@ export function openSqlite(dataDir: string): Engine {
   } as SqliteDatabase;
 
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
-  return { db, lockWrites: async () => {}, announce: async () => {}, close: () => db.destroy() };
+  return {
+    db,
+    writer: db,
+    lockWrites: async () => {},
+    announce: async () => {},
+    // In WAL mode every transaction reads from one snapshot.
+    readSnapshot: (read) => db.transaction().execute(read),
+    close: async () => void connection.close(),
+  };
 }

@@ -1,11 +1,9 @@
 import { EventEmitter } from 'node:events';
 import pLimit from 'p-limit';
 import type { Clock } from '../clock';
-import { StartupError, type Config } from '../config';
-import type { Engine } from './engine';
+import { type Storage } from '../config';
 import { migrate } from './migrate';
-import { openPostgres } from './postgres';
-import { openSqlite } from './sqlite';
+import { openEngine, unopenable } from './open-engine';
 import type { Db } from './tables';
 
 /** What an action is given. Its queries must use this `db`: on SQLite the store's own would wait for ever. */
@@ -29,22 +27,22 @@ export interface Store {
   close(): Promise<void>;
 }
 
-function createStore(config: Pick<Config, 'databaseUrl' | 'dataDir'>, clock: Clock): Store {
+function createStore(storage: Storage, clock: Clock): Store {
   const changes = new EventEmitter().setMaxListeners(0);
   // The prefix keeps an attempt named "error" or "newListener" from meaning anything to the emitter.
   const eventOf = (attemptId: string): string => `/${attemptId}`;
   const wake = (attemptIds: Iterable<string>): void => {
     for (const attemptId of attemptIds) changes.emit(eventOf(attemptId));
   };
-  const engine: Engine = config.databaseUrl ? openPostgres(config.databaseUrl, wake) : openSqlite(config.dataDir);
-  // Waiting here, not on the database's lock, leaves the pool's connections free for reads.
+  const engine = openEngine(storage, wake);
+  // Waiting here, not for the one writing connection, means that a long write times no other out.
   const inTurn = pLimit(1);
   return {
     db: engine.db,
     async write(action) {
       const changedAttempts = new Set<string>();
       const result = await inTurn(() =>
-        engine.db.transaction().execute(async (db) => {
+        engine.writer.transaction().execute(async (db) => {
           await engine.lockWrites(db);
           const outcome = await action({ db, now: clock(), changedAttempts });
           await engine.announce(db, [...changedAttempts]);
@@ -62,17 +60,14 @@ function createStore(config: Pick<Config, 'databaseUrl' | 'dataDir'>, clock: Clo
   };
 }
 
-export async function openStore(config: Pick<Config, 'databaseUrl' | 'dataDir'>, clock: Clock): Promise<Store> {
+export async function openStore(storage: Storage, clock: Clock): Promise<Store> {
   let store: Store | undefined;
   try {
-    store = createStore(config, clock);
+    store = createStore(storage, clock);
     await store.write(({ db }) => migrate(db));
     return store;
   } catch (error) {
     await store?.close();
-    if (error instanceof StartupError) throw error;
-    const { message, code } = error as NodeJS.ErrnoException;
-    const setting = config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
-    throw new StartupError(`The database at ${setting} cannot be opened: ${message || code}`);
+    throw unopenable(storage, error);
   }
 }

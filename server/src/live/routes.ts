@@ -15,7 +15,7 @@ export const liveRoutes: Routes = (app, services) => {
   app.get(
     '/attempts/:id/live',
     {
-      config: { caller: 'parent' },
+      config: { caller: 'parent', isPoll: true },
       compress: false,
       schema: {
         summary: 'An attempt as it stands; with `after`, held until it passes that revision or for two seconds',
@@ -36,7 +36,7 @@ export const liveRoutes: Routes = (app, services) => {
   app.get(
     '/sittings',
     {
-      config: { caller: 'parent' },
+      config: { caller: 'parent', isPoll: true },
       schema: { summary: 'The papers that linked children are sitting now', response: { 200: sittingsReply } },
     },
     async ({ parentId }) => {

@@ -6,7 +6,7 @@ export const noticeRoutes: Routes = (app, { store, clock }) => {
   app.get(
     '/notifications',
     {
-      config: { caller: 'parent' },
+      config: { caller: 'parent', isPoll: true },
       schema: {
         summary: 'Up to 100 notices after a cursor, or the latest 100',
         querystring: noticesQuery,

@@ -28,7 +28,7 @@ export const reminderRoutes: Routes = (app, { store, access, clock }) => {
     app.get(
       `/${caller}/attempts/:id/reminders`,
       {
-        config: { caller },
+        config: { caller, isPoll: true },
         schema: { summary: 'Reminders not yet shown', params: idParams, response: { 200: waitingRemindersReply } },
       },
       async ({ params, studentId }) => {

@@ -1,0 +1,77 @@
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { loadStorage } from '../config';
+import { openStore } from '../db/store';
+import { TABLE_KEYS } from '../db/table-keys';
+import { runCommand } from '../testing/commands';
+import { openFullCollege } from '../testing/full-college';
+import { emptyServerEnv, scratchDir } from '../testing/server';
+import { dumpTables } from '../testing/tables';
+
+const envOf = ({ config }) => ({ DATA_DIR: config.dataDir, DATABASE_URL: config.databaseUrl });
+
+async function tablesAt(env) {
+  const store = await openStore(loadStorage(env), Date.now);
+  return dumpTables(store.db).finally(() => store.close());
+}
+
+it('carries every table of a running server to SQLite, and from there to this engine', async () => {
+  const { college, parent } = await openFullCollege();
+  await college.record('open', ...Array(1000).fill({ type: 'active' }));
+  const { store } = college.server.services;
+  const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
+  await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());
+  await expect.poll(async () => (await dumpTables(store.db)).mails).toHaveLength(1);
+  const original = await dumpTables(store.db);
+  expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual([]);
+  const tables = (await store.db.introspection.getTables()).map(({ name }) => name);
+  expect(tables.sort()).toEqual([...Object.keys(TABLE_KEYS), 'migrations'].sort());
+
+  let source = envOf(college.server);
+  for (const target of [{ DATA_DIR: join(scratchDir(), 'new') }, await emptyServerEnv()]) {
+    const folder = scratchDir();
+    const file = join(folder, 'college.backup');
+    expect(await runCommand(source, 'backup', file)).toMatchObject({ code: 0 });
+    expect([readdirSync(folder), statSync(file).mode & 0o777]).toEqual([['college.backup'], 0o600]);
+    expect(await runCommand(target, 'restore', file)).toMatchObject({ code: 0 });
+    expect(await tablesAt(target)).toEqual(original);
+    source = target;
+  }
+});
+
+it('refuses whatever would lose data or pass off nothing as a backup', async () => {
+  const { college } = await openFullCollege();
+  const live = envOf(college.server);
+  const empty = await emptyServerEnv();
+  const folder = scratchDir();
+  const [file, cut, text, blank] = ['whole', 'cut', 'text', 'blank'].map((name) => join(folder, name));
+  await runCommand(live, 'backup', file);
+  writeFileSync(cut, readFileSync(file).subarray(0, statSync(file).size / 2));
+  writeFileSync(text, 'Not a backup. '.repeat(100));
+  writeFileSync(blank, '');
+
+  const refusals = [
+    [live, 'backup', file, 'already exists'],
+    [{ DATA_DIR: scratchDir() }, 'backup', `${file}2`, 'no database in DATA_DIR'],
+    [live, 'restore', file, 'not empty'],
+    ...[cut, text, blank, `${file}3`].map((bad) => [empty, 'restore', bad, 'cannot be restored']),
+  ];
+  for (const [env, command, path, cause] of refusals) {
+    expect(await runCommand(env, command, path)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+  }
+  expect(Object.values(await tablesAt(empty)).flat()).toEqual([]);
+});
+
+it('refuses a database from a newer release, and leaves it unchanged', async () => {
+  const { college } = await openFullCollege();
+  const { store } = college.server.services;
+  await store.write(({ db }) => sql`insert into migrations values (99)`.execute(db));
+  const before = { ...(await dumpTables(store.db)), mails: undefined };
+  expect(await runCommand(envOf(college.server), 'serve')).toEqual({
+    code: 1,
+    output: expect.stringContaining('newer release'),
+  });
+  expect({ ...(await dumpTables(store.db)), mails: undefined }).toEqual(before);
+});

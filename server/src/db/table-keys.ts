@@ -1,0 +1,26 @@
+import type { Tables } from './tables';
+
+/** Each table's primary key. A table comes after those that it refers to, which is the order a restore needs. */
+export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = {
+  terms: ['id'],
+  courses: ['id'],
+  classes: ['id'],
+  children: ['id'],
+  memberships: ['childId', 'classId', 'joinedAt'],
+  papers: ['id'],
+  questions: ['id'],
+  images: ['id'],
+  assignments: ['id'],
+  attempts: ['id'],
+  events: ['attemptId', 'seq'],
+  writingMarks: ['attemptId', 'questionIndex'],
+  parents: ['id'],
+  tokens: ['hash'],
+  links: ['parentId', 'childId'],
+  linkCodes: ['hash'],
+  reminders: ['id'],
+  notices: ['id'],
+  mails: ['id'],
+  throttles: ['id'],
+  deletionRequests: ['id'],
+};

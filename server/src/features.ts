@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes';
 import { attemptRoutes } from './attempts/routes';
 import { childRoutes } from './children/routes';
 import { collegeRoutes } from './college/routes';
+import { homeworkRoutes } from './homework/routes';
 import type { Routes } from './http/routes';
 import { imageRoutes } from './images/routes';
 import { leaderboardRoutes } from './leaderboard/routes';
@@ -19,6 +20,7 @@ export const FEATURES: Routes[] = [
   attemptRoutes,
   childRoutes,
   collegeRoutes,
+  homeworkRoutes,
   imageRoutes,
   leaderboardRoutes,
   liveRoutes,

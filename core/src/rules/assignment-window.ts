@@ -1,13 +1,10 @@
 import type { PaperKind } from '../contract/common';
 import { addDays, mondayOf } from './days';
+import type { AssignmentWindow } from './opening-hours';
 import { endOfSydneyDay, sydneyInstant } from './sydney';
 import { SECOND } from './time';
 
-export interface AssignmentWindow {
-  opensAt: number | null;
-  /** The last second that is still in time. */
-  closesAt: number | null;
-}
+export { hasClosed, hasOpened, isOpen, type AssignmentWindow } from './opening-hours';
 
 export interface ChallengeWeek {
   opensAt: number;
@@ -37,9 +34,3 @@ export function assignmentWindow(
     closesAt: assignment.closesAt ?? week?.closesAt ?? null,
   };
 }
-
-export const hasOpened = ({ opensAt }: AssignmentWindow, now: number): boolean => opensAt === null || now >= opensAt;
-export const hasClosed = ({ closesAt }: AssignmentWindow, now: number): boolean =>
-  closesAt !== null && now >= closesAt + SECOND;
-export const isOpen = (window: AssignmentWindow, now: number): boolean =>
-  hasOpened(window, now) && !hasClosed(window, now);

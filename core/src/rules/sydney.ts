@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
+import type { UtcOffset } from '../contract/homework';
 import { addDays, utcDay } from './days';
-import { HOUR } from './time';
+import { HOUR, iso, MINUTE } from './time';
 
 // Not for the phone: dayjs's timezone plugin is unreliable on Hermes, so replies carry instants and plain days.
 dayjs.extend(utc);
@@ -26,4 +27,27 @@ export const endOfSydneyDay = (day: string): number => sydneyInstant(addDays(day
 export function sydneyDay(instant: number): string {
   const latest = utcDay(instant + LARGEST_OFFSET);
   return instant >= sydneyInstant(latest) ? latest : addDays(latest, -1);
+}
+
+const offsetAtMidnight = (day: string): number => Date.parse(day) - sydneyInstant(day);
+
+const offsetsByYear = new LRUCache<number, UtcOffset[]>({
+  max: 250,
+  memoMethod(year) {
+    let day = `${year}-01-01`;
+    const offsets = [{ from: iso(Date.parse(day)), minutes: offsetAtMidnight(day) / MINUTE }];
+    for (; day.startsWith(String(year)); day = addDays(day, 1)) {
+      const [before, after] = [offsetAtMidnight(day), offsetAtMidnight(addDays(day, 1))];
+      // Clocks change at 2 am standard time, in both directions.
+      const from = Date.parse(day) + 2 * HOUR - Math.min(before, after);
+      if (before !== after) offsets.push({ from: iso(from), minutes: after / MINUTE });
+    }
+    return offsets;
+  },
+});
+
+/** Sydney's offsets, ascending, through each year that holds one of `moments`: what `wallClock` needs on a phone. */
+export function sydneyOffsets(moments: readonly number[]): UtcOffset[] {
+  const years = new Set(moments.map((moment) => new Date(moment).getUTCFullYear()));
+  return [...years].sort((a, b) => a - b).flatMap((year) => offsetsByYear.memo(year));
 }

@@ -2,13 +2,14 @@ import { childrenReply, linkBody, linkReply } from '@tracker/core/contract/child
 import { idParams } from '@tracker/core/contract/common';
 import { childBody, linkCodeReply, studentLinkReply } from '@tracker/core/contract/course';
 import { PER_NETWORK } from '../accounts/throttle';
+import { withOutstanding } from '../homework/outstanding';
 import { putRoute } from '../http/put-route';
 import type { Routes } from '../http/routes';
 import { issueLinkCode, redeemLinkCode } from './link-codes';
 import { saveChildren } from './save-children';
 import { issueStudentLink } from './student-link';
 
-export const childRoutes: Routes = (app, { store, access, config }) => {
+export const childRoutes: Routes = (app, { store, access, config, clock }) => {
   putRoute(app, store, { url: '/course/children/:id', summary: 'Save a child', body: childBody }, (write, id, body) =>
     saveChildren(write, [{ id, ...body }]),
   );
@@ -43,7 +44,7 @@ export const childRoutes: Routes = (app, { store, access, config }) => {
     '/children',
     { config: { caller: 'parent' }, schema: { summary: 'The linked children', response: { 200: childrenReply } } },
     async ({ parentId }) => ({
-      children: (await access.children(parentId)).map((child) => ({ ...child, outstanding: 0 })),
+      children: await withOutstanding(store.db, await access.children(parentId), clock()),
     }),
   );
 

@@ -42,6 +42,7 @@ create table attempts (
   activity text not null);
 create index attempts_by_child on attempts ("childId", "submittedAt", "isFirst", "paperId", score);
 create index attempts_by_paper on attempts ("paperId", "childId");
+create index attempts_by_assignment on attempts ("childId", "assignmentId", "submittedAt");
 create index attempts_by_state on attempts (state, "hasStalled", "lastWorkAt");
 
 create table events (

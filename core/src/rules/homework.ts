@@ -1,0 +1,74 @@
+import type { AttemptState } from '../contract/common';
+import type { HomeworkStatus } from '../contract/homework';
+import { isFinished } from './activity';
+import { hasClosed, hasOpened, type AssignmentWindow } from './opening-hours';
+import type { TermDays } from './terms';
+
+// The server and the phone both run these, so a cached task changes on time with no network.
+
+export interface TaskFacts extends AssignmentWindow {
+  /** The first instant after the due day. */
+  dueAt: number;
+  /** When the task becomes part of an earlier term. */
+  lapsesAt: number | null;
+  /** Of the attempt that counts. */
+  attemptState: AttemptState | null;
+}
+
+export function statusAt({ attemptState, dueAt }: TaskFacts, now: number): HomeworkStatus {
+  if (attemptState !== null && isFinished(attemptState)) return 'done';
+  if (now >= dueAt) return 'overdue';
+  return attemptState === 'in_progress' ? 'in_progress' : 'to_do';
+}
+
+/** Work that the child is doing, or could and should start now. */
+export function isOutstanding(task: TaskFacts, now: number): boolean {
+  if (task.attemptState === 'in_progress') return true;
+  if (statusAt(task, now) === 'done') return false;
+  return hasOpened(task, now) && !hasClosed(task, now) && (task.lapsesAt === null || now < task.lapsesAt);
+}
+
+export interface TaskAttempt {
+  id: string;
+  /** As `stateAt` gives it. */
+  state: AttemptState;
+  startedAt: number;
+  submittedAt: number | null;
+}
+
+export const bySubmission = (a: TaskAttempt, b: TaskAttempt): number =>
+  (a.submittedAt ?? 0) - (b.submittedAt ?? 0) || (a.id < b.id ? -1 : 1);
+
+/** The first finished attempt, or else the latest open one. An abandoned attempt counts as none. */
+export function attemptThatCounts<Attempt extends TaskAttempt>(attempts: readonly Attempt[]): Attempt | undefined {
+  return (
+    attempts.filter(({ state }) => isFinished(state)).sort(bySubmission)[0] ??
+    attempts
+      .filter(({ state }) => state === 'in_progress')
+      .sort((a, b) => b.startedAt - a.startedAt || bySubmission(a, b))[0]
+  );
+}
+
+export interface Spell {
+  joinedAt: number;
+  leftAt: number | null;
+}
+
+/** Whether a class's work was asked of a child during this spell in it: not if it was set and past due beforehand. */
+export function wasSetDuring({ joinedAt, leftAt }: Spell, work: { createdAt: number; dueAt: number }): boolean {
+  if (work.createdAt < joinedAt && work.dueAt <= joinedAt) return false;
+  return leftAt === null || (work.createdAt <= leftAt && work.dueAt <= leftAt);
+}
+
+/**
+ * The position of the term that a due day is filed under. Holiday work goes with the term that follows, so
+ * that it is not folded away the morning after it was due; past the last term that is `ascending.length`.
+ */
+export function termSlotOf(ascending: readonly TermDays[], dueDate: string): number {
+  const slot = ascending.findIndex((term) => dueDate <= term.endsOn);
+  return slot === -1 ? ascending.length : slot;
+}
+
+/** The first day on which work due on `dueDate` is from an earlier term; null until a later term is set. */
+export const lapseDayOf = (ascending: readonly TermDays[], dueDate: string): string | null =>
+  ascending[termSlotOf(ascending, dueDate) + 1]?.startsOn ?? null;

@@ -9,6 +9,7 @@ import { leaderboardRoutes } from './leaderboard/routes';
 import { liveRoutes } from './live/routes';
 import { noticeRoutes } from './notices/routes';
 import { paperRoutes } from './papers/routes';
+import { progressRoutes } from './progress/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
 import { settingsRoutes } from './settings/routes';
@@ -26,6 +27,7 @@ export const FEATURES: Routes[] = [
   liveRoutes,
   noticeRoutes,
   paperRoutes,
+  progressRoutes,
   reminderRoutes,
   reportRoutes,
   settingsRoutes,

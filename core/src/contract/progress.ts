@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { day, id, subject } from './common';
+import { attemptSummary, reportReply } from './report';
+
+export const progressQuery = z.object({
+  subject: subject.optional(),
+  term: id.optional().describe('Without it, all time, holidays included.'),
+});
+
+const trend = z.enum(['up', 'down', 'flat']);
+
+const progressAttempt = attemptSummary.extend({
+  ...reportReply.pick({ activeSeconds: true, idleSeconds: true, allowedSeconds: true }).shape,
+  termId: z.string().nullable().describe('Null for work submitted in the holidays.'),
+});
+
+export const progressReply = z.object({
+  terms: z
+    .array(z.object({ id: z.string(), label: z.string(), startsOn: day, endsOn: day }))
+    .describe('Those that have begun, newest first.'),
+  currentTermId: z.string().nullable().describe('In the holidays, the term just ended.'),
+  markedCount: z.number(),
+  passedCount: z.number(),
+  average: z.number().nullable().describe('A percent; null with nothing marked.'),
+  passRate: z.number().nullable().describe('A percent; null with nothing marked.'),
+  trend: trend.nullable().describe('Null with fewer than six marked attempts.'),
+  attempts: z.array(progressAttempt).describe('In order of submission, with those that await marking.'),
+});
+
+export type ProgressQuery = z.infer<typeof progressQuery>;
+export type Trend = z.infer<typeof trend>;
+export type ProgressAttempt = z.infer<typeof progressAttempt>;
+export type Progress = z.infer<typeof progressReply>;

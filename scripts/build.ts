@@ -48,6 +48,18 @@ async function buildServer(): Promise<void> {
   });
 }
 
+async function buildStudentPage(): Promise<void> {
+  await build({
+    entryPoints: ['student/src/main.ts', 'student/src/page.css'],
+    outdir: 'dist/sit/assets',
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    target: 'es2022',
+  });
+  cpSync('student/src/index.html', 'dist/sit/index.html');
+}
+
 function compressAssets(): void {
   for (const file of filesIn(WEB_APP).filter((name) => /\.(js|css|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
@@ -56,5 +68,6 @@ function compressAssets(): void {
 
 rmSync('dist', { recursive: true, force: true });
 await buildServer();
+await buildStudentPage();
 buildWebApp();
 compressAssets();

@@ -14,6 +14,7 @@ import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
 import { settingsRoutes } from './settings/routes';
 import { siteRoutes } from './site/routes';
+import { studentRoutes } from './student/routes';
 import { webAppRoutes } from './web-app/routes';
 
 export const FEATURES: Routes[] = [
@@ -32,5 +33,6 @@ export const FEATURES: Routes[] = [
   reportRoutes,
   settingsRoutes,
   siteRoutes,
+  studentRoutes,
   webAppRoutes,
 ];

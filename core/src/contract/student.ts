@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { assignmentType, choiceKey, day, id, instant, paperKind, subject } from './common';
+import { LIMITS } from './limits';
+import { waitingRemindersReply } from './reminders';
+
+// Nothing here holds a key, an explanation or a mark, and a reply keeps only the fields that its schema names.
+
+const studentPaper = z.object({
+  title: z.string(),
+  subject,
+  kind: paperKind,
+  questionCount: z.number(),
+  allowedSeconds: z.number(),
+});
+
+const workItem = z.object({
+  paper: studentPaper,
+  assignmentId: z.string().nullable(),
+  type: assignmentType.nullable(),
+  dueDate: day.nullable(),
+  attemptId: z.string().nullable().describe('An unfinished attempt to carry on with.'),
+  done: z.boolean().describe('Whether the assignment has been submitted before.'),
+});
+
+export const workReply = z.object({
+  child: z.object({ id: z.string(), firstName: z.string() }),
+  today: day,
+  work: z.array(workItem),
+});
+
+export const startBody = z.object({ assignmentId: id });
+export const startReply = z.object({ attemptId: z.string() });
+
+const sheetAnswer = z.object({
+  chosenKey: choiceKey.nullable(),
+  writtenText: z.string(),
+  flagged: z.boolean(),
+  answeredAt: instant.nullable().describe('The time that the standing answer was sent with.'),
+});
+
+const sheetProgress = z.object({
+  serverNow: instant,
+  clockZeroAt: instant.describe("When the paper's clock read zero, if the child works now."),
+  lastSeq: z.number(),
+});
+
+export const sheetReply = sheetProgress.extend({
+  paper: studentPaper,
+  submitted: z.boolean(),
+  lastSentAt: instant.nullable().describe('The time that event `lastSeq` was sent with.'),
+  currentIndex: z.number().describe('0 until the first question is opened.'),
+  answers: z.array(sheetAnswer),
+});
+
+export const pulseReply = sheetProgress.extend(waitingRemindersReply.shape);
+
+export const studentQuestionParams = z.object({
+  id,
+  index: z.coerce.number().int().min(1).max(LIMITS.questionsPerPaper),
+});
+export const studentQuestionReply = z.object({
+  stemHtml: z.string(),
+  choices: z.array(z.object({ key: choiceKey, html: z.string() })).describe('Empty for writing.'),
+});
+
+export type StudentPaper = z.infer<typeof studentPaper>;
+export type WorkItem = z.infer<typeof workItem>;
+export type WorkReply = z.infer<typeof workReply>;
+export type StartReply = z.infer<typeof startReply>;
+export type SheetAnswer = z.infer<typeof sheetAnswer>;
+export type Sheet = z.infer<typeof sheetReply>;
+export type Pulse = z.infer<typeof pulseReply>;
+export type StudentQuestion = z.infer<typeof studentQuestionReply>;

@@ -1,0 +1,41 @@
+type Child = Node | string | false | null;
+
+/** Strings become text nodes, so nothing that a person typed is ever read as markup. */
+export function element<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  properties: Partial<HTMLElementTagNameMap[Tag]>,
+  ...children: Child[]
+): HTMLElementTagNameMap[Tag] {
+  const made = Object.assign(document.createElement(tag), properties);
+  made.append(...children.filter((child) => child !== false && child !== null));
+  return made;
+}
+
+export const button = (label: string, className: string, onclick: () => void): HTMLButtonElement =>
+  element('button', { type: 'button', className, onclick }, label);
+
+/** Rewriting the same words would make a screen reader say them again. */
+export function setText(node: Node, text: string): void {
+  if (node.textContent !== text) node.textContent = text;
+}
+
+export function showScreen(title: string, screen: HTMLElement): void {
+  document.title = `${title} – Test Tracker`;
+  document.body.replaceChildren(screen);
+}
+
+/** One card in the middle of the page. */
+export function showMessage(title: string, text: string, ...actions: Child[]): void {
+  const heading = element('h1', { tabIndex: -1 }, title);
+  const card = element('div', { className: 'card message' }, heading, element('p', {}, text), ...actions);
+  showScreen(
+    title,
+    element('main', { className: 'narrow' }, element('p', { className: 'brand' }, 'Test Tracker'), card),
+  );
+  heading.focus();
+}
+
+export function every(milliseconds: number, signal: AbortSignal, run: () => void): void {
+  const timer = setInterval(run, milliseconds);
+  signal.addEventListener('abort', () => clearInterval(timer));
+}

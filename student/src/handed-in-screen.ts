@@ -1,0 +1,31 @@
+import { button, element, showMessage } from './dom';
+import { signOut } from './link';
+import type { Sitting } from './saving/sitting';
+import { counted } from './words';
+
+function wordsFor({ sheet, saveState, answersRefused }: Sitting): [title: string, text: string] {
+  if (sheet.submitted) {
+    const missed = `${counted(answersRefused, 'change')} made on this screen could not be counted. Please tell your teacher.`;
+    return ['Paper submitted', answersRefused > 0 ? missed : `Well done. “${sheet.paper.title}” has been handed in.`];
+  }
+  if (saveState === 'saving') return ['Handing in…', 'This only takes a moment.'];
+  if (saveState === 'refused') return ['Not handed in yet', 'Your answers are kept here. Please tell your teacher.'];
+  return [
+    'Not handed in yet',
+    'There is no connection. Keep this page open, and your paper will be sent when it is back.',
+  ];
+}
+
+/** Says "submitted" only once the server has said so. */
+export function showHandedIn(sitting: Sitting, signal: AbortSignal): void {
+  let shown = '';
+  const update = (): void => {
+    const [title, text] = wordsFor(sitting);
+    if (text === shown) return;
+    shown = text;
+    const back = element('a', { className: 'button', href: '#' }, 'Back to your papers');
+    showMessage(title, text, ...(sitting.sheet.submitted ? [back, button('Sign out', 'secondary', signOut)] : []));
+  };
+  sitting.addEventListener('change', update, { signal });
+  update();
+}

@@ -1,0 +1,38 @@
+import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
+import { MINUTE } from '@tracker/core/rules/time';
+
+// Computers are shared, so a child's token lives in this tab alone, leaves the address bar at once, and lapses.
+
+const TOKEN = 'sit.token';
+const TOUCHED_AT = 'sit.touchedAt';
+
+export const addressPart = (name: 'token' | 'paper'): string | undefined =>
+  new RegExp(`^#${name}=([\\w.-]+)`).exec(location.hash)?.[1];
+
+const touch = (): void => sessionStorage.setItem(TOUCHED_AT, String(Date.now()));
+const hasLapsed = (): boolean => Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
+
+export const forgetToken = (): void => sessionStorage.removeItem(TOKEN);
+
+export function takeToken(): string | null {
+  const given = addressPart('token');
+  if (given) {
+    sessionStorage.setItem(TOKEN, given);
+    touch();
+    history.replaceState(null, '', location.pathname);
+  }
+  if (hasLapsed()) forgetToken();
+  return sessionStorage.getItem(TOKEN);
+}
+
+export function signOut(): void {
+  forgetToken();
+  location.replace(location.pathname);
+}
+
+export function signOutWhenUnattended(): void {
+  for (const type of ['pointerdown', 'keydown', 'wheel']) {
+    addEventListener(type, () => (hasLapsed() ? signOut() : touch()), { capture: true, passive: true });
+  }
+  setInterval(() => hasLapsed() && signOut(), MINUTE);
+}

@@ -1,0 +1,107 @@
+import { clockText, SECOND } from '@tracker/core/rules/time';
+import type { Api } from '../api';
+import { button, element, every, setText, showScreen } from '../dom';
+import type { SaveState, Sitting } from '../saving/sitting';
+import { confirmSubmit } from './confirm-submit';
+import { questionCard, type QuestionCard } from './question-card';
+import { questionGrid } from './question-grid';
+import { createQuestionLoader } from './question-loader';
+import { reminderStrip } from './reminder-strip';
+import { watchPresence } from './watch-presence';
+
+const PULSE_EVERY = 2 * SECOND;
+const TICK_EVERY = SECOND / 4;
+
+const SAVE_WARNINGS: Partial<Record<SaveState, string>> = {
+  offline: 'No connection. Keep going: your answers are kept here and will be sent when it is back.',
+  offline_unkept: 'Your latest answers have not been sent yet. Keep this page open until they are.',
+  refused: 'Your latest answers are kept here, but could not be sent. Please tell your teacher.',
+  full: 'Your answers are kept here and will be sent when you submit.',
+};
+
+function timerPill(sitting: Sitting, signal: AbortSignal): HTMLElement {
+  const pill = element('span', { role: 'timer' });
+  const tick = (): void => {
+    const left = sitting.sheet.paper.allowedSeconds - sitting.elapsedSeconds;
+    setText(pill, `${clockText(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`);
+    pill.className = left < 0 ? 'timer over' : 'timer';
+  };
+  tick();
+  every(TICK_EVERY, signal, tick);
+  return pill;
+}
+
+/** Runs until `signal` aborts. */
+export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void {
+  const { title, questionCount } = sitting.sheet.paper;
+  const loader = createQuestionLoader(api, sitting.attemptId, questionCount, signal);
+  let index = sitting.currentIndex || 1;
+  let card: QuestionCard | undefined;
+
+  const askToSubmit = (): void => confirmSubmit(sitting.answers, () => sitting.record({ type: 'submit' }));
+  const previous = button('Previous', 'secondary', () => open(index - 1));
+  const next = button('Next', '', () => (index < questionCount ? open(index + 1) : askToSubmit()));
+  const grid = questionGrid(questionCount, open);
+  const strip = reminderStrip(api);
+  const saved = element('span', { className: 'saved' });
+  const warning = element('p', { className: 'warning', role: 'status' });
+  const stage = element('div', {});
+  const side = element('div', { className: 'card side' }, grid.node, button('Submit paper', 'secondary', askToSubmit));
+  const body = element('main', {}, element('div', { className: 'columns' }, stage, side));
+
+  function update(): void {
+    const { saveState, answersRefused } = sitting;
+    card?.update();
+    grid.show(sitting.answers, index);
+    setText(saved, { saved: 'Saved', saving: 'Saving…' }[saveState as string] ?? 'Not sent yet');
+    const refusal = answersRefused > 0 ? 'An answer could not be saved. Please tell your teacher.' : '';
+    setText(warning, SAVE_WARNINGS[saveState] ?? refusal);
+  }
+
+  function open(chosen: number): void {
+    index = chosen;
+    card = questionCard(sitting, loader, index);
+    stage.replaceChildren(card.node);
+    previous.disabled = index === 1;
+    setText(next, index < questionCount ? 'Next' : 'Finish');
+    body.scrollTop = 0;
+    card.heading.focus({ preventScroll: true });
+    sitting.record({ type: 'question_view', questionIndex: index });
+  }
+
+  let isPolling = false;
+  async function poll(): Promise<void> {
+    if (isPolling || document.hidden) return;
+    isPolling = true;
+    try {
+      const pulse = await api.pulse(sitting.attemptId);
+      sitting.notePulse(pulse);
+      card?.update();
+      loader.loadAhead().catch(() => undefined);
+      await strip.show(pulse.reminders);
+    } catch {
+      // The next poll asks again, and unsent answers have a warning of their own.
+    }
+    isPolling = false;
+  }
+
+  const back = element('a', { className: 'back', href: '#', ariaLabel: 'Back to your papers' });
+  const heading = element('div', { className: 'paper-title' }, element('h1', {}, title), saved);
+  const header = element(
+    'header',
+    {},
+    element('div', { className: 'bar' }, back, heading, timerPill(sitting, signal)),
+    strip.node,
+  );
+  const footer = element('footer', {}, warning, element('div', { className: 'pair' }, previous, next));
+  showScreen(
+    title,
+    element('div', { className: questionCount === 1 ? 'paper single' : 'paper' }, header, body, footer),
+  );
+
+  sitting.addEventListener('change', update, { signal });
+  watchPresence(sitting, () => index, signal);
+  every(PULSE_EVERY, signal, poll);
+  open(index);
+  void poll();
+}

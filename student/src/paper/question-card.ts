@@ -1,0 +1,44 @@
+import type { StudentQuestion } from '@tracker/core/contract/student';
+import { button, element, setText } from '../dom';
+import type { Sitting } from '../saving/sitting';
+import { choiceField, writingField, type AnswerField } from './answer-fields';
+import type { QuestionLoader } from './question-loader';
+
+export interface QuestionCard {
+  node: HTMLElement;
+  heading: HTMLElement;
+  /** Also tries again for a question that could not be loaded. */
+  update(): void;
+}
+
+export function questionCard(sitting: Sitting, loader: QuestionLoader, questionIndex: number): QuestionCard {
+  const answer = (): Sitting['answers'][number] | undefined => sitting.answers[questionIndex - 1];
+  const heading = element('h2', { tabIndex: -1 }, `Question ${questionIndex} of ${sitting.sheet.answers.length}`);
+  const flag = button('Flag', 'flag', () =>
+    sitting.record({ type: 'flag', questionIndex, flagged: !answer()?.flagged }),
+  );
+  const waiting = element('p', { className: 'waiting', role: 'status' }, 'Loading the question…');
+  let field: AnswerField | undefined;
+
+  function fill({ stemHtml, choices }: StudentQuestion): void {
+    if (field) return;
+    field =
+      choices.length > 0
+        ? choiceField(choices, (chosenKey) => sitting.record({ type: 'answer', questionIndex, chosenKey }))
+        : writingField((text) => sitting.write(questionIndex, text));
+    waiting.replaceWith(element('div', { className: 'rich stem', innerHTML: stemHtml }), field.node);
+    update();
+  }
+
+  function update(): void {
+    const current = answer();
+    flag.ariaPressed = String(current?.flagged);
+    if (field && current) return field.show(current);
+    loader
+      .get(questionIndex)
+      .then(fill, () => setText(waiting, 'This question will appear when the connection is back.'));
+  }
+
+  const top = element('div', { className: 'question-top' }, heading, flag);
+  return { node: element('section', { className: 'card question' }, top, waiting), heading, update };
+}

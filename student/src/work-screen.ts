@@ -1,0 +1,58 @@
+import type { WorkItem, WorkReply } from '@tracker/core/contract/student';
+import { Refused, type Api } from './api';
+import { button, element, setText, showScreen } from './dom';
+import { signOut } from './link';
+import { counted, dueText, FOLLOWED, SUBJECT_NAMES } from './words';
+
+function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
+  const { paper, dueDate, attemptId, assignmentId, done } = item;
+  const verb = attemptId ? 'Carry on' : done ? 'Sit again' : 'Start';
+  const fault = element('p', { className: 'error', role: 'alert' });
+  const action = button(verb, done && !attemptId ? 'secondary' : '', async () => {
+    try {
+      location.hash = `paper=${attemptId ?? (await api.start(assignmentId ?? '')).attemptId}`;
+    } catch (error) {
+      setText(fault, error instanceof Refused ? 'This paper is no longer open.' : 'No connection. Please try again.');
+    }
+  });
+  action.ariaLabel = `${verb}: ${paper.title}`;
+
+  const length = [counted(paper.questionCount, 'question'), counted(Math.ceil(paper.allowedSeconds / 60), 'minute')];
+  const badge = (text: string, tone = ''): HTMLElement => element('span', { className: `badge ${tone}` }, text);
+  const badges = element(
+    'p',
+    { className: 'badges' },
+    dueDate !== null && !done && badge(dueText(dueDate, today), dueDate < today ? 'late' : ''),
+    paper.kind === 'challenge' && badge('Weekly challenge', 'other'),
+    item.type === 'revision' && badge('Revision', 'other'),
+  );
+  const facts = element('p', { className: 'hint' }, [SUBJECT_NAMES[paper.subject], ...length].join(' · '));
+  const about = element('div', {}, element('h3', {}, paper.title), facts, badges, fault);
+  return element('li', { className: 'card' }, about, action);
+}
+
+export function showWork({ child, today, work }: WorkReply, api: Api): void {
+  const list = (items: WorkItem[]): HTMLElement => element('ul', {}, ...items.map((item) => workRow(item, today, api)));
+  const begun = work.filter(({ attemptId }) => attemptId);
+  const toDo = work.filter(({ attemptId, done }) => !attemptId && !done);
+  const finished = work.filter(({ attemptId, done }) => !attemptId && done).reverse();
+  const section = (title: string, items: WorkItem[]): HTMLElement | false =>
+    items.length > 0 && element('section', {}, element('h2', {}, title), list(items));
+
+  const heading = element('h1', { tabIndex: -1 }, `Hello, ${child.firstName}`);
+  const page = element(
+    'main',
+    { className: 'work' },
+    element('header', {}, heading, button('Sign out', 'secondary', signOut)),
+    element('p', { className: 'lead' }, `The timer starts when you press Start. ${FOLLOWED}`),
+    section('Not finished', begun),
+    section('To do', toDo),
+    begun.length + toDo.length === 0 &&
+      element('p', { className: 'card' }, 'There is nothing to do just now. New papers appear here when they open.'),
+    finished.length > 0 &&
+      element('details', {}, element('summary', {}, `Finished (${finished.length})`), list(finished)),
+    element('p', { className: 'hint' }, 'Sharing this computer? Sign out when you have finished.'),
+  );
+  showScreen('Your papers', page);
+  heading.focus();
+}

@@ -39,6 +39,8 @@ export async function buildApp(services: Services, logger: FastifyServerOptions[
         JSON.stringify(schema.parse(data)),
   );
   app.setErrorHandler(sendError);
+  // Fastify would hang up on a body that is too large, and a sender still writing it would never read the 413.
+  app.addHook('onError', async (_request, reply) => void reply.removeHeader('connection'));
   app.setNotFoundHandler(() => Promise.reject(notFound('such route')));
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

@@ -28,7 +28,7 @@ export async function freePort(): Promise<number> {
 /** Runs a server as its own process, and resolves once it has printed that it is running. */
 export async function spawnServer(
   env: NodeJS.ProcessEnv,
-  [command = '', ...args] = [...BUILT_COMMAND, 'serve'],
+  [command = '', ...args]: string[] = [...BUILT_COMMAND, 'serve'],
   cwd?: string,
 ): Promise<ServerProcess> {
   const child = spawn(command, args, { cwd, env: { PATH: process.env.PATH, ...env } });

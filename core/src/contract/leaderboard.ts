@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, id, subject } from './common';
+import { attemptSummary } from './report';
 
 export const leaderboardQuery = z.object({
   class: id.optional().describe("By default, the child's own class in that term."),
@@ -33,15 +34,7 @@ const standing = z.object({
   weeks: z.array(z.object({ startsOn: day, rank: z.number().nullable() })).describe("The rank at each week's end."),
 });
 
-const scoredPaper = z.object({
-  attemptId: z.string(),
-  title: z.string(),
-  subject,
-  submittedOn: day,
-  status: z.enum(['counted', 'awaiting_marking', 'retake']),
-  score: z.number().nullable(),
-  maxScore: z.number(),
-});
+const scoredPaper = attemptSummary.extend({ status: z.enum(['counted', 'awaiting_marking', 'retake']) });
 
 const breakdown = z.object({
   subjects: z.array(z.object({ subject, score: z.number(), maxScore: z.number(), paperCount: z.number() })),

@@ -33,7 +33,7 @@ const textPairs = [
   ...cross(['on-fill'], ['primary', 'danger-fill', ...deepGrounds, ...deepGrounds.map((name) => `${name}+glass`)]),
   ...cross(['on-fill-soft'], ['primary', ...deepGrounds]),
   ['eyebrow', 'feature'],
-  ['on-warning-fill', 'warning-fill'],
+  ...cross(['on-warning-fill'], ['warning-fill', 'silver', 'bronze']),
 ];
 
 const graphicPairs = cross(['control', 'accent-fill', 'success-fill', 'danger-fill', 'info-fill'], ['card']);

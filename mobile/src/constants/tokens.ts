@@ -38,6 +38,9 @@ const light = {
   eyebrow: '#A78BFA',
   'on-fill-soft': '#E4DCFD',
   glass: 'rgba(255, 255, 255, 0.16)',
+  /** Medals, with `warning-fill` as gold. */
+  silver: '#CBD5E1',
+  bronze: '#E3A06B',
   /** Behind question images, which are drawn for paper. */
   paper: '#FFFFFF',
 };
@@ -85,6 +88,8 @@ const dark: Palette = {
   eyebrow: '#B7A2FB',
   'on-fill-soft': '#E4DCFD',
   glass: 'rgba(255, 255, 255, 0.14)',
+  silver: '#CBD5E1',
+  bronze: '#E3A06B',
   paper: '#FFFFFF',
 };
 

@@ -1,8 +1,9 @@
 import { subject as subjects } from '@tracker/core/contract/common';
 import type { Breakdown, ScoredPaper } from '@tracker/core/contract/leaderboard';
 import { fromHundredths } from '@tracker/core/rules/marking';
-import { endOfSydneyDay, sydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
+import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import type { TermDays } from '@tracker/core/rules/terms';
+import { summaryOf } from '../reports/attempt-summaries';
 import type { Submission } from './queries';
 
 function statusOf({ isFirst, score }: Submission): ScoredPaper['status'] {
@@ -26,14 +27,6 @@ export function breakdownOf(submissions: readonly Submission[]): Breakdown {
         fromHundredths(counted.reduce((total, submission) => total + (submission[field] ?? 0), 0));
       return { subject, score: sum('score'), maxScore: sum('maxScore'), paperCount: counted.length };
     }),
-    papers: submissions.map((submission) => ({
-      attemptId: submission.id,
-      title: submission.title,
-      subject: submission.subject,
-      submittedOn: sydneyDay(submission.submittedAt),
-      status: statusOf(submission),
-      score: submission.score === null ? null : fromHundredths(submission.score),
-      maxScore: fromHundredths(submission.maxScore),
-    })),
+    papers: submissions.map((submission) => ({ ...summaryOf(submission), status: statusOf(submission) })),
   };
 }

@@ -1,10 +1,10 @@
 import type { Spell } from '@tracker/core/rules/board-membership';
 import type { Db, Row } from '../db/tables';
+import type { SummaryRow } from '../reports/attempt-summaries';
 
 export type OwnSpell = Spell & { name: string; courseId: string; courseName: string };
 export type MemberSpell = Spell & { childId: string; nickname: string; marksStamp: string | undefined };
-export type Submission = Pick<Row<'attempts'>, 'id' | 'score' | 'isFirst'> &
-  Pick<Row<'papers'>, 'courseId' | 'title' | 'subject' | 'maxScore'> & { submittedAt: number };
+export type Submission = SummaryRow & Pick<Row<'attempts'>, 'isFirst'> & Pick<Row<'papers'>, 'courseId'>;
 
 export const listOwnSpells = (db: Db, childId: string): Promise<OwnSpell[]> =>
   db
@@ -33,7 +33,17 @@ export const listSubmissions = (db: Db, childId: string): Promise<Submission[]> 
   db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'submittedAt', 'score', 'isFirst', 'courseId', 'title', 'subject', 'maxScore'])
+    .select([
+      'attempts.id',
+      'submittedAt',
+      'score',
+      'isFirst',
+      'courseId',
+      'title',
+      'subject',
+      'maxScore',
+      'passPercent',
+    ])
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
     .$narrowType<{ submittedAt: number }>()

@@ -7,15 +7,15 @@ import { openReport } from '@/hooks/navigation';
 import { PaperRow } from './PaperRow';
 import { ScoreTag } from './ScoreTag';
 
-/** A submitted paper in a list. It opens Report. */
-export function AttemptRow({ attempt }: { attempt: AttemptSummary }): ReactNode {
+/** A submitted paper in a list. It opens Report. Children take the place of its score. */
+export function AttemptRow({ attempt, children }: { attempt: AttemptSummary; children?: ReactNode }): ReactNode {
   return (
     <PaperRow
       paper={attempt}
       when={dayjs(attempt.submittedOn).format('ddd D MMM')}
       onPress={() => openReport(attempt.attemptId)}
     >
-      <ScoreTag result={attempt} />
+      {children ?? <ScoreTag result={attempt} />}
     </PaperRow>
   );
 }

@@ -1,0 +1,63 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/constants/icons';
+
+import { Emblem } from './Emblem';
+import { RankMark } from './RankMark';
+import { figure, placeText, type Place } from './wording';
+
+interface PlaceRowProps {
+  place: Place;
+  /** Wide enough for the board's longest rank, so that the emblems line up. */
+  rankWidth: number;
+  /** Only the parent's own child's row has one. */
+  action?: { label: string; icon: IconName; onPress: () => void };
+}
+
+export function PlaceRow({ place, rankWidth, action }: PlaceRowProps): ReactNode {
+  const { nickname, isOwnChild, rank, score } = place;
+  const note = [isOwnChild && 'Your child', rank === null && 'No marked work'].filter(Boolean).join(' · ');
+  const row = (
+    <View
+      className={clsx(
+        'flex-row items-center gap-2.5 rounded-row border-2 py-2 pl-2 pr-3',
+        isOwnChild ? 'border-accent bg-accent-tint' : 'border-card bg-card',
+      )}
+    >
+      <View className="items-center" style={{ minWidth: rankWidth }}>
+        <RankMark place={place} />
+      </View>
+      <Emblem nickname={nickname} />
+      <View className="flex-1">
+        <Text variant="label" color={rank === null && !isOwnChild ? 'secondary' : 'ink'} numberOfLines={2}>
+          {nickname}
+        </Text>
+        {note !== '' && (
+          <Text variant="caption" weight="semibold" color={isOwnChild ? 'accent' : 'muted'}>
+            {note}
+          </Text>
+        )}
+      </View>
+      {action && <Icon name={action.icon} size={18} color="accent" />}
+      {rank !== null && (
+        <Text variant="label" weight="extrabold" color={isOwnChild ? 'accent' : 'ink'} tabular>
+          {figure(score)}
+        </Text>
+      )}
+    </View>
+  );
+  return action ? (
+    <Tappable aria-label={`${placeText(place)}. ${action.label}`} onPress={action.onPress}>
+      {row}
+    </Tappable>
+  ) : (
+    <View accessible role="group" aria-label={placeText(place)}>
+      {row}
+    </View>
+  );
+}

@@ -44,6 +44,20 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement:has(> JSXAttribute[name.name="className"]) > JSXAttribute[name.name="style"] > * > ArrayExpression',
+          message:
+            'NativeWind appends to this array and React Compiler reuses it, so old classes stay. Pass one object.',
+        },
+      ],
+    },
+  },
   forbid(['core/**', 'student/**', 'demo/**'], otherWorkspaces),
   ...APP_LAYERS.slice(1).map((layer, above) =>
     forbidInApp(

@@ -6,7 +6,7 @@ async function settle() {
   const styles = () =>
     [...document.body.querySelectorAll('*')]
       .map((element) => getComputedStyle(element))
-      .map(({ opacity, color }) => opacity + color)
+      .map(({ opacity, color, backgroundColor }) => opacity + color + backgroundColor)
       .join();
   for (let before; before !== styles();) {
     before = styles();

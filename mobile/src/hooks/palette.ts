@@ -1,8 +1,16 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { palettes, type Palette } from '@/constants/tokens';
 
+const paletteOf = (scheme: unknown): Palette => (scheme === 'dark' ? palettes.dark : palettes.light);
+
+const usePaletteStore = create(() => ({ palette: paletteOf(Appearance.getColorScheme()) }));
+
+// `useColorScheme` asks on every render, and Chromium sends no change event for a change that has already been read.
+Appearance.addChangeListener(({ colorScheme }) => usePaletteStore.setState({ palette: paletteOf(colorScheme) }));
+
 /** Colour values, for the props that cannot take a class: icons, charts, gradients. */
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return usePaletteStore((state) => state.palette);
 }

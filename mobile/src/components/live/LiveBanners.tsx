@@ -41,7 +41,7 @@ function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boole
   };
 
   return (
-    <Tappable aria-label={`Watch live: ${headline}, ${paper.title}`} onPress={watch}>
+    <Tappable onPress={watch}>
       <Hero className="gap-4">
         <View className="flex-row items-center gap-3">
           <IconTile icon={connected ? 'live' : 'offline'} tone="glass" size={48} />

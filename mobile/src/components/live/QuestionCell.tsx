@@ -40,10 +40,11 @@ export const QuestionCell = memo(function QuestionCell({
   const still = useReducedMotion();
   const { index, status, flagged, seconds, visits } = question;
   const look = cellLooks[status];
+  const seen = status !== 'unseen';
   const slow = isSlowQuestion(paper, seconds);
   return (
     <Tappable
-      aria-label={`Question ${index}: ${questionFacts(question, paper).join(', ')}`}
+      aria-label={`Question ${index}: ${[...(seen ? [cellTime(seconds)] : []), ...questionFacts(question, paper)].join(', ')}`}
       aria-expanded={selected}
       onPress={() => onPress(index)}
       style={{ width, height, padding: CELL_INSET }}
@@ -63,7 +64,7 @@ export const QuestionCell = memo(function QuestionCell({
           transitionDuration: still ? 0 : 200,
         }}
       >
-        <Text weight="bold" color={look.text} tabular maxFontSizeMultiplier={CELL_TEXT_SCALE}>
+        <Text weight={seen ? 'bold' : 'regular'} color={look.text} tabular maxFontSizeMultiplier={CELL_TEXT_SCALE}>
           {index}
         </Text>
         <View className={`rounded-bar px-0.5 ${slow ? 'bg-warning-tint' : 'bg-transparent'}`}>
@@ -75,7 +76,7 @@ export const QuestionCell = memo(function QuestionCell({
             numberOfLines={1}
             maxFontSizeMultiplier={CELL_TEXT_SCALE}
           >
-            {status === 'unseen' ? '–' : cellTime(seconds)}
+            {seen ? cellTime(seconds) : '–'}
           </Text>
         </View>
       </Animated.View>

@@ -1,4 +1,5 @@
 import type { Live } from '@tracker/core/contract/live';
+import { clockText } from '@tracker/core/rules/time';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,9 +23,11 @@ export function QuestionStrip({ live }: { live: Live }): ReactNode {
         <SectionHead
           title={described ? `Question ${described.index}` : 'Questions'}
           trailing={
-            <Text variant="caption" color="muted">
-              {selectedIndex === null ? 'Tap any for its details' : 'Tap it again to close'}
-            </Text>
+            described && (
+              <Text variant="label" color="secondary" tabular>
+                {clockText(described.seconds)}
+              </Text>
+            )
           }
         />
         <Text color="secondary" tabular>

@@ -29,7 +29,7 @@ export function WritingProgress({ live, frozen }: { live: Live; frozen: boolean 
       <Figure
         icon="timer"
         tone={left < 0 ? 'danger' : 'accent'}
-        label={left < 0 ? 'Time over' : 'Time left'}
+        label={left < 0 ? 'Time over' : live.state === 'in_progress' ? 'Time left' : 'Time unused'}
         value={clockText(Math.abs(left))}
       />
       <Figure icon="writing" tone="success" label="Word count" value={counted(live.wordCount, 'word')} />

@@ -41,7 +41,7 @@ export function reminderWaitSeconds({ nextReminderAt, serverNow }: Live): number
   return nextReminderAt ? Math.max(0, Math.ceil((Date.parse(nextReminderAt) - Date.parse(serverNow)) / SECOND)) : 0;
 }
 
-/** Everything that a cell shows by colour or mark, in words. */
+/** What a cell shows by colour or mark, in words. */
 export function questionFacts(question: LiveQuestion, paper: LivePaper): string[] {
   const { status, answered, flagged, seconds, visits } = question;
   if (status === 'unseen') return ['not seen yet'];
@@ -49,9 +49,8 @@ export function questionFacts(question: LiveQuestion, paper: LivePaper): string[
     status === 'current' && 'current',
     answered ? 'answered' : status === 'skipped' ? 'skipped' : 'not answered',
     flagged && 'flagged',
-    clockText(seconds),
     counted(visits, 'visit'),
-    isSlowQuestion(paper, seconds) && 'over twice its share of the time',
+    isSlowQuestion(paper, seconds) && 'slow',
   ].filter((fact) => fact !== false);
 }
 

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -7,8 +8,23 @@ import { queryClient } from '@/services/queryClient';
 
 let recoveredOnce = false;
 
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  if (error.name !== 'AsyncRequireError') return <CacheRecovery retry={retry} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon="offline"
+        tone="neutral"
+        title="Needs a connection"
+        message="This screen hasn’t been downloaded yet."
+        action={{ label: 'Retry', onPress: () => void reloadAppAsync() }}
+      />
+    </Screen>
+  );
+}
+
 /** The likeliest cause of a crash is a cached reply of the wrong shape, so the first one drops the cache quietly. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+function CacheRecovery({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
   const [quiet] = useState(!recoveredOnce);
   const startAgain = (): void => {
     queryClient.clear();

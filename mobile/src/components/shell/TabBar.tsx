@@ -34,17 +34,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             >
               <View className={`rounded-full px-4 py-1 ${selected ? 'bg-accent-tint' : 'bg-card'}`}>
                 <Icon name={icon} size={24} color={color} />
-                {count > 0 && (
-                  <View className="absolute -top-0.5 left-8 min-w-[18px] items-center rounded-full bg-danger-fill px-1 py-px">
-                    <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
-                      {count > 99 ? '99+' : count}
-                    </Text>
-                  </View>
-                )}
               </View>
               <Text variant="caption" weight="semibold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
                 {label}
               </Text>
+              {count > 0 && (
+                <View className="absolute left-1/2 top-1 ml-1 min-w-[18px] items-center rounded-full bg-danger-fill px-1 py-px">
+                  <Text variant="caption" weight="bold" color="on-fill" allowFontScaling={false}>
+                    {count > 99 ? '99+' : count}
+                  </Text>
+                </View>
+              )}
             </Tappable>
           );
         })}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { shadows } from '@/constants/tokens';
 
@@ -20,7 +20,7 @@ export function Card({ outlined, flush, className, style, ...rest }: CardProps):
         outlined && 'border border-outline',
         className,
       )}
-      style={[!outlined && shadows.card, style]}
+      style={StyleSheet.flatten([!outlined && shadows.card, style])}
       {...rest}
     />
   );

@@ -22,7 +22,7 @@ export function ScreenHeader({ title, subtitle, trailing }: ScreenHeaderProps): 
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

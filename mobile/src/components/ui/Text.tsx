@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { typeScale, type ColorName, type FontWeight, type TextVariant } from '@/constants/tokens';
 
@@ -27,7 +27,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       className={clsx(`text-${variant} text-${color} font-${weight ?? typeScale[variant].weight}`, className)}
-      style={[tabular && tabularFigures, style]}
+      style={StyleSheet.flatten([tabular && tabularFigures, style])}
       {...rest}
     />
   );

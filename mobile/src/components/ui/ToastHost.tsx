@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const SHOWN_MS = 4000;
 /** Clears the tab bar and a screen's pinned button. */
-const BOTTOM_CLEARANCE = 96;
+const BOTTOM_CLEARANCE = 124;
 const toneIcons = { success: 'checkCircle', danger: 'error', info: 'info' } as const;
 
 /** Draws what `showToast` was last given. */
@@ -34,7 +34,7 @@ export function ToastHost({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): Rea
   if (!toast) return null;
   const offset = edge === 'top' ? { top: insets.top + 12 } : { bottom: insets.bottom + BOTTOM_CLEARANCE };
   return (
-    <View className="absolute inset-x-4 items-center" style={[offset, { pointerEvents: 'none' }]}>
+    <View className="absolute inset-x-4 items-center" style={{ ...offset, pointerEvents: 'none' }}>
       <Toast key={toast.text} {...toast} />
     </View>
   );

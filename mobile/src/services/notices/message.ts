@@ -15,7 +15,7 @@ const DEADLINE_NOTICE_LIFE = 31 * HOUR;
 export function toMessage({ id, type, childId, attemptId, childFirstName: name, paperTitle }: Wordable): NoticeMessage {
   const [title, body] = (
     {
-      paper_started: [`${name} has started a paper`, `${paperTitle}. Tap to watch it live.`],
+      paper_started: [`${name} has started a paper`, `Watch ${paperTitle} live.`],
       stalled: [`${name}’s paper has stalled`, `No activity for five minutes on ${paperTitle}.`],
       // It may have been scheduled days ago, so it must stay true if the paper is already in.
       challenge_deadline: [`${name}’s weekly challenge closes on Sunday`, `Tap to check that ${paperTitle} is in.`],

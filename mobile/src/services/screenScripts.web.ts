@@ -1,0 +1,6 @@
+import { ctx as routes } from 'expo-router/_ctx';
+
+/** On the web each screen is a script of its own. Fetching the rest early lets them open once the network has gone. */
+export function preloadScreens(): void {
+  void Promise.allSettled(routes.keys().map((file) => routes(file)));
+}

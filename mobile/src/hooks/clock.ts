@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { serverNow } from '@/services/serverClock';
 
@@ -14,3 +15,13 @@ export function useServerNow(everyMs: number | null): number {
   }, [everyMs]);
   return now;
 }
+
+const thisMinute = (): number => Math.floor(serverNow() / MINUTE) * MINUTE;
+
+function everySecond(listener: () => void): () => void {
+  const timer = setInterval(listener, SECOND);
+  return () => clearInterval(timer);
+}
+
+/** The start of the server's present minute. It redraws once a minute, yet turns within a second of midnight. */
+export const useServerMinute = (): number => useSyncExternalStore(everySecond, thisMinute, thisMinute);

@@ -13,3 +13,7 @@ export function goBack(): void {
 export function openReport(attemptId: string): void {
   router.push({ pathname: '/report/[attemptId]', params: { attemptId } });
 }
+
+export function openLive(attemptId: string): void {
+  router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
+}

@@ -1,0 +1,91 @@
+import type { AgendaTask } from '@tracker/core/rules/homework-agenda';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { progressText } from '@/components/live/wording';
+import { ScoreTag } from '@/components/report/ScoreTag';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { subjectLooks } from '@/constants/subjects';
+import { shadows } from '@/constants/tokens';
+import type { SydneyTime } from '@/hooks/homework';
+import { useSittings } from '@/hooks/sittings';
+
+import { stateLooks, typeLooks } from './looks';
+import { taskNotes, taskSummary } from './wording';
+
+interface TaskRowProps {
+  task: AgendaTask;
+  /** The day's first revision after its new work, which stands a little apart. */
+  startsGroup: boolean;
+  sydney: SydneyTime;
+  onPress: (task: AgendaTask) => void;
+}
+
+export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): ReactNode {
+  const { icon, tone } = subjectLooks[task.subject];
+  const notes = taskNotes(task, sydney);
+  return (
+    <View className={clsx('px-4 pb-2', startsGroup ? 'pt-2' : 'pt-0')}>
+      <Tappable
+        testID="task"
+        onPress={() => onPress(task)}
+        className="gap-2.5 rounded-row bg-card p-3"
+        style={shadows.card}
+      >
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={icon} tone={tone} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label" numberOfLines={2}>
+              {task.title}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {taskSummary(task)}
+            </Text>
+          </View>
+          <View className="max-w-[35%] items-end">
+            {task.status === 'done' ? <ScoreTag result={task} /> : <Icon name="chevronRight" color="control" />}
+          </View>
+        </View>
+        {task.attemptState === 'in_progress' && <AnsweredSoFar attemptId={task.attemptId} />}
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Badge {...typeLooks[task.type]} />
+          {notes.length > 0 && (
+            <Text variant="caption" weight="semibold" color="secondary" tabular className="shrink">
+              {notes.join(' · ')}
+            </Text>
+          )}
+          <View className="ml-auto flex-row gap-2">
+            {task.late && <Badge tone="warning" label="Late" />}
+            <Badge {...stateLooks[task.status]} />
+          </View>
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+/** The count comes from the sittings poll, so like Live it is never kept offline. */
+function AnsweredSoFar({ attemptId }: { attemptId: string | null }): ReactNode {
+  const sitting = useSittings().data?.find((open) => open.attemptId === attemptId);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <Text variant="caption" weight="semibold" tabular>
+        {sitting ? progressText(sitting) : 'Started'}
+      </Text>
+      <View aria-hidden className="min-w-8 flex-1">
+        {sitting && sitting.paper.questionCount > 1 && (
+          <ProgressBar label="Answered" value={sitting.answered / sitting.paper.questionCount} />
+        )}
+      </View>
+      <Text variant="caption" weight="bold" color="accent">
+        Watch live
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  arrange,
+  type AgendaDay,
+  type AgendaTask,
+  type Arrangement,
+  type HomeworkFilter,
+} from '@tracker/core/rules/homework-agenda';
+
+import type { Agenda } from '@/hooks/homework';
+
+/** One cell of the list. A day's head carries all of the day's tasks, so that a filter never changes its load. */
+export type Entry = { key: string } & (
+  | { kind: 'day'; day: AgendaDay; overdue: boolean }
+  | { kind: 'task'; task: AgendaTask; startsGroup: boolean }
+  | { kind: 'nothing'; filtered: boolean }
+  | { kind: 'past'; tasks: AgendaTask[] }
+  | { kind: 'fold'; dayCount: number }
+  | { kind: 'earlier' }
+);
+
+export interface ListChoices {
+  filter: HomeworkFilter;
+  /** The day last tapped in the week strip. Like today, it has a place in the list even with no work. */
+  picked: string | null;
+  unfolded: boolean;
+}
+
+export const isHead = (entry: Entry): boolean => entry.kind === 'day' || entry.kind === 'past';
+
+export function arrangeFor({ days, sydney: { today } }: Agenda, { filter, picked }: ListChoices): Arrangement {
+  return arrange(days, today, filter, [today, picked ?? today]);
+}
+
+export function listEntries(agenda: Agenda, choices: ListChoices): Entry[] {
+  const wholeDays = new Map(agenda.days.map((day) => [day.date, day]));
+  const section = ({ date, tasks }: AgendaDay, place: keyof Arrangement): Entry[] => {
+    const whole = wholeDays.get(date);
+    const head: Entry = {
+      kind: 'day',
+      key: `${place} ${date}`,
+      day: whole ?? { date, tasks },
+      overdue: place === 'overdue',
+    };
+    if (tasks.length === 0) return [head, { kind: 'nothing', key: `nothing ${date}`, filtered: whole !== undefined }];
+    return [
+      head,
+      ...tasks.map((task, slot): Entry => {
+        const startsGroup = slot > 0 && tasks[slot - 1]?.type !== task.type;
+        return { kind: 'task', key: `task ${date} ${task.assignmentId}`, task, startsGroup };
+      }),
+    ];
+  };
+
+  const { overdue, upcoming, past } = arrangeFor(agenda, choices);
+  const entries = [
+    ...overdue.flatMap((day) => section(day, 'overdue')),
+    ...upcoming.flatMap((day) => section(day, 'upcoming')),
+  ];
+  if (past.length > 0 || agenda.earlier) {
+    entries.push({ kind: 'past', key: 'past', tasks: past.flatMap(({ tasks }) => tasks) });
+  }
+  if (past.length > 0) entries.push({ kind: 'fold', key: 'fold', dayCount: past.length });
+  if (choices.unfolded) entries.push(...past.flatMap((day) => section(day, 'past')));
+  if (agenda.earlier && (choices.unfolded || past.length === 0)) entries.push({ kind: 'earlier', key: 'earlier' });
+  return entries;
+}

@@ -1,0 +1,25 @@
+import type { AssignmentType } from '@tracker/core/contract/common';
+import type { DayState } from '@tracker/core/rules/homework-agenda';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/tokens';
+
+interface Look {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const typeLooks: Record<AssignmentType, Look> = {
+  new: { label: 'New work', icon: 'newWork', tone: 'accent' },
+  revision: { label: 'Revision', icon: 'revision', tone: 'info' },
+};
+
+/** For a task's status and for a day's state. */
+export const stateLooks: Record<Exclude<DayState, 'free'>, Look> = {
+  to_do: { label: 'To do', icon: 'circle', tone: 'neutral' },
+  in_progress: { label: 'In progress', icon: 'live', tone: 'warning' },
+  done: { label: 'Done', icon: 'check', tone: 'success' },
+  overdue: { label: 'Overdue', icon: 'error', tone: 'danger' },
+  missed: { label: 'Missed', icon: 'close', tone: 'neutral' },
+};

@@ -1,0 +1,87 @@
+import { addDays, daysBetween } from '@tracker/core/rules/days';
+import type { AgendaDay, AgendaTask, Load } from '@tracker/core/rules/homework-agenda';
+import type { WallClock } from '@tracker/core/rules/wall-clock';
+import dayjs from 'dayjs';
+
+import { counted } from '@/components/live/wording';
+import { subjectLooks } from '@/constants/subjects';
+import type { SydneyTime } from '@/hooks/homework';
+
+export const NO_HOMEWORK = 'No homework set.';
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const withYear = (format: string, date: string, today: string): string =>
+  dayjs(date).format(date.slice(0, 4) === today.slice(0, 4) ? format : `${format} YYYY`);
+
+export const longDate = (date: string, today: string): string => withYear('dddd D MMMM', date, today);
+export const shortDate = (date: string, today: string): string => withYear('ddd D MMM', date, today);
+export const nearDay = (date: string, today: string): string | undefined => NEAR_DAYS[daysBetween(today, date)];
+
+/** "8 – 14 Mar", or "29 Mar – 4 Apr". */
+export function weekRange(monday: string, today: string): string {
+  const sunday = addDays(monday, 6);
+  const first = dayjs(monday).format(monday.slice(0, 7) === sunday.slice(0, 7) ? 'D' : 'D MMM');
+  return `${first} – ${withYear('D MMM', sunday, today)}`;
+}
+
+/** Not through dayjs, which would move a time that the phone's own zone skips. */
+function timeText(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export const momentText = ({ day, time }: WallClock, today: string): string =>
+  `${shortDate(day, today)}, ${timeText(time)}`;
+
+/** "Opens at 4:00 pm", "Opens tomorrow", "Opens Thursday", or from a week ahead "Opens Thu 25 Mar". */
+export function opensText({ day, time }: WallClock, today: string): string {
+  const wait = daysBetween(today, day);
+  if (wait === 0) return `Opens at ${timeText(time)}`;
+  if (wait === 1) return 'Opens tomorrow';
+  return `Opens ${wait < 7 ? dayjs(day).format('dddd') : shortDate(day, today)}`;
+}
+
+export function minutesText(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
+}
+
+export const allowedText = (task: AgendaTask): string => minutesText(Math.ceil(task.allowedSeconds / 60));
+
+/** "2 of 3 done, about 40 min left", or with nothing left "3 of 3 done, average 75%". */
+export function loadText({ done, total, minutesLeft, average }: Load): string {
+  const count = `${done} of ${total} done`;
+  if (minutesLeft > 0) return `${count}, about ${minutesText(minutesLeft)} left`;
+  return average === null || done < 2 ? count : `${count}, average ${average}%`;
+}
+
+/** What a parent came to learn, in one line. */
+export function headline(days: readonly AgendaDay[], today: string): string {
+  const outstanding = days.flatMap(({ tasks }) => tasks.filter((task) => task.outstanding));
+  const count = (wanted: (date: string) => boolean): number => outstanding.filter(({ date }) => wanted(date)).length;
+  const [overdue, tonight] = [count((date) => date < today), count((date) => date === today)];
+  const pressing = [overdue > 0 && `${overdue} overdue`, tonight > 0 && `${tonight} due today`].filter(Boolean);
+  if (pressing.length > 0) return pressing.join(' · ');
+  if (outstanding.length > 0) return `Up to date · ${outstanding.length} coming up`;
+  return days.length > 0 ? 'Up to date' : NO_HOMEWORK;
+}
+
+export function taskSummary(task: AgendaTask): string {
+  return [subjectLooks[task.subject].shortLabel, counted(task.questionCount, 'question'), allowedText(task)].join(
+    ' · ',
+  );
+}
+
+/** What a row adds to its status, where it applies. */
+export function taskNotes(task: AgendaTask, { today, at }: SydneyTime): string[] {
+  const { kind, attemptId, availability, opensAt, percent, previousPercent } = task;
+  const unsat = attemptId === null;
+  return [
+    kind === 'challenge' && 'Weekly challenge',
+    unsat && availability === 'unopened' && opensAt !== null && opensText(at(opensAt), today),
+    unsat && availability === 'closed' && 'Closed',
+    previousPercent !== null &&
+      (percent === null ? `Last time ${previousPercent}%` : `${previousPercent}% → ${percent}%`),
+  ].filter((note) => note !== false);
+}

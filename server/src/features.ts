@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/routes';
 import { attemptRoutes } from './attempts/routes';
+import { challengeRoutes } from './challenges/routes';
 import { childRoutes } from './children/routes';
 import { collegeRoutes } from './college/routes';
 import { homeworkRoutes } from './homework/routes';
@@ -10,16 +11,19 @@ import { liveRoutes } from './live/routes';
 import { noticeRoutes } from './notices/routes';
 import { paperRoutes } from './papers/routes';
 import { progressRoutes } from './progress/routes';
+import { questionRoutes } from './questions/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
 import { settingsRoutes } from './settings/routes';
 import { siteRoutes } from './site/routes';
 import { studentRoutes } from './student/routes';
+import { todayRoutes } from './today/routes';
 import { webAppRoutes } from './web-app/routes';
 
 export const FEATURES: Routes[] = [
   accountRoutes,
   attemptRoutes,
+  challengeRoutes,
   childRoutes,
   collegeRoutes,
   homeworkRoutes,
@@ -29,10 +33,12 @@ export const FEATURES: Routes[] = [
   noticeRoutes,
   paperRoutes,
   progressRoutes,
+  questionRoutes,
   reminderRoutes,
   reportRoutes,
   settingsRoutes,
   siteRoutes,
   studentRoutes,
+  todayRoutes,
   webAppRoutes,
 ];

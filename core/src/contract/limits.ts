@@ -5,6 +5,7 @@ export const LIMITS = {
   eventsPerAttempt: 20_000,
   writingCharacters: 50_000,
   bodyBytes: 5 * 1024 * 1024,
+  imageBytesPerQuestion: 5 * 1024 * 1024,
   rosterRows: 20_000,
   reminderCharacters: 80,
 } as const;

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { attemptState, choiceKey, day, instant, paperKind, subject } from './common';
 
-const reportQuestion = z.object({
+const paragraph = z.object({
+  marker: z.string().nullable().describe("A list item's bullet or number."),
+  runs: z.array(z.object({ text: z.string(), emphasised: z.boolean() })),
+});
+
+export const reportQuestion = z.object({
   id: z.string(),
   index: z.number(),
   isWriting: z.boolean(),
@@ -13,6 +18,7 @@ const reportQuestion = z.object({
   secondsSpent: z.number(),
   flagged: z.boolean(),
   feedbackHtml: z.string().nullable(),
+  feedback: z.array(paragraph).nullable().describe('The same feedback, for drawing without HTML.'),
 });
 
 export const reportReply = z.object({
@@ -25,6 +31,7 @@ export const reportReply = z.object({
   state: attemptState,
   startedAt: instant,
   submittedAt: instant.nullable(),
+  endedOn: day.describe('The Sydney day of the submission, or of the last work on an abandoned paper.'),
   score: z.number().nullable(),
   maxScore: z.number(),
   percent: z.number().nullable(),
@@ -41,6 +48,7 @@ export const attemptSummary = reportReply
   .pick({ attemptId: true, title: true, subject: true, score: true, maxScore: true, percent: true, passed: true })
   .extend({ submittedOn: day.describe('In Sydney.') });
 
+export type Paragraph = z.infer<typeof paragraph>;
 export type AttemptSummary = z.infer<typeof attemptSummary>;
 export type ReportQuestion = z.infer<typeof reportQuestion>;
 export type Report = z.infer<typeof reportReply>;

@@ -1,4 +1,5 @@
 import { empty, idParams } from '@tracker/core/contract/common';
+import { LIMITS } from '@tracker/core/contract/limits';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { IMAGE_TYPES, saveImage } from './save-image';
@@ -13,6 +14,7 @@ export const imageRoutes: Routes = (app, { store }) => {
       config: { caller: 'course' },
       schema: {
         summary: 'Upload an image, which Markdown then shows with `![description](id)`',
+        description: `One question may show ${LIMITS.imageBytesPerQuestion / 2 ** 20} MB of images, counting every showing.`,
         consumes: IMAGE_TYPES,
         params: idParams,
         body: z.custom<Buffer>(Buffer.isBuffer, "must be the image's bytes").meta({ type: 'string', format: 'binary' }),

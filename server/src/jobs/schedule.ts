@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { logFault } from '../http/errors';
 import { sendDueMail } from '../mail/send-due-mail';
 import type { Services } from '../services';
+import { remindOfChallenges } from './challenge-deadlines';
 import { deleteExpiredRows } from './expired-rows';
 import { sweepQuietAttempts } from './quiet-attempts';
 
@@ -15,6 +16,7 @@ interface Job {
 /** Each is safe to repeat, to miss, and to run on several servers at once. */
 export const JOBS = {
   quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
+  challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
   expiredRows: { run: deleteExpiredRows, pause: 10 * MINUTE },
 } satisfies Record<string, Job>;

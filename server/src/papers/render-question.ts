@@ -1,7 +1,6 @@
 import type { ChoiceKey } from '@tracker/core/contract/common';
-import type { QuestionBody } from '@tracker/core/contract/course';
 import type { Db } from '../db/tables';
-import { loadImages } from '../images/queries';
+import { loadImages, type QuestionText } from '../images/queries';
 import { renderBlock, renderInline } from '../rich-text/markdown';
 
 export interface RenderedQuestion {
@@ -11,11 +10,9 @@ export interface RenderedQuestion {
 }
 
 /** One rendering for the child, the parent and the course desk. Leave the explanation out for a child. */
-export async function renderQuestion(
-  db: Db,
-  { stemMd, choices, explanationMd = '' }: Pick<QuestionBody, 'stemMd' | 'choices'> & { explanationMd?: string },
-): Promise<RenderedQuestion> {
-  const images = await loadImages(db, [stemMd, explanationMd, ...choices.map(({ textMd }) => textMd)]);
+export async function renderQuestion(db: Db, question: QuestionText): Promise<RenderedQuestion> {
+  const { stemMd, choices, explanationMd = '' } = question;
+  const images = await loadImages(db, question);
   return {
     stemHtml: renderBlock(stemMd, images),
     choices: choices.map(({ key, textMd }) => ({ key, html: renderInline(textMd, images) })),

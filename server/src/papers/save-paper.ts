@@ -6,6 +6,7 @@ import type { Write } from '../db/store';
 import type { Row } from '../db/tables';
 import { upsert } from '../db/upsert';
 import { conflict } from '../http/refusal';
+import { checkImageLimit } from '../images/queries';
 import { listQuestionKeys } from './queries';
 
 function questionRows(paperId: string, questions: PaperBody['questions']): Row<'questions'>[] {
@@ -29,6 +30,8 @@ export async function savePaper(write: Write, id: string, { questions, ...paper 
   if (before.length !== questions.length && (await attempts.select('id').limit(1).executeTakeFirst())) {
     throw conflict('paper_attempted', `questions: must stay at ${before.length} now that the paper has an attempt`);
   }
+
+  for (const [slot, question] of questions.entries()) await checkImageLimit(db, question, `Question ${slot + 1}`);
 
   const rows = questionRows(id, questions);
   const maxScore = rows.reduce((total, row) => total + row.marks, 0);

@@ -1,6 +1,7 @@
-import markdownIt from 'markdown-it';
+import markdownIt, { type Token } from 'markdown-it';
 import { asTyped } from './as-typed';
 import { maths } from './maths';
+import { evenTables } from './tables';
 
 /** Where each uploaded image can be drawn from, by its id. */
 export type ImageSources = ReadonlyMap<string, string>;
@@ -8,7 +9,7 @@ export type ImageSources = ReadonlyMap<string, string>;
 const NO_IMAGES: ImageSources = new Map();
 
 // Raw HTML is escaped by default.
-const markdown = markdownIt({ breaks: true }).use(asTyped).use(maths);
+const markdown = markdownIt({ breaks: true }).use(asTyped).use(evenTables).use(maths);
 
 export const { escapeHtml } = markdown.utils;
 
@@ -25,12 +26,17 @@ export const renderBlock = (text: string, images = NO_IMAGES): string => markdow
 /** For a choice, which is never a list or a heading. */
 export const renderInline = (text: string, images = NO_IMAGES): string => markdown.renderInline(text, { images });
 
-/** The ids of the images that a text shows, once per showing. */
-export function imageIdsIn(text: string): string[] {
-  if (!text.includes('![')) return [];
-  return markdown
-    .parse(text, {})
+export const parseBlock = (text: string): Token[] => markdown.parse(text, {});
+
+const imageIdsOf = (blocks: Token[]): string[] =>
+  blocks
     .flatMap((block) => block.children ?? [])
     .filter((token) => token.type === 'image')
     .map((token) => String(token.attrGet('src')));
-}
+
+/** The ids of the images that `renderBlock` would show, once per showing. */
+export const imageIdsIn = (text: string): string[] => (text.includes('![') ? imageIdsOf(parseBlock(text)) : []);
+
+/** The same for `renderInline`. */
+export const inlineImageIdsIn = (text: string): string[] =>
+  text.includes('![') ? imageIdsOf(markdown.parseInline(text, {})) : [];

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { loadConfig } from '../config';
 import { JOBS } from '../jobs/schedule';
 import { startServer } from '../server';
@@ -50,6 +50,8 @@ export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = f
       server.services = await openServices(config, clock, DIST_DIR);
       const stream = { write: (line) => server.log.push(line) };
       server.app = await startServer(server.services, { level: 'warn', stream });
+      // After a restart, `fetch` may still hold a connection that it has not seen close.
+      await vi.waitFor(async () => (await fetch(`${server.url}/health`)).text(), { timeout: 20_000 });
     },
     async stop() {
       const closed = server.app.close();

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { day, instant } from './common';
+import { reportReply } from './report';
+
+const challengeStatus = z.enum(['open', 'due', 'done', 'missed']);
+
+export const challenge = reportReply
+  .pick({ title: true, subject: true, allowedSeconds: true, score: true, maxScore: true, percent: true, passed: true })
+  .extend({
+    assignmentId: z.string(),
+    questionCount: z.number(),
+    status: challengeStatus,
+    weekOf: day.describe("The week's Monday."),
+    dueFrom: instant.describe('Saturday 00:00 in Sydney.'),
+    remindAt: instant.describe('Saturday 17:00 in Sydney.'),
+    closesAt: instant.describe('The last second that is still in time.'),
+    closesInSydney: z.object({ day, time: z.string() }).describe("`closesAt` on Sydney's clocks."),
+    late: z.boolean().describe('Submitted after it had closed.'),
+    attemptId: z.string().nullable().describe('The first finished attempt, or else the latest open one.'),
+  });
+
+export const challengesReply = z.object({
+  serverNow: instant,
+  current: z.array(challenge).describe("This week's: those still to do, soonest first, and then those done."),
+  past: z.array(challenge).describe('Latest first.'),
+});
+
+export type ChallengeStatus = z.infer<typeof challengeStatus>;
+export type Challenge = z.infer<typeof challenge>;
+export type ChallengesReply = z.infer<typeof challengesReply>;

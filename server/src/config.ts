@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { isIPv6 } from 'node:net';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { originOf } from './addresses';
 import { newSecret } from './secrets';
 
 export interface Storage {
@@ -87,7 +87,7 @@ export function loadConfig(env: NodeJS.ProcessEnv): Config {
   if (!settings.shape.COURSE_KEY.safeParse(courseKey).success) {
     throw new StartupError(`COURSE_KEY in ${courseKeyFile(dataDir)} is damaged: delete the file to get a new key`);
   }
-  const address = URL.parse(PUBLIC_URL ?? `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`);
+  const address = URL.parse(PUBLIC_URL ?? originOf(HOST, PORT));
   if (!address) throw new StartupError('HOST must be an IP address or a host name');
   return {
     host: HOST,

@@ -2,6 +2,7 @@ import { program } from 'commander';
 import { version } from '../../package.json';
 import { backUp } from './backup/back-up';
 import { restore } from './backup/restore';
+import { demo } from './cli/demo';
 import { serve } from './cli/serve';
 import { loadConfig, loadStorage, StartupError } from './config';
 
@@ -10,7 +11,12 @@ program.name('test-tracker').version(version).description('Selective School Test
 program
   .command('serve')
   .description('run the server; settings come from the environment')
-  .action(async () => void (await serve(loadConfig(process.env))));
+  .action(() => serve(loadConfig(process.env)));
+
+program
+  .command('demo')
+  .description('run a sample college, made afresh in ./demo-data; takes only HOST and PORT from the environment')
+  .action(() => demo(process.env));
 
 program
   .command('backup <file>')

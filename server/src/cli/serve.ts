@@ -4,12 +4,17 @@ import type { App } from '../http/routes';
 import { startServer } from '../server';
 import { openServices } from '../services';
 
-export async function serve(config: Config): Promise<App> {
+/** Runs the server until the process is told to stop. */
+export async function listen(config: Config): Promise<App> {
   // The bundle stands in the build's output folder, beside the pages.
   const services = await openServices(config, systemClock, import.meta.dirname);
   // Below "warn" Fastify logs each address, and an address can hold a mailed token.
   const app = await startServer(services, { level: 'warn' });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
-  console.log(`Test Tracker is running at ${config.publicUrl}`);
   return app;
+}
+
+export async function serve(config: Config): Promise<void> {
+  await listen(config);
+  console.log(`Test Tracker is running at ${config.publicUrl}`);
 }

@@ -1,0 +1,83 @@
+import { addDays, daysBetween } from '@tracker/core/rules/days';
+import { sydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
+import { iso, MINUTE } from '@tracker/core/rules/time';
+import { actOut, answersOnly, durationOf, toEvents, type Step } from './behaviour';
+import type { Client } from './http';
+import type { SamplePaper } from './papers/build-paper';
+import { WRITING_MARKS } from './papers/writing';
+import type { Pupil, SampleClass } from './people';
+import { Random } from './random';
+import type { Outcome, Task } from './timetable';
+
+export interface PastSitting {
+  id: string;
+  childId: string;
+  task: Task;
+  startedAt: number;
+  steps: Step[];
+  skill: number;
+  isMarked: boolean;
+}
+
+const FIXED_SKILL: Partial<Record<Outcome, number>> = { poor: 0.35, improved: 0.95 };
+/** Everyone improves by this much over the last fifty days. */
+const GROWTH = 0.16;
+
+function planSitting(pupil: Pupil, task: Task, outcome: Outcome, today: string): PastSitting {
+  const random = new Random(`${pupil.seed} ${task.id}`);
+  const { allowedSeconds, questions } = task.paper.body;
+  const grown = GROWTH * Math.max(0, 1 - daysBetween(task.dueDate, today) / 50);
+  const skill = FIXED_SKILL[outcome] ?? pupil.skill + Math.min(grown, GROWTH);
+  const share = task.paper.writing ? 70 : allowedSeconds / questions.length;
+  const thought = share * (0.5 + 0.25 * random.fraction());
+  const day = addDays(task.dueDate, outcome === 'late' ? 1 : -random.between(0, 1));
+  return {
+    id: `${task.id}.${pupil.id}`,
+    childId: pupil.id,
+    task,
+    startedAt: sydneyInstant(day, '16:00') + random.between(0, 180) * MINUTE,
+    steps: actOut(task.paper, { random, skill, thought: () => thought }),
+    skill,
+    isMarked: outcome !== 'unmarked',
+  };
+}
+
+/** Every sitting of one class that has ended by `now`. */
+export function planHistory({ child, classmates }: SampleClass, tasks: Task[], now: number): PastSitting[] {
+  const today = sydneyDay(now);
+  const due = tasks.filter(({ dueDate }) => dueDate < today);
+  const own = due
+    .filter(({ outcome }) => outcome !== 'not_sat')
+    .map((task) => planSitting(child, task, task.outcome, today));
+  const others = classmates.flatMap((pupil) =>
+    due
+      .filter((task) => task.type === 'new' && new Random(`${task.id} ${pupil.seed}`).chance(0.93))
+      .map((task) => planSitting(pupil, task, task.outcome === 'unmarked' ? 'unmarked' : 'on_time', today))
+      .map((sitting) => ({ ...sitting, steps: answersOnly(sitting.steps) })),
+  );
+  return [...own, ...others].filter(({ startedAt, steps }) => startedAt + durationOf(steps) < now);
+}
+
+export async function markWriting(
+  course: Client,
+  attemptId: string,
+  { writing }: SamplePaper,
+  skill: number,
+): Promise<void> {
+  if (!writing) return;
+  const score = Math.round(WRITING_MARKS * (skill + new Random(`${writing.title} ${skill}`).between(-6, 6) / 100));
+  const marks = [{ questionIndex: 1, score: Math.min(score, WRITING_MARKS), feedbackMd: writing.feedback }];
+  await course.put(`/course/attempts/${attemptId}/marks`, { marks });
+}
+
+export async function loadSitting(course: Client, sitting: PastSitting): Promise<void> {
+  const { id, childId, task, startedAt, steps } = sitting;
+  await course.put(`/course/attempts/${id}`, {
+    childId,
+    paperId: task.paper.id,
+    assignmentId: task.id,
+    startedAt: iso(startedAt),
+  });
+  await course.post(`/course/attempts/${id}/events`, { events: toEvents(steps, startedAt) });
+  if (sitting.isMarked) await markWriting(course, id, task.paper, sitting.skill);
+}

@@ -1,0 +1,69 @@
+import type { Track, YearLevel } from '@tracker/core/contract/common';
+import { range } from './random';
+
+export const SAMPLE_PARENT = { email: 'parent@example.com', password: 'sample-password', displayName: 'Sample Parent' };
+
+export interface Pupil {
+  id: string;
+  firstName: string;
+  nickname?: string;
+  /** The chance of a right answer at the start of the sample's history. */
+  skill: number;
+  /** Pupils who share a seed and a skill work alike, and so tie. */
+  seed: string;
+}
+
+export interface SampleClass {
+  id: string;
+  name: string;
+  courseName: string;
+  track: Track;
+  yearLevel: YearLevel;
+  /** Linked to the sample parent. */
+  child: Pupil;
+  classmates: Pupil[];
+  /** Has sat nothing yet. */
+  newcomer: Pupil;
+}
+
+const CLASSMATES = 18;
+const TIES_WITH: Record<number, number> = { 4: 3, 11: 10 };
+
+function sampleClass(
+  yearLevel: YearLevel,
+  track: Track,
+  courseName: string,
+  child: Omit<Pupil, 'id' | 'seed'>,
+): SampleClass {
+  const id = `sample-year-${yearLevel}`;
+  const classmate = (number: number): Pupil => {
+    const model = TIES_WITH[number] ?? number;
+    return {
+      id: `${id}-${number}`,
+      firstName: `Classmate ${number}`,
+      skill: 0.78 - 0.022 * model,
+      seed: `${id}-${model}`,
+    };
+  };
+  return {
+    id,
+    name: `Sample Year ${yearLevel}`,
+    courseName,
+    track,
+    yearLevel,
+    child: { ...child, id: `${id}-child`, seed: id },
+    classmates: range(1, CLASSMATES).map(classmate),
+    newcomer: classmate(CLASSMATES + 1),
+  };
+}
+
+export const YEAR_6 = sampleClass(6, 'selective', 'Selective Test Preparation', {
+  firstName: 'Sample Sam',
+  nickname: 'Brave Wombat',
+  skill: 0.66,
+});
+export const YEAR_4 = sampleClass(4, 'oc', 'Opportunity Class Preparation', {
+  firstName: 'Example Evie',
+  nickname: 'Sunny Quokka',
+  skill: 0.6,
+});

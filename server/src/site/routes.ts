@@ -74,6 +74,7 @@ export const siteRoutes: Routes = async (app, { store }) => {
     lead: 'We will e-mail you a link to choose a new one.',
     fields: [EMAIL],
     button: 'Send the link',
+    footer: html`<p>Remembered it? <a href="/app">Sign in</a></p>`,
     schema: emailBody,
     submit: ({ email }) => store.write((write) => requestMail(write, email, 'reset')),
     done: ({ email }) => ({

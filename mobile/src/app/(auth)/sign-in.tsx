@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PasswordForm } from '@/components/auth/PasswordForm';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { WebsiteLink } from '@/components/auth/WebsiteLink';
+import { AppMark } from '@/components/shell/AppMark';
 import { Callout } from '@/components/ui/Callout';
-import { IconTile } from '@/components/ui/IconTile';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useEnterApp } from '@/hooks/arrival';
 import { useSession } from '@/hooks/session';
 
 export default function SignIn(): ReactNode {
   const expired = useSession((state) => state.ended === 'expired');
+  useEnterApp(useSession((state) => state.parentId !== null));
   return (
     <Screen white>
-      <ScreenScroll contentContainerClassName="grow gap-6 px-6 pb-10 pt-12">
-        <IconTile icon="live" size={64} />
+      <ScreenScroll contentContainerClassName="grow gap-6 px-6 pb-4 pt-10">
+        <AppMark />
         <View className="gap-2">
           <Text role="heading" variant="title">
             Welcome
@@ -25,7 +28,11 @@ export default function SignIn(): ReactNode {
         {expired && (
           <Callout icon="lock" title="Your sign-in has ended" message="Sign in to pick up where you left off." />
         )}
-        <PasswordForm />
+        <SignInForm />
+        <View className="mt-auto flex-row flex-wrap items-center justify-center gap-x-1">
+          <Text color="secondary">New here?</Text>
+          <WebsiteLink label="Create account" path="/register" />
+        </View>
       </ScreenScroll>
     </Screen>
   );

@@ -1,12 +1,59 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
+import { TourCard, tourStops } from '@/components/tour/TourCard';
+import { TourDot } from '@/components/tour/TourDot';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { finishTour } from '@/hooks/arrival';
 
-export default function TourRoute(): ReactNode {
+const LAST = tourStops.length - 1;
+
+export default function Tour(): ReactNode {
+  const pager = useRef<ScrollView>(null);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [shown, setShown] = useState(0);
+
+  const follow = (offset: number): void => setShown(Math.min(LAST, Math.max(0, Math.round(offset / width) || 0)));
+  const next = async (): Promise<void> => {
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+    pager.current?.scrollTo({ x: (shown + 1) * width, animated });
+  };
+
   return (
-    <Screen>
-      <ScreenHeader title="Tour" />
+    <Screen white>
+      <View className="min-h-14 flex-row items-center justify-between pl-6 pr-2 pt-2">
+        <Text variant="label" color="muted" tabular aria-live="polite">
+          {shown + 1} of {tourStops.length}
+        </Text>
+        {shown < LAST && <Button label="Skip" variant="link" compact onPress={finishTour} />}
+      </View>
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        className="flex-1"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+      >
+        {width > 0 &&
+          tourStops.map((stop, index) => (
+            <View key={stop.title} style={{ width, height }}>
+              <TourCard {...stop} shown={index === shown} />
+            </View>
+          ))}
+      </ScrollView>
+      <View className="gap-6 px-6 pb-6 pt-3">
+        <View className="flex-row justify-center gap-2">
+          {tourStops.map(({ title }, index) => (
+            <TourDot key={title} active={index === shown} />
+          ))}
+        </View>
+        <Button label={shown < LAST ? 'Next' : 'Done'} onPress={shown < LAST ? next : finishTour} />
+      </View>
     </Screen>
   );
 }

@@ -1,26 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { signInBody } from '@tracker/core/contract/accounts';
+import { emailBody, signInBody } from '@tracker/core/contract/accounts';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useMailRequest } from '@/hooks/mailedLinks';
 import { useSignIn } from '@/hooks/session';
 
-export function PasswordForm(): ReactNode {
+import { SignInOutcome } from './SignInOutcome';
+import { WebsiteLink } from './WebsiteLink';
+
+export function SignInForm(): ReactNode {
   const signIn = useSignIn();
+  const mail = useMailRequest();
   const [revealed, setRevealed] = useState(false);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues, trigger, clearErrors } = useForm({
     resolver: zodResolver(signInBody),
     defaultValues: { email: '', password: '' },
   });
   const submit = handleSubmit((body) => {
-    if (!signIn.isPending) signIn.mutate(body);
+    if (signIn.isPending) return;
+    mail.reset();
+    signIn.mutate(body);
   });
+  const askForLink = async (): Promise<void> => {
+    clearErrors('password');
+    signIn.reset();
+    if (await trigger('email', { shouldFocus: true })) {
+      mail.mutate({ kind: 'email-link', ...emailBody.parse(getValues()) });
+    }
+  };
 
   return (
     <View className="gap-4">
@@ -55,8 +69,21 @@ export function PasswordForm(): ReactNode {
           </Tappable>
         }
       />
-      {signIn.error && <Callout role="alert" icon="error" tone="danger" title={signIn.error.message} />}
-      <Button label="Sign in" busy={signIn.isPending} onPress={() => void submit()} className="mt-2" />
+      <WebsiteLink label="Forgot your password?" path="/forgot-password" className="-my-3 self-end" />
+      <SignInOutcome signIn={signIn} mail={mail} />
+      <Button label="Sign in" busy={signIn.isPending || signIn.isSuccess} onPress={() => void submit()} />
+      <View aria-hidden className="flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-outline" />
+        <Text color="muted">or</Text>
+        <View className="h-px flex-1 bg-outline" />
+      </View>
+      <Button
+        label="Send me a sign-in link"
+        variant="neutral"
+        icon="mail"
+        busy={mail.isPending && mail.variables.kind === 'email-link'}
+        onPress={() => void askForLink()}
+      />
     </View>
   );
 }

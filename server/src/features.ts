@@ -14,6 +14,7 @@ import { progressRoutes } from './progress/routes';
 import { questionRoutes } from './questions/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
+import { rosterRoutes } from './roster/routes';
 import { settingsRoutes } from './settings/routes';
 import { siteRoutes } from './site/routes';
 import { studentRoutes } from './student/routes';
@@ -36,6 +37,7 @@ export const FEATURES: Routes[] = [
   questionRoutes,
   reminderRoutes,
   reportRoutes,
+  rosterRoutes,
   settingsRoutes,
   siteRoutes,
   studentRoutes,

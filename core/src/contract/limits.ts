@@ -6,6 +6,8 @@ export const LIMITS = {
   writingCharacters: 50_000,
   bodyBytes: 5 * 1024 * 1024,
   imageBytesPerQuestion: 5 * 1024 * 1024,
+  unpackedWorkbookBytes: 20 * 1024 * 1024,
+  paperUploadBytes: 40 * 1024 * 1024,
   rosterRows: 20_000,
   reminderCharacters: 80,
 } as const;

@@ -1,4 +1,5 @@
 import type { Child } from '@tracker/core/contract/children';
+import type { Track, YearLevel } from '@tracker/core/contract/common';
 import type { ChildBody } from '@tracker/core/contract/course';
 import { selectInChunks } from '../db/chunks';
 import type { Write } from '../db/store';
@@ -10,6 +11,8 @@ import { chooseNicknames } from './nicknames';
 
 export type Enrolment = ChildBody & { id: string };
 type Spells = Map<string, Row<'memberships'>[]>;
+
+export const trackOfYear = (yearLevel: YearLevel): Track => (yearLevel === 4 ? 'oc' : 'selective');
 
 /** Every faulty child of one save, by position; the message is the first one's. */
 export class EnrolmentRefusal extends Refusal {

@@ -1,12 +1,11 @@
 import { empty, idParams } from '@tracker/core/contract/common';
 import { LIMITS } from '@tracker/core/contract/limits';
-import { z } from 'zod';
+import { acceptFiles, fileBody } from '../http/file-body';
 import type { Routes } from '../http/routes';
 import { IMAGE_TYPES, saveImage } from './save-image';
 
 export const imageRoutes: Routes = (app, { store }) => {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  acceptFiles(app);
 
   app.put(
     '/course/images/:id',
@@ -17,7 +16,7 @@ export const imageRoutes: Routes = (app, { store }) => {
         description: `One question may show ${LIMITS.imageBytesPerQuestion / 2 ** 20} MB of images, counting every showing.`,
         consumes: IMAGE_TYPES,
         params: idParams,
-        body: z.custom<Buffer>(Buffer.isBuffer, "must be the image's bytes").meta({ type: 'string', format: 'binary' }),
+        body: fileBody,
         response: { 200: empty },
       },
     },

@@ -1,0 +1,100 @@
+import { invalid, tooLarge } from '../http/refusal';
+import type { RowFault } from './faults';
+import { findHeader, headingKey, placeColumns, type Columns } from './header';
+import { readText } from './read-text';
+import { readWorkbook } from './read-workbook';
+import type { Cell, Sheet, SheetRow } from './sheet';
+
+export type TableRow<Name extends string> = Record<Name, string> & { row: number };
+
+/** The wanted columns of a file, and no others: nothing else that it held goes further than this. */
+export interface Table<Name extends string> {
+  rows: TableRow<Name>[];
+  /** Rows that could not be read, which are not in `rows`. */
+  faults: RowFault[];
+  ignoredHeadings: string[];
+  cautions: string[];
+}
+
+export interface TableShape<Name extends string> {
+  columns: Columns<Name>;
+  maxRows: number;
+  /** What each row is, in the plural. */
+  unit: string;
+}
+
+const ZIP = Buffer.from('PK\x03\x04');
+const OLD_OFFICE = Buffer.from([0xd0, 0xcf, 0x11, 0xe0]);
+const LIST = new Intl.ListFormat('en-AU');
+
+async function readSheets(bytes: Buffer, columns: Columns<string>): Promise<{ sheets: Sheet[]; cautions: string[] }> {
+  const signature = bytes.subarray(0, 4);
+  if (signature.equals(OLD_OFFICE)) {
+    throw invalid('This is an old .xls file, or it has a password. Save it as .xlsx with no password.');
+  }
+  if (signature.equals(ZIP)) return readWorkbook(bytes);
+  const rows = readText(bytes, (top) => -findHeader(top, columns).missing.length);
+  return { sheets: [{ name: '', rows }], cautions: [] };
+}
+
+function chooseSheet(sheets: readonly Sheet[], columns: Columns<string>): { header: SheetRow; below: SheetRow[] } {
+  const matches = sheets.map((sheet) => ({ sheet, ...findHeader(sheet.rows, columns) }));
+  const whole = matches.filter(({ missing }) => missing.length === 0);
+  if (whole.length > 1) {
+    const names = LIST.format(whole.map(({ sheet }) => `"${sheet.name}"`));
+    throw invalid(`The sheets ${names} all have these columns. Hide or delete all but the one to upload.`);
+  }
+  const [best] = matches.toSorted((a, b) => a.missing.length - b.missing.length);
+  if (!best?.row || best.missing.length > 0) {
+    const missing = LIST.format((best ?? findHeader([], columns)).missing);
+    throw invalid(
+      best?.row ? `Row ${best.row.number} has no heading for ${missing}.` : `No row has the headings ${missing}.`,
+    );
+  }
+  const header = best.row;
+  return { header, below: best.sheet.rows.filter(({ number }) => number > header.number) };
+}
+
+/** Without outer spaces, the invisible marks that pasting brings, or the `="…"` by which exports keep zeros. */
+function tidy(cell: Cell = ''): Cell {
+  if (typeof cell !== 'string') return cell;
+  if (cell.includes('\uFFFD')) return { fault: 'has a letter that was lost when the file was saved. Type it again' };
+  return cell
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .trim()
+    .replace(/^="([^"]*)"$/, '$1')
+    .normalize('NFC');
+}
+
+/** Reads a CSV file or a workbook, wherever its header stands and in whatever order. */
+export async function readTable<Name extends string>(bytes: Buffer, shape: TableShape<Name>): Promise<Table<Name>> {
+  const { columns, maxRows, unit } = shape;
+  const { sheets, cautions } = await readSheets(bytes, columns);
+  const { header, below } = chooseSheet(sheets, columns);
+  const places = placeColumns(header, columns);
+  const isText = sheets[0]?.name === '';
+  const isFilled = (cell: Cell | undefined): boolean => tidy(cell) !== '';
+  const repeatsHeader = ({ cells }: SheetRow): boolean =>
+    places.every(([, place]) => place === undefined || headingKey(cells[place]) === headingKey(header.cells[place]));
+  const filled = below.filter((row) => row.cells.some(isFilled) && !repeatsHeader(row));
+  if (filled.length === 0) throw invalid(`There are no ${unit} under the headings in row ${header.number}.`);
+  if (filled.length > maxRows) throw tooLarge(`A file may hold at most ${maxRows.toLocaleString('en-AU')} ${unit}.`);
+
+  const rows: TableRow<Name>[] = [];
+  const faults: RowFault[] = [];
+  for (const { number: row, cells, fault } of filled) {
+    const wanted = places.map(([name, place]) => [name, tidy(place === undefined ? '' : cells[place])] as const);
+    const overflows = isText && cells.slice(header.cells.length).some(isFilled);
+    const causes = [
+      fault ?? (overflows && 'there are more cells than headings. Put quotation marks around text that holds a comma'),
+      ...wanted.map(([name, cell]) => typeof cell !== 'string' && `${columns[name].heading} ${cell.fault}`),
+    ].filter((cause) => typeof cause === 'string');
+    if (causes.length > 0) faults.push(...causes.map((cause) => ({ row, cause })));
+    else rows.push({ ...Object.fromEntries(wanted), row } as TableRow<Name>);
+  }
+  const ignoredHeadings = header.cells
+    .map((cell, place) => (places.some(([, used]) => used === place) ? '' : tidy(cell)))
+    .filter((cell): cell is string => typeof cell === 'string' && cell !== '');
+  return { rows, faults, ignoredHeadings, cautions };
+}

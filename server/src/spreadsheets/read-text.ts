@@ -1,0 +1,41 @@
+import { isUtf8 } from 'node:buffer';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { invalid } from '../http/refusal';
+import type { SheetRow } from './sheet';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const CERTAIN = 100;
+const LINES_TO_FIND_HEADER = 100;
+
+function decode(bytes: Buffer): string {
+  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf8');
+  // Short of certainty, chardet takes a few accented names for Turkish or Czech; an Australian office saves Western.
+  const certain = chardet.analyse(bytes).find(({ confidence }) => confidence === CERTAIN)?.name;
+  return iconv.decode(bytes, certain && iconv.encodingExists(certain) ? certain : 'windows-1252');
+}
+
+function split(text: string, delimiter: string, preview = 0): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview,
+    step({ data: cells, errors }) {
+      number += 1;
+      const fault = errors.length > 0 ? 'a quotation mark is not closed where its cell ends' : undefined;
+      if (cells.some(Boolean)) rows.push({ number, cells, fault });
+    },
+  });
+  return rows;
+}
+
+/** A title above the header misleads a guess at the separator, so the one that gives the best `fit` is taken. */
+export function readText(bytes: Buffer, fit: (rows: SheetRow[]) => number): SheetRow[] {
+  const text = decode(bytes).replace(/\r+\n?/g, '\n');
+  if (text.includes('\0')) throw invalid('This is not a spreadsheet. Save it as an Excel workbook (.xlsx) or as CSV.');
+  const fits = SEPARATORS.map((separator) => fit(split(text, separator, LINES_TO_FIND_HEADER)));
+  return split(text, SEPARATORS[fits.indexOf(Math.max(...fits))] ?? ',');
+}

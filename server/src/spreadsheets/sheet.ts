@@ -1,0 +1,18 @@
+/** What a cell shows, or why that cannot be trusted. A fault counts only in a column that is read. */
+export type Cell = string | { fault: string };
+
+export interface SheetRow {
+  /** As the spreadsheet numbers it, from 1. */
+  number: number;
+  /** By column, with holes where a workbook has no cell. */
+  cells: (Cell | undefined)[];
+  /** Why the row's cells may not be in their columns. */
+  fault?: string;
+}
+
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+}
+
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -1,0 +1,141 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { iso } from '@tracker/core/rules/time';
+import { router } from 'expo-router';
+
+import { answer, liveReply, START, view } from '@/testing/live';
+import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+
+import { LiveView } from './LiveView';
+import * as wording from './wording';
+
+const LIVE = 'GET /attempts/a1/live';
+const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Opens Live `second` seconds into the paper, on a server that holds polls as the real one does. */
+async function watch(second, reply, otherReplies = {}) {
+  jest.useFakeTimers({ now: START + second * 1000 });
+  const server = { reply };
+  const calls = answerCalls({
+    'GET /children': { children: [sampleChild] },
+    [LIVE]: async ({ params }) => {
+      if (params) await new Promise((resolve) => setTimeout(resolve, 2000));
+      return server.reply();
+    },
+    ...otherReplies,
+  });
+  renderPart(<LiveView attemptId="a1" />);
+  await pass(10);
+  const strip = screen.queryByTestId('question-strip');
+  if (strip) fireEvent(strip, 'layout', { nativeEvent: { layout: { width: 334 } } });
+  return Object.assign(server, { calls, polls: () => calls.filter(({ route }) => route === LIVE).length });
+}
+
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
+it('explains the pace in words', async () => {
+  const answers = Array.from({ length: 10 }, (_, slot) => answer(96 * (slot + 1), slot + 1));
+  await watch(960, () => liveReply(answers));
+  expect(screen.getByTestId('pace')).toHaveTextContent('Behind');
+  expect(screen.getByText('10 of 30 answered, 2:40 behind')).toBeOnTheScreen();
+  expect(screen.getByText('24:00 left')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Question \d+:/)).toHaveLength(30);
+});
+
+it('ticks between polls, and redraws only the current cell', async () => {
+  await watch(30, () => liveReply([view(0, 1), answer(10, 1), view(10, 2)]));
+  const described = jest.spyOn(wording, 'questionFacts');
+  await pass(1200);
+  expect(screen.getByLabelText('Question 2: 0:21, current, not answered, 1 visit')).toBeOnTheScreen();
+  await pass(4000);
+  expect(new Set(described.mock.calls.map(([question]) => question.index))).toEqual(new Set([2]));
+});
+
+it('turns from working to idle a minute after the last sign of work', async () => {
+  await watch(58, () => liveReply([view(0, 1)]));
+  expect(screen.getByTestId('presence')).toHaveTextContent('Working');
+  await pass(3200);
+  expect(screen.getByTestId('presence')).toHaveTextContent('Idle for 0:01');
+});
+
+it('backs off to ten seconds while polls fail, and never calls that idle', async () => {
+  const server = await watch(55, () => liveReply([view(0, 1)]));
+  const failedAt = [];
+  server.reply = () => {
+    failedAt.push(Date.now());
+    throw refusal(503);
+  };
+  await pass(45_000);
+  const waits = failedAt.slice(1).map((at, slot) => Math.round((at - failedAt[slot]) / 1000));
+  expect(waits).toEqual([2, 4, 8, 10, 10]);
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  expect(screen.getByTestId('elapsed')).toHaveTextContent('0:55 of 40:00');
+  expect(screen.getByTestId('presence')).toHaveTextContent(/^As of /);
+});
+
+it('never lets an older reply replace a newer one', async () => {
+  const server = await watch(30, () => liveReply([view(0, 1), view(10, 2)]));
+  server.reply = () => liveReply([view(0, 1)]);
+  await pass(2500);
+  expect(screen.getByLabelText(/^Question 2: .*current/)).toBeOnTheScreen();
+});
+
+it('stops polling in the background, and catches up without a held poll', async () => {
+  const server = await watch(30, () => liveReply([view(0, 1)]));
+  act(() => focusManager.setFocused(false));
+  const before = server.polls();
+  await pass(60_000);
+  expect(server.polls()).toBe(before);
+
+  act(() => focusManager.setFocused(true));
+  await pass(10);
+  expect(screen.getByTestId('presence')).toHaveTextContent('Idle for 0:30');
+});
+
+it('needs a connection when opened offline', async () => {
+  onlineManager.setOnline(false);
+  await watch(30, () => liveReply([]));
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+});
+
+it('leads to the report once the paper is in, and polls no more', async () => {
+  const server = await watch(30, () => liveReply([view(0, 1)]));
+  server.reply = () => liveReply([view(0, 1), { second: 31, type: 'submit' }], { state: 'marked' });
+  await pass(2500);
+  expect(screen.getByText('Mia has finished')).toBeOnTheScreen();
+  const polls = server.polls();
+  await pass(5000);
+  expect(router.replace).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'a1' } });
+  expect(server.polls()).toBe(polls);
+});
+
+describe('a reminder', () => {
+  const SEND = 'POST /attempts/a1/reminders';
+  async function send(text) {
+    if (!screen.queryByLabelText('Your message')) fireEvent.press(screen.getByText('Send reminder'));
+    fireEvent.changeText(screen.getByLabelText('Your message'), text);
+    fireEvent.press(screen.getByText('Send'));
+    await pass(50);
+  }
+
+  it('takes 1 to 80 characters, an emoji counting as one', async () => {
+    const server = await watch(30, () => liveReply([]), { [SEND]: {} });
+    await send('   ');
+    expect(screen.getByText('Write a message first')).toBeOnTheScreen();
+    await send('👍🏽'.repeat(81));
+    expect(screen.getByText('81 / 80')).toBeOnTheScreen();
+    await send('👍🏽'.repeat(80));
+    expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
+    expect(server.calls.filter(({ route }) => route === SEND).map(({ body }) => body.text)).toEqual(['👍🏽'.repeat(80)]);
+  });
+
+  it('keeps the message when it is refused, and says how long to wait', async () => {
+    await watch(30, () => liveReply([], { nextReminderAt: iso(START + 132_000) }), {
+      [SEND]: () => Promise.reject(refusal(429, 'too_soon', 'Too soon', { 'retry-after': '102' })),
+    });
+    await send('Nearly there');
+    expect(screen.getByText('Please wait 1:42 before sending another reminder.')).toBeOnTheScreen();
+    expect(screen.getByText('You can send another in 1:42')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Nearly there');
+  });
+});

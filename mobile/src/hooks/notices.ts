@@ -6,6 +6,7 @@ import { create } from 'zustand';
 
 import { api } from '@/services/http';
 import { enableBackgroundTask } from '@/services/notices/backgroundTask';
+import { scheduleDeadlineReminders } from '@/services/notices/deadlineReminders';
 import type { NoticeMessage } from '@/services/notices/message';
 import { pushGateway } from '@/services/notices/pushGateway';
 import { systemNotices, type NoticePermission } from '@/services/notices/systemNotices';
@@ -13,6 +14,8 @@ import { queryClient, queryKeys } from '@/services/queryClient';
 
 import { selectChild } from './activeChild';
 import { useChildren } from './children';
+import { meQuery } from './me';
+import { refreshSittings } from './sittings';
 import { showToast } from './toast';
 
 const permissionKey = ['notice-permission'];
@@ -38,6 +41,7 @@ export function openNotice(message: NoticeMessage): void {
 function receive(message: NoticeMessage): void {
   useNoticeBanners.setState(({ messages }) => ({ messages: [...messages, message] }));
   AccessibilityInfo.announceForAccessibility(message.title);
+  if (message.type === 'paper_started') void refreshSittings();
   if (message.type === 'challenge_report' && message.attemptId) {
     void queryClient.invalidateQueries({ queryKey: queryKeys.child(message.childId) });
     void queryClient.invalidateQueries({ queryKey: queryKeys.attempt(message.attemptId) });
@@ -74,7 +78,16 @@ export function useNoticePermission(): NoticePermissionControls {
 /** Runs for as long as a parent is signed in. */
 export function useNoticeDelivery(): void {
   const hasChild = Boolean(useChildren().data?.length);
-  const denied = useNoticePermission().permission === 'denied';
+  const { permission } = useNoticePermission();
+  const denied = permission === 'denied';
+  const wantsDeadline = useQuery({ ...meQuery, select: (me) => me.prefs.challengeDeadline }).data;
+
+  // Under the children's key, it runs again when one is linked or ends a paper, and when the app returns.
+  useQuery({
+    queryKey: [...queryKeys.children, 'deadline-reminders', permission, wantsDeadline],
+    queryFn: () => scheduleDeadlineReminders().then(() => null),
+    enabled: permission !== undefined && wantsDeadline !== undefined,
+  });
 
   useEffect(() => {
     const stops = [pushGateway.onReceive(receive), systemNotices.onOpen(openNotice)];

@@ -47,6 +47,9 @@ const sittingsQuery = queryOptions({
   },
 });
 
+/** For when a paper is known to have started, since no poll runs outside the tabs. */
+export const refreshSittings = (): Promise<void> => queryClient.prefetchQuery(sittingsQuery);
+
 /** The tab layout runs the one poll; everything else reads it through `useSittings`. */
 export function useSittingsPoll(): void {
   useQuery({ ...sittingsQuery, enabled: useScreenInView(), refetchInterval: POLL_MS, notifyOnChangeProps: [] });

@@ -1,6 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { scheduleDeadlineReminders } from './deadlineReminders';
 import { collectNotices } from './pushGateway';
 
 const TASK = 'collect-notices';
@@ -9,6 +10,7 @@ const TASK = 'collect-notices';
 defineTask(TASK, async () => {
   try {
     await collectNotices();
+    await scheduleDeadlineReminders();
     return BackgroundTaskResult.Success;
   } catch {
     return BackgroundTaskResult.Failed;

@@ -10,6 +10,14 @@ import { writeTokens } from '@/services/tokens';
 configure({ asyncUtilTimeout: 20_000 });
 
 export const sampleTokens = { parentId: 'parent-1', sessionToken: 'session-1', refreshToken: 'refresh-1' };
+export const sampleMe = {
+  id: 'parent-1',
+  email: 'parent@example.com',
+  displayName: 'Sample Parent',
+  tourSeen: false,
+  prefs: { paperStarted: true, stalled: true, challengeDeadline: true, challengeReport: true },
+  deletionRequestedAt: null,
+};
 export const sampleChild = {
   id: 'mia',
   firstName: 'Mia',

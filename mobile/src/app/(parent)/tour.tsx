@@ -31,6 +31,7 @@ export default function Tour(): ReactNode {
       </View>
       <ScrollView
         ref={pager}
+        testID="tour-pager"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

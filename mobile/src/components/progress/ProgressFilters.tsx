@@ -17,7 +17,7 @@ export function ProgressFilters({ terms, filter, onChange }: ProgressFiltersProp
   const termOptions = terms.map(({ id, label, startsOn, endsOn }) => ({
     value: id,
     label,
-    detail: `${dayjs(startsOn).format('D MMM')} – ${dayjs(endsOn).format('D MMM YYYY')}`,
+    detail: `${dayjs(startsOn).format('D MMM')} to ${dayjs(endsOn).format('D MMM YYYY')}`,
   }));
   return (
     <View className="pb-2">

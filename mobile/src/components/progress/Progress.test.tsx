@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+
+import Progress from '@/app/(parent)/(tabs)/progress';
+import { answerCalls, renderPart, sampleChild } from '@/testing/render';
+
+const attempt = (percent, position) => ({
+  ...{ attemptId: `sat-${position}`, title: 'Sample trial', subject: 'maths', submittedOn: '2027-03-01', termId: 't1' },
+  ...{ score: percent, maxScore: 100, percent, passed: percent >= 50 },
+  ...{ activeSeconds: 1200, idleSeconds: 600, allowedSeconds: 2400 },
+});
+
+// The charts start timers of their own, which would outlive a test.
+beforeEach(() => jest.useFakeTimers());
+
+function showProgress(attempts) {
+  const terms = [{ id: 't1', label: 'Term 1', startsOn: '2027-02-03', endsOn: '2027-04-09' }];
+  answerCalls({
+    'GET /children': { children: [sampleChild] },
+    'GET /children/mia/progress': { terms, currentTermId: 't1', attempts },
+  });
+  renderPart(<Progress />);
+}
+
+async function drawCharts() {
+  for (const chart of await screen.findAllByRole('img')) {
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  }
+  const bars = screen.UNSAFE_getByType(BarChart).props.stackData.slice(1);
+  return { line: screen.UNSAFE_getByType(LineChart).props, bars: bars.map((bar) => bar.stacks.map((s) => s.value)) };
+}
+
+it('says what to expect before the first result', async () => {
+  showProgress([]);
+  expect(await screen.findByText(/once Mia finishes a paper/)).toBeVisible();
+});
+
+it('shows the figures, and follows the subject filter', async () => {
+  showProgress([50, 55, 60, 70, 72, 75].map(attempt));
+  expect(await screen.findByTestId('Average')).toHaveTextContent(/63\.7%/);
+  expect(screen.getByText('Trending up')).toBeVisible();
+  fireEvent.press(screen.getByRole('radio', { name: 'Reading' }));
+  expect(screen.getByText('No attempts to show')).toBeVisible();
+});
+
+it('draws one attempt, cutting off a bar that would flatten the rest', async () => {
+  showProgress([{ ...attempt(40, 0), idleSeconds: 36_000 }]);
+  const { line, bars } = await drawCharts();
+  expect(line.data).toEqual([{ value: 40 }]);
+  expect(bars).toEqual([[50, 150]]);
+  expect(screen.getByText('Not enough attempts for a trend')).toBeVisible();
+  expect(screen.getByRole('img', { name: /1 of 1 ran over/ })).toBeVisible();
+});
+
+it('fits 200 attempts to the width, with a running average and grouped bars', async () => {
+  showProgress(Array.from({ length: 200 }, (_, position) => attempt(position / 2, position)));
+  const { line, bars } = await drawCharts();
+  expect([line.data.length, line.data2.length]).toEqual([200, 200]);
+  expect(line.initialSpacing + 199 * line.spacing).toBeLessThan(line.width);
+  expect(bars).toEqual(Array(24).fill([50, 25]));
+  expect(screen.getByRole('img', { name: /200 scores.*Lowest 0%, highest 99.5%/ })).toBeVisible();
+});

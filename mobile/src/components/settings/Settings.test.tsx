@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import Settings from '@/app/(parent)/settings';
+import { readTokens } from '@/services/tokens';
+import { system } from '@/testing/notifications';
+import { answerCalls, renderPart, sampleMe } from '@/testing/render';
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+it('saves quick changes in turn, keeping one made on another phone', async () => {
+  let { prefs } = sampleMe;
+  answerCalls({ 'GET /me': () => ({ ...sampleMe, prefs }), 'PUT /prefs': ({ body }) => (prefs = body) });
+  renderPart(<Settings />);
+  await screen.findByText(/every 15 minutes at best/);
+  prefs = { ...prefs, challengeReport: false };
+  await press(/Paper started/, 'switch');
+  await press(/Paper stalled/, 'switch');
+  await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3));
+  await waitFor(() =>
+    expect(prefs).toEqual({ paperStarted: false, stalled: false, challengeDeadline: true, challengeReport: false }),
+  );
+});
+
+it('opens system settings when notifications are refused', async () => {
+  system.status = 'denied';
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  answerCalls({ 'GET /me': sampleMe });
+  renderPart(<Settings />);
+  await screen.findByText('Notifications are off in system settings');
+  await press('Open system settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+it('keeps the confirmation open when a deletion request fails', async () => {
+  answerCalls({ 'GET /me': sampleMe });
+  renderPart(<Settings />);
+  await press('Request data deletion');
+  await press('Request deletion');
+  await screen.findByText(/Couldn’t reach the server/);
+  expect(screen.queryByText('Data deletion requested')).toBeNull();
+});
+
+it('signs out even when the server cannot be reached', async () => {
+  answerCalls({});
+  renderPart(<Settings />);
+  await press('Sign out');
+  expect(readTokens()).toBeNull();
+});

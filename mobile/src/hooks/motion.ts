@@ -5,15 +5,20 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 export function useEntrance(): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+    let mounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
+      if (!mounted) return;
       Animated.timing(progress, {
         toValue: 1,
         duration: reduced ? 0 : 240,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
-    return () => progress.stopAnimation();
+      }).start();
+    });
+    return () => {
+      mounted = false;
+      progress.stopAnimation();
+    };
   }, [progress]);
   return progress;
 }

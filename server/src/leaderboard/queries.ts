@@ -1,6 +1,6 @@
 import type { Spell } from '@tracker/core/rules/board-membership';
 import type { Db, Row } from '../db/tables';
-import type { SummaryRow } from '../reports/attempt-summaries';
+import { selectSubmitted, type SummaryRow } from '../reports/attempt-summaries';
 
 export type OwnSpell = Spell & { name: string; courseId: string; courseName: string };
 export type MemberSpell = Spell & { childId: string; nickname: string; marksStamp: string | undefined };
@@ -30,23 +30,4 @@ export const listMemberSpells = (db: Db, classId: string, courseId: string): Pro
 
 /** Newest first. */
 export const listSubmissions = (db: Db, childId: string): Promise<Submission[]> =>
-  db
-    .selectFrom('attempts')
-    .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select([
-      'attempts.id',
-      'submittedAt',
-      'score',
-      'isFirst',
-      'courseId',
-      'title',
-      'subject',
-      'maxScore',
-      'passPercent',
-    ])
-    .where('childId', '=', childId)
-    .where('submittedAt', 'is not', null)
-    .$narrowType<{ submittedAt: number }>()
-    .orderBy('submittedAt', 'desc')
-    .orderBy('attempts.id', 'desc')
-    .execute();
+  selectSubmitted(db, childId).select(['isFirst', 'courseId']).execute();

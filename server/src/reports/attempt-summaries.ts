@@ -1,7 +1,8 @@
 import type { AttemptSummary } from '@tracker/core/contract/report';
 import { resultOf } from '@tracker/core/rules/marking';
 import { sydneyDay } from '@tracker/core/rules/sydney';
-import type { Db, Row } from '../db/tables';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../db/tables';
 
 export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score'> &
   Pick<Row<'papers'>, 'title' | 'subject' | 'maxScore' | 'passPercent'> & { submittedAt: number };
@@ -10,9 +11,12 @@ export function summaryOf({ id, title, subject, submittedAt, ...marks }: Summary
   return { attemptId: id, title, subject, submittedOn: sydneyDay(submittedAt), ...resultOf(marks) };
 }
 
-/** A child's latest submitted attempts, newest first, whether marked yet or not. */
-export async function listLatestReports(db: Db, childId: string, count: number): Promise<AttemptSummary[]> {
-  const rows = await db
+/** A child's submitted attempts, newest first, whether marked yet or not. */
+export const selectSubmitted = (
+  db: Db,
+  childId: string,
+): SelectQueryBuilder<Tables, 'attempts' | 'papers', SummaryRow> =>
+  db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
     .select(['attempts.id', 'score', 'submittedAt', 'title', 'subject', 'maxScore', 'passPercent'])
@@ -20,8 +24,8 @@ export async function listLatestReports(db: Db, childId: string, count: number):
     .where('submittedAt', 'is not', null)
     .$narrowType<{ submittedAt: number }>()
     .orderBy('submittedAt', 'desc')
-    .orderBy('attempts.id', 'desc')
-    .limit(count)
-    .execute();
-  return rows.map(summaryOf);
+    .orderBy('attempts.id', 'desc');
+
+export async function listLatestReports(db: Db, childId: string, count: number): Promise<AttemptSummary[]> {
+  return (await selectSubmitted(db, childId).limit(count).execute()).map(summaryOf);
 }

@@ -5,7 +5,6 @@ import { AccessibilityInfo, RefreshControl, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { shadows } from '@/constants/tokens';
 import { usePalette } from '@/hooks/palette';
 import type { PullToRefresh } from '@/hooks/refresh';
 
@@ -25,7 +24,7 @@ const HOLD_SCROLL_POSITION = { disabled: true };
 
 function PrivacyNote(): ReactNode {
   return (
-    <View className="flex-row gap-2 px-2 pb-24 pt-2">
+    <View className="flex-row gap-2 px-2 pb-6 pt-2">
       <Icon name="shield" size={16} color="muted" />
       <Text variant="caption" color="muted" className="flex-1">
         Everyone appears under a nickname. Other families see only your child’s nickname, rank and score.
@@ -48,7 +47,7 @@ export function BoardList({ places, header, refresh, onExplain }: BoardListProps
     const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
     await list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.5, animated });
   };
-  const explain = { label: 'See how this score is made', icon: 'info', onPress: onExplain } as const;
+  const explain = { label: 'See how this score is made', icon: 'chevronRight', onPress: onExplain } as const;
 
   return (
     <View className="flex-1">
@@ -72,10 +71,13 @@ export function BoardList({ places, header, refresh, onExplain }: BoardListProps
       />
       {own && !inView.includes(ownIndex) && (
         <View
-          className={clsx('absolute inset-x-4 rounded-row bg-page', isAbove ? 'top-1' : 'bottom-2')}
-          style={shadows.floating}
+          className={clsx(
+            'absolute inset-x-0 border-outline bg-page px-4 py-2',
+            isAbove ? 'top-0 border-b' : 'bottom-0 border-t',
+          )}
         >
           <PlaceRow
+            compact
             place={own}
             rankWidth={rankWidth}
             action={{ label: 'Jump to this row', icon: isAbove ? 'arrowUp' : 'arrowDown', onPress: () => void jump() }}

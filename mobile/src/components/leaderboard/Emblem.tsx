@@ -6,13 +6,12 @@ import type { Tone } from '@/constants/tokens';
 const COLOURS = ['accent', 'success', 'info', 'warning', 'danger'] as const satisfies Tone[];
 /** How round a petal is at its tip, on either side, and at the centre of the flower. */
 const PETALS = [
-  [0, 1, 1, 0],
-  [1, 1, 1, 0],
-  [0, 1, 1, 1],
-  [0, 2, 0, 0],
-  [0, 0, 0, 2],
-  [1, 0, 1, 0],
-  [1, 1, 1, 1],
+  [0, 1, 0],
+  [1, 1, 0],
+  [0, 1, 1],
+  [0, 0, 2],
+  [1, 1, 1],
+  [1, 0, 1],
 ] as const;
 const QUARTERS = [0, 1, 2, 3];
 
@@ -27,7 +26,7 @@ export function Emblem({ nickname, size = 40 }: { nickname: string; size?: numbe
   const hash = hashOf(nickname);
   const ground = COLOURS[hash % COLOURS.length];
   const second = COLOURS[Math.floor(hash / COLOURS.length) % COLOURS.length];
-  const [tip, right, left, centre] = PETALS[hash % PETALS.length] ?? PETALS[0];
+  const [tip, side, centre] = PETALS[hash % PETALS.length] ?? PETALS[0];
   const tilt = Math.floor(hash / 1_000) % 2 === 0 ? 0 : 45;
   const petal = size * 0.26;
   const outward = -(petal / 2 + size * 0.015);
@@ -45,8 +44,8 @@ export function Emblem({ nickname, size = 40 }: { nickname: string; size?: numbe
             width: petal,
             height: petal,
             borderTopLeftRadius: (tip * petal) / 2,
-            borderTopRightRadius: (right * petal) / 2,
-            borderBottomLeftRadius: (left * petal) / 2,
+            borderTopRightRadius: (side * petal) / 2,
+            borderBottomLeftRadius: (side * petal) / 2,
             borderBottomRightRadius: (centre * petal) / 2,
             transform: [{ rotate: `${tilt + quarter * 90}deg` }, { translateX: outward }, { translateY: outward }],
           }}

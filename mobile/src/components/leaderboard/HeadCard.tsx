@@ -18,13 +18,14 @@ const EMPTY_BOARD = {
 
 export function HeadCard({ term, places }: { term: BoardTerm; places: readonly Place[] }): ReactNode {
   const isFinal = term.state === 'final';
+  const hasRanks = places.some(({ rank }) => rank !== null);
   const [title, message] = EMPTY_BOARD[term.state];
   return (
     <FeatureCard
-      eyebrow={isFinal ? 'Term result' : 'Leading the term'}
+      eyebrow={hasRanks ? 'Top three' : 'Term board'}
       trailing={<Badge tone="glass" icon={isFinal ? 'checkCircle' : 'clock'} label={termStatus(term)} />}
     >
-      {places.some(({ rank }) => rank !== null) ? (
+      {hasRanks ? (
         <Podium places={places} />
       ) : (
         <View className="flex-row items-center gap-4 pt-1">

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { counted } from '@/components/live/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,7 @@ import type { IconName } from '@/constants/icons';
 
 import { Emblem } from './Emblem';
 import { RankMark } from './RankMark';
-import { figure, placeText, type Place } from './wording';
+import { figure, placeText, rankMark, type Place } from './wording';
 
 interface PlaceRowProps {
   place: Place;
@@ -17,9 +18,11 @@ interface PlaceRowProps {
   rankWidth: number;
   /** Only the parent's own child's row has one. */
   action?: { label: string; icon: IconName; onPress: () => void };
+  /** Keeps the nickname to one line, where the row covers others. */
+  compact?: boolean;
 }
 
-export function PlaceRow({ place, rankWidth, action }: PlaceRowProps): ReactNode {
+export function PlaceRow({ place, rankWidth, action, compact }: PlaceRowProps): ReactNode {
   const { nickname, isOwnChild, rank, score } = place;
   const note = [isOwnChild && 'Your child', rank === null && 'No marked work'].filter(Boolean).join(' · ');
   const row = (
@@ -34,16 +37,22 @@ export function PlaceRow({ place, rankWidth, action }: PlaceRowProps): ReactNode
       </View>
       <Emblem nickname={nickname} />
       <View className="flex-1">
-        <Text variant="label" color={rank === null && !isOwnChild ? 'secondary' : 'ink'} numberOfLines={2}>
+        <Text
+          variant="label"
+          color={rank === null && !isOwnChild ? 'secondary' : 'ink'}
+          numberOfLines={compact ? 1 : 3}
+        >
           {nickname}
         </Text>
         {note !== '' && (
-          <Text variant="caption" weight="semibold" color={isOwnChild ? 'accent' : 'muted'}>
-            {note}
-          </Text>
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="caption" weight="semibold" color={isOwnChild ? 'accent' : 'muted'} className="shrink">
+              {note}
+            </Text>
+            {action && <Icon name={action.icon} size={14} color="accent" />}
+          </View>
         )}
       </View>
-      {action && <Icon name={action.icon} size={18} color="accent" />}
       {rank !== null && (
         <Text variant="label" weight="extrabold" color={isOwnChild ? 'accent' : 'ink'} tabular>
           {figure(score)}
@@ -51,8 +60,10 @@ export function PlaceRow({ place, rankWidth, action }: PlaceRowProps): ReactNode
       )}
     </View>
   );
+  // Voice control finds a button by the words that it shows, so its name starts with them.
+  const shown = rank === null ? [nickname, note] : [rankMark(place), nickname, note, counted(score, 'mark')];
   return action ? (
-    <Tappable aria-label={`${placeText(place)}. ${action.label}`} onPress={action.onPress}>
+    <Tappable aria-label={`${shown.join(' ')}. ${action.label}`} onPress={action.onPress}>
       {row}
     </Tappable>
   ) : (

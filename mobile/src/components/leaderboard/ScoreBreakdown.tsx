@@ -11,7 +11,7 @@ import { figure } from './wording';
 
 /** The exceptions come first: they are few, and they are why a score can look lower than expected. */
 const SECTIONS: { status: ScoredPaper['status']; title: string; note?: string }[] = [
-  { status: 'awaiting_marking', title: 'Still to come', note: 'These marks will be added once the writing is marked.' },
+  { status: 'awaiting_marking', title: 'Still to come', note: 'Writing is added once it has its mark.' },
   {
     status: 'retake',
     title: 'Retakes, not counted',

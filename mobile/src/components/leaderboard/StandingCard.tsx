@@ -35,12 +35,14 @@ function Movement({ standing, term }: { standing: Standing; term: BoardTerm }): 
         {standing.move !== null && <MoveBadge move={standing.move} />}
         <Badge icon={standing.next ? undefined : 'star'} label={gapText(standing, term.state === 'final')} />
       </View>
-      <View className="gap-1">
-        <Text variant="caption" weight="semibold" color="secondary">
-          Rank by week of term
-        </Text>
-        <RankChart weeks={standing.weeks} weekCount={termWeekStarts(term).length} />
-      </View>
+      {standing.weeks.filter(({ rank }) => rank !== null).length > 1 && (
+        <View className="gap-1">
+          <Text variant="caption" weight="semibold" color="secondary">
+            Rank by week of term
+          </Text>
+          <RankChart weeks={standing.weeks} weekCount={termWeekStarts(term).length} />
+        </View>
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ export function SubjectTotals({ subjects }: Pick<Breakdown, 'subjects'>): ReactN
   return (
     <Card className="gap-4">
       <View className="gap-1">
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text role="heading" aria-level={2} variant="lead">
           {papers === 0 ? 'No marks counted' : `${counted(total, 'mark')} from ${counted(papers, 'paper')}`}
         </Text>
         <Text color="secondary">

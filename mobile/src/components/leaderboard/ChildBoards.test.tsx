@@ -1,0 +1,111 @@
+import { FlashList } from '@shopify/flash-list';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+import { sampleBoard, samplePaper, sampleRows } from '@/testing/sampleBoard';
+
+import { ChildBoards } from './ChildBoards';
+
+const OWN_ROW = '=4 Swift Wombat Your child 62 marks';
+
+function open(reply) {
+  const calls = answerCalls({ 'GET /children/mia/leaderboard': reply });
+  renderPart(<ChildBoards child={sampleChild} />);
+  return calls;
+}
+
+const asChosen = ({ params }) => ({ ...sampleBoard, classId: params.class ?? '6b', termId: params.term ?? 't2' });
+
+async function choose(selector, option) {
+  fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${selector}:`) }));
+  fireEvent.press(screen.getByRole('radio', { name: new RegExp(option) }));
+}
+
+const showRows = (...indices) =>
+  act(() =>
+    screen
+      .UNSAFE_getByType(FlashList)
+      .props.onViewableItemsChanged({ viewableItems: indices.map((index) => ({ index })) }),
+  );
+
+it('shows the standing, the days left, and rows in which ties read "=4"', async () => {
+  open(sampleBoard);
+  await screen.findByText('Equal 4th of 5');
+  for (const text of ['30 days left', 'Up 1 since Monday', '2.5 marks to reach 3rd']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByLabelText('Rank week by week: week 2 5th, week 3 4th')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Equal 4th, Jolly Gecko, 62 marks')).toHaveTextContent('=4Jolly Gecko62');
+  expect(screen.getByLabelText('Cosy Quoll, no marked work')).toHaveTextContent('–Cosy QuollNo marked work');
+});
+
+it('opens the child’s own row, and no other', async () => {
+  open(sampleBoard);
+  fireEvent.press(await screen.findByLabelText('Equal 4th, Jolly Gecko, 62 marks'));
+  expect(router.push).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('button', { name: `${OWN_ROW}. See how this score is made` }));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia' } });
+});
+
+it('pins the child’s row only while it is out of view', async () => {
+  open(sampleBoard);
+  await screen.findByText('Equal 4th of 5');
+  const pinned = () => screen.queryByRole('button', { name: `${OWN_ROW}. Jump to this row` });
+  showRows(0, 1);
+  expect(pinned()).toBeOnTheScreen();
+  showRows(3, 4);
+  expect(pinned()).toBeNull();
+  showRows(5);
+  expect(pinned()).toBeOnTheScreen();
+});
+
+it('takes the class from the term that is chosen, and reads a past term as final', async () => {
+  const calls = open(asChosen);
+  await choose('Term', 'Term 1 2027');
+  await screen.findByText('Final standings');
+  expect(calls.at(-1).params).toEqual({ class: '6a', term: 't1' });
+  expect(screen.getByRole('button', { name: 'Class: 6A' })).toBeOnTheScreen();
+  expect(screen.getByText('2.5 marks behind 3rd')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'How this score is made' }));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia', class: '6a', term: 't1' } });
+});
+
+it('keeps the selectors offline, so that the saved board can be returned to', async () => {
+  open(asChosen);
+  await screen.findByText('Equal 4th of 5');
+  act(() => onlineManager.setOnline(false));
+  await choose('Class', 'Writing Club');
+  await screen.findByText('Needs a connection');
+  await choose('Class', '6B');
+  await screen.findByText('Equal 4th of 5');
+  expect(screen.getByText(/^Offline – last updated/)).toBeOnTheScreen();
+});
+
+it('leads back from a board that the child has since left', async () => {
+  open(({ params }) => (params.class ? Promise.reject(refusal(404)) : sampleBoard));
+  await choose('Class', 'Writing Club');
+  fireEvent.press(await screen.findByRole('button', { name: 'Show the current board' }));
+  expect(await screen.findByText('Equal 4th of 5')).toBeOnTheScreen();
+});
+
+const unranked = { standing: null, rows: sampleRows([1, 'Calm Koala', 9], [null, 'Swift Wombat', 0]) };
+const noBoard = { classId: null, termId: null, terms: [], rows: [], standing: null };
+
+it.each([
+  ['an empty board', { standing: null, rows: sampleRows([null, 'Swift Wombat', 0]) }, /Everyone starts level/],
+  ['a child with no marked work', unranked, /all it takes to give Mia a rank/],
+  ['a past term without any', { ...unranked, termId: 't1', classId: '6a' }, /Each term starts afresh/],
+  [
+    'writing that awaits its mark',
+    { ...unranked, breakdown: { subjects: [], papers: [samplePaper('a', 'awaiting_marking', null)] } },
+    /writing is with the marker/,
+  ],
+  ['a child who joined later', { ...unranked, rows: unranked.rows.slice(0, 1) }, /joined after this term ended/],
+  ['a child with no class', { ...noBoard, classes: [] }, /once the course places them in a class/],
+  ['a college with no terms', noBoard, /has set its term dates/],
+])('has kind words for %s', async (_, changes, words) => {
+  open({ ...sampleBoard, ...changes });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});

@@ -31,6 +31,10 @@ dialog.card {
 dialog::backdrop {
   background: var(--scrim);
 }
+dialog .pair {
+  flex-wrap: wrap;
+  white-space: nowrap;
+}
 dialog h2 {
   font-size: 24px;
   font-weight: 800;

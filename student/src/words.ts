@@ -10,11 +10,18 @@ export const SUBJECT_NAMES: Record<Subject, string> = {
 
 export const FOLLOWED = 'A parent can follow along while you work.';
 
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count: number, noun: string): string => `${count}\u00a0${noun}${count === 1 ? '' : 's'}`;
 
-/** "question 4", or "questions 2, 4 and 7". */
-export const questionList = (indexes: number[]): string =>
-  `question${indexes.length === 1 ? '' : 's'} ${new Intl.ListFormat('en-AU').format(indexes.map(String))}`;
+/** "question 4", or "questions 2, 3 and 7 to 12". */
+export function questionList(ascending: number[]): string {
+  const runs: number[][] = [];
+  for (const index of ascending) {
+    if (runs.at(-1)?.at(-1) === index - 1) runs.at(-1)?.push(index);
+    else runs.push([index]);
+  }
+  const parts = runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run.map(String)));
+  return `question${ascending.length === 1 ? '' : 's'} ${new Intl.ListFormat('en-AU').format(parts)}`;
+}
 
 export function dueText(dueDate: string, today: string): string {
   const days = daysBetween(today, dueDate);

@@ -15,6 +15,7 @@
   margin: 0;
 }
 .work button {
+  white-space: nowrap;
   flex: none;
 }
 .work ul {
@@ -36,7 +37,7 @@
   min-width: 0;
 }
 .work li > button {
-  flex: 1 0 116px;
+  flex: 1 0 124px;
 }
 .work h3 {
   margin: 0;

@@ -84,7 +84,7 @@ const columnGraph: ProblemMaker = (random, scale) => {
   };
 };
 
-const spinner: ProblemMaker = (random) => {
+const counters: ProblemMaker = (random) => {
   const [red, blue, green] = random.shuffled([2, 3, 4, 5, 7] as const);
   const total = red + blue + green;
   return {
@@ -130,4 +130,4 @@ const cubes: ProblemMaker = (random, scale) => {
   };
 };
 
-export const MEASURE_PROBLEMS = [arrival, fence, jug, posts, shadedGrid, columnGraph, spinner, anglesOnLine, cubes];
+export const MEASURE_PROBLEMS = [arrival, fence, jug, posts, shadedGrid, columnGraph, counters, anglesOnLine, cubes];

@@ -69,7 +69,7 @@ const farTerm: ProblemMaker = (random, scale) => {
   };
 };
 
-const enoughBuses: ProblemMaker = (random, scale) => {
+const enoughTrips: ProblemMaker = (random, scale) => {
   const [seats, full] = [random.between(6, 12 * scale), random.between(5, 11)];
   const over = random.between(1, seats - 1);
   const vehicle = random.pick(['boat', 'cable car', 'minibus']);
@@ -151,7 +151,7 @@ export const NUMBER_PROBLEMS = [
   fractionLeft,
   workBackwards,
   farTerm,
-  enoughBuses,
+  enoughTrips,
   unequalShares,
   flashTogether,
   missingNumber,

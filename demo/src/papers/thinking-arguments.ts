@@ -74,7 +74,7 @@ const whoseReasoning: ProblemMaker = (random) => {
   const [first, second] = random.shuffled([forwards, fromAbsence, backwards, fromDenial] as const);
   const verdicts = ['Neither speaker', 'The first speaker only', 'The second speaker only', 'Both speakers'];
   return {
-    stem: `> ${rule}\n\n**First speaker:** “${first.says}”\n**Second speaker:** “${second.says}”\n\nThey are speaking on different days. If the information in the box is true, whose reasoning is correct?`,
+    stem: `> ${rule}\n\n**First speaker:** “${first.says}”\n**Second speaker:** “${second.says}”\n\nThey are speaking on different days. If the rule at the top is true, whose reasoning is correct?`,
     answer: verdicts[Number(first.isSound) + 2 * Number(second.isSound)] ?? '',
     wrong: verdicts,
     why: `The first speaker ${first.why}. The second ${second.why}.`,

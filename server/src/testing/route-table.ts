@@ -28,4 +28,4 @@ export const storedIds = (reminder) => ({
 });
 
 export const fillPath = (url, idAfter) =>
-  url.replace(/([\w-]+)\/(?::\w+|\*)/g, (_all, word) => `${word}/${idAfter(word)}`).replace(/:\w+/g, '1');
+  url.replace(/([\w-]+)\/(?::(?!index)\w+|\*)/g, (_all, word) => `${word}/${idAfter(word)}`).replace(/:\w+/g, '1');

@@ -13,7 +13,7 @@ const PULSE_EVERY = 2 * SECOND;
 const TICK_EVERY = SECOND / 4;
 
 const SAVE_WARNINGS: Partial<Record<SaveState, string>> = {
-  offline: 'No connection. Keep going: your answers are kept here and will be sent when it is back.',
+  offline: 'No connection. Keep going: your answers are kept here and will be sent later.',
   offline_unkept: 'Your latest answers have not been sent yet. Keep this page open until they are.',
   refused: 'Your latest answers are kept here, but could not be sent. Please tell your teacher.',
   full: 'Your answers are kept here and will be sent when you submit.',

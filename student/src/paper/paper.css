@@ -200,6 +200,12 @@
   min-height: 16px;
   border-radius: 4px;
 }
+.legend .cell.flagged::after {
+  top: -6px;
+  right: -6px;
+  width: 8px;
+  height: 8px;
+}
 .legend .cell.current {
   border-width: 2px;
 }

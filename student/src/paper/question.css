@@ -65,7 +65,8 @@
   min-width: 0;
 }
 .choice math {
-  font-size: 1.25em;
+  math-style: normal;
+  font-size: 1.15em;
 }
 .choice input {
   display: grid;
@@ -111,7 +112,7 @@
 
 #writing {
   display: block;
-  min-height: 45dvh;
+  min-height: 38dvh;
   font-size: 17px;
   line-height: 1.6;
   resize: vertical;

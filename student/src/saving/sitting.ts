@@ -10,6 +10,7 @@ import type { Action, Unsent } from './unsent';
 const DRAFT_EVERY = 3 * SECOND;
 const ACTIVE_EVERY = 15 * SECOND;
 const RETRY_AFTER = 2 * SECOND;
+const LARGEST_SLIP = 20 * SECOND;
 
 export type SaveState = 'saved' | 'saving' | 'offline' | 'offline_unkept' | 'refused' | 'full';
 
@@ -120,7 +121,8 @@ export class Sitting extends EventTarget {
 
   private stamp(action: Action): Unsent {
     const now = this.clock.now();
-    this.lastAt = now <= this.lastAt && now > this.lastAt - SECOND ? this.lastAt + 1 : now;
+    // A reading of the server's clock can slip back a little, and no two events may share a time.
+    this.lastAt = now <= this.lastAt && now > this.lastAt - LARGEST_SLIP ? this.lastAt + 1 : now;
     if (action.type !== 'idle') this.lastWorkAt = performance.now();
     const replaces = action.type === 'answer' ? this.answers[(action.questionIndex ?? 0) - 1]?.answeredAt : undefined;
     return { ...action, at: iso(this.lastAt), replaces };
@@ -144,6 +146,8 @@ export class Sitting extends EventTarget {
     this.releaseDraft();
     this.clock.note(sheet.serverNow);
     this.sheet = sheet;
+    const knownTimes = [sheet.lastSentAt, this.queue.at(-1)?.at].map((at) => (at ? Date.parse(at) : 0));
+    this.lastAt = Math.max(this.lastAt, ...knownTimes);
     this.queue = reconcile(this.queue, sheet);
     if (sheet.submitted) this.giveUp(this.queue);
   }

@@ -47,13 +47,20 @@ export function joinDrafts(theirs: string, mine: string): string {
   return `${theirs}\n\n${mine.slice(shared)}`.slice(0, LIMITS.writingCharacters);
 }
 
+/** Another screen's last event could share a millisecond with one of ours, so the answers must agree too. */
+function countArrived(events: readonly Unsent[], { lastSentAt, answers }: Sheet): number {
+  const arrived = events.slice(0, 1 + events.findIndex(({ at }) => at === lastSentAt));
+  const isStored = ({ type, at, questionIndex }: Unsent): boolean =>
+    type === 'answer' ? (answers[(questionIndex ?? 0) - 1]?.answeredAt ?? '') >= at : type !== 'submit';
+  return arrived.every(isStored) ? arrived.length : 0;
+}
+
 /**
  * What is left to send, now that the server's sheet is known. Events that arrived though their reply was lost
  * are dropped. Where another screen answered the same question, the later choice stands and writing is joined.
  */
 export function reconcile(events: readonly Unsent[], sheet: Sheet): Unsent[] {
-  const arrived = events.findIndex(({ at }) => at === sheet.lastSentAt);
-  return events.slice(arrived + 1).map((event) => {
+  return events.slice(countArrived(events, sheet)).map((event) => {
     const theirs = sheet.answers[(event.questionIndex ?? 0) - 1];
     if (event.type !== 'answer' || !theirs?.answeredAt) return event;
     const { answeredAt } = theirs;

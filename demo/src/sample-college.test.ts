@@ -1,0 +1,106 @@
+import { addDays } from '@tracker/core/rules/days';
+import { sydneyDay } from '@tracker/core/rules/sydney';
+import { SECOND } from '@tracker/core/rules/time';
+import { readMailedToken } from '@tracker/server/cli/demo';
+import { client } from '@tracker/server/testing/client';
+import { collegeOf } from '@tracker/server/testing/college';
+import { COURSE_KEY, startTestServer } from '@tracker/server/testing/server';
+import { expect, it } from 'vitest';
+import { loadSampleCollege } from './sample-college';
+
+async function openSample(at) {
+  const server = await startTestServer({ at });
+  const sample = await loadSampleCollege({
+    origin: server.url,
+    courseKey: COURSE_KEY,
+    clock: server.clock,
+    readMailedToken: () => readMailedToken(server.config.dataDir),
+  });
+  const signIn = () => collegeOf(server).signIn(sample.parent.email, sample.parent.password);
+  return { server, sample, signIn, parent: await signIn(), today: sydneyDay(server.clock()) };
+}
+
+async function expectHomework(read, today, child) {
+  const items = (await read('homework')).days.flatMap(({ date, items }) => items.map((item) => ({ ...item, date })));
+  const expected = [
+    { status: 'overdue', date: addDays(today, -2) },
+    { status: 'to_do', type: 'revision', date: today },
+    { status: 'to_do', type: 'new', date: addDays(today, 1) },
+    { status: 'to_do', opensAt: expect.any(String), date: addDays(today, 9) },
+    { status: 'done', late: true },
+    ...(child.yearLevel === 6 ? [{ status: 'in_progress', date: today }, { attemptState: 'marking' }] : []),
+  ];
+  for (const item of expected) expect(items).toContainEqual(expect.objectContaining(item));
+  expect(items.filter(({ status }) => status === 'overdue').length).toBeLessThanOrEqual(2);
+  const revised = items.find(({ type, status }) => type === 'revision' && status === 'done');
+  expect(revised.percent).toBeGreaterThan(revised.previousPercent);
+}
+
+async function expectBoards(read) {
+  const { terms } = await read('leaderboard');
+  expect(terms.map(({ state }) => state)).toEqual(['running', 'final']);
+  for (const { id } of terms) {
+    const { rows } = await read(`leaderboard?term=${id}`);
+    const ranks = rows.flatMap(({ rank }) => rank ?? []);
+    expect(ranks).toHaveLength(19);
+    expect(new Set(ranks).size).toBeLessThan(ranks.length);
+  }
+}
+
+it.each([
+  ['in the summer holidays', '2027-01-06T07:00:00Z'],
+  ['in the first minute of a Monday, after the clocks go back', '2027-04-04T14:00:30Z'],
+  ['late on the Sunday that the clocks go forward', '2027-10-03T12:59:00Z'],
+  ['on a leap day', '2028-02-29T01:00:00Z'],
+])('is alive %s', async (_name, at) => {
+  const { server, sample, parent, today } = await openSample(at);
+  const { children } = await parent.get('/children');
+  expect(children.map(({ yearLevel }) => yearLevel).sort()).toEqual([4, 6]);
+  expect((await parent.get('/notifications')).notifications.map(({ type }) => type)).toContain('paper_started');
+
+  for (const child of children) {
+    const read = (path) => parent.get(`/children/${child.id}/${path}`);
+    await expectHomework(read, today, child);
+    await expectBoards(read);
+    const { live, challenge, reports } = await read('today');
+    expect([live.length, reports.length]).toEqual([child.yearLevel === 6 ? 1 : 0, 3]);
+    expect(['open', 'due']).toContain(challenge.status);
+    const { currentTermId } = await read('progress');
+    for (const subject of ['maths', 'thinking', 'reading', 'writing']) {
+      const { trend } = await read(`progress?subject=${subject}&term=${currentTermId}`);
+      expect(trend === null).toBe(subject === 'writing' && child.yearLevel === 4);
+    }
+  }
+
+  const [{ attemptId }] = (await parent.get('/sittings')).sittings;
+  const { questions, idleSeconds, elapsedSeconds } = await parent.get(`/attempts/${attemptId}/live`);
+  expect(new Set(questions.map(({ status }) => status)).size).toBe(5);
+  expect(questions.some(({ visits }) => visits > 1)).toBe(true);
+  expect(idleSeconds).toBeGreaterThan(0);
+  expect(elapsedSeconds).toBeLessThan(2400);
+
+  const student = client(server.url, sample.free.studentLink.split('token=')[1]);
+  expect((await student.get('/student/work')).work.filter(({ done }) => !done).length).toBeGreaterThan(3);
+});
+
+it('has a student who reads reminders, and goes from one paper straight to the next', async () => {
+  const { server, sample, signIn, parent } = await openSample('2027-03-10T05:00:00Z');
+  await parent.post('/attempts/sample-live-1/reminders', { text: 'Keep going!' });
+  await sample.scripted.student.tick();
+  expect((await parent.get('/attempts/sample-live-1/live')).reminders).toMatchObject([{ status: 'shown' }]);
+
+  const subjects = new Set();
+  let watcher = parent;
+  for (let ticks = 1; subjects.size < 4; ticks += 1) {
+    expect(ticks).toBeLessThan(600);
+    server.clock.advance(15 * SECOND);
+    await sample.scripted.student.tick();
+    if (ticks % 50 === 0) watcher = await signIn();
+    const { sittings } = await watcher.get('/sittings');
+    expect(sittings).toHaveLength(1);
+    subjects.add(sittings[0].paper.subject);
+  }
+  for (const id of ['sample-live-1', 'sample-live-2', 'sample-live-3']) {
+    expect((await watcher.get(`/attempts/${id}/report`)).state).toBe('marked');
+  }
+});

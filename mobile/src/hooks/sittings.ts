@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 import type { Sitting, SittingsReply } from '@tracker/core/contract/live';
 import type { Report } from '@tracker/core/contract/report';
 import { SECOND } from '@tracker/core/rules/time';
@@ -14,20 +14,20 @@ const missingFrom = (others: Sitting[], sittings: Sitting[]): Sitting[] =>
   sittings.filter((sitting) => !others.some((other) => other.attemptId === sitting.attemptId));
 
 /** A question shows its key, so it goes unless its report proves that it is from another paper. */
-function dropRetakenQuestions({ childId, paperId }: Sitting): void {
-  void queryClient.resetQueries({
+export function questionsOfPaper({ childId, paperId }: Pick<Sitting, 'childId' | 'paperId'>): QueryFilters {
+  return {
     predicate: ({ queryKey: [scope, attemptId, part] }) => {
       if (scope !== 'attempt' || part !== 'question') return false;
       const report = queryClient.getQueryData<Report>(queryKeys.report(String(attemptId)));
       return !report || (report.childId === childId && report.paperId === paperId);
     },
-  });
+  };
 }
 
 function followSittings(before: Sitting[], after: Sitting[]): void {
   const started = missingFrom(before, after);
   const ended = missingFrom(after, before);
-  started.forEach(dropRetakenQuestions);
+  for (const sitting of started) void queryClient.resetQueries(questionsOfPaper(sitting));
   const changed = [...started, ...ended];
   if (changed.length === 0) return;
   const stale = [
@@ -47,10 +47,10 @@ const sittingsQuery = queryOptions({
   },
 });
 
-/** For when a paper is known to have started, since no poll runs outside the tabs. */
+/** For when a paper is known to have started, since not every screen polls. */
 export const refreshSittings = (): Promise<void> => queryClient.prefetchQuery(sittingsQuery);
 
-/** The tab layout runs the one poll; everything else reads it through `useSittings`. */
+/** Polls while the calling screen is on top. Parts read the result through `useSittings`. */
 export function useSittingsPoll(): void {
   useQuery({ ...sittingsQuery, enabled: useScreenInView(), refetchInterval: POLL_MS, notifyOnChangeProps: [] });
 }

@@ -28,7 +28,7 @@ function serialize(client: PersistedClient): string {
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
   const queries = client.clientState.queries
     .map((query) => ({ ...query, state: { ...query.state, ...settled } }))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => Number(!!a.meta?.spare) - Number(!!b.meta?.spare) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = JSON.stringify(query).length;
       if (size > room) return false;

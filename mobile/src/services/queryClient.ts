@@ -5,7 +5,8 @@ import type { ApiError } from './apiError';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    queryMeta: { offline?: boolean };
+    /** A `spare` reply is kept offline only in the room that the others leave. */
+    queryMeta: { offline?: boolean; spare?: boolean };
   }
 }
 

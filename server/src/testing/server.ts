@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished, vi } from 'vitest';
 import { loadConfig } from '../config';
 import { JOBS } from '../jobs/schedule';
@@ -60,8 +59,6 @@ export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = f
     },
     async restart() {
       await server.stop();
-      // Lets fetch see that its kept-alive connections have closed.
-      await sleep(50);
       await server.start();
     },
     /** Runs every job now, rather than waiting for its turn. */

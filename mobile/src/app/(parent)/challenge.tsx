@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { ChallengeList } from '@/components/challenge/ChallengeList';
+import { NotFound } from '@/components/query/NotFound';
+import { QueryState } from '@/components/query/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useActiveChild, useChildren } from '@/hooks/children';
+import { useSittingsPoll } from '@/hooks/sittings';
 
 export default function ChallengeRoute(): ReactNode {
+  const children = useChildren();
+  const child = useActiveChild();
+  useSittingsPoll();
   return (
     <Screen>
-      <ScreenHeader title="Challenge" />
+      <ScreenHeader title="Weekly challenge" subtitle={child?.firstName} />
+      <QueryState query={children} quiet>
+        {() => (child ? <ChallengeList key={child.id} childId={child.id} /> : <NotFound />)}
+      </QueryState>
     </Screen>
   );
 }

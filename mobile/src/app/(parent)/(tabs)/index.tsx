@@ -1,21 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { WithActiveChild } from '@/components/children/WithActiveChild';
-import { LiveBanners } from '@/components/live/LiveBanners';
 import { TabHeader } from '@/components/shell/TabHeader';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { NOTHING_YET, TodayView } from '@/components/today/TodayView';
+import { Screen } from '@/components/ui/Screen';
 
 export default function Today(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Today" />
-      <WithActiveChild emptyTitle="Nothing yet – papers your child starts appear here.">
-        {() => (
-          <ScreenScroll>
-            <LiveBanners />
-          </ScreenScroll>
-        )}
-      </WithActiveChild>
+      <WithActiveChild emptyTitle={NOTHING_YET}>{(child) => <TodayView childId={child.id} />}</WithActiveChild>
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { QuestionView } from '@/components/question/QuestionView';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export default function QuestionRoute(): ReactNode {
+  const { questionId, attempt = '' } = useLocalSearchParams<{ questionId: string; attempt?: string }>();
   return (
-    <Screen>
-      <ScreenHeader title="Question" />
+    <Screen white>
+      <QuestionView attemptId={attempt} questionId={questionId} />
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ReportView } from '@/components/report/ReportView';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export default function ReportRoute(): ReactNode {
+  const { attemptId } = useLocalSearchParams<{ attemptId: string }>();
   return (
     <Screen>
-      <ScreenHeader title="Report" />
+      <ReportView key={attemptId} attemptId={attemptId} />
     </Screen>
   );
 }

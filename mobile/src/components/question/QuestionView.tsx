@@ -1,0 +1,63 @@
+import { clockText } from '@tracker/core/rules/time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { QueryState } from '@/components/query/QueryState';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { ScreenFooter } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useQuestion, useReport } from '@/hooks/reports';
+import { useSittingsPoll } from '@/hooks/sittings';
+import { isWithdrawn } from '@/services/apiError';
+
+import { QuestionBody } from './QuestionBody';
+
+const CLOSED: Partial<Record<string, EmptyStateProps>> = {
+  retake: {
+    icon: 'lock',
+    title: 'Hidden during a retake',
+    message: 'Your child is sitting this paper again. Its answers come back when they finish.',
+  },
+  not_submitted: { icon: 'lock', title: 'Not submitted yet', message: 'Questions open once the paper is submitted.' },
+};
+
+export function QuestionView({ attemptId, questionId }: { attemptId: string; questionId: string }): ReactNode {
+  const query = useQuestion(attemptId, questionId);
+  const reportQuery = useReport(attemptId);
+  // So that a retake is seen while an answer is on the screen.
+  useSittingsPoll();
+
+  const report = isWithdrawn(reportQuery.error) ? undefined : reportQuery.data;
+  const questions = report?.questions ?? [];
+  const slot = questions.findIndex(({ id }) => id === questionId);
+  const shown = questions[slot];
+  const stepTo = (id: string | undefined): { disabled: boolean; onPress: () => void } => ({
+    disabled: id === undefined,
+    onPress: () => router.setParams({ questionId: id }),
+  });
+  const tryAgain = { label: 'Check again', onPress: () => void query.refetch() };
+
+  return (
+    <>
+      <ScreenHeader
+        title={shown ? `Question ${shown.index} of ${questions.length}` : 'Question'}
+        subtitle={report?.title}
+        trailing={shown && <Badge icon="timer" label={clockText(shown.secondsSpent)} />}
+      />
+      <View className="flex-1">
+        <QueryState query={query} explain={({ code }) => CLOSED[code] && { ...CLOSED[code], action: tryAgain }}>
+          {(question) => <QuestionBody key={question.id} question={question} />}
+        </QueryState>
+      </View>
+      {shown && questions.length > 1 && (
+        <ScreenFooter className="flex-row">
+          <Button variant="tint" label="Previous" className="flex-1" {...stepTo(questions[slot - 1]?.id)} />
+          <Button label="Next" className="flex-1" {...stepTo(questions[slot + 1]?.id)} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}

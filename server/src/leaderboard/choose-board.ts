@@ -1,19 +1,18 @@
 import type { BoardTerm, LeaderboardQuery } from '@tracker/core/contract/leaderboard';
 import { boardClassIds } from '@tracker/core/rules/board-membership';
 import { daysBetween } from '@tracker/core/rules/days';
-import { endOfSydneyDay } from '@tracker/core/rules/sydney';
+import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { termToOpenOn } from '@tracker/core/rules/terms';
 import type { Row } from '../db/tables';
 import { groupBy } from '../group-by';
 import { notFound } from '../http/refusal';
-import { isCounted, submittedIn } from './breakdown';
-import type { OwnSpell, Submission } from './queries';
+import type { MarkedWork, OwnSpell } from './queries';
 
 export interface History {
   /** Oldest first. */
   terms: Row<'terms'>[];
   spells: OwnSpell[];
-  submissions: Submission[];
+  earlierWork: MarkedWork[];
 }
 
 export interface Choice {
@@ -23,9 +22,12 @@ export interface Choice {
   board?: { term: BoardTerm; classId: string; courseId: string };
 }
 
-function ownBoards({ spells, submissions }: History, term: Row<'terms'>): string[] {
+function ownBoards({ spells, earlierWork }: History, term: Row<'terms'>): string[] {
+  const [startsAt, endsAt] = [sydneyInstant(term.startsOn), endOfSydneyDay(term.endsOn)];
+  const inTerm = earlierWork.filter(({ submittedAt }) => submittedAt >= startsAt && submittedAt < endsAt);
+  const workedIn = new Set(inTerm.map(({ courseId }) => courseId));
   return [...groupBy(spells, ({ courseId }) => courseId)].flatMap(([courseId, inCourse]) =>
-    boardClassIds(inCourse, endOfSydneyDay(term.endsOn), submittedIn(submissions, courseId, term).some(isCounted)),
+    boardClassIds(inCourse, endsAt, workedIn.has(courseId)),
   );
 }
 

@@ -1,10 +1,13 @@
 import type { Spell } from '@tracker/core/rules/board-membership';
+import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
+import type { TermDays } from '@tracker/core/rules/terms';
 import type { Db, Row } from '../db/tables';
 import { selectSubmitted, type SummaryRow } from '../reports/attempt-summaries';
 
 export type OwnSpell = Spell & { name: string; courseId: string; courseName: string };
 export type MemberSpell = Spell & { childId: string; nickname: string; marksStamp: string | undefined };
-export type Submission = SummaryRow & Pick<Row<'attempts'>, 'isFirst'> & Pick<Row<'papers'>, 'courseId'>;
+export type Submission = SummaryRow & Pick<Row<'attempts'>, 'isFirst'>;
+export type MarkedWork = { courseId: string; submittedAt: number };
 
 export const listOwnSpells = (db: Db, childId: string): Promise<OwnSpell[]> =>
   db
@@ -28,6 +31,28 @@ export const listMemberSpells = (db: Db, classId: string, courseId: string): Pro
     .where('courseId', '=', courseId)
     .execute();
 
+/** The marked work from before the child last joined a class: only that can decide which boards they are on. */
+export const listWorkBeforeJoining = (db: Db, childId: string): Promise<MarkedWork[]> =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .select(['courseId', 'submittedAt'])
+    .where('childId', '=', childId)
+    .where(
+      'submittedAt',
+      '<',
+      db.selectFrom('memberships').select(db.fn.max<number>('joinedAt').as('latest')).where('childId', '=', childId),
+    )
+    .where('isFirst', '=', 1)
+    .where('score', 'is not', null)
+    .$narrowType<{ submittedAt: number }>()
+    .execute();
+
 /** Newest first. */
-export const listSubmissions = (db: Db, childId: string): Promise<Submission[]> =>
-  selectSubmitted(db, childId).select(['isFirst', 'courseId']).execute();
+export const listSubmissions = (db: Db, childId: string, courseId: string, term: TermDays): Promise<Submission[]> =>
+  selectSubmitted(db, childId)
+    .select('isFirst')
+    .where('courseId', '=', courseId)
+    .where('submittedAt', '>=', sydneyInstant(term.startsOn))
+    .where('submittedAt', '<', endOfSydneyDay(term.endsOn))
+    .execute();

@@ -6,9 +6,9 @@ import { termWeekStarts } from '@tracker/core/rules/terms';
 import { listTerms } from '../college/queries';
 import type { Db } from '../db/tables';
 import { groupBy } from '../group-by';
-import { breakdownOf, submittedIn } from './breakdown';
+import { breakdownOf } from './breakdown';
 import { chooseBoard, type Choice } from './choose-board';
-import { listMemberSpells, listOwnSpells, listSubmissions } from './queries';
+import { listMemberSpells, listOwnSpells, listSubmissions, listWorkBeforeJoining } from './queries';
 import type { Totals } from './totals';
 
 interface Reader {
@@ -38,18 +38,21 @@ async function listEntrants(
 export async function readLeaderboard(reader: Reader, childId: string, query: LeaderboardQuery): Promise<Leaderboard> {
   const { db, now } = reader;
   const today = sydneyDay(now);
-  const [allTerms, spells, submissions] = await Promise.all([
+  const [allTerms, spells, earlierWork] = await Promise.all([
     listTerms(db),
     listOwnSpells(db, childId),
-    listSubmissions(db, childId),
+    listWorkBeforeJoining(db, childId),
   ]);
-  const { terms, board } = chooseBoard({ terms: allTerms, spells, submissions }, query, today);
+  const { terms, board } = chooseBoard({ terms: allTerms, spells, earlierWork }, query, today);
   const classes = new Map(spells.map(({ classId: id, name, courseName }) => [id, { id, name, courseName }]));
   const choices = { terms, classes: [...classes.values()] };
   if (!board) return { ...choices, classId: null, termId: null, rows: [], standing: null, breakdown: breakdownOf([]) };
 
   const { term, classId, courseId } = board;
-  const entrants = await listEntrants(reader, childId, board);
+  const [entrants, submissions] = await Promise.all([
+    listEntrants(reader, childId, board),
+    listSubmissions(db, childId, courseId, term),
+  ]);
   const weekStarts = termWeekStarts(term).filter((day) => day <= today);
   return {
     ...choices,
@@ -57,6 +60,6 @@ export async function readLeaderboard(reader: Reader, childId: string, query: Le
     termId: term.id,
     rows: rankRows(entrants),
     standing: standingOf(entrants, weekStarts, term.state === 'final'),
-    breakdown: breakdownOf(submittedIn(submissions, courseId, term)),
+    breakdown: breakdownOf(submissions),
   };
 }

@@ -3,13 +3,13 @@ import { SECOND } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '@/components/live/wording';
 import { Badge } from '@/components/ui/Badge';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import { useServerNow } from '@/hooks/clock';
 import { useScreenInView } from '@/hooks/presence';
+import { counted } from '@/services/counted';
 
 import { closingText, statusLooks, statusNow, timeLeftText } from './wording';
 

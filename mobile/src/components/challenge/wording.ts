@@ -3,9 +3,9 @@ import { challengeStatusAt } from '@tracker/core/rules/challenge';
 import { DAY, HOUR, MINUTE } from '@tracker/core/rules/time';
 import dayjs from 'dayjs';
 
-import { counted } from '@/components/live/wording';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tokens';
+import { counted } from '@/services/counted';
 
 export const statusLooks: Record<ChallengeStatus, { label: string; icon: IconName; tone: Tone }> = {
   open: { label: 'Open', icon: 'challenge', tone: 'info' },

@@ -2,13 +2,13 @@ import { isMissed, type AgendaTask } from '@tracker/core/rules/homework-agenda';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '@/components/live/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
+import { counted } from '@/services/counted';
 
 import { stateLooks, typeLooks } from './looks';
 import { allowedText, longDate, momentText } from './wording';

@@ -3,9 +3,9 @@ import type { AgendaDay, AgendaTask, Load } from '@tracker/core/rules/homework-a
 import type { WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
-import { counted } from '@/components/live/wording';
 import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
+import { counted } from '@/services/counted';
 
 export const NO_HOMEWORK = 'No homework set.';
 

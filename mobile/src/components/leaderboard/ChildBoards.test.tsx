@@ -10,6 +10,9 @@ import { ChildBoards } from './ChildBoards';
 
 const OWN_ROW = '=4 Swift Wombat Your child 62 marks';
 
+// The list lays itself out again a frame after it loads; on fake timers that frame falls inside `act`.
+beforeEach(() => jest.useFakeTimers());
+
 function open(reply) {
   const calls = answerCalls({ 'GET /children/mia/leaderboard': reply });
   renderPart(<ChildBoards child={sampleChild} />);

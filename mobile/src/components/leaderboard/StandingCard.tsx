@@ -4,12 +4,12 @@ import { termWeekStarts } from '@tracker/core/rules/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '@/components/live/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { counted } from '@/services/counted';
 
 import { Emblem } from './Emblem';
 import { RankChart } from './RankChart';

@@ -3,11 +3,11 @@ import { fromHundredths, toHundredths } from '@tracker/core/rules/marking';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '@/components/live/wording';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
+import { counted } from '@/services/counted';
 
 import { figure } from './wording';
 

@@ -10,8 +10,9 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/tokens';
 import { serverNow } from '@/services/serverClock';
 import { timeOfDay } from '@/services/timeOfDay';
+import { counted } from '@/services/counted';
 
-import { counted, secondsSinceWork } from './wording';
+import { secondsSinceWork } from './wording';
 
 /** Drafts arrive every few seconds, so a shorter gap says nothing. */
 const JUST_NOW_SECONDS = 10;

@@ -3,8 +3,7 @@ import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { clockText, SECOND } from '@tracker/core/rules/time';
 
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en-AU')} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from '@/services/counted';
 
 /** One writing task has a word count where other papers have a strip. */
 export const isSingleWritingTask = (paper: LivePaper): boolean =>

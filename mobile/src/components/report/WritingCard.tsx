@@ -4,12 +4,12 @@ import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '@/components/live/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { counted } from '@/services/counted';
 
 import type { AnswerProps } from './AnswerRow';
 import { verdictOf } from './verdict';

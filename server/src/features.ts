@@ -3,6 +3,7 @@ import { attemptRoutes } from './attempts/routes';
 import { challengeRoutes } from './challenges/routes';
 import { childRoutes } from './children/routes';
 import { collegeRoutes } from './college/routes';
+import { deskRoutes } from './desk/routes';
 import { homeworkRoutes } from './homework/routes';
 import type { Routes } from './http/routes';
 import { imageRoutes } from './images/routes';
@@ -27,6 +28,7 @@ export const FEATURES: Routes[] = [
   challengeRoutes,
   childRoutes,
   collegeRoutes,
+  deskRoutes,
   homeworkRoutes,
   imageRoutes,
   leaderboardRoutes,

@@ -30,12 +30,13 @@ export const eventBody = z
 export const eventsBody = z.object({ events: capped(z.array(eventBody), LIMITS.eventsPerCall, 'events') });
 export const attemptReply = z.object({ lastSeq: z.number(), submitted: z.boolean() });
 
+export const writingMark = z.object({
+  questionIndex,
+  score: z.number().min(0).multipleOf(0.01),
+  feedbackMd: text(20_000),
+});
 export const marksBody = z.object({
-  marks: capped(
-    z.array(z.object({ questionIndex, score: z.number().min(0).multipleOf(0.01), feedbackMd: text(20_000) })).min(1),
-    LIMITS.questionsPerPaper,
-    'marks',
-  ),
+  marks: capped(z.array(writingMark).min(1), LIMITS.questionsPerPaper, 'marks'),
 });
 
 export type AttemptBody = z.infer<typeof attemptBody>;

@@ -23,6 +23,10 @@ export async function issueLinkCode({ db, now }: Write, childId: string): Promis
   return { code, expiresAt: iso(expiresAt) };
 }
 
+export async function revokeLinkCodes({ db }: Write, childId: string): Promise<void> {
+  await db.deleteFrom('linkCodes').where('childId', '=', childId).where('usedAt', 'is', null).execute();
+}
+
 async function tryCode(write: Write, parentId: string, code: string): Promise<string | undefined> {
   const { db, now } = write;
   const guesses = `link code ${parentId}`;

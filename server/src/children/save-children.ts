@@ -12,7 +12,11 @@ import { chooseNicknames } from './nicknames';
 export type Enrolment = ChildBody & { id: string };
 type Spells = Map<string, Row<'memberships'>[]>;
 
-export const trackOfYear = (yearLevel: YearLevel): Track => (yearLevel === 4 ? 'oc' : 'selective');
+/** Where only the year is given, the track follows it, unless the child already has that year. */
+export function trackOf(yearLevel: YearLevel, stored: Pick<Child, 'yearLevel' | 'track'> | undefined): Track {
+  if (stored?.yearLevel === yearLevel) return stored.track;
+  return yearLevel === 4 ? 'oc' : 'selective';
+}
 
 /** Every faulty child of one save, by position; the message is the first one's. */
 export class EnrolmentRefusal extends Refusal {

@@ -2,10 +2,12 @@ import { notFound } from '../http/refusal';
 import type { Db, Tables } from './tables';
 
 const NOUNS = {
+  terms: 'term',
   courses: 'course',
   classes: 'class',
   children: 'child',
   papers: 'paper',
+  images: 'image',
   assignments: 'assignment',
   attempts: 'attempt',
   deletionRequests: 'deletion request',

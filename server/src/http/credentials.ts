@@ -1,12 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import { batched } from '../db/batched';
+import { hasDeskSession } from '../desk/session';
 import { digest, isSameSecret } from '../secrets';
 import type { Services } from '../services';
 import { Refusal } from './refusal';
 import type { App } from './routes';
 
 /** Who may call a route. A route that does not say stops the server from starting. */
-export type Caller = 'anyone' | 'parent' | 'student' | 'course';
+export type Caller = 'anyone' | 'parent' | 'student' | 'course' | 'desk';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -64,6 +65,9 @@ function createGuards({ store, clock, config }: Services): Record<Exclude<Caller
     async course(request) {
       if (!isSameSecret(bearerToken(request), config.courseKey))
         throw unauthorised('The course key is missing or wrong');
+    },
+    async desk(request) {
+      if (!hasDeskSession(request, config, clock())) throw unauthorised('Sign in to the course desk');
     },
   };
 }

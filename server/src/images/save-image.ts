@@ -10,9 +10,9 @@ export const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'
 const TEXT_COLUMNS = ['stemMd', 'choices', 'explanationMd'] as const;
 
 /** The type is read from the bytes, not from the upload's claim. */
-export async function saveImage({ db }: Write, id: string, bytes: Buffer): Promise<void> {
+export async function saveImage({ db }: Write, id: string, bytes: Buffer, name = id): Promise<void> {
   const mediaType = (await imageType(bytes))?.mime;
-  if (!mediaType || !IMAGE_TYPES.includes(mediaType)) throw invalid(`"${id}" is not a PNG, JPEG, GIF or WebP image`);
+  if (!mediaType || !IMAGE_TYPES.includes(mediaType)) throw invalid(`"${name}" is not a PNG, JPEG, GIF or WebP image`);
   await upsert(db, 'images', [{ id, mediaType, bytes }]);
 
   // Questions may be saved before their images, and an image may be replaced by a larger one.

@@ -1,7 +1,7 @@
 import type { Child } from '@tracker/core/contract/children';
 import { childBody } from '@tracker/core/contract/course';
 import { nicknameKey } from '@tracker/core/rules/nickname';
-import { EnrolmentRefusal, saveChildren, trackOfYear, type Enrolment } from '../children/save-children';
+import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
 import type { Write } from '../db/store';
 import type { Db, Row } from '../db/tables';
 import { groupBy } from '../group-by';
@@ -97,7 +97,7 @@ function enrolmentOf(
     firstName,
     nickname: rows.find(({ nickname }) => nickname)?.nickname,
     yearLevel,
-    track: before?.yearLevel === yearLevel ? before.track : trackOfYear(yearLevel),
+    track: trackOf(yearLevel, before),
     classIds: classes.map((each) => each.id),
     classes,
   };

@@ -1,8 +1,9 @@
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { openCollege } from '../testing/college';
+import { rowsOf } from '../testing/desk';
 
 const HEADER = 'Student ID,First name,Year,Class,Nickname';
 const CLEAN = `${HEADER}\n00042,Zoë,6,6A,Blue Wren\n7,René,4,6a,Red Fox\n`;
@@ -12,15 +13,14 @@ const CHILDREN = [
 ];
 
 const upload = (college, file) => college.course.send('POST', '/course/roster', file, { 'content-type': 'text/csv' });
-const table = (college, name) => college.server.services.store.db.selectFrom(name).selectAll().execute();
 const classesOf = async (college, childId) =>
-  (await table(college, 'memberships'))
+  (await rowsOf(college, 'memberships'))
     .filter((spell) => spell.childId === childId && spell.leftAt === null)
     .map(({ classId }) => classId)
     .sort();
 const workbook = (...rows) => writeWorkbook([HEADER.split(','), ...rows]).toBuffer();
 
-test('files as offices save them give the same children as a clean one', async () => {
+it('files as offices save them give the same children as a clean one', async () => {
   const college = await openCollege();
   const files = {
     clean: CLEAN,
@@ -41,21 +41,21 @@ test('files as offices save them give the same children as a clean one', async (
   for (const [name, file] of Object.entries(files)) {
     expect((await upload(college, file)).body, name).toEqual({ children: CHILDREN });
   }
-  expect(await table(college, 'memberships')).toHaveLength(2);
+  expect(await rowsOf(college, 'memberships')).toHaveLength(2);
 });
 
-test('an upload updates by student ID, keeps a generated nickname and stores no other column', async () => {
+it('an upload updates by student ID, keeps a generated nickname and stores no other column', async () => {
   const college = await openCollege();
   const file = (name) => `Student ID,First name,Surname,Year,Class\n001,${name},Zzsurname,6,6A`;
   const [first] = (await upload(college, file('Sam'))).body.children;
   const [second] = (await upload(college, file('Samuel'))).body.children;
   expect(second).toEqual({ ...first, firstName: 'Samuel' });
-  const stored = await table(college, 'children');
+  const stored = await rowsOf(college, 'children');
   expect(stored).toMatchObject([{ ...second, track: 'selective' }]);
   expect(JSON.stringify(stored)).not.toContain('Zzsurname');
 });
 
-test('a row moves a child within its course, two rows give two classes, and other courses stay', async () => {
+it('a row moves a child within its course, two rows give two classes, and other courses stay', async () => {
   const college = await openCollege();
   await college.course.put('/course/courses/writing', { name: 'Writing', track: 'selective' });
   await college.course.put('/course/classes/w1', { name: 'W1', courseId: 'writing' });
@@ -69,7 +69,7 @@ test('a row moves a child within its course, two rows give two classes, and othe
   expect(await classesOf(college, 'unlisted')).toEqual(['6a']);
 });
 
-test('a bad file is refused whole, with each faulty row and its cause', async () => {
+it('a bad file is refused whole, with each faulty row and its cause', async () => {
   const college = await openCollege();
   await college.course.put('/course/classes/sat-1', { name: 'Saturday', courseId: 'selective' });
   await college.course.put('/course/classes/sat-2', { name: 'saturday', courseId: 'selective' });
@@ -96,10 +96,10 @@ test('a bad file is refused whole, with each faulty row and its cause', async ()
     rows.flatMap(([, cause], slot) => (cause ? [expect.stringMatching(`^Row ${slot + 3}: .*${cause}`)] : [])),
   );
   expect(reply.text).not.toContain('Zzsurname');
-  expect(await table(college, 'children')).toHaveLength(1);
+  expect(await rowsOf(college, 'children')).toHaveLength(1);
 });
 
-test('a file that cannot be a roster is refused with the reason', async () => {
+it('a file that cannot be a roster is refused with the reason', async () => {
   const college = await openCollege();
   const sheet = (name) => ({ sheet: name, data: [HEADER.split(','), [1, 'Sample', 6, '6A']] });
   const tooMany = Array.from({ length: 20_001 }, (_, slot) => `${slot},Sample,6,6A,`);
@@ -124,5 +124,5 @@ test('a file that cannot be a roster is refused with the reason', async () => {
     const reply = await upload(college, file);
     expect([reply.status, reply.body.error.message]).toEqual([status, expect.stringContaining(cause)]);
   }
-  expect(await table(college, 'children')).toEqual([]);
+  expect(await rowsOf(college, 'children')).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { ZodError } from 'zod';
-import { html, type Html } from './html';
+import { html, type Content, type Html } from './html';
 
 /** What was typed into a form, and what is wrong with it, by field name. */
 export interface FormState {
@@ -21,21 +21,99 @@ export const formState = (typed: unknown, error?: ZodError): FormState => ({
   errors: Object.fromEntries((error?.issues ?? []).toReversed().map(({ path, message }) => [path[0], message])),
 });
 
-/** A labelled input that keeps what was typed, except a password, with its fault beside it. */
-export function field({ name, label, type = 'text', autocomplete = 'off', hint }: Field, form: FormState): Html {
+export interface Option {
+  value: string | number;
+  label: string;
+}
+
+function typedInto(name: string, form: FormState): string {
   const typed = form.values[name];
-  const error = form.errors[name];
+  return typeof typed === 'string' || typeof typed === 'number' ? String(typed) : '';
+}
+
+function note({ name, label, hint }: Field, form: FormState): Html {
+  // The contract's messages leave out their subject: "must not be empty".
+  const error = form.errors[name]?.replace(/^(?=must |cannot )/, `${label} `);
+  return html`<p id="${name}-note" class="${error ? 'error' : 'hint'}">${error ?? hint}</p>`;
+}
+
+/** A label, then the control that `draw` makes with the given attributes, then its fault or hint. */
+function labelled(about: Field, form: FormState, draw: (attributes: Html) => Content): Html {
+  const { name, label } = about;
+  const isInvalid = String(Boolean(form.errors[name]));
   return html`<div class="field">
     <label for="${name}">${label}</label>
-    <input
-      id="${name}"
-      name="${name}"
-      type="${type}"
-      autocomplete="${autocomplete}"
-      value="${type !== 'password' && typeof typed === 'string' && typed}"
-      aria-invalid="${String(Boolean(error))}"
-      aria-describedby="${name}-note"
-    />
-    <p id="${name}-note" class="${error ? 'error' : 'hint'}">${error ?? hint}</p>
+    ${draw(html`id="${name}" name="${name}" aria-invalid="${isInvalid}" aria-describedby="${name}-note"`)}
+    ${note(about, form)}
   </div>`;
+}
+
+/** A labelled input that keeps what was typed, except a password, with its fault beside it. */
+export function field(about: Field, form: FormState): Html {
+  const { name, type = 'text', autocomplete = 'off' } = about;
+  const value = type !== 'password' && typedInto(name, form);
+  return labelled(
+    about,
+    form,
+    (attributes) => html`<input ${attributes} type="${type}" autocomplete="${autocomplete}" value="${value}" />`,
+  );
+}
+
+export const textField = (about: Field, form: FormState): Html =>
+  labelled(
+    about,
+    form,
+    (attributes) => html`<textarea ${attributes} rows="6">${typedInto(about.name, form)}</textarea>`,
+  );
+
+export const fileField = (about: Field & { accept: string; multiple?: boolean }, form: FormState): Html =>
+  labelled(
+    about,
+    form,
+    (attributes) => html`<input ${attributes} type="file" accept="${about.accept}" ${about.multiple && 'multiple'} />`,
+  );
+
+/** With a choice to make, nothing is chosen at first; `blank` is what shows until then. */
+export function selectField(about: Field & { blank?: string }, options: readonly Option[], form: FormState): Html {
+  const chosen = typedInto(about.name, form);
+  const blank = about.blank ?? (options.length !== 1 && !chosen && 'Choose…');
+  return labelled(
+    about,
+    form,
+    (attributes) =>
+      html`<select ${attributes}>
+        ${blank && html`<option value="">${blank}</option>`}
+        ${options.map(
+          ({ value, label }) =>
+            html`<option value="${value}" ${String(value) === chosen && 'selected'}>${label}</option>`,
+        )}
+      </select>`,
+  );
+}
+
+export function tickField(
+  about: Field & { type: 'checkbox' | 'radio' },
+  options: readonly Option[],
+  form: FormState,
+): Html {
+  const { name, label, type } = about;
+  const ticked = [form.values[name]].flat();
+  return html`<fieldset class="field" aria-describedby="${name}-note">
+    <legend>${label}</legend>
+    <div class="ticks">
+      ${options.map(
+        (option) =>
+          html`<label>
+            <input
+              type="${type}"
+              name="${name}"
+              value="${option.value}"
+              ${ticked.includes(option.value) && 'checked'}
+            />
+            ${option.label}
+          </label>`,
+      )}
+    </div>
+    ${note(about, form)}
+  </fieldset>`;
 }

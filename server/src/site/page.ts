@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { html, type Content } from './html';
 
-export function sendPage(reply: FastifyReply, title: string, body: Content): FastifyReply {
+export function sendPage(reply: FastifyReply, title: string, body: Content, head?: Content): FastifyReply {
   const page = html`<!doctype html>
     <html lang="en-AU">
       <head>
@@ -10,6 +10,7 @@ export function sendPage(reply: FastifyReply, title: string, body: Content): Fas
         <title>${title} – Test Tracker</title>
         <link rel="icon" href="/app/favicon.ico" />
         <link rel="stylesheet" href="/site.css" />
+        ${head}
       </head>
       <body>
         ${body}

@@ -1,0 +1,57 @@
+import { expect } from 'vitest';
+import { COURSE_KEY } from './server';
+
+const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"' };
+const unescape = (text) => text.replace(/&\w+;/g, (entity) => ENTITIES[entity] ?? entity);
+
+async function pageOf(reply) {
+  const bytes = Buffer.from(await reply.arrayBuffer());
+  const markup = bytes.toString();
+  const hidden = [...markup.matchAll(/<input type="hidden" name="(\w+)" value="([^"]*)"/g)];
+  return {
+    status: reply.status,
+    headers: reply.headers,
+    location: reply.headers.get('location'),
+    bytes,
+    markup,
+    text: unescape(markup.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ')),
+    hidden: Object.fromEntries(hidden.map(([, name, value]) => [name, unescape(value)])),
+    faultBeside: (name) => unescape(new RegExp(`id="${name}-note" class="error">([^<]*)`).exec(markup)?.[1] ?? ''),
+  };
+}
+
+/** A browser at the desk, without the browser. A field's value may be a `File`, or a list. */
+export function deskClient(url, cookie = '') {
+  const send = async (path, init = {}) =>
+    pageOf(await fetch(url + path, { redirect: 'manual', ...init, headers: { cookie, ...init.headers } }));
+  const post = (path, fields = {}, headers = { origin: url }) => {
+    const pairs = Object.entries(fields).flatMap(([name, value]) => [value].flat().map((each) => [name, each]));
+    const body = pairs.some(([, value]) => value instanceof File) ? new FormData() : new URLSearchParams();
+    for (const [name, value] of pairs) body.append(name, value);
+    return send(path, { method: 'POST', body, headers });
+  };
+  const submit = async (path, fields?) => {
+    const page = await post(path, fields);
+    expect(page.status, page.text).toBe(303);
+    return page.location;
+  };
+  return {
+    cookie,
+    get: send,
+    post,
+    /** Insists that the form is accepted, and returns where it leads. */
+    submit,
+    async previewAndSave(path, fields) {
+      const preview = await post(path, fields);
+      expect(preview.status, preview.text).toBe(200);
+      return submit(path, preview.hidden);
+    },
+  };
+}
+
+export async function openDesk({ url }) {
+  const { headers } = await deskClient(url).post('/desk/sign-in', { key: COURSE_KEY });
+  return deskClient(url, headers.get('set-cookie').split(';')[0]);
+}
+
+export const rowsOf = (college, table) => college.server.services.store.db.selectFrom(table).selectAll().execute();

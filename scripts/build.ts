@@ -56,12 +56,15 @@ async function buildStudentPage(): Promise<void> {
     minify: true,
     format: 'esm',
     target: 'es2022',
+    loader: { '.ttf': 'file' },
   });
   cpSync('student/src/index.html', 'dist/sit/index.html');
 }
 
 function compressAssets(): void {
-  for (const file of filesIn(WEB_APP).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+  for (const file of [WEB_APP, 'dist/sit']
+    .flatMap((folder) => filesIn(folder))
+    .filter((name) => /\.(js|css|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
 }

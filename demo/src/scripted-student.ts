@@ -44,7 +44,7 @@ export async function startScriptedStudent(
     const { allowedSeconds, questions } = paper.body;
     const reached = Math.floor(questions.length * headStart);
     const thought = (index: number): number =>
-      index <= reached ? (0.65 * allowedSeconds) / questions.length : WATCHED_THOUGHT;
+      index <= reached ? (0.9 * allowedSeconds) / questions.length : WATCHED_THOUGHT;
     const steps = actOut(paper, { random: new Random(attemptId), skill: SKILL, thought });
     const past = steps.slice(0, 1 + steps.findIndex(({ event }) => event.questionIndex === reached + 1));
     const now = clock();

@@ -2,6 +2,18 @@
 @import './paper/paper.css';
 @import './paper/question.css';
 
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  font-weight: 600 800;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
+
 [tabindex='-1']:focus-visible {
   outline: none;
 }

@@ -18,14 +18,14 @@ const EMPTY_BOARD = {
 
 export function HeadCard({ term, places }: { term: BoardTerm; places: readonly Place[] }): ReactNode {
   const isFinal = term.state === 'final';
-  const hasRanks = places.some(({ rank }) => rank !== null);
+  const rankedCount = places.filter(({ rank }) => rank !== null).length;
   const [title, message] = EMPTY_BOARD[term.state];
   return (
     <FeatureCard
-      eyebrow={hasRanks ? 'Top three' : 'Term board'}
+      eyebrow={rankedCount >= 3 ? 'Top three' : 'Term board'}
       trailing={<Badge tone="glass" icon={isFinal ? 'checkCircle' : 'clock'} label={termStatus(term)} />}
     >
-      {hasRanks ? (
+      {rankedCount > 0 ? (
         <Podium places={places} />
       ) : (
         <View className="flex-row items-center gap-4 pt-1">

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { ordinal } from './wording';
 
 const LABEL_HEIGHT = 22;
-const PLOT_HEIGHT = 36;
+const PLOT_HEIGHT = 32;
 const DOT = 8;
 const LINE = 2;
 /** Room for a label is its digits' width and a gap. */
@@ -76,7 +76,12 @@ export function RankChart({ weeks, weekCount }: RankChartProps): ReactNode {
   const latest = weeks.length - 1;
   const labelEvery = Math.ceil((String(Math.max(worst, weekCount)).length * DIGIT_WIDTH + 2) / step);
   const isLabelled = (week: number): boolean => (latest - week) % labelEvery === 0;
-  const axisTop = LABEL_HEIGHT + PLOT_HEIGHT + DOT + 4;
+  const axisTop = PLOT_HEIGHT + 2 * LABEL_HEIGHT;
+  // In a dip the line would run through a label above the point.
+  const labels = points.map((point, index) => {
+    const isDip = [points[index - 1], points[index + 1]].every((beside) => beside && beside.y < point.y);
+    return { ...point, y: isDip ? point.y + DOT / 2 : point.y - LABEL_HEIGHT };
+  });
   const spoken = ranked.map(({ rank, week }) => `week ${week + 1} ${ordinal(rank)}`).join(', ');
 
   return (
@@ -108,10 +113,10 @@ export function RankChart({ weeks, weekCount }: RankChartProps): ReactNode {
               style={{ left: x - DOT / 2, top: y - DOT / 2, width: DOT, height: DOT }}
             />
           ))}
-          {points
+          {labels
             .filter(({ week }) => isLabelled(week))
             .map(({ week, rank, x, y }) => (
-              <Label key={week} at={{ x, y: y - LABEL_HEIGHT }} text={rank} strong={week === latest} />
+              <Label key={week} at={{ x, y }} text={rank} strong={week === latest} />
             ))}
         </>
       )}

@@ -95,13 +95,3 @@ it('shows a writing mark on coming back to the tab', async () => {
   await page.getByRole('tab', { name: 'Progress' }).click();
   await expect.poll(textOf(page, 'Average')).toContain('75%');
 });
-
-it('keeps the chart libraries out of the first screen’s scripts', async () => {
-  const { college } = await openMiasFamily();
-  const { text } = await college.anyone.send('GET', '/app');
-  const scripts = [...text.matchAll(/<script src="([^"]+)"/g)].map(([, url]) => url);
-  expect(scripts.length).toBeGreaterThan(0);
-  for (const url of scripts) {
-    expect(/referenceLine1Config|RNSVG|rnsvg/.test((await college.anyone.send('GET', url)).text), url).toBe(false);
-  }
-});

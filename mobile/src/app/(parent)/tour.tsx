@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { TourCard, tourStops } from '@/components/tour/TourCard';
-import { TourDot } from '@/components/tour/TourDot';
 import { Button } from '@/components/ui/Button';
+import { EasedView, useReducedMotion } from '@/components/ui/EasedView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { finishTour } from '@/hooks/arrival';
+import { usePalette } from '@/hooks/palette';
 
 const LAST = tourStops.length - 1;
 
@@ -14,12 +15,10 @@ export default function Tour(): ReactNode {
   const pager = useRef<ScrollView>(null);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState(0);
+  const animated = !useReducedMotion();
 
   const follow = (offset: number): void => setShown(Math.min(LAST, Math.max(0, Math.round(offset / width) || 0)));
-  const next = async (): Promise<void> => {
-    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    pager.current?.scrollTo({ x: (shown + 1) * width, animated });
-  };
+  const next = (): void => pager.current?.scrollTo({ x: (shown + 1) * width, animated });
 
   return (
     <Screen white>
@@ -50,11 +49,17 @@ export default function Tour(): ReactNode {
       <View className="gap-6 px-6 pb-6 pt-3">
         <View className="flex-row justify-center gap-2">
           {tourStops.map(({ title }, index) => (
-            <TourDot key={title} active={index === shown} />
+            <Dot key={title} active={index === shown} />
           ))}
         </View>
         <Button label={shown < LAST ? 'Next' : 'Done'} onPress={shown < LAST ? next : finishTour} />
       </View>
     </Screen>
   );
+}
+
+function Dot({ active }: { active: boolean }): ReactNode {
+  const backgroundColor = usePalette()[active ? 'accent-fill' : 'control'];
+  const style = { width: active ? 24 : 8, height: 8, borderRadius: 4, backgroundColor };
+  return <EasedView eased={['width', 'backgroundColor']} style={style} />;
 }

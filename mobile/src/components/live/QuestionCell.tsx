@@ -3,8 +3,8 @@ import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { EasedView } from '@/components/ui/EasedView';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -37,7 +37,6 @@ export const QuestionCell = memo(function QuestionCell({
   onPress,
 }: QuestionCellProps): ReactNode {
   const palette = usePalette();
-  const still = useReducedMotion();
   const { index, status, flagged, seconds, visits } = question;
   const look = cellLooks[status];
   const seen = status !== 'unseen';
@@ -50,7 +49,8 @@ export const QuestionCell = memo(function QuestionCell({
       style={{ width, height, padding: CELL_INSET }}
     >
       {selected && <View className="absolute -inset-px rounded-tile border-2 border-accent" />}
-      <Animated.View
+      <EasedView
+        eased={['backgroundColor', 'borderColor']}
         style={{
           flex: 1,
           alignItems: 'center',
@@ -60,8 +60,6 @@ export const QuestionCell = memo(function QuestionCell({
           borderStyle: look.borderStyle,
           borderColor: palette[look.border],
           backgroundColor: palette[look.ground],
-          transitionProperty: ['backgroundColor', 'borderColor'],
-          transitionDuration: still ? 0 : 200,
         }}
       >
         <Text weight={seen ? 'bold' : 'regular'} color={look.text} tabular maxFontSizeMultiplier={CELL_TEXT_SCALE}>
@@ -79,7 +77,7 @@ export const QuestionCell = memo(function QuestionCell({
             {seen ? cellTime(seconds) : '–'}
           </Text>
         </View>
-      </Animated.View>
+      </EasedView>
       {visits > 1 && <CellMark icon="revisit" className="absolute left-0 top-0" />}
       {flagged && <CellMark icon="flag" className="absolute right-0 top-0" />}
     </Tappable>

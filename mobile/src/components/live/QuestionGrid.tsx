@@ -1,8 +1,9 @@
 import type { LivePaper, LiveQuestion } from '@tracker/core/contract/live';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/components/ui/EasedView';
 
 import { CELL_TEXT_SCALE, QuestionCell } from './QuestionCell';
 

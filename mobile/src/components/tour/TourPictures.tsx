@@ -44,7 +44,7 @@ export function LivePicture(): ReactNode {
       ))}
       <View className="mt-1 h-2 flex-row overflow-hidden rounded-full bg-neutral-tint">
         <View className="w-1/4 bg-accent-fill" />
-        <View className="w-1/12 bg-neutral-fill" />
+        <View className="w-1/12 bg-warning-fill" />
         <View className="w-1/3 bg-accent-fill" />
       </View>
     </Card>

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/contract/progress';
 import { filterAttempts, progressFigures } from '@tracker/core/rules/progress';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { QueryState } from '@/components/query/QueryState';
 import { AttemptRow } from '@/components/report/AttemptRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import type { LinkedChild } from '@/hooks/children';
@@ -49,19 +48,15 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
     <>
       <ProgressFilters terms={progress.terms} filter={filter} onChange={(change) => choose({ ...chosen, ...change })} />
       {attempts.length > 0 ? (
-        <FlashList
+        <ScreenList
           key={`${filter.subject} ${filter.term}`}
           data={[...attempts].reverse()}
           keyExtractor={(attempt) => attempt.attemptId}
-          renderItem={({ item }) => (
-            <View className="px-4 pb-2">
-              <AttemptRow attempt={item} />
-            </View>
-          )}
-          ListHeaderComponent={<Overview attempts={attempts} />}
-          ListFooterComponent={<View className="h-4" />}
-          {...refresh}
-        />
+          header={<Overview attempts={attempts} />}
+          refresh={refresh}
+        >
+          {(attempt) => <AttemptRow attempt={attempt} />}
+        </ScreenList>
       ) : (
         <ScreenScroll refresh={refresh}>
           <EmptyState
@@ -79,11 +74,11 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
 function Overview({ attempts }: { attempts: ProgressAttempt[] }): ReactNode {
   const figures = progressFigures(attempts);
   return (
-    <View className="gap-4 px-4 pb-3 pt-1">
+    <>
       <ProgressHero {...figures} />
       {figures.markedCount > 0 && <ScoreChart attempts={attempts} />}
       <TimeChart attempts={attempts} />
       <SectionHead title="Attempts" trailing={<Text color="secondary">{attempts.length} in all</Text>} />
-    </View>
+    </>
   );
 }

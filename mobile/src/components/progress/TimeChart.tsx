@@ -40,7 +40,7 @@ export function TimeChart({ attempts }: { attempts: ProgressAttempt[] }): ReactN
     const stacks = bars.map(({ active, idle }) => ({
       stacks: [
         { value: active, color: palette['accent-fill'] },
-        { value: idle, color: palette['neutral-fill'] },
+        { value: idle, color: palette['warning-fill'] },
       ],
     }));
     return (
@@ -72,7 +72,7 @@ export function TimeChart({ attempts }: { attempts: ProgressAttempt[] }): ReactN
       draw={draw}
     >
       <LegendKey swatch="h-3 w-3 rounded-bar bg-accent-fill" label={`Active ${mean('activeSeconds')}`} />
-      <LegendKey swatch="h-3 w-3 rounded-bar bg-neutral-fill" label={`Idle ${mean('idleSeconds')}`} />
+      <LegendKey swatch="h-3 w-3 rounded-bar bg-warning-fill" label={`Idle ${mean('idleSeconds')}`} />
       <LegendKey swatch="h-0.5 w-3 bg-ink" label={`Allowed ${mean('allowedSeconds')}`} />
       <Text variant="caption" color="muted" className="w-full">
         Averages per paper. Idle time may be thinking.

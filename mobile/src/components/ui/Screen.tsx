@@ -36,6 +36,8 @@ export function ScreenScroll({ refresh, ...rest }: ScrollViewProps & { refresh?:
       className="flex-1"
       contentContainerClassName="grow gap-4 px-4 pb-6 pt-1"
       keyboardShouldPersistTaps="handled"
+      // So that a keyboard can scroll a screen that holds no control.
+      tabIndex={0}
       refreshControl={refresh && <RefreshControl {...refresh} tintColor={palette.accent} colors={[palette.primary]} />}
       {...rest}
     />

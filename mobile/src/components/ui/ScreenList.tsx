@@ -20,6 +20,7 @@ export function ScreenList<Item>({ header, refresh, children, ...rest }: ScreenL
       ListHeaderComponent={<View className="gap-4 pb-3 pt-1">{header}</View>}
       renderItem={({ item }) => <View className="pb-2">{children(item)}</View>}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      tabIndex={0}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<RefreshControl {...refresh} tintColor={palette.accent} colors={[palette.primary]} />}
       {...rest}

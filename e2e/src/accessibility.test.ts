@@ -1,0 +1,176 @@
+import { DAY } from '@tracker/core/rules/time';
+import { answerEvents, choiceQuestions } from '@tracker/server/testing/college';
+import { uploadImage } from '@tracker/server/testing/images';
+import { DIST_DIR } from '@tracker/server/testing/process';
+import { readBuiltPages } from '@tracker/server/web-app/built-pages';
+import { expect, it } from 'vitest';
+import { axeFaults } from './harness/axe';
+import { openApp, openPage, openRunningCollege } from './harness/browser';
+import { beginSitting, button, MIA } from './harness/sitting';
+
+/** Small, so that whatever can scroll does. */
+const PHONE = { viewport: { width: 360, height: 640 } };
+
+/** A term's worth of every kind of work, in every state. */
+async function openBusyFamily() {
+  const college = await openRunningCollege({ at: '2027-02-10T05:00:00Z' });
+  await college.child('mia', { firstName: 'Mia' });
+  for (const id of ['b', 'c', 'd', 'e']) await college.child(id);
+  college.clock.set('2027-03-10T05:00:00Z');
+  const daysAgo = (days) => college.clock() - days * DAY;
+
+  await uploadImage(college, 'figure');
+  const questions = choiceQuestions('AAAAAAAA');
+  questions[0].stemMd =
+    'Find \\(\\frac12\\) of this.\n\n![Sample figure](figure)\n\n| Side | Length |\n|-|-|\n|Base|12|';
+  await college.paper('trial', '', { title: 'Sample trial', questions });
+  await college.paper('weekly', 'AAAA', { title: 'Sample challenge', kind: 'challenge', subject: 'thinking' });
+  await college.writingPaper('essay', { title: 'Sample essay', kind: 'challenge' });
+  await college.assign('missed', 'weekly', '2027-02-28');
+  await college.assign('written', 'essay', '2027-03-07');
+  await college.assign('revise', 'trial', '2027-03-11', { type: 'revision' });
+  await college.assign('this-week', 'weekly', '2027-03-14');
+
+  for (const days of [3, 5, 8, 13, 21]) await college.sit(`sat-${days}`, MIA, 'BAAAAA-A', daysAgo(days));
+  for (const [childId, picks] of Object.entries({ b: 'AAAAAAAA', c: 'AAABBBBB', d: 'AAABBBBB' })) {
+    await college.sit(`sat-${childId}`, { ...MIA, childId }, picks, daysAgo(9));
+  }
+  await college.write('marked', { ...MIA, paperId: 'essay', assignmentId: 'written' }, 'Sample writing', daysAgo(4));
+  await college.mark('marked', 8);
+  await college.write('waiting', { ...MIA, paperId: 'essay' }, 'Sample writing', daysAgo(2));
+  await college.begin('left', MIA, daysAgo(1));
+  await college.record('left', ...answerEvents(daysAgo(1), 'AB'));
+  return { college, parent: await college.parent('parent@example.com', 'mia') };
+}
+
+/** The steps of a walk through the app. Each waits for `text`, and then checks the page in both themes. */
+function walkerOf(college, page) {
+  const see = async (text) => {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    expect.soft(await axeFaults(page), `${page.url()} with “${text}”`).toEqual([]);
+  };
+  const tap = async (name, text) => {
+    await button(page, name).first().click();
+    await see(text);
+  };
+  const open = async (path, text) => {
+    await page.goto(`${college.url}/app${path}`);
+    await see(text);
+  };
+  const sheet = async (name) => {
+    await button(page, name).first().click();
+    await button(page, 'Close').waitFor();
+    expect.soft(await axeFaults(page), `${page.url()} under “${name}”`).toEqual([]);
+    await button(page, 'Close').click();
+  };
+  return { college, page, see, tap, open, sheet };
+}
+
+/** No script runs in a question's frame, so its page is checked on its own, as each theme writes it. */
+async function checkFrame(page) {
+  const alone = await openPage(PHONE);
+  const source = () => page.locator('iframe').getAttribute('srcdoc');
+  for (const colorScheme of ['dark', 'light']) {
+    const before = await source();
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(source).not.toBe(before);
+    await alone.setContent(await source());
+    expect.soft(await axeFaults(alone), `the ${colorScheme} frame`).toEqual([]);
+  }
+}
+
+const SIGNED_OUT = {
+  async '/sign-in'({ college, page, open, tap }) {
+    await open('/sign-in', 'Welcome');
+    await tap('Sign in', 'Enter your password');
+    await college.register('new@example.com', 'an unconfirmed password');
+    await page.getByLabel('E-mail', { exact: true }).fill('new@example.com');
+    await page.getByLabel('Password', { exact: true }).fill('an unconfirmed password');
+    await tap('Sign in', 'Confirm your e-mail first');
+    await tap('Resend', 'Check your e-mail');
+  },
+  async '/email-link'({ open, tap }) {
+    await open('/email-link?token=spent', 'Finish signing in');
+    await tap('Continue in this browser', 'This link no longer works');
+  },
+  '/*': ({ open }) => open('/no/such/page', 'We couldn’t find that'),
+};
+
+const SIGNED_IN = {
+  async '/tour'({ open, tap }) {
+    await open('/tour', '1 of 4');
+    for (const card of [2, 3, 4]) await tap('Next', `${card} of 4`);
+  },
+  async ''({ college, page, open, see, sheet }) {
+    await open('/', 'Latest reports');
+    await sheet(/Choose a child/);
+    await beginSitting(college, 2);
+    await see('Mia has started a paper');
+    await see('Mia is sitting a paper');
+    await page.context().setOffline(true);
+    await see('Offline – last updated');
+  },
+  async '/homework'({ open, sheet }) {
+    await open('/homework', 'Sample trial');
+    await sheet(/^Subject:/);
+    await sheet(/Sample trial/);
+  },
+  async '/progress'({ page, open, see, sheet }) {
+    await open('/progress', 'Trend');
+    await sheet(/^Term:/);
+    await page.getByRole('radio', { name: 'Reading' }).click();
+    await see('No attempts to show');
+  },
+  async '/leaderboard'({ open, sheet }) {
+    await open('/leaderboard', 'Standings');
+    await sheet(/^Class:/);
+    await sheet(/^Term:/);
+  },
+  '/score': ({ open }) => open('/score?child=mia', 'Sample essay'),
+  '/challenge': ({ open }) => open('/challenge', 'Past weeks'),
+  async '/live/:attemptId'({ college, page, open, see, sheet }) {
+    await college.begin('writing', { ...MIA, paperId: 'essay' });
+    await beginSitting(college, 3, 100);
+    await college.record('sitting', { type: 'flag', questionIndex: 2, flagged: true });
+    await open('/live/writing', 'Word count');
+    await open('/live/left', 'This paper was abandoned');
+    await open('/live/sitting', 'Activity');
+    await sheet('Send reminder');
+    await page.context().setOffline(true);
+    await see('Needs a connection');
+  },
+  async '/report/:attemptId'({ open }) {
+    await open('/report/sat-3', 'Question 1');
+    await open('/report/marked', 'Sample writing');
+    await open('/report/waiting', 'Awaiting marking');
+    await open('/report/left', 'Question 1');
+  },
+  async '/question/:questionId'({ page, open, sheet }) {
+    await open('/question/trial.1?attempt=sat-3', 'Zoom');
+    await checkFrame(page);
+    await sheet('Zoom');
+    await open('/question/essay.1?attempt=marked', 'Question 1 of 1');
+    await checkFrame(page);
+  },
+  async '/settings'({ page, open, tap }) {
+    await open('/settings', 'Paper started');
+    await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+    await open('/settings', 'Notifications are off');
+    await tap('Request data deletion', 'Delete your data?');
+    await tap('Request deletion', 'Data deletion requested');
+  },
+};
+
+it('has a walk for every screen of the app', () => {
+  const screens = readBuiltPages(DIST_DIR).flatMap(({ url }) => (url.startsWith('/app') ? url.slice(4) : []));
+  expect(Object.keys({ ...SIGNED_OUT, ...SIGNED_IN }).sort()).toEqual(screens.sort());
+});
+
+it.each(Object.keys(SIGNED_OUT))('finds no serious fault on /app%s', async (screen) => {
+  await SIGNED_OUT[screen](walkerOf(await openRunningCollege(), await openPage(PHONE)));
+});
+
+it.each(Object.keys(SIGNED_IN))('finds no serious fault on /app%s', async (screen) => {
+  const { college, parent } = await openBusyFamily();
+  await SIGNED_IN[screen](walkerOf(college, await openApp(college, parent, '/', PHONE)));
+});

@@ -1,12 +1,4 @@
-import type { Subject } from '@tracker/core/contract/common';
 import { daysBetween } from '@tracker/core/rules/days';
-
-export const SUBJECT_NAMES: Record<Subject, string> = {
-  reading: 'Reading',
-  maths: 'Mathematical reasoning',
-  thinking: 'Thinking skills',
-  writing: 'Writing',
-};
 
 export const FOLLOWED = 'A parent can follow along while you work.';
 

@@ -1,8 +1,9 @@
 import type { WorkItem, WorkReply } from '@tracker/core/contract/student';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { Refused, type Api } from './api';
 import { button, element, setText, showScreen } from './dom';
 import { signOut } from './link';
-import { counted, dueText, FOLLOWED, SUBJECT_NAMES } from './words';
+import { counted, dueText, FOLLOWED } from './words';
 
 function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
   const { paper, dueDate, attemptId, assignmentId, done } = item;

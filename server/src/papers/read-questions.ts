@@ -1,6 +1,6 @@
 import { choiceKey } from '@tracker/core/contract/common';
 import { questionBody, type QuestionBody } from '@tracker/core/contract/course';
-import { Refusal } from '../http/refusal';
+import { invalid, Refusal } from '../http/refusal';
 import { FileRefusal, quoted, type RowFault } from '../spreadsheets/faults';
 import { readTable, type TableRow } from '../spreadsheets/read-table';
 import { PAPER_SHEET, type PaperColumn } from './paper-sheet';
@@ -9,12 +9,12 @@ import type { SheetImages } from './sheet-images';
 type Cells = TableRow<PaperColumn>;
 
 const LETTER = /^(?:option |choice )?\(?([a-e])[).]?$/i;
-const WHOLE_NUMBER = /^(\d{1,4})(?:[.,]0{1,2})?(?: ?marks?)?$/i;
+const TOTAL = /^(grand )?totals?( marks)?:?$/i;
 /** What Excel writes to a CSV file after taking 1/2 or 3-4 for a day. */
 const EXCEL_DAY = /^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$/;
 const HEADINGS: Record<string, string> = { stemMd: 'Question', choices: 'Choices', explanationMd: 'Explanation' };
 
-const marksIn = (cell: string): number => Number(WHOLE_NUMBER.exec(cell)?.[1]);
+const marksIn = (cell: string): number => Number(cell.normalize('NFKC').replace(/(,00?)? ?(marks?)?$/i, ''));
 
 function causesIn(cells: Cells): string[] {
   const filled = choiceKey.options.filter((key) => cells[key]);
@@ -79,13 +79,16 @@ export async function readQuestions(bytes: Buffer, images: SheetImages): Promise
   const questions: QuestionBody[] = [];
   const faults: RowFault[] = [...table.faults];
   for (const cells of table.rows) {
+    // A sum under the Marks column would otherwise pass for a writing task.
+    if (TOTAL.test(cells.stem) && !cells.A && !cells.answer) continue;
     const question = questionOf(cells, images);
     if (Array.isArray(question)) faults.push(...question.map((cause) => ({ row: cells.row, cause })));
     else questions.push(question);
   }
   if (faults.length > 0) throw new FileRefusal(faults);
+  if (questions.length === 0) throw invalid('There are no questions in this file.');
   const leftOut = (lead: string, names: string[]): string[] =>
-    names.length > 0 ? [`${lead}: ${names.join(', ')}.`] : [];
+    names.length > 0 ? [`${lead}: ${names.map(quoted).join(', ')}.`] : [];
   return {
     questions,
     cautions: [

@@ -26,6 +26,7 @@ it('files as offices save them give the same children as a clean one', async () 
     clean: CLEAN,
     'byte-order mark': `\uFEFF${CLEAN}`,
     'Windows text': iconv.encode(CLEAN.replaceAll('\n', '\r\n'), 'windows-1252'),
+    'Windows text with no accent until late': iconv.encode(`${'Title '.repeat(9_000)}\n${CLEAN}`, 'windows-1252'),
     'UTF-16 with tabs': iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf16'),
     'semicolons under a title with commas': `Roster, term 1, sample\n\n${CLEAN.replaceAll(',', ';')}`,
     'blank rows, spaces and a repeated header': `${CLEAN.replaceAll(',', ' , ').replace('Wren\n', `Wren\n,,,,\n\n${HEADER}\n`)}`,

@@ -1,4 +1,4 @@
-import { invalid, tooLarge } from '../http/refusal';
+import { invalid, tooLarge, type Refusal } from '../http/refusal';
 import type { RowFault } from './faults';
 import { findHeader, headingKey, placeColumns, type Columns } from './header';
 import { readText } from './read-text';
@@ -27,13 +27,23 @@ const ZIP = Buffer.from('PK\x03\x04');
 const OLD_OFFICE = Buffer.from([0xd0, 0xcf, 0x11, 0xe0]);
 const LIST = new Intl.ListFormat('en-AU');
 
-async function readSheets(bytes: Buffer, columns: Columns<string>): Promise<{ sheets: Sheet[]; cautions: string[] }> {
+const tooManyRows = ({ maxRows, unit }: TableShape<string>): Refusal =>
+  tooLarge(`A file may hold at most ${maxRows.toLocaleString('en-AU')} ${unit}.`);
+
+async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<{ sheets: Sheet[]; cautions: string[] }> {
   const signature = bytes.subarray(0, 4);
   if (signature.equals(OLD_OFFICE)) {
     throw invalid('This is an old .xls file, or it has a password. Save it as .xlsx with no password.');
   }
   if (signature.equals(ZIP)) return readWorkbook(bytes);
-  const rows = readText(bytes, (top) => -findHeader(top, columns).missing.length);
+  const rows = readText(
+    bytes,
+    (top) => -findHeader(top, shape.columns).missing.length,
+    (count) => {
+      // Stops early, with room for titles and repeated headers. The exact count is checked later.
+      if (count > 2 * shape.maxRows) throw tooManyRows(shape);
+    },
+  );
   return { sheets: [{ name: '', rows }], cautions: [] };
 }
 
@@ -62,6 +72,7 @@ function tidy(cell: Cell = ''): Cell {
   return cell
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
     .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ')
     .trim()
     .replace(/^="([^"]*)"$/, '$1')
     .normalize('NFC');
@@ -70,7 +81,7 @@ function tidy(cell: Cell = ''): Cell {
 /** Reads a CSV file or a workbook, wherever its header stands and in whatever order. */
 export async function readTable<Name extends string>(bytes: Buffer, shape: TableShape<Name>): Promise<Table<Name>> {
   const { columns, maxRows, unit } = shape;
-  const { sheets, cautions } = await readSheets(bytes, columns);
+  const { sheets, cautions } = await readSheets(bytes, shape);
   const { header, below } = chooseSheet(sheets, columns);
   const places = placeColumns(header, columns);
   const isText = sheets[0]?.name === '';
@@ -79,7 +90,7 @@ export async function readTable<Name extends string>(bytes: Buffer, shape: Table
     places.every(([, place]) => place === undefined || headingKey(cells[place]) === headingKey(header.cells[place]));
   const filled = below.filter((row) => row.cells.some(isFilled) && !repeatsHeader(row));
   if (filled.length === 0) throw invalid(`There are no ${unit} under the headings in row ${header.number}.`);
-  if (filled.length > maxRows) throw tooLarge(`A file may hold at most ${maxRows.toLocaleString('en-AU')} ${unit}.`);
+  if (filled.length > maxRows) throw tooManyRows(shape);
 
   const rows: TableRow<Name>[] = [];
   const faults: RowFault[] = [];

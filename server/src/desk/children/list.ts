@@ -35,7 +35,7 @@ export const childListPage: Routes = (app, { store: { db } }) =>
 
     const form = formState(query);
     const filters = filterForm(
-      field({ name: 'search', label: 'Name, nickname or ID', type: 'search' }, form),
+      field({ name: 'search', label: 'Name or ID', type: 'search' }, form),
       selectField({ name: 'class', label: 'Class', blank: 'All classes' }, classOptions(await listClasses(db)), form),
       selectField(
         { name: 'parents', label: 'Parents', blank: 'Linked or not' },

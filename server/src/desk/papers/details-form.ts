@@ -1,4 +1,5 @@
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import type { Row } from '../../db/tables';
 import { IMAGE_TYPES } from '../../images/save-image';
 import { field, fileField, selectField } from '../../site/forms';
@@ -6,7 +7,7 @@ import { html, type Content } from '../../site/html';
 import { courseOptions } from '../college/queries';
 import { CHOOSE, formCard, parseTyped, typedNumber, type DeskForm, type Typed } from '../parts/form';
 import { SPREADSHEETS } from '../parts/upload';
-import { KINDS, optionsOf, SUBJECT_NAMES } from '../parts/words';
+import { KINDS, optionsOf } from '../parts/words';
 
 type Details = Omit<PaperBody, 'questions'>;
 

@@ -1,9 +1,10 @@
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import type { Routes } from '../../http/routes';
 import { field, formState, selectField } from '../../site/forms';
 import { courseOptions, listCourses } from '../college/queries';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';
-import { counted, KINDS, optionsOf, searchFor, SUBJECT_NAMES } from '../parts/words';
+import { counted, KINDS, optionsOf, searchFor } from '../parts/words';
 import { listPapers } from './queries';
 
 export const paperListPage: Routes = (app, { store: { db } }) =>

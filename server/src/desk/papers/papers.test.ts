@@ -25,10 +25,14 @@ it('previews a paper with its images and maths, and saves it only when told', as
   const desk = await openDesk(college);
   const preview = await desk.post('/desk/add-paper', {
     ...DETAILS,
-    file: sheet('"Is 3 < 4, or \\(\\frac12\\)?",figure 1,shape.png,$5,,(b),,2', 'Describe a day.,,,,,,,20'),
+    file: sheet(
+      '"Is\u00A03 < 4, or \\(\\frac12\\)?",figure 1,shape.png,$5,,(b),,2',
+      'Describe a day.,,,,,,,20',
+      'Total,,,,,,,22',
+    ),
     images: [await picture('Figure 1.PNG'), await picture('shape.png'), await picture('spare.png')],
   });
-  expect(preview.text).toMatch(/Images that no question names: spare.png.*Is 3 < 4.*Answer: B/);
+  expect(preview.text).toMatch(/Images that no question names: "spare.png".*Is 3 < 4.*Answer: B/);
   expect(preview.markup).toContain('<mfrac>');
   const sources = [...preview.markup.matchAll(/<img src="([^"]+)"/g)].map(([, source]) => source);
   expect(sources).toHaveLength(2);
@@ -37,7 +41,7 @@ it('previews a paper with its images and maths, and saves it only when told', as
 
   const path = await desk.submit('/desk/add-paper', preview.hidden);
   expect(await questionsAt(college, path)).toMatchObject([
-    { correctKey: 'B', marks: 2 },
+    { stemMd: expect.stringMatching(/^Is 3/), correctKey: 'B', marks: 2 },
     { choices: [], marks: 20 },
   ]);
   const again = await desk.post('/desk/add-paper', preview.hidden);

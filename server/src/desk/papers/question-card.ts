@@ -1,8 +1,9 @@
 import type { PaperBody, QuestionBody } from '@tracker/core/contract/course';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { imageIdsIn, inlineImageIdsIn, renderBlock, renderInline } from '../../rich-text/markdown';
 import { html, Html, type Content } from '../../site/html';
 import { link } from '../parts/pieces';
-import { counted, KINDS, SUBJECT_NAMES } from '../parts/words';
+import { counted, KINDS } from '../parts/words';
 
 /** By address, not inline as on the phone: one page here may show the same picture 200 times. */
 export function richText(text: string, isChoice = false): Html {

@@ -71,7 +71,7 @@ const LISTS = `
 `;
 
 const PAPERS = `
-.question { max-width: 760px; }
+.question { max-width: 680px; }
 .question h2 { color: var(--muted); font-size: 14px; }
 .question .rich { overflow-x: auto; }
 .stem { font-size: 18px; }
@@ -92,11 +92,12 @@ const SLIPS = `
 .slip p, .slip ol { margin: 0 0 6px; }
 .slip ol { padding-left: 20px; }
 .slip svg { float: left; width: 124px; height: 124px; margin: 0 10px 6px 0; }
-.slip .address { clear: both; font: 12px/1.3 ui-monospace, monospace; word-break: break-all; }
+.slip .address { clear: both; display: block; color: inherit; text-decoration: none; font: 12px/1.3 ui-monospace, monospace; word-break: break-all; }
 .codes { display: flex; flex-wrap: wrap; gap: 0 20px; margin-bottom: 6px; }
 .codes code { display: block; font: 700 20px ui-monospace, monospace; letter-spacing: 1px; }
 @page { size: A4; margin: 12mm; }
 @media print {
+  :root { color-scheme: light; }
   body { background: none; }
   .desk { display: block; min-height: 0; }
   main { padding: 0; }
@@ -111,6 +112,7 @@ const PHONE = `
   .side { position: static; display: grid; grid-template-columns: 1fr auto; align-items: center; height: auto; padding: 4px 4px 8px; border-right: 0; border-bottom: 1px solid var(--outline); }
   .side .brand { margin: 0; }
   .side nav { grid-area: 2 / 1 / 3 / 3; flex-flow: row wrap; gap: 0; font-size: 14px; }
+  .side nav a { flex: 1 0 auto; justify-content: center; padding: 0 8px; }
   main { padding: 20px 16px 48px; }
   h1 { font-size: 24px; }
   .card { padding: 16px; }
@@ -119,6 +121,9 @@ const PHONE = `
   .list tr { display: block; padding: 12px 0; }
   .list tr + tr { border-top: 1px solid var(--outline); }
   .list td { display: grid; grid-template-columns: 96px minmax(0, 1fr); gap: 8px; padding: 2px 0; border: 0; }
+  .list td { align-items: baseline; }
+  .list a { margin: -6px 0; }
+  .list td:has(a) + td a { margin-top: 2px; }
   .list td::before { content: attr(data-heading); color: var(--muted); font-size: 13px; line-height: 22px; }
   .steps li { grid-template-columns: 36px minmax(0, 1fr); }
   .steps .button { grid-column: 2; justify-self: start; }

@@ -1,4 +1,4 @@
-import type { AssignmentType, PaperKind, Subject, Track } from '@tracker/core/contract/common';
+import type { AssignmentType, PaperKind, Track } from '@tracker/core/contract/common';
 import { nicknameKey } from '@tracker/core/rules/nickname';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { Option } from '../../site/forms';
@@ -10,12 +10,6 @@ export const KINDS: Record<PaperKind, string> = {
   challenge: 'Weekly challenge',
 };
 export const WORK_TYPES: Record<AssignmentType, string> = { new: 'New work', revision: 'Revision' };
-export const SUBJECT_NAMES: Record<Subject, string> = {
-  reading: 'Reading',
-  maths: 'Mathematical reasoning',
-  thinking: 'Thinking skills',
-  writing: 'Writing',
-};
 
 export const optionsOf = (labels: Record<string, string>): Option[] =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));

@@ -1,0 +1,79 @@
+import { openFamily } from '@tracker/server/testing/college';
+import { expect, it } from 'vitest';
+import { axeFaults } from '../harness/axe';
+import { csvFile, fillIn, heading, LAPTOP, openDeskPage, press } from '../harness/desk';
+
+const PATHS = `. terms terms/t1 classes classes/6a add-course children children/kid children/kid/edit children/kid/erase
+  papers papers/trial papers/trial/questions/1 homework set-homework slips marking marking/wrote deletions missing`;
+
+async function openBusyDesk() {
+  const { college, parent } = await openFamily('AB');
+  await college.child('long', { firstName: 'Sample'.repeat(12) });
+  await college.writingPaper('essay');
+  await college.assign('set', 'essay', '2027-03-12');
+  await college.write('wrote', { childId: 'kid', paperId: 'essay' }, 'Sample writing.');
+  await parent.post('/deletion-requests');
+  const page = await openDeskPage(college);
+  return { college, page, open: (path) => page.goto(`${college.url}/desk/${path}`) };
+}
+
+async function expectSound(page) {
+  expect(await axeFaults(page), page.url()).toEqual([]);
+  await page.setViewportSize({ width: 320, height: 640 });
+  expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBe(320);
+  await page.setViewportSize(LAPTOP.viewport);
+}
+
+it('has no serious access fault on any page, and fits a small phone', { timeout: 300_000 }, async () => {
+  const { page, open } = await openBusyDesk();
+  for (const path of PATHS.split(/\s+/)) {
+    await open(path);
+    await expectSound(page);
+  }
+  await press(page, 'Sign out');
+  await heading(page, 'Course desk');
+  await expectSound(page);
+  await open('children');
+  await heading(page, 'Course desk');
+});
+
+it('shows faults and previews as soundly, and puts the cursor in the first faulty field', async () => {
+  const { page, open } = await openBusyDesk();
+  const roster = (row) => csvFile('roster.csv', 'Student ID,First name,Year,Class', row, '2,Sample,6,6A');
+  await open('roster');
+  await fillIn(page, { Roster: roster('kid,Sample,5,6A') });
+  await press(page, 'Preview');
+  await page.getByText('Year must be 4 or 6').waitFor();
+  await expectSound(page);
+  await fillIn(page, { Roster: roster('kid,Other,6,6A') });
+  await press(page, 'Preview');
+  await heading(page, 'Check the roster');
+  await expectSound(page);
+
+  await open('add-paper');
+  await fillIn(page, { Title: 'Sample paper' });
+  await press(page, 'Preview');
+  await page.getByText('Subject must be chosen').waitFor();
+  await expect.poll(() => page.evaluate(() => document.activeElement.id)).toBe('subject');
+  expect(await page.getByLabel('Title').inputValue()).toBe('Sample paper');
+  await expectSound(page);
+});
+
+it('prints only the slips, black on white, whatever the theme', async () => {
+  const { page, open } = await openBusyDesk();
+  await open('slips/6a');
+  await expectSound(page);
+  await press(page, 'Make slips');
+  await heading(page, '2 slips for 6A');
+  await expectSound(page);
+  await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
+  const printed = await page.locator('body').innerText();
+  expect(printed.match(/#token=/g)).toHaveLength(2);
+  expect(printed).not.toMatch(/Sign out|Print|2 slips/);
+  expect(
+    await page
+      .locator('.slip')
+      .first()
+      .evaluate((slip) => getComputedStyle(slip).color),
+  ).toBe('rgb(17, 24, 39)');
+});

@@ -15,5 +15,6 @@ export function writeWorkbook(
       ...[...rows, ...spare].map((cells) => cells.map((value) => ({ ...asText, value }))),
     ],
     { columns: columns.map(({ width }) => ({ width })), stickyRowsCount: 1 },
+    { fontFamily: 'Calibri', fontSize: 11 },
   ).toBuffer();
 }

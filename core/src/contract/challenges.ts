@@ -19,12 +19,22 @@ export const challenge = reportReply
     attemptId: z.string().nullable().describe('The first finished attempt, or else the latest open one.'),
   });
 
+const pastChallenge = challenge.omit({
+  questionCount: true,
+  allowedSeconds: true,
+  dueFrom: true,
+  remindAt: true,
+  closesAt: true,
+  closesInSydney: true,
+});
+
 export const challengesReply = z.object({
   serverNow: instant,
   current: z.array(challenge).describe("This week's: those still to do, soonest first, and then those done."),
-  past: z.array(challenge).describe('Latest first.'),
+  past: z.array(pastChallenge).describe('Latest first.'),
 });
 
 export type ChallengeStatus = z.infer<typeof challengeStatus>;
 export type Challenge = z.infer<typeof challenge>;
+export type PastChallenge = z.infer<typeof pastChallenge>;
 export type ChallengesReply = z.infer<typeof challengesReply>;

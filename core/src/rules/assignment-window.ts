@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { PaperKind } from '../contract/common';
 import { addDays, mondayOf } from './days';
 import type { AssignmentWindow } from './opening-hours';
@@ -13,8 +14,7 @@ export interface ChallengeWeek {
   closesAt: number;
 }
 
-/** The Sydney Monday to Sunday that holds `day`. */
-export function challengeWeek(day: string): ChallengeWeek {
+function findWeek(day: string): ChallengeWeek {
   const monday = mondayOf(day);
   const saturday = addDays(monday, 5);
   return {
@@ -24,6 +24,12 @@ export function challengeWeek(day: string): ChallengeWeek {
     closesAt: endOfSydneyDay(addDays(monday, 6)) - SECOND,
   };
 }
+
+// A reply may need a hundred weeks, and every child of a college needs the same ones.
+const weeks = new LRUCache<string, ChallengeWeek>({ max: 5_000, memoMethod: findWeek });
+
+/** The Sydney Monday to Sunday that holds `day`. */
+export const challengeWeek = (day: string): Readonly<ChallengeWeek> => weeks.memo(day);
 
 export function assignmentWindow(
   assignment: AssignmentWindow & { kind: PaperKind; dueDate: string },

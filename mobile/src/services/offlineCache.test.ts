@@ -87,3 +87,12 @@ it('stays wiped, with a write waiting and a request in flight', async () => {
   expect(await AsyncStorage.getItem(KEY)).toBeNull();
   expect(cachedNames()).toEqual([]);
 });
+
+it('lets no spare reply push out another, however fresh', async () => {
+  const half = 'x'.repeat(MAX_CACHE_CHARACTERS / 2);
+  await load('report', () => half);
+  await settle();
+  await load('question', () => half, { ...keptOffline, meta: { offline: true, spare: true } });
+  await restart();
+  expect(cachedNames().sort()).toEqual(['homework', 'report']);
+});

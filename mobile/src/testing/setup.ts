@@ -1,4 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- mock factories are hoisted above imports */
+import 'react-native-gesture-handler/jestSetup';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';

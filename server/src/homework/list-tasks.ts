@@ -37,6 +37,8 @@ export interface Narrowing {
   /** Both days are included. */
   dueFrom?: string;
   dueTo?: string;
+  /** Only work that is due from this day on, or that the course has kept open past this instant. */
+  current?: { day: string; instant: number };
   /** Only work with no finished attempt. */
   unfinished?: boolean;
 }
@@ -44,12 +46,13 @@ export interface Narrowing {
 function narrowed(
   db: Db,
   childId: string,
-  { kind, dueFrom, dueTo, unfinished }: Narrowing,
+  { kind, dueFrom, dueTo, current, unfinished }: Narrowing,
 ): SelectQueryBuilder<Tables, 'assignments' | 'papers', object> {
   let query = db.selectFrom('assignments').innerJoin('papers', 'papers.id', 'assignments.paperId');
   if (kind) query = query.where('kind', '=', kind);
   if (dueFrom) query = query.where('dueDate', '>=', dueFrom);
   if (dueTo) query = query.where('dueDate', '<=', dueTo);
+  if (current) query = query.where((eb) => eb('dueDate', '>=', current.day).or('closesAt', '>', current.instant));
   if (!unfinished) return query;
   const finished = db
     .selectFrom('attempts')

@@ -5,74 +5,71 @@ import { wasSetDuring } from '@tracker/core/rules/homework';
 import { isOpen } from '@tracker/core/rules/opening-hours';
 import { endOfSydneyDay, sydneyDay } from '@tracker/core/rules/sydney';
 import { sql } from 'kysely';
-import type { Db, Row } from '../db/tables';
+import { chunks } from '../db/chunks';
+import type { Db } from '../db/tables';
 import { raiseNotices, type Occasion } from '../notices/raise-notices';
 import type { Services } from '../services';
 
-/** This week's open challenges, once Saturday 17:00 has come. Before that it asks the database nothing. */
-async function listClosingChallenges(db: Db, now: number): Promise<Row<'assignments'>[]> {
+const CLASSES_AT_ONCE = 20;
+
+/** The ids of this week's open challenges, once Saturday 17:00 has come. Before that it asks the database nothing. */
+async function listClosingChallenges(db: Db, now: number): Promise<string[]> {
   const monday = mondayOf(sydneyDay(now));
   if (now < challengeWeek(monday).remindAt) return [];
   const assignments = await db
     .selectFrom('assignments')
     .innerJoin('papers', 'papers.id', 'assignments.paperId')
-    .selectAll('assignments')
+    .select(['assignments.id', 'dueDate', 'opensAt', 'closesAt'])
+    // Naming the classes lets both engines use the index that starts with them.
+    .where('classId', 'in', db.selectFrom('classes').select('id'))
     .where('kind', '=', 'challenge')
     .where('dueDate', '>=', monday)
     .where('dueDate', '<=', addDays(monday, 6))
     .execute();
-  return assignments.filter((assignment) => isOpen(assignmentWindow({ ...assignment, kind: 'challenge' }), now));
+  return assignments
+    .filter((assignment) => isOpen(assignmentWindow({ ...assignment, kind: 'challenge' }), now))
+    .map(({ id }) => id);
 }
 
-/** The children who have not submitted it, and who have a parent still to be told. */
-async function listUnreminded(db: Db, assignment: Row<'assignments'>): Promise<Occasion[]> {
-  const { id: assignmentId, paperId, classId, createdAt, dueDate } = assignment;
-  const spells = await db
-    .selectFrom('memberships')
+/** The children who have not submitted these challenges, and who have a parent still to be told. */
+async function listUnreminded(db: Db, assignmentIds: string[]): Promise<Occasion[]> {
+  const rows = await db
+    .selectFrom('assignments')
+    .innerJoin('memberships', 'memberships.classId', 'assignments.classId')
     .innerJoin('links', 'links.childId', 'memberships.childId')
     .innerJoin('parents', 'parents.id', 'links.parentId')
+    .select(['assignments.id as assignmentId', 'paperId', 'dueDate', 'assignments.createdAt'])
     .select(['memberships.childId', 'joinedAt', 'leftAt'])
     .distinct()
-    .where('classId', '=', classId)
+    .where('assignments.id', 'in', assignmentIds)
     .where('leftAt', 'is', null)
     .where('challengeDeadline', '=', 1)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('notices')
-            .select('notices.id')
-            .whereRef('notices.parentId', '=', 'links.parentId')
-            .where('notices.type', '=', 'challenge_deadline')
-            .where('topic', '=', sql<string>`memberships."childId" || ${` ${assignmentId}`}`),
-        ),
-      ),
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('attempts')
-            .select('attempts.id')
-            .where('paperId', '=', paperId)
-            .whereRef('attempts.childId', '=', 'memberships.childId')
-            .where('assignmentId', '=', assignmentId)
-            .where('submittedAt', 'is not', null),
-        ),
-      ),
-    )
+    .where(({ not, exists, selectFrom, and }) => {
+      const notice = selectFrom('notices')
+        .select('notices.id')
+        .whereRef('notices.parentId', '=', 'links.parentId')
+        .where('notices.type', '=', 'challenge_deadline')
+        // As `raiseNotices` writes it, which makes this one lookup in the unique index.
+        .where('topic', '=', sql<string>`memberships."childId" || ' ' || assignments.id`);
+      const submission = selectFrom('attempts')
+        .select('attempts.id')
+        .whereRef('attempts.paperId', '=', 'assignments.paperId')
+        .whereRef('attempts.childId', '=', 'memberships.childId')
+        .whereRef('attempts.assignmentId', '=', 'assignments.id')
+        .where('submittedAt', 'is not', null);
+      return and([not(exists(notice)), not(exists(submission))]);
+    })
     .execute();
-  const work = { createdAt, dueAt: endOfSydneyDay(dueDate) };
-  return spells.filter((spell) => wasSetDuring(spell, work)).map(({ childId }) => ({ childId, paperId, assignmentId }));
+  return rows.filter((row) => wasSetDuring(row, { createdAt: row.createdAt, dueAt: endOfSydneyDay(row.dueDate) }));
 }
 
-/** Saturday's reminder. It works a class at a time, so that no other write waits behind a whole college. */
+/** Saturday's reminder. It takes a few classes at a time, so that nothing waits behind a whole college. */
 export async function remindOfChallenges({ store, clock }: Services): Promise<void> {
-  for (const assignment of await listClosingChallenges(store.db, clock())) {
+  for (const ids of chunks(await listClosingChallenges(store.db, clock()), CLASSES_AT_ONCE)) {
     // SQLite answers without yielding, so requests get their turn here.
     await nextTurn();
-    if ((await listUnreminded(store.db, assignment)).length === 0) continue;
+    if ((await listUnreminded(store.db, ids)).length === 0) continue;
     // Read again within the write, in case a paper has just come in.
-    await store.write(async (write) =>
-      raiseNotices(write, 'challenge_deadline', await listUnreminded(write.db, assignment)),
-    );
+    await store.write(async (write) => raiseNotices(write, 'challenge_deadline', await listUnreminded(write.db, ids)));
   }
 }

@@ -49,6 +49,15 @@ describe('maths', () => {
     expect(renderInline(`$1$ ${maths('\\frac{1}{2}')}`)).toBe('$1$ <math><mfrac><mn>1</mn><mn>2</mn></mfrac></math>');
   });
 
+  it('carries its own bars and alignment, which Chromium would not draw', () => {
+    expect(renderInline(maths('0.\\overline{3}'))).toMatch(
+      /<mrow style="[^"]*border-top[^>]*><mrow[^>]*><mn>3<\/mn><\/mrow><\/mrow>/,
+    );
+    expect(
+      renderInline(maths('\\begin{array}{r}12\\\\3\\end{array}')).match(/<mtd style="text-align:-webkit-right;/g),
+    ).toHaveLength(2);
+  });
+
   it('takes percent and dollar signs as signs', () => {
     expect(renderInline(maths('50% + $4 + 5\\%'))).toMatch(/^<math>/);
     expect(textOf(renderInline(maths('50% + $4 + 5\\%')))).toBe('50%+$4+5%');

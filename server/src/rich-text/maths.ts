@@ -1,5 +1,6 @@
 import type { MarkdownIt } from 'markdown-it';
 import temml from 'temml';
+import { drawNotation } from './draw-notation';
 
 const OPEN = '\\(';
 const CLOSE = '\\)';
@@ -20,7 +21,9 @@ const cellsAtMost = (tex: string): number => tex.split('&').length * tex.split(/
 function toMathml(tex: string): string | undefined {
   if (MULTIPLIES.test(tex) || LINKS.test(tex) || cellsAtMost(tex) > MOST_CELLS) return undefined;
   try {
-    return temml.renderToString(tex.replace(PLAIN_SIGNS, '\\$&'), { throwOnError: true, maxSize: [20, 300] });
+    return drawNotation(
+      temml.renderToString(tex.replace(PLAIN_SIGNS, '\\$&'), { throwOnError: true, maxSize: [20, 300] }),
+    );
   } catch {
     return undefined;
   }

@@ -9,7 +9,7 @@ const REPORTS_SHOWN = 3;
 export async function readToday(db: Db, childId: string, now: number): Promise<TodayReply> {
   const [live, { serverNow, current }, reports] = await Promise.all([
     listSittings(db, [childId], now),
-    listChallenges(db, childId, now),
+    listChallenges(db, childId, now, { withPast: false }),
     listLatestReports(db, childId, REPORTS_SHOWN),
   ]);
   const [challenge = null, ...others] = current;

@@ -1,4 +1,4 @@
-import type { Challenge } from '@tracker/core/contract/challenges';
+import type { Challenge, PastChallenge } from '@tracker/core/contract/challenges';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -65,7 +65,7 @@ function AttemptButton({ challenge: { attemptId, status } }: { challenge: Challe
   return <Button variant="tint" icon="live" label="Watch live" onPress={watch} />;
 }
 
-function PastWeek({ challenge }: { challenge: Challenge }): ReactNode {
+function PastWeek({ challenge }: { challenge: PastChallenge }): ReactNode {
   const { status, attemptId, weekOf, late } = challenge;
   const isDone = status === 'done' && attemptId !== null;
   return (

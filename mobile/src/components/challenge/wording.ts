@@ -28,6 +28,6 @@ export function timeLeftText({ closesAt }: Challenge, now: number): string {
   return `${parts.filter(Boolean).join(' ')} left`;
 }
 
-/** "Sun 14 Mar, 11:59 pm Sydney time". */
+/** "Sun 14 Mar, 11:59 pm (Sydney)". */
 export const closingText = ({ closesInSydney: { day, time } }: Challenge): string =>
-  `${dayjs(`${day}T${time}`).format('ddd D MMM, h:mm a')} Sydney time`;
+  `${dayjs(`${day}T${time}`).format('ddd D MMM, h:mm a')} (Sydney)`;

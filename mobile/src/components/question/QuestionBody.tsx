@@ -22,7 +22,7 @@ export function QuestionBody({ question }: { question: Question }): ReactNode {
 
   return (
     <>
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 border-b border-outline px-5 pb-1">
+      <View className="-mt-1 min-h-[52px] flex-row flex-wrap items-center gap-x-2 border-b border-outline px-5 pb-1">
         <Badge large {...verdictOf(question)} />
         {question.flagged && <Badge large tone="neutral" icon="flag" label="Flagged" />}
         {images.length > 0 && (

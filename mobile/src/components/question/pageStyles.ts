@@ -1,5 +1,3 @@
-import { MATHS_STYLES } from '@tracker/core/contract/maths-styles';
-
 import { fontFamilies, palettes, radii, type FontWeight, type Palette } from '@/constants/tokens';
 
 const WEIGHTS = { regular: 400, semibold: 600, bold: 700, extrabold: 800 };
@@ -43,4 +41,4 @@ ${markedChoice('wrong', palette, 'danger')}
 section { padding: 16px 20px; border-radius: ${radii.row}px; background: ${palette['neutral-tint']}; }
 .feedback { background: ${palette['accent-tint']}; }
 .label { font-size: 0.875rem; color: ${palette.accent}; }
-${MATHS_STYLES}`;
+math { padding: 0.15em 0; font-size: 1.1em; font-weight: normal; math-style: normal; }`;

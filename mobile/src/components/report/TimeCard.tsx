@@ -52,7 +52,7 @@ export function TimeCard({ report: { activeSeconds, idleSeconds, allowedSeconds 
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Idle is time past a minute with no input, so it may well be thinking.
+        Idle time may well be thinking time.
       </Text>
     </Card>
   );

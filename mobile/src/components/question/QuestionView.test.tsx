@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { queryClient, queryKeys } from '@/services/queryClient';
+import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+import { sampleQuestion, sampleReport } from '@/testing/reports';
+
+import { QuestionView } from './QuestionView';
+
+function show(question, firstName = 'Mia') {
+  queryClient.setQueryData(queryKeys.children, [{ ...sampleChild, firstName }]);
+  answerCalls({ 'GET /attempts/sat/report': sampleReport, 'GET /questions/trial.2': question });
+  renderPart(<QuestionView attemptId="sat" questionId="trial.2" />);
+}
+const frame = async () => (await screen.findByLabelText('Question 2')).props;
+
+it('tells the pick from the key in words, and steps between questions', async () => {
+  show(sampleQuestion(2));
+  expect((await frame()).source.html).toMatch(
+    /Sample stem 2.*choice A.*Mia’s answer – wrong.*choice B.*Correct answer.*Sample explanation/,
+  );
+  await screen.findByText('Question 2 of 2');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  fireEvent.press(screen.getByRole('button', { name: 'Previous' }));
+  expect(router.setParams).toHaveBeenCalledWith({ questionId: 'trial.1' });
+});
+
+it('runs no script, loads only its own page, and keeps a child’s name and writing as text', async () => {
+  show(sampleQuestion(2, { isWriting: true, choices: [], writtenText: '<img src="x" alt="">' }), '<i>Mia');
+  const { source, javaScriptEnabled, onShouldStartLoadWithRequest } = await frame();
+  expect(javaScriptEnabled).toBe(false);
+  expect(['about:blank', 'https://example.com'].map((url) => onShouldStartLoadWithRequest({ url }))).toEqual([
+    true,
+    false,
+  ]);
+  expect(source.html).toContain("default-src 'none'");
+  expect(source.html).toMatch(/&lt;i&gt;Mia’s writing.*&lt;img src=&quot;x&quot;/);
+});
+
+it('zooms the image that was tapped', async () => {
+  const stemHtml =
+    '<img src="data:image/png;base64,AA" alt="First"><img src="data:image/png;base64,BB" alt="A &amp; B">';
+  show(sampleQuestion(2, { stemHtml }));
+  const { source, onShouldStartLoadWithRequest } = await frame();
+  const url = /href="([^"]*)" aria-label="Zoom in on A &amp; B"/.exec(source.html)[1];
+  act(() => expect(onShouldStartLoadWithRequest({ url })).toBe(false));
+  expect(screen.getByRole('heading', { name: 'A & B' })).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(screen.queryByText('A & B')).toBeNull();
+});
+
+it('forgets the whole paper when the server tells of a retake, and no other paper', async () => {
+  const keys = [
+    queryKeys.question('sat', 'trial.1'),
+    queryKeys.question('sat', 'trial.2'),
+    queryKeys.question('other', 'other.1'),
+  ];
+  for (const key of keys) queryClient.setQueryData(key, sampleQuestion(2));
+  queryClient.setQueryData(queryKeys.report('sat'), sampleReport);
+  queryClient.setQueryData(queryKeys.report('other'), { ...sampleReport, paperId: 'other' });
+  show(() => Promise.reject(refusal(409, 'retake')));
+  await screen.findByText('Hidden during a retake');
+  expect(keys.map((key) => queryClient.getQueryData(key) !== undefined)).toEqual([false, false, true]);
+});

@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { queryClient, queryKeys } from '@/services/queryClient';
+import { answerCalls, refusal, renderPart } from '@/testing/render';
+import { sampleAnswer, sampleQuestion, sampleReport } from '@/testing/reports';
+
+import { ReportView } from './ReportView';
+
+const UNSCORED = { score: null, percent: null, passed: null };
+
+beforeEach(() => jest.useFakeTimers());
+
+function show(report) {
+  const calls = answerCalls({
+    'GET /attempts/sat/report': report,
+    'GET /questions/trial.1': sampleQuestion(1),
+    'GET /questions/trial.2': sampleQuestion(2),
+  });
+  renderPart(<ReportView attemptId="sat" />);
+  return calls;
+}
+
+it('shows the result, the times and each question, and opens one', async () => {
+  show(sampleReport);
+  fireEvent.press(await screen.findByRole('button', { name: /Question 2/ }));
+  for (const text of [
+    '50%',
+    'Pass',
+    'Score 1 of 2',
+    '1:40',
+    '0:40',
+    '2:00',
+    '0:20 over',
+    'Correct',
+    'Wrong · Flagged',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(router.push).toHaveBeenCalledWith(
+    expect.objectContaining({ params: { questionId: 'trial.2', attempt: 'sat' } }),
+  );
+  await waitFor(() => expect(queryClient.getQueryData(queryKeys.question('sat', 'trial.2'))).toBeDefined());
+});
+
+it('shows writing while it awaits marking, and then its mark and feedback', async () => {
+  const writing = sampleAnswer(1, {
+    isWriting: true,
+    correct: null,
+    score: null,
+    marks: 20,
+    writtenText: 'A sample story.',
+  });
+  let report = { ...sampleReport, ...UNSCORED, state: 'marking', questions: [writing] };
+  show(() => report);
+  await screen.findByText('A sample story.');
+  expect(screen.getAllByText('Awaiting marking')).toHaveLength(2);
+
+  const feedback = [{ marker: '•', runs: [{ text: 'Vivid', emphasised: true }] }];
+  report = { ...sampleReport, questions: [{ ...writing, score: 14.5, feedback }] };
+  await queryClient.invalidateQueries({ queryKey: queryKeys.report('sat') });
+  await screen.findByText('14.5 of 20 marks');
+  expect(screen.getByText('Vivid')).toBeOnTheScreen();
+});
+
+it('shows an abandoned paper’s picks, and neither opens nor fetches its questions', async () => {
+  const questions = [sampleAnswer(1, { correct: null, score: null })];
+  const calls = show({ ...sampleReport, ...UNSCORED, state: 'abandoned', submittedAt: null, questions });
+  await screen.findByText('Chose A');
+  expect(screen.getByText('Not finished')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Question 1/ })).toBeNull();
+  expect(calls.filter(({ url }) => url.startsWith('/questions'))).toEqual([]);
+});
+
+it('leads to Live while the paper is being sat', async () => {
+  show(() => Promise.reject(refusal(409, 'in_progress')));
+  fireEvent.press(await screen.findByRole('button', { name: 'Watch live' }));
+  expect(router.replace).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'sat' } });
+});

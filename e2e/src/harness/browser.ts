@@ -1,8 +1,7 @@
 import { openCollege, PASSWORD } from '@tracker/server/testing/college';
 import { chromium } from 'playwright-core';
 import { afterAll, onTestFinished } from 'vitest';
-
-const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic'];
+import { LAUNCH, PHONE } from './chromium';
 
 let launched;
 
@@ -12,15 +11,13 @@ afterAll(async () => {
 });
 
 function browser() {
-  const executablePath = process.env.CHROMIUM_PATH;
-  launched ??= chromium.launch({ executablePath, args: QUIET });
+  launched ??= chromium.launch(LAUNCH);
   return launched;
 }
 
 /** A page in a profile of its own, the size of a phone, closed when the test ends. Options are Playwright's. */
 export async function openPage(options = {}) {
-  const profile = { viewport: { width: 390, height: 844 }, locale: 'en-AU', timezoneId: 'Australia/Sydney' };
-  const context = await (await browser()).newContext({ ...profile, ...options });
+  const context = await (await browser()).newContext({ ...PHONE, ...options });
   context.setDefaultTimeout(30_000);
   onTestFinished(() => context.close());
   return context.newPage();

@@ -12,6 +12,7 @@ export const addressPart = (name: 'token' | 'paper'): string | undefined =>
 const touch = (): void => sessionStorage.setItem(TOUCHED_AT, String(Date.now()));
 const hasLapsed = (): boolean => Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
 
+export const hasToken = (): boolean => sessionStorage.getItem(TOKEN) !== null;
 export const forgetToken = (): void => sessionStorage.removeItem(TOKEN);
 
 export function takeToken(): string | null {
@@ -31,7 +32,7 @@ export function signOut(): void {
 }
 
 export function signOutWhenUnattended(): void {
-  for (const type of ['pointerdown', 'keydown', 'wheel']) {
+  for (const type of ['pointerdown', 'keydown', 'input', 'wheel']) {
     addEventListener(type, () => (hasLapsed() ? signOut() : touch()), { capture: true, passive: true });
   }
   setInterval(() => hasLapsed() && signOut(), MINUTE);

@@ -1,7 +1,7 @@
 import { createApi, Refused, type Api } from './api';
 import { button, element, showMessage } from './dom';
 import { showHandedIn } from './handed-in-screen';
-import { addressPart, forgetToken, signOutWhenUnattended, takeToken } from './link';
+import { addressPart, forgetToken, hasToken, signOutWhenUnattended, takeToken } from './link';
 import { showPaper } from './paper/paper-screen';
 import { attemptsOnShelves, openShelf } from './saving/shelf';
 import { Sitting } from './saving/sitting';
@@ -59,6 +59,7 @@ async function navigate(api: Api): Promise<void> {
 }
 
 function refuseLink(): void {
+  if (!hasToken()) return;
   forgetToken();
   nextScreen();
   showMessage('This link no longer works', 'Ask your teacher for a new link. Your answers so far are safe.');
@@ -70,7 +71,7 @@ const api = token ? createApi(location.origin, token, refuseLink) : undefined;
 addEventListener('hashchange', () => {
   // Another child's link, opened in this tab, starts afresh with nothing of the last child's in memory.
   if (addressPart('token')) location.reload();
-  else if (api) void navigate(api);
+  else if (api && hasToken()) void navigate(api);
 });
 // A page that Back restores from memory may belong to a child who has since signed out.
 addEventListener('pageshow', ({ persisted }) => persisted && location.reload());

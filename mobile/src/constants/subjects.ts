@@ -1,4 +1,5 @@
 import type { Subject } from '@tracker/core/contract/common';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 
 import type { IconName } from './icons';
 import type { Tone } from './tokens';
@@ -12,10 +13,10 @@ interface SubjectLook {
 }
 
 export const subjectLooks: Record<Subject, SubjectLook> = {
-  reading: { label: 'Reading', shortLabel: 'Reading', icon: 'reading', tone: 'info' },
-  maths: { label: 'Mathematical reasoning', shortLabel: 'Maths', icon: 'maths', tone: 'accent' },
-  thinking: { label: 'Thinking skills', shortLabel: 'Thinking', icon: 'thinking', tone: 'warning' },
-  writing: { label: 'Writing', shortLabel: 'Writing', icon: 'writing', tone: 'success' },
+  reading: { label: SUBJECT_NAMES.reading, shortLabel: 'Reading', icon: 'reading', tone: 'info' },
+  maths: { label: SUBJECT_NAMES.maths, shortLabel: 'Maths', icon: 'maths', tone: 'accent' },
+  thinking: { label: SUBJECT_NAMES.thinking, shortLabel: 'Thinking', icon: 'thinking', tone: 'warning' },
+  writing: { label: SUBJECT_NAMES.writing, shortLabel: 'Writing', icon: 'writing', tone: 'success' },
 };
 
 export const subjectOrder = Object.keys(subjectLooks) as Subject[];

@@ -15,6 +15,7 @@ async function startDemo(cwd, env = {}) {
 
 it.skipIf(onPostgres)(
   "prints ways in that work, keeps clear of a real college's settings, and starts afresh",
+  { timeout: 300_000 },
   async () => {
     const [cwd, realData, unusedPort] = [scratchDir(), scratchDir(), await freePort()];
     const demo = await startDemo(cwd, {

@@ -64,7 +64,7 @@ export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void
     stage.replaceChildren(card.node);
     previous.disabled = index === 1;
     setText(next, index < questionCount ? 'Next' : 'Finish');
-    body.scrollTop = 0;
+    for (const scroller of [body, window]) scroller.scrollTo(0, 0);
     card.heading.focus({ preventScroll: true });
     sitting.record({ type: 'question_view', questionIndex: index });
   }

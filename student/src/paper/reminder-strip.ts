@@ -16,6 +16,9 @@ export function reminderStrip(api: Api): ReminderStrip {
   const slot = element('div', { role: 'status', ariaLabel: 'Reminder' });
   const shown = new Set<string>();
 
+  // On a short screen the row scrolls away, and a parent must not be told "shown" then.
+  const isInSight = (): boolean => !document.hidden && slot.isConnected && slot.getBoundingClientRect().top >= 0;
+
   function display(text: string): void {
     const message = element('p', { className: 'reminder' }, element('span', {}, element('b', {}, 'From home: '), text));
     slot.append(message);
@@ -28,7 +31,7 @@ export function reminderStrip(api: Api): ReminderStrip {
     async show([reminder]) {
       if (!reminder) return;
       if (!shown.has(reminder.id)) {
-        if (document.hidden || slot.hasChildNodes() || !slot.isConnected) return;
+        if (!isInSight() || slot.hasChildNodes()) return;
         display(reminder.text);
         shown.add(reminder.id);
       }

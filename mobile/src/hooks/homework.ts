@@ -1,19 +1,27 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { HomeworkReply } from '@tracker/core/contract/homework';
 import { agendaAt, type AgendaDay } from '@tracker/core/rules/homework-agenda';
-import { SECOND } from '@tracker/core/rules/time';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import { wallClock, type WallClock } from '@tracker/core/rules/wall-clock';
 import { useState } from 'react';
 
 import { api, path } from '@/services/http';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 
-import type { LinkedChild } from './children';
+import { useChildren, type LinkedChild } from './children';
 import { useServerMinute } from './clock';
 import { useScreenInView } from './presence';
 
 /** Starts and finishes arrive with the sittings poll; this brings newly set work and marks. */
 const POLL_MS = 30 * SECOND;
+const READ_AHEAD_MS = 5 * MINUTE;
 
 const fetchPage = (childId: string, signal: AbortSignal, before?: string): Promise<HomeworkReply> =>
   api.get<HomeworkReply>(path`/children/${childId}/homework`, { signal, params: { before } });
@@ -27,17 +35,27 @@ function refreshStaleBadge(childId: string, { days, serverNow }: HomeworkReply):
   if (child?.outstanding !== outstanding.length) void queryClient.invalidateQueries({ queryKey: queryKeys.children });
 }
 
-export function useHomework(childId: string): UseQueryResult<HomeworkReply> {
-  return useQuery({
+function homeworkQuery(childId: string): UseQueryOptions<HomeworkReply> {
+  return {
     queryKey: queryKeys.child(childId, 'homework'),
     queryFn: async ({ signal }) => {
       const reply = await fetchPage(childId, signal);
       refreshStaleBadge(childId, reply);
       return reply;
     },
-    enabled: useScreenInView(),
-    refetchInterval: POLL_MS,
     ...keptOffline,
+  };
+}
+
+export function useHomework(childId: string): UseQueryResult<HomeworkReply> {
+  return useQuery({ ...homeworkQuery(childId), enabled: useScreenInView(), refetchInterval: POLL_MS });
+}
+
+/** Reads every child's homework ahead, so that it is there offline even if its tab was never opened. */
+export function useHomeworkReadAhead(): void {
+  const children = useChildren().data ?? [];
+  useQueries({
+    queries: children.map(({ id }) => ({ ...homeworkQuery(id), staleTime: READ_AHEAD_MS, notifyOnChangeProps: [] })),
   });
 }
 

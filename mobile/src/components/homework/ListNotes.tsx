@@ -51,7 +51,7 @@ export function EarlierButton({ earlier, onPress }: { earlier: EarlierWork; onPr
         variant="tint"
         compact
         icon="history"
-        label={termLabel ? `Load earlier work from ${termLabel}` : 'Load earlier work'}
+        label={termLabel ? `More from ${termLabel}` : 'Load earlier work'}
         busy={state === 'loading'}
         onPress={onPress}
       />

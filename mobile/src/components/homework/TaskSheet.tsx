@@ -69,7 +69,7 @@ export function TaskSheet({ task, sydney, onOpen, onClose }: TaskSheetProps): Re
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Days and times are Sydney’s. Work is due by the end of its day.
+        Work is due by midnight. Days and times are Sydney’s.
       </Text>
       {task.attemptId !== null && (
         <Button label={task.status === 'done' ? 'Open report' : 'Watch live'} onPress={() => onOpen(task)} />

@@ -36,7 +36,7 @@ export function WeekStrip({ agenda: { days, sydney, earlier }, picked, onPick }:
   };
 
   return (
-    <Card flush className="mx-4 mb-2 pb-1.5 pt-1">
+    <Card flush className="mx-4 mb-2 gap-1 py-1.5">
       <View className="flex-row items-center pl-4">
         <Tappable
           aria-label={isThisWeek ? undefined : `${weekRange(monday, today)}. Back to today`}
@@ -63,7 +63,7 @@ export function WeekStrip({ agenda: { days, sydney, earlier }, picked, onPick }:
           onPress={() => moveTo(addDays(monday, 7))}
         />
       </View>
-      <View role="group" aria-label="Days of the week" className="flex-row px-1">
+      <View role="group" aria-label="Days of the week" className="flex-row px-1.5">
         {dates.map((date) => (
           <WeekDay
             key={date}

@@ -67,10 +67,10 @@ export function headline(days: readonly AgendaDay[], today: string): string {
   return days.length > 0 ? 'Up to date' : NO_HOMEWORK;
 }
 
+/** "Maths · 20 questions · 25 min", able to wrap only after a dot. */
 export function taskSummary(task: AgendaTask): string {
-  return [subjectLooks[task.subject].shortLabel, counted(task.questionCount, 'question'), allowedText(task)].join(
-    ' · ',
-  );
+  const parts = [subjectLooks[task.subject].shortLabel, counted(task.questionCount, 'question'), allowedText(task)];
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join('\u00A0· ');
 }
 
 /** What a row adds to its status, where it applies. */

@@ -1,7 +1,6 @@
 import type { Sitting } from '@tracker/core/contract/live';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { clockText } from '@tracker/core/rules/time';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 
 import { useChild } from '@/hooks/children';
 import { useServerNow } from '@/hooks/clock';
+import { openLive } from '@/hooks/navigation';
 import { useOnline, useScreenInView } from '@/hooks/presence';
 import { useSittings } from '@/hooks/sittings';
 
@@ -37,7 +37,7 @@ function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boole
   const headline = `${name} ${connected ? 'is' : 'was'} sitting a paper`;
 
   const watch = (): void => {
-    router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
+    openLive(attemptId);
   };
 
   return (

@@ -60,6 +60,9 @@ export function QueryState<Data>({ query, children, skeleton, explain, quiet }: 
     );
   }
   if (!error) return <Loading>{skeleton}</Loading>;
+  if (error.code === 'network') {
+    return <Problem icon="offline" tone="neutral" title="Needs a connection" message={error.message} action={retry} />;
+  }
   const title = error.code === 'timeout' ? 'This is taking too long' : 'Couldn’t load this';
   return <Problem icon="warning" tone="warning" title={title} message={error.message} action={retry} />;
 }

@@ -65,7 +65,10 @@ it('shows each matching task once, under its own day, and never folds outstandin
   });
   const property = fc.property(week, filters, fc.integer({ min: -100, max: 100 }), (items, filter, hours) => {
     const now = NOW + hours * HOUR;
-    const agenda = agendaAt(items.map((due, slot) => day(addDays('2027-03-07', slot), ...due)), now);
+    const agenda = agendaAt(
+      items.map((due, slot) => day(addDays('2027-03-07', slot), ...due)),
+      now,
+    );
     const { overdue, upcoming, past } = arrange(agenda, sydneyDay(now), filter);
     const shown = [...overdue, ...upcoming, ...past];
     const wanted = agenda.map(({ tasks }) => ({ tasks: tasks.filter((task) => matches(task, filter)) }));

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { attemptState } from '../contract/common';
 import { addDays } from './days';
-import { attemptThatCounts, isOutstanding, lapseDayOf, statusAt, wasSetDuring } from './homework';
+import { attemptThatCounts, isOutstanding, lapseDayOf, lastLapsedDay, statusAt, wasSetDuring } from './homework';
 import { endOfSydneyDay } from './sydney';
 
 const SEEDED = { seed: 2027 };
@@ -100,9 +100,11 @@ it('lapses work when the next term starts, and holiday work a term later', () =>
   expect(dates.map((date) => lapseDayOf(terms, date))).toEqual(['2027-04-29', '2027-04-29', '2027-07-20', null, null]);
   expect(lapseDayOf([], '2027-03-10')).toBeNull();
 
-  const neverBeforeOverdue = fc.property(fc.nat(365), (offset) => {
-    const date = addDays('2027-01-01', offset);
-    expect((lapseDayOf(terms, date) ?? '9999') > date).toBe(true);
+  const day = fc.nat(365).map((offset) => addDays('2027-01-01', offset));
+  const property = fc.property(day, day, (date, today) => {
+    const lapseDay = lapseDayOf(terms, date) ?? '9999';
+    expect(lapseDay > date).toBe(true);
+    expect(date <= (lastLapsedDay(terms, today) ?? '')).toBe(today >= lapseDay);
   });
-  fc.assert(neverBeforeOverdue, SEEDED);
+  fc.assert(property, { ...SEEDED, numRuns: 500, examples: [['2027-04-09', '2027-04-29']] });
 });

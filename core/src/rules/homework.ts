@@ -72,3 +72,7 @@ export function termSlotOf(ascending: readonly TermDays[], dueDate: string): num
 /** The first day on which work due on `dueDate` is from an earlier term; null until a later term is set. */
 export const lapseDayOf = (ascending: readonly TermDays[], dueDate: string): string | null =>
   ascending[termSlotOf(ascending, dueDate) + 1]?.startsOn ?? null;
+
+/** The last due day whose work is from an earlier term on `today`; undefined while none is. */
+export const lastLapsedDay = (ascending: readonly TermDays[], today: string): string | undefined =>
+  ascending.filter((term) => term.startsOn <= today).at(-2)?.endsOn;

@@ -20,7 +20,7 @@ export interface Page {
  * The first page is this term's work and all that is to come, with any older day that holds outstanding work.
  * With `before`, `tasks` are those due before it, and the page is the latest term among them.
  */
-export function choosePage(tasks: Task[], terms: Row<'terms'>[], now: number, before: string | undefined): Page {
+export function choosePage(tasks: Task[], terms: Row<'terms'>[], now: number, before?: string): Page {
   const today = sydneyDay(now);
   const latestFirst = [...groupBy(tasks, ({ dueDate }) => dueDate)].reverse();
   const latestSlot = termSlotOf(terms, latestFirst[0]?.[0] ?? today);

@@ -265,13 +265,13 @@ describe('outstanding work and earlier terms', () => {
     ]) {
       await college.course.put(`/course/terms/old-${id}`, { label: `Term ${id} 2026`, startsOn, endsOn });
     }
-    for (const date of ['2026-05-01', '2026-10-12', '2026-12-17']) await college.assign(date, 'fractions', date);
+    for (const date of ['2026-05-01', '2026-10-12', '2026-11-10']) await college.assign(date, 'fractions', date);
     const first = await page();
     const second = await page(first.earlier.before);
     const third = await page(second.earlier.before);
     expect([first, second, third].map((reply) => [datesOf(reply), reply.earlier?.termLabel])).toEqual([
       [[], 'Term 4 2026'],
-      [['2026-10-12', '2026-12-17'], 'Term 2 2026'],
+      [['2026-10-12', '2026-11-10'], 'Term 2 2026'],
       [['2026-05-01'], undefined],
     ]);
   });

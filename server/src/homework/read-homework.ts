@@ -5,9 +5,10 @@ import { resultOf } from '@tracker/core/rules/marking';
 import { endOfSydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
 import { DAY, iso, isoOrNull } from '@tracker/core/rules/time';
 import { listTerms } from '../college/queries';
-import type { Db } from '../db/tables';
-import { choosePage } from './choose-page';
+import type { Db, Row } from '../db/tables';
+import { choosePage, type Page } from './choose-page';
 import { listTasks, type Task } from './list-tasks';
+import { outstandingFrom } from './outstanding';
 import { readPreviousPercents } from './previous-results';
 import { factsOf, lapsesAtOf } from './task-facts';
 
@@ -15,12 +16,24 @@ const titles = new Intl.Collator('en-AU', { numeric: true });
 const inDayOrder = (a: Task, b: Task): number =>
   Number(a.type === 'revision') - Number(b.type === 'revision') || titles.compare(a.title, b.title);
 
+/** Reading a little of the term before nearly always shows that there is earlier work, with no second query. */
+const DAYS_OF_OVERLAP = 21;
+
+async function readFirstPage(db: Db, childId: string, terms: Row<'terms'>[], now: number): Promise<Page> {
+  const from = await outstandingFrom(db, childId, terms, now);
+  const dueFrom = from && addDays(from, -DAYS_OF_OVERLAP);
+  const recent = await listTasks(db, childId, now, { dueFrom });
+  const page = choosePage(recent, terms, now);
+  if (page.earlier || !dueFrom) return page;
+  const older = await listTasks(db, childId, now, { dueTo: addDays(dueFrom, -1) });
+  return choosePage([...older, ...recent], terms, now);
+}
+
 export async function readHomework(db: Db, childId: string, now: number, before?: string): Promise<HomeworkReply> {
-  const [terms, tasks] = await Promise.all([
-    listTerms(db),
-    listTasks(db, childId, now, { dueTo: before && addDays(before, -1) }),
-  ]);
-  const { days, earlier } = choosePage(tasks, terms, now, before);
+  const terms = await listTerms(db);
+  const { days, earlier } = before
+    ? choosePage(await listTasks(db, childId, now, { dueTo: addDays(before, -1) }), terms, now, before)
+    : await readFirstPage(db, childId, terms, now);
   const shown = days.flatMap(([, due]) => due);
   const previousPercents = await readPreviousPercents(db, childId, shown);
 

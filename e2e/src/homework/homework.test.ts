@@ -90,7 +90,7 @@ it.each([
   const depthOf = (cell) => async () => Math.round((await cell.boundingBox()).y - (await list.boundingBox()).y);
 
   await button(page, 'Next week').click();
-  await button(page, 'Saturday 20 March: to do').click();
+  await button(page, 'Sat 20 March: to do').click();
   await expect.poll(depthOf(head)).toBeCloseTo(0, -1);
 
   await list.evaluate((element) => (element.scrollTop += 120));

@@ -176,8 +176,8 @@ it('folds finished and closed work away until it is asked for, here from the wee
     '2027-03-09': [done('Finished')],
   });
   expect(titles()).toEqual([]);
-  expect(screen.getByLabelText('Monday 8 March: missed')).toBeOnTheScreen();
-  await press('Tuesday 9 March: done');
+  expect(screen.getByLabelText('Mon 8 March: missed')).toBeOnTheScreen();
+  await press('Tue 9 March: done');
   expect(titles()).toEqual(['Finished', 'Shut']);
   await press('Hide 2 past days');
   expect(titles()).toEqual([]);
@@ -211,7 +211,7 @@ it('turns a task overdue, and the week over, at Sydney’s midnight with no netw
   expect(screen.getByText('This week, 29 Mar – 4 Apr')).toBeOnTheScreen();
   await pass(3000);
   expect(rowOf('Sunday’s')).toContain('Overdue');
-  expect(screen.getByLabelText('Today, Monday 5 April: to do')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Today 5 April: to do')).toBeOnTheScreen();
   expect(screen.getByText(/^Offline – last updated/)).toBeOnTheScreen();
 });
 

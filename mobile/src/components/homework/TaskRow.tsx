@@ -56,7 +56,7 @@ export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): R
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge {...typeLooks[task.type]} />
           {notes.length > 0 && (
-            <Text variant="caption" weight="semibold" color="secondary" tabular className="shrink">
+            <Text variant="caption" weight="semibold" color="secondary" tabular className="min-w-20 flex-1">
               {notes.join(' · ')}
             </Text>
           )}

@@ -9,7 +9,6 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 
 import { stateLooks } from './looks';
-import { longDate } from './wording';
 
 interface WeekDayProps {
   date: string;
@@ -24,10 +23,11 @@ export function WeekDay({ date, today, tasks, picked, onPress }: WeekDayProps): 
   const state = dayStateOf(tasks ?? []);
   const look = state === 'free' ? undefined : stateLooks[state];
   const isToday = date === today;
+  const name = isToday ? 'Today' : dayjs(date).format('ddd');
   const stateText = look?.label.toLowerCase() ?? (tasks ? 'nothing due' : 'not loaded');
   return (
     <Tappable
-      aria-label={`${isToday ? 'Today, ' : ''}${longDate(date, today)}: ${stateText}`}
+      aria-label={`${name} ${dayjs(date).format('D MMMM')}: ${stateText}`}
       disabled={!tasks}
       onPress={onPress}
       className={clsx('flex-1 items-center rounded-tile py-1.5', picked ? 'bg-accent-tint' : 'bg-card')}
@@ -41,7 +41,7 @@ export function WeekDay({ date, today, tasks, picked, onPress }: WeekDayProps): 
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
       >
-        {isToday ? 'Today' : dayjs(date).format('ddd')}
+        {name}
       </Text>
       <Text
         variant="label"

@@ -38,11 +38,7 @@ export function WeekStrip({ agenda: { days, sydney, earlier }, picked, onPick }:
   return (
     <Card flush className="mx-4 mb-2 gap-1 py-1.5">
       <View className="flex-row items-center pl-4">
-        <Tappable
-          aria-label={isThisWeek ? undefined : `${weekRange(monday, today)}. Back to today`}
-          onPress={returnToToday}
-          className="flex-1 justify-center py-1"
-        >
+        <Tappable onPress={returnToToday} className="flex-1 justify-center py-1">
           <Text variant="label" weight="bold" maxFontSizeMultiplier={1.5}>
             {isThisWeek ? headline(days, today) : weekRange(monday, today)}
           </Text>

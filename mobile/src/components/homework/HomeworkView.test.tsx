@@ -119,14 +119,14 @@ it('says on each row what applies to it', async () => {
       task('Distant', { opensAt: '2027-03-16T13:00:00Z' }),
     ],
   });
-  expect(rowOf('Redone')).toMatch(/Maths · 20 questions · 40 min\|80\|%.*Revision\|60% → 80%\|Late\|Done/);
+  expect(rowOf('Redone')).toMatch(/Maths\| · \|20 questions · 40 min\|80\|%.*Revision\|60% → 80%\|Late\|Done/);
   expect(rowOf('Essay')).toMatch(/Awaiting marking\|New work\|Done/);
   expect(rowOf('Again')).toMatch(/Revision\|Last time 60%\|To do/);
   expect(rowOf('Shut')).toContain('Closed');
   expect(['Soon', 'Next', 'Later', 'Distant'].map((title) => rowOf(title).split('|').at(-3))).toEqual([
     'Opens at 5:30 pm',
     'Opens tomorrow',
-    'Weekly challenge · Opens Monday',
+    'Weekly challenge\nOpens Monday',
     'Opens Wed 17 Mar',
   ]);
 });

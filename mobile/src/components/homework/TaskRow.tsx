@@ -4,20 +4,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { progressText } from '@/components/live/wording';
+import { PaperHeading } from '@/components/report/PaperHeading';
 import { ScoreTag } from '@/components/report/ScoreTag';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { subjectLooks } from '@/constants/subjects';
 import { shadows } from '@/constants/tokens';
 import type { SydneyTime } from '@/hooks/homework';
 import { useSittings } from '@/hooks/sittings';
 
 import { stateLooks, typeLooks } from './looks';
-import { taskNotes, taskSummary } from './wording';
+import { taskNotes, taskSize } from './wording';
 
 interface TaskRowProps {
   task: AgendaTask;
@@ -28,7 +27,6 @@ interface TaskRowProps {
 }
 
 export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): ReactNode {
-  const { icon, tone } = subjectLooks[task.subject];
   const notes = taskNotes(task, sydney);
   return (
     <View className={clsx('px-4 pb-2', startsGroup ? 'pt-2' : 'pt-0')}>
@@ -38,26 +36,15 @@ export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): R
         className="gap-2.5 rounded-row bg-card p-3"
         style={shadows.card}
       >
-        <View className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone={tone} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={2}>
-              {task.title}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {taskSummary(task)}
-            </Text>
-          </View>
-          <View className="max-w-[35%] items-end">
-            {task.status === 'done' ? <ScoreTag result={task} /> : <Icon name="chevronRight" color="control" />}
-          </View>
-        </View>
+        <PaperHeading paper={task} detail={taskSize(task)}>
+          {task.status === 'done' ? <ScoreTag result={task} /> : <Icon name="chevronRight" color="control" />}
+        </PaperHeading>
         {task.attemptState === 'in_progress' && <AnsweredSoFar attemptId={task.attemptId} />}
         <View className="flex-row flex-wrap items-center gap-2">
           <Badge {...typeLooks[task.type]} />
           {notes.length > 0 && (
             <Text variant="caption" weight="semibold" color="secondary" tabular className="min-w-20 flex-1">
-              {notes.join(' · ')}
+              {notes.join('\n')}
             </Text>
           )}
           <View className="ml-auto flex-row gap-2">

@@ -3,7 +3,6 @@ import type { AgendaDay, AgendaTask, Load } from '@tracker/core/rules/homework-a
 import type { WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
-import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
 import { counted } from '@/services/counted';
 
@@ -67,9 +66,9 @@ export function headline(days: readonly AgendaDay[], today: string): string {
   return days.length > 0 ? 'Up to date' : NO_HOMEWORK;
 }
 
-/** "Maths · 20 questions · 25 min", able to wrap only after a dot. */
-export function taskSummary(task: AgendaTask): string {
-  const parts = [subjectLooks[task.subject].shortLabel, counted(task.questionCount, 'question'), allowedText(task)];
+/** "20 questions · 25 min", able to wrap only after the dot. */
+export function taskSize(task: AgendaTask): string {
+  const parts = [counted(task.questionCount, 'question'), allowedText(task)];
   return parts.map((part) => part.replaceAll(' ', '\u00A0')).join('\u00A0· ');
 }
 

@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { chromiumPath } from './e2e/src/harness/chromium';
+import { chromiumPath } from './e2e/src/harness/chromium.ts';
 
 const slow = { testTimeout: 120_000, hookTimeout: 60_000, expect: { poll: { timeout: 30_000 } } };
 const server = ['server/src/**/*.test.ts'];

@@ -2,6 +2,7 @@ import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { MINUTE } from '@tracker/core/rules/time';
 
 // Computers are shared, so a child's token lives in this tab alone, leaves the address bar at once, and lapses.
+// A child may ask their own computer to remember it; signing out, or another child's link, ends that.
 
 const TOKEN = 'sit.token';
 const TOUCHED_AT = 'sit.touchedAt';
@@ -10,18 +11,32 @@ export const addressPart = (name: 'token' | 'paper'): string | undefined =>
   new RegExp(`^#${name}=([\\w.-]+)`).exec(location.hash)?.[1];
 
 const touch = (): void => sessionStorage.setItem(TOUCHED_AT, String(Date.now()));
-const hasLapsed = (): boolean => Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
+
+export const isRemembered = (): boolean => hasToken() && localStorage.getItem(TOKEN) === sessionStorage.getItem(TOKEN);
+
+export function setRemembered(isOn: boolean): void {
+  if (isOn) localStorage.setItem(TOKEN, sessionStorage.getItem(TOKEN) ?? '');
+  else localStorage.removeItem(TOKEN);
+}
+
+const hasLapsed = (): boolean =>
+  !isRemembered() && Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
 
 export const hasToken = (): boolean => sessionStorage.getItem(TOKEN) !== null;
-export const forgetToken = (): void => sessionStorage.removeItem(TOKEN);
+
+export function forgetToken(): void {
+  if (isRemembered()) setRemembered(false);
+  sessionStorage.removeItem(TOKEN);
+}
 
 export function takeToken(): string | null {
-  const given = addressPart('token');
+  const given = addressPart('token') ?? (hasToken() ? null : localStorage.getItem(TOKEN));
   if (given) {
     sessionStorage.setItem(TOKEN, given);
     touch();
-    history.replaceState(null, '', location.pathname);
+    if (!isRemembered()) setRemembered(false);
   }
+  if (addressPart('token')) history.replaceState(null, '', location.pathname);
   if (hasLapsed()) forgetToken();
   return sessionStorage.getItem(TOKEN);
 }

@@ -2,7 +2,7 @@ import type { WorkItem, WorkReply } from '@tracker/core/contract/student';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { Refused, type Api } from './api';
 import { button, element, setText, showScreen } from './dom';
-import { signOut } from './link';
+import { isRemembered, setRemembered, signOut } from './link';
 import { counted, dueText, FOLLOWED } from './words';
 
 function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
@@ -32,6 +32,12 @@ function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
   return element('li', { className: 'card' }, about, action);
 }
 
+function rememberBox(): HTMLElement {
+  const box = element('input', { type: 'checkbox', checked: isRemembered() });
+  box.addEventListener('change', () => setRemembered(box.checked));
+  return element('label', { className: 'remember' }, box, 'This is my own computer. Remember me on it.');
+}
+
 export function showWork({ child, today, work }: WorkReply, api: Api): void {
   const list = (items: WorkItem[]): HTMLElement => element('ul', {}, ...items.map((item) => workRow(item, today, api)));
   const begun = work.filter(({ attemptId }) => attemptId);
@@ -52,6 +58,7 @@ export function showWork({ child, today, work }: WorkReply, api: Api): void {
       element('p', { className: 'card' }, 'There is nothing to do just now. New papers appear here when they open.'),
     finished.length > 0 &&
       element('details', {}, element('summary', {}, `Finished (${finished.length})`), list(finished)),
+    rememberBox(),
     element('p', { className: 'hint' }, 'Sharing this computer? Sign out when you have finished.'),
   );
   showScreen('Your papers', page);

@@ -66,3 +66,19 @@
   background: var(--info-tint);
   color: var(--info);
 }
+
+.remember {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  margin-top: 24px;
+}
+
+.remember input {
+  flex: none;
+  width: 24px;
+  min-height: 24px;
+  margin: 0;
+  accent-color: var(--accent-fill);
+}

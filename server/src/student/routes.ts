@@ -49,7 +49,7 @@ export const studentRoutes: Routes = (app, { store, clock }) => {
   app.get(
     '/student/attempts/:id/pulse',
     {
-      config,
+      config: { ...config, isPoll: true },
       schema: {
         summary: 'What an open page polls: the time, the last event and waiting reminders',
         params: idParams,

@@ -25,7 +25,7 @@ async function childPart({ firstName, studentLink }: Slip): Promise<Content> {
   const qrCode = new Html(await QRCode.toString(studentLink, { type: 'svg', margin: 2 }));
   return html`<span role="img" aria-label="QR code for ${firstName}'s link">${qrCode}</span>
     <p>Scan this, or type the address, to open your papers.</p>
-    <p>You need it each time, so keep it safe. It is only for you.</p>
+    <p>Keep it safe. It is only for you.</p>
     <a class="address" href="${studentLink}" target="_blank">${studentLink}</a>`;
 }
 

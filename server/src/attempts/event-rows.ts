@@ -7,7 +7,8 @@ export type EventRow = Row<'events'>;
 
 const CONTENT = ['claimedAt', 'type', 'questionIndex', 'chosenKey', 'flagged', 'writtenText'] as const;
 
-function checkAgainstPaper(event: EventBody, choiceKeys: readonly string[]): void {
+/** For new events only: a stored one must stay repeatable after its paper is corrected. */
+export function checkAgainstPaper(event: EventRow, choiceKeys: readonly string[]): void {
   if (!event.questionIndex) return;
   const keys = choiceKeys[event.questionIndex - 1];
   const refuse = (problem: string): Error => invalid(`Event ${event.seq}: ${problem}`);
@@ -19,9 +20,8 @@ function checkAgainstPaper(event: EventBody, choiceKeys: readonly string[]): voi
   if (event.writtenText && keys) throw refuse(`question ${event.questionIndex} takes a chosenKey, not writtenText`);
 }
 
-/** Checks an event against its paper, and keeps only the fields that its type uses. */
-export function toEventRow(attemptId: string, event: EventBody, choiceKeys: readonly string[], now: number): EventRow {
-  checkAgainstPaper(event, choiceKeys);
+/** Keeps only the fields that the event's type uses. */
+export function toEventRow(attemptId: string, event: EventBody, now: number): EventRow {
   const claimedAt = Date.parse(event.at);
   const isAnswer = event.type === 'answer';
   const writtenText = (isAnswer && event.writtenText) || null;

@@ -1,7 +1,7 @@
 import { iso, MINUTE, SECOND } from '@tracker/core/rules/time';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { answerEvents, openFamily } from '../testing/college';
+import { answerEvents, choiceQuestions, openFamily } from '../testing/college';
 
 async function openSitting(minutesAgo = 10) {
   const { college, parent, trial } = await openFamily('ABCD');
@@ -122,4 +122,29 @@ describe("a student's events", () => {
     expect(await fromStudent(event(3, 'submit'))).toEqual({ lastSeq: 3, submitted: true });
     expect((await report()).score).toBe(0);
   });
+});
+
+it("keeps a start that was ahead of the server's clock when the same sync comes again later", async () => {
+  const { college, parent, trial } = await openFamily();
+  const received = college.clock();
+  await college.begin('sat', trial, received + MINUTE);
+  college.clock.advance(2 * MINUTE);
+  await college.begin('sat', trial, received + MINUTE);
+  expect(await parent.get('/attempts/sat/live')).toMatchObject({ startedAt: iso(received), elapsedSeconds: 120 });
+
+  await college.begin('sat', trial, received - MINUTE);
+  expect((await parent.get('/attempts/sat/live')).elapsedSeconds).toBe(180);
+});
+
+it('takes a repeated answer, and the events with it, after its choice is removed from the paper', async () => {
+  const { college, parent, trial } = await openFamily('A');
+  await college.begin('sat', trial);
+  const at = iso(college.clock());
+  const answer = { seq: 1, at, type: 'answer', questionIndex: 1, chosenKey: 'E' };
+  await college.course.post('/course/attempts/sat/events', { events: [answer] });
+  const [question] = choiceQuestions('A');
+  await college.paper('trial', '', { questions: [{ ...question, choices: question.choices.slice(0, 4) }] });
+
+  await college.course.post('/course/attempts/sat/events', { events: [answer, { seq: 2, at, type: 'submit' }] });
+  expect(await parent.get('/attempts/sat/report')).toMatchObject({ state: 'marked', score: 0 });
 });

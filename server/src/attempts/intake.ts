@@ -6,7 +6,7 @@ import { chunks } from '../db/chunks';
 import type { Store, Write } from '../db/store';
 import type { Db } from '../db/tables';
 import { conflict, notFound, Refusal, tooLarge } from '../http/refusal';
-import { toEventRow, withoutRepeats, type EventRow } from './event-rows';
+import { checkAgainstPaper, toEventRow, withoutRepeats, type EventRow } from './event-rows';
 import { activityOf, listEvents } from './queries';
 import { saveActivity, type Folded } from './save-activity';
 
@@ -72,9 +72,10 @@ function checkEventLimit({ attempt, activity }: Target, fresh: EventRow[]): void
 async function accept({ db, now }: Write, target: Target | undefined, delivery: Delivery): Promise<Target> {
   const { attemptId, studentId } = delivery;
   if (!target || (studentId !== undefined && studentId !== target.attempt.childId)) throw notFound('such attempt');
-  const sent = delivery.events.map((event) => toEventRow(attemptId, event, target.choiceKeys, now));
+  const sent = delivery.events.map((event) => toEventRow(attemptId, event, now));
   const fresh = withoutRepeats(sent, await findEarlier(db, target, sent));
   if (fresh.length === 0) return target;
+  for (const event of fresh) checkAgainstPaper(event, target.choiceKeys);
   checkEventLimit(target, fresh);
   if (studentId !== undefined) await checkStudentOrder(db, target, fresh);
 

@@ -30,10 +30,15 @@ async function updateAttempt(
   if (attempt.childId !== body.childId || attempt.paperId !== body.paperId) {
     throw conflict('attempt_fixed', "An attempt's childId and paperId cannot change");
   }
-  const claimed = Date.parse(body.startedAt);
-  const startedAt = claimed > write.now ? attempt.startedAt : claimed;
+  const claimedStartAt = Date.parse(body.startedAt);
+  const isKept = claimedStartAt > write.now || claimedStartAt === attempt.claimedStartAt;
+  const startedAt = isKept ? attempt.startedAt : claimedStartAt;
   const assignmentId = body.assignmentId ?? null;
-  await write.db.updateTable('attempts').set({ assignmentId, startedAt }).where('id', '=', attempt.id).execute();
+  await write.db
+    .updateTable('attempts')
+    .set({ assignmentId, startedAt, claimedStartAt })
+    .where('id', '=', attempt.id)
+    .execute();
   if (startedAt === attempt.startedAt) return;
   const activity = foldEvents(startActivity(startedAt, paper.questionCount), await listEvents(write.db, attempt.id));
   await saveActivity(write, [{ attempt, paper, activity }]);
@@ -51,8 +56,9 @@ export async function saveAttempt(write: Write, id: string, body: AttemptBody): 
   const existing = await db.selectFrom('attempts').selectAll().where('id', '=', id).executeTakeFirst();
   if (existing) return updateAttempt(write, existing, paper, body);
 
-  const startedAt = Math.min(Date.parse(body.startedAt), now);
-  const attempt = { ...UNTOUCHED, id, childId, paperId, assignmentId, startedAt };
+  const claimedStartAt = Date.parse(body.startedAt);
+  const startedAt = Math.min(claimedStartAt, now);
+  const attempt = { ...UNTOUCHED, id, childId, paperId, assignmentId, startedAt, claimedStartAt };
   await saveActivity(write, [{ attempt, paper, activity: startActivity(startedAt, paper.questionCount) }]);
   if (now - startedAt < ABANDONED_AFTER)
     await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id }]);

@@ -77,6 +77,8 @@ export interface Tables {
     /** Read it through `stateAt`. */
     state: AttemptState;
     startedAt: number;
+    /** The start as last sent, by which a repeated sync is known after the server's clock has passed it. */
+    claimedStartAt?: number | null;
     lastWorkAt: number;
     submittedAt: number | null;
     /** Null until the state is `marked`. */

@@ -11,5 +11,7 @@ export interface Engine {
   announce(transaction: Db, attemptIds: string[]): Promise<void>;
   /** Reads the database as it stood at one moment, while writes go on. */
   readSnapshot<Result>(read: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Drops the old copies of deleted rows, where the engine keeps them in files of ours. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -63,6 +63,7 @@ export function openPostgres(connectionString: string, onChange: (attemptIds: st
     db,
     writer,
     readSnapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
+    scrub: async () => {},
     async lockWrites(transaction) {
       await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(transaction);
     },

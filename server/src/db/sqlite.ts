@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import Database, { type Statement } from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine';
 import type { Tables } from './tables';
@@ -37,6 +37,8 @@ export function openSqlite(file: string): Engine {
     announce: async () => {},
     // In WAL mode every transaction reads from one snapshot.
     readSnapshot: (read) => db.transaction().execute(read),
+    // The write-ahead log holds pages as they once were until it is emptied.
+    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
     close: async () => void connection.close(),
   };
 }

@@ -22,6 +22,8 @@ export interface Store {
    * action may check and then write with no race. Keep slow work, such as hashing, outside it.
    */
   write<Result>(action: (write: Write) => Promise<Result>): Promise<Result>;
+  /** A write that deletes records, after which SQLite's files hold no copy of them. */
+  erase(action: (write: Write) => Promise<void>): Promise<void>;
   /** Calls `listener` when the attempt changes, on any server, until the returned function is called. */
   watch(attemptId: string, listener: () => void): () => void;
   close(): Promise<void>;
@@ -51,6 +53,10 @@ function createStore(storage: Storage, clock: Clock): Store {
       );
       wake(changedAttempts);
       return result;
+    },
+    async erase(action) {
+      await this.write(action);
+      await engine.scrub();
     },
     watch(attemptId, listener) {
       changes.on(eventOf(attemptId), listener);

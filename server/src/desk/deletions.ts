@@ -9,7 +9,7 @@ import { instantText } from './parts/words';
 
 const LIST = '/desk/deletions';
 
-export const deletionPages: Routes = (app, { store }) => {
+export const deletionPages: Routes = (app, { store, config }) => {
   addPage(app, LIST, async ({ query }) => {
     const all = await listDeletionRequests(store.db);
     const pendingFirst = [...all.filter(({ email }) => email), ...all.filter(({ email }) => !email).reverse()];
@@ -37,7 +37,7 @@ export const deletionPages: Routes = (app, { store }) => {
         "This erases the parent's account, sign-ins, links, settings, notices and reminders, and cannot be undone. Their children's results and any other parent stay. To erase a child as well, use the child's page.",
       verb: 'Erase account',
       cancel: LIST,
-      act: (write) => completeDeletion(write, request.id),
+      act: (write) => completeDeletion(write, request.id, config.dataDir),
       done: { to: LIST, note: 'The account is erased.' },
     };
   });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { touchAttempts } from '../attempts/touch-attempts';
 import { findById } from '../db/find';
 import type { Write } from '../db/store';
+import { discardOutboxMail } from '../mail/deliver';
 
 /** Asking again while one is pending changes nothing. */
 export async function requestDeletion({ db, now }: Write, parentId: string): Promise<void> {
@@ -13,7 +14,7 @@ export async function requestDeletion({ db, now }: Write, parentId: string): Pro
 }
 
 /** The schema cascades to the parent's sign-ins, links, notices, reminders and mail. The child's results stay. */
-export async function completeDeletion(write: Write, requestId: string): Promise<void> {
+export async function completeDeletion(write: Write, requestId: string, dataDir: string): Promise<void> {
   const { db } = write;
   const { parentId } = await findById(db, 'deletionRequests', requestId);
   if (parentId === null) return;
@@ -23,7 +24,10 @@ export async function completeDeletion(write: Write, requestId: string): Promise
     .distinct()
     .where('parentId', '=', parentId)
     .execute();
-  await db.deleteFrom('parents').where('id', '=', parentId).execute();
+  await discardOutboxMail(
+    dataDir,
+    await db.deleteFrom('parents').where('id', '=', parentId).returning('email').execute(),
+  );
   await touchAttempts(
     write,
     reminded.map(({ attemptId }) => attemptId),

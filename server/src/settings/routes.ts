@@ -6,7 +6,7 @@ import type { Routes } from '../http/routes';
 import { completeDeletion, requestDeletion } from './deletion';
 import { listDeletionRequests, readMe } from './queries';
 
-export const settingsRoutes: Routes = (app, { store }) => {
+export const settingsRoutes: Routes = (app, { store, config: { dataDir } }) => {
   const config = { caller: 'parent' } as const;
   const response = { 200: empty };
   const updateParent = async (parentId: string, changes: Partial<Row<'parents'>>): Promise<Record<string, never>> => {
@@ -59,7 +59,7 @@ export const settingsRoutes: Routes = (app, { store }) => {
     '/course/deletion-requests/:id/complete',
     { config: { caller: 'course' }, schema: { summary: "Erase the parent's account", params: idParams, response } },
     async ({ params }) => {
-      await store.write((write) => completeDeletion(write, params.id));
+      await store.erase((write) => completeDeletion(write, params.id, dataDir));
       return {};
     },
   );

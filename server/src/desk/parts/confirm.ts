@@ -30,7 +30,7 @@ export function addConfirmation(
       body: formCard(form, { submit: verb, cancel, isDestructive: true }, html`<p>${consequence}</p>`),
     }),
     async submit({ act, done }) {
-      await store.write(act);
+      await store.erase(act);
       return done;
     },
   });

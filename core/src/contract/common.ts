@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-export const id = z.string().regex(/^[\w.-]{1,64}$/, 'must be 1 to 64 letters, digits, "-", "_" or "."');
+/** Clients drop "." and ".." from an address, so a record with such an id could never be opened. */
+export const id = z
+  .string()
+  .regex(/^(?!\.\.?$)[\w.-]{1,64}$/, 'must be 1 to 64 letters, digits, "-", "_" or ".", other than "." and ".."');
 export const idParams = z.object({ id });
 
 const inOurEra = (value: string): boolean => value >= '2000' && value < '2200';

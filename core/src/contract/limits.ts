@@ -5,6 +5,8 @@ export const LIMITS = {
   eventsPerAttempt: 20_000,
   writingCharacters: 50_000,
   bodyBytes: 5 * 1024 * 1024,
+  /** Of a call from a parent, or from anyone who is not signed in. */
+  publicBodyBytes: 64 * 1024,
   imageBytesPerQuestion: 5 * 1024 * 1024,
   unpackedWorkbookBytes: 20 * 1024 * 1024,
   paperUploadBytes: 40 * 1024 * 1024,

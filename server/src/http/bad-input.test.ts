@@ -1,8 +1,10 @@
 import { LIMITS } from '@tracker/core/contract/limits';
+import { request } from 'node:http';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { choiceQuestions } from '../testing/college';
+import { choiceQuestions, openFamily } from '../testing/college';
 import { spawnCollege } from '../testing/commands';
+import { openDesk } from '../testing/desk';
 import { openFullCollege } from '../testing/full-college';
 import { BUILT_COMMAND } from '../testing/process';
 import { fillPath, storedIds, withRouteTable } from '../testing/route-table';
@@ -73,7 +75,22 @@ const anyBody = (schema, ids) =>
   );
 const inAddress = (text) => encodeURIComponent(text.toWellFormed());
 const anyQuery = fc.dictionary(
-  fc.constantFrom('after', 'term', 'class', 'subject', 'attempt', 'token', 'before', 'page'),
+  fc.constantFrom(
+    'after',
+    'term',
+    'class',
+    'subject',
+    'attempt',
+    'token',
+    'before',
+    'page',
+    'course',
+    'due',
+    'paper',
+    'parents',
+    'search',
+    'show',
+  ),
   awkwardText,
   { maxKeys: 2 },
 );
@@ -99,6 +116,82 @@ it('answers malformed requests to every route without a server error', { timeout
     });
     await fc.assert(property, { seed: 2027, numRuns: 30, endOnFailure: true });
   }
+});
+
+/** The fields of a preview's form, which the page before it does not show. */
+const CARRIED = ['rows', 'paper'];
+
+/** A desk form as its page draws it, with some fields mistyped, repeated, left out or sent as files. */
+function anyForm({ markup, hidden }) {
+  const names = new Set(
+    [...markup.matchAll(/<(?:input|select|textarea)[^>]*\sname="([^"]+)"/g)].map(([, name]) => name),
+  );
+  const drawn = (name) =>
+    hidden[name] ??
+    new RegExp(
+      `name="${name}"(?:[^>]*|[^>]*>(?:\\s*<option value="".*?</option>)?\\s*<option)\\svalue="([^"]+)"`,
+      's',
+    ).exec(markup)?.[1] ??
+    '4';
+  const typed = fc.oneof(
+    awkwardText,
+    awkward.map((value) => JSON.stringify(value)),
+  );
+  const mistyped = fc.oneof(
+    typed,
+    fc.array(typed, { maxLength: 2 }),
+    typed.map((text) => new File([text], 'sample.csv')),
+  );
+  const fields = [...names, ...CARRIED].map((name) => [
+    name,
+    fc.oneof({ weight: 3, arbitrary: fc.constant(names.has(name) ? drawn(name) : []) }, mistyped),
+  ]);
+  return fc.record(Object.fromEntries(fields));
+}
+
+it("answers malformed forms on the desk's every page without a server error", { timeout: 600_000 }, async () => {
+  const { college, reminder, routes } = await withRouteTable(openFullCollege);
+  const desk = await openDesk(college);
+  const [deletion] = (await college.course.get('/course/deletion-requests')).requests;
+  const ids = { ...storedIds(reminder), homework: 'set', marking: 'story', deletions: deletion.id };
+  const isRemoval = ({ url }) => /erase|remove|unlink|deletions/.test(url);
+  const pages = routes.filter(({ url }) => url.startsWith('/desk') && !/sign-(in|out)/.test(url));
+
+  for (const { method, url, name } of pages.toSorted((a, b) => isRemoval(a) - isRemoval(b))) {
+    const own = fillPath(url, (word) => ids[word] ?? 'any');
+    const strangeId = fc.option(awkwardText.map(inAddress), { freq: 2 });
+    const body = fc.oneof({ weight: 4, arbitrary: anyForm(await desk.get(own)) }, anyBody(undefined, ids));
+    const property = fc.asyncProperty(strangeId, anyQuery, body, async (id, query, sent) => {
+      const path = `${method === 'GET' && id ? fillPath(url, () => id) : own}?${new URLSearchParams(query)}`;
+      const raw = Array.isArray(sent) && { method, body: sent[0], headers: { 'content-type': sent[1] } };
+      const page = await (method === 'GET' ? desk.get(path) : raw ? desk.get(path, raw) : desk.post(path, sent));
+      expect(page.status, `${name}: ${college.server.log.at(-1)}`).toBeLessThan(500);
+      expect(page.location ?? '', name).not.toContain('sign-in');
+    });
+    await fc.assert(property, { seed: 2027, numRuns: 40, endOnFailure: true });
+  }
+});
+
+it('refuses an id that an address cannot hold, since clients drop "." and ".." from a path', async () => {
+  const { college } = await openFamily();
+  const headers = { authorization: `Bearer ${college.course.token}`, 'content-type': 'application/json' };
+  const statusOf = (id) =>
+    new Promise((resolve) =>
+      request(college.url, { method: 'PUT', path: `/course/courses/${id}`, headers }, (reply) =>
+        resolve(reply.resume().statusCode),
+      ).end(JSON.stringify({ name: 'Sample', track: 'oc' })),
+    );
+  expect(await Promise.all(['.', '..', '%2e%2e', '.a', 'a.1'].map(statusOf))).toEqual([400, 400, 400, 200, 200]);
+});
+
+it('takes only small bodies from parents and from anyone who is not signed in', async () => {
+  const { college, parent } = await openFamily();
+  const nested = '['.repeat(50_000) + ']'.repeat(50_000);
+  const refresh = await college.anyone.send('POST', '/auth/refresh', nested);
+  expect([refresh.status, refresh.body.error.message]).toEqual([413, expect.stringContaining('64 KB')]);
+  expect((await parent.send('PUT', '/prefs', nested)).status).toBe(413);
+  const form = { 'content-type': 'application/x-www-form-urlencoded' };
+  expect((await college.anyone.send('POST', '/register', nested, form)).status).toBe(413);
 });
 
 it('refuses whatever is past a limit with 413, in a server with a small heap', async () => {

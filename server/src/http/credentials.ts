@@ -1,3 +1,4 @@
+import { LIMITS } from '@tracker/core/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { batched } from '../db/batched';
 import { hasDeskSession } from '../desk/session';
@@ -79,6 +80,8 @@ export function guardRoutes(app: App, services: Services): void {
   app.addHook('onRoute', (route) => {
     const caller = route.config?.caller;
     if (!caller) throw new Error(`${String(route.method)} ${route.url} does not say who may call it`);
+    // Parsing megabytes of nested JSON holds up every other request for a second.
+    if (caller === 'anyone' || caller === 'parent') route.bodyLimit ??= LIMITS.publicBodyBytes;
     if (caller !== 'anyone') route.onRequest = [guards[caller], ...[route.onRequest ?? []].flat()];
   });
 }

@@ -1,4 +1,3 @@
-import { LIMITS } from '@tracker/core/contract/limits';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodError } from 'zod';
 import { invalid, Refusal, tooLarge } from './refusal';
@@ -27,9 +26,11 @@ export function logFault(log: FastifyBaseLogger, error: unknown, during: string)
   log.error({ code, stack }, `${during} failed`);
 }
 
+const sizeText = (bytes: number): string => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`);
+
 export function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return tooLarge(`A body may hold at most ${LIMITS.bodyBytes / 2 ** 20} MB`);
+  if (error.statusCode === 413) return tooLarge(`A body may hold at most ${sizeText(request.routeOptions.bodyLimit)}`);
   if (error.statusCode && error.statusCode < 500) return invalid(error.message);
 
   logFault(request.log, error, `${request.method} ${request.routeOptions.url}`);

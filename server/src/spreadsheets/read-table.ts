@@ -86,8 +86,9 @@ export async function readTable<Name extends string>(bytes: Buffer, shape: Table
   const places = placeColumns(header, columns);
   const isText = sheets[0]?.name === '';
   const isFilled = (cell: Cell | undefined): boolean => tidy(cell) !== '';
+  const headings = header.cells.map(headingKey);
   const repeatsHeader = ({ cells }: SheetRow): boolean =>
-    places.every(([, place]) => place === undefined || headingKey(cells[place]) === headingKey(header.cells[place]));
+    places.every(([, place]) => place === undefined || headingKey(cells[place]) === headings[place]);
   const filled = below.filter((row) => row.cells.some(isFilled) && !repeatsHeader(row));
   if (filled.length === 0) throw invalid(`There are no ${unit} under the headings in row ${header.number}.`);
   if (filled.length > maxRows) throw tooManyRows(shape);

@@ -3,7 +3,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { invalid } from '../http/refusal';
-import type { SheetRow } from './sheet';
+import { COLUMNS_READ, type SheetRow } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const CERTAIN = 100;
@@ -29,7 +29,7 @@ function split(text: string, delimiter: string, preview: number, onRow?: (count:
       number += 1;
       const fault = errors.length > 0 ? 'a quotation mark is not closed where its cell ends' : undefined;
       if (cells.every((cell) => !cell.trim())) return;
-      rows.push({ number, cells, fault });
+      rows.push({ number, cells: cells.slice(0, COLUMNS_READ), fault });
       onRow?.(rows.length);
     },
   });

@@ -3,15 +3,13 @@ import { LIMITS } from '@tracker/core/contract/limits';
 import { unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
 import { invalid, Refusal, tooLarge } from '../http/refusal';
-import type { Cell, Sheet, SheetRow } from './sheet';
+import { COLUMNS_READ, type Cell, type Sheet, type SheetRow } from './sheet';
 
 type Workbook = Awaited<ReturnType<typeof convertBinary>>;
 type Worksheet = Workbook['sheets'][number];
 
 /** Excel's own precision, which hides the noise in 0.1 + 0.2. */
 const DIGITS = 15;
-/** Keeps one stray cell at the sheet's far edge from making every row that wide. */
-const COLUMNS_READ = 500;
 
 /** Each part is cut to the size that it declares, so that a small file cannot unpack to gigabytes. */
 function repack(bytes: Buffer): Buffer {

@@ -15,4 +15,7 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
+/** Keeps a stray cell at the far edge, or a line of separators, from making a row that wide. */
+export const COLUMNS_READ = 500;
+
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -73,7 +73,7 @@ it('shows a banner for each child who is sitting a paper, and opens the right on
 
   await app.getByText('Mia is sitting a paper').waitFor();
   await app.getByText('Leo is sitting a paper').click();
-  await app.getByText('Leo · Mathematical reasoning').waitFor();
+  await app.getByText('Leo · Maths').waitFor();
 
   await college.record('mia', { type: 'submit' });
   await button(app, 'Back').click();

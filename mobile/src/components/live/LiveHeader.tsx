@@ -12,7 +12,7 @@ export function LiveHeader({ live, name, frozen }: { live: Live; name: string; f
   return (
     <ScreenHeader
       title={live.paper.title}
-      subtitle={`${name} · ${subjectLooks[live.paper.subject].label}`}
+      subtitle={`${name} · ${subjectLooks[live.paper.subject].shortLabel}`}
       trailing={
         live.state === 'in_progress' && (
           <Badge

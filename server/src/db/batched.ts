@@ -1,6 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 const LARGEST_BATCH = 500;
+/** Once calls overlap, batches start at least this far apart; a stream of tiny ones would take a whole core. */
+const BUSY_SPACING_MS = 10;
 
 /**
  * Merges calls that arrive together, or while the last batch is running, into one. A lone call waits
@@ -13,7 +16,7 @@ export function batched<Input, Output>(
   const loader = new DataLoader<Input, Output>(
     (inputs) => {
       const outputs = run(inputs);
-      running = Promise.allSettled([outputs]);
+      running = Promise.allSettled([outputs, inputs.length > 1 && sleep(BUSY_SPACING_MS)]);
       return outputs;
     },
     {

@@ -4,6 +4,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { chunks } from './chunks';
 import type { Engine } from './engine';
+import { PreparingClient } from './preparing-client';
 import type { Db, Tables } from './tables';
 
 const CHANNEL = 'attempt_changed';
@@ -45,7 +46,9 @@ function listen(options: pg.ClientConfig, onPayload: (payload: string) => void):
 }
 
 function openPool(options: pg.PoolConfig): Db {
-  const pool = new pg.Pool(options).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = new pg.Pool({ ...options, Client: PreparingClient })
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -17,7 +17,7 @@ export function openSqlite(file: string): Engine {
   connection.pragma('secure_delete = ON');
 
   const statements = new LRUCache<string, Statement>({
-    maxSize: 500_000,
+    maxSize: 100_000,
     sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => connection.prepare(text),
   });

@@ -1,3 +1,4 @@
+import { liveReply } from '@tracker/core/contract/live';
 import { MINUTE } from '@tracker/core/rules/time';
 import { expect, it, vi } from 'vitest';
 import { answerEvents, openFamily } from '../testing/college';
@@ -16,6 +17,7 @@ it('shows 10 answered at 16 minutes as behind, and holds no pick, key or score',
     currentIndex: 11,
   });
   expect(body.questions).toHaveLength(30);
+  expect(liveReply.parse(body)).toEqual(body);
   expect(text).not.toMatch(/"[DE]"|key|pick|correct|score/i);
 });
 

@@ -17,6 +17,8 @@ export const liveRoutes: Routes = (app, services) => {
     {
       config: { caller: 'parent', isPoll: true },
       compress: false,
+      // Parsing each reply was a third of a poll's garbage. No row is spread into it, and a test holds it to its schema.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'An attempt as it stands; with `after`, held until it passes that revision or for two seconds',
         params: idParams,

@@ -1,4 +1,4 @@
-import { convertBinary } from '@borgar/xlsx-convert';
+import type { convertBinary } from '@borgar/xlsx-convert';
 import { LIMITS } from '@tracker/core/contract/limits';
 import { unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
@@ -58,7 +58,9 @@ function rowsOf({ cells }: Worksheet, { styles = [] }: Workbook): SheetRow[] {
 /** The visible sheets, and what the workbook holds that plain text cannot carry. */
 export async function readWorkbook(bytes: Buffer): Promise<{ sheets: Sheet[]; cautions: string[] }> {
   try {
-    const workbook = await convertBinary(repack(bytes), 'upload.xlsx');
+    // Loaded on first use, as most servers never need its memory.
+    const xlsx = await import('@borgar/xlsx-convert');
+    const workbook = await xlsx.convertBinary(repack(bytes), 'upload.xlsx');
     const visible = workbook.sheets.filter(({ hidden }) => !hidden);
     const cautions = [
       workbook.unsupported?.includes('cell-rtf') &&

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChildPicker } from '@/components/children/ChildPicker';
 import { TabBar } from '@/components/shell/TabBar';
@@ -8,27 +8,10 @@ import { useHomeworkReadAhead } from '@/hooks/homework';
 import { usePalette } from '@/hooks/palette';
 import { useSittingsPoll } from '@/hooks/sittings';
 
-/** Late enough to leave the first screen the whole connection. */
-const DOWNLOAD_AFTER_MS = 1500;
-
-/** A browser downloads each screen on first use, which is too late for those that must open with no network. */
-function downloadOfflineScreens(): void {
-  void Promise.allSettled([
-    import('./homework'),
-    import('./progress'),
-    import('../live/[attemptId]'),
-    import('../report/[attemptId]'),
-  ]);
-}
-
 export default function TabsLayout(): ReactNode {
   const palette = usePalette();
   useSittingsPoll();
   useHomeworkReadAhead();
-  useEffect(() => {
-    const timer = setTimeout(downloadOfflineScreens, DOWNLOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <InsideTabs value>
       <Tabs

@@ -1,0 +1,16 @@
+import pg from 'pg';
+
+/** A list gives a statement for each of its lengths, so these bound what a connection keeps. */
+const MOST_STATEMENTS = 300;
+const MOST_PARAMETERS = 40;
+
+/** Prepares the reads that a connection runs: planning a poll's join costs PostgreSQL more than running it. */
+export class PreparingClient extends pg.Client {
+  private readonly names = new Map<string, string>();
+
+  override query = ((text: string, values?: unknown[]) => {
+    const fits = this.names.size < MOST_STATEMENTS && (values?.length ?? 0) <= MOST_PARAMETERS;
+    if (fits && text.startsWith('select') && !this.names.has(text)) this.names.set(text, `read${this.names.size}`);
+    return super.query({ text, values, name: this.names.get(text) });
+  }) as pg.Client['query'];
+}

@@ -4,5 +4,3 @@ import { child } from './children';
 export const rosterReply = z.object({
   children: z.array(child.omit({ track: true })).describe("One for each of the file's rows, in its order."),
 });
-
-export type RosterReply = z.infer<typeof rosterReply>;

@@ -19,6 +19,10 @@ export interface PaperClock {
 export const secondOnClock = (zeroAt: number, instant: number): number =>
   Math.max(0, Math.floor((instant - zeroAt) / SECOND));
 
+export function timesOf({ elapsedSeconds, idleSeconds }: PaperClock): { activeSeconds: number; idleSeconds: number } {
+  return { activeSeconds: elapsedSeconds - idleSeconds, idleSeconds };
+}
+
 const kindAfter = (turnCount: number): Stretch['kind'] => (turnCount % 2 === 0 ? 'working' : 'idle');
 
 function extend(turns: number[], kind: Stretch['kind'], from: number, to: number): void {

@@ -1,5 +1,6 @@
 import type { AttemptState } from '@tracker/core/contract/common';
 import { stateAt, type Activity } from '@tracker/core/rules/activity';
+import { timesOf } from '@tracker/core/rules/paper-clock';
 import { sql } from 'kysely';
 import type { Write } from '../db/store';
 import type { Row } from '../db/tables';
@@ -16,9 +17,17 @@ export function stateBeforeMarking({ submittedAt, lastWorkAt }: Activity, now: n
   return submittedAt === null ? stateAt({ state: 'in_progress', lastWorkAt }, now) : 'submitted';
 }
 
-async function recordSubmission(write: Write, attempt: Row<'attempts'>, submittedAt: number): Promise<void> {
+async function recordSubmission(
+  write: Write,
+  attempt: Row<'attempts'>,
+  { submittedAt, clock }: Activity,
+): Promise<void> {
   const { db } = write;
-  await db.updateTable('attempts').set({ submittedAt }).where('id', '=', attempt.id).execute();
+  await db
+    .updateTable('attempts')
+    .set({ submittedAt, ...timesOf(clock) })
+    .where('id', '=', attempt.id)
+    .execute();
   const first = db
     .selectFrom('attempts as sat')
     .select('sat.id')
@@ -49,7 +58,7 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
   await upsert(write.db, 'attempts', rows, { updated: ['activity', 'lastWorkAt', 'state', 'revision', 'eventCount'] });
   for (const { attempt, paper, activity } of folded) {
     if (activity.submittedAt === null) continue;
-    await recordSubmission(write, attempt, activity.submittedAt);
+    await recordSubmission(write, attempt, activity);
     await markAndReport(write, attempt, paper);
   }
 }

@@ -13,6 +13,8 @@ const UNTOUCHED = {
   lastWorkAt: 0,
   submittedAt: null,
   score: null,
+  activeSeconds: 0,
+  idleSeconds: 0,
   isFirst: 0,
   hasStalled: 0,
   lastReminderAt: null,

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 
 const LARGEST_BATCH = 500;
 /** Once calls overlap, batches start at least this far apart; a stream of tiny ones would take a whole core. */
-const BUSY_SPACING_MS = 10;
+const BUSY_SPACING_MS = 5;
 
 /**
  * Merges calls that arrive together, or while the last batch is running, into one. A lone call waits

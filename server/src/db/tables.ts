@@ -83,6 +83,9 @@ export interface Tables {
     submittedAt: number | null;
     /** Null until the state is `marked`. */
     score: number | null;
+    /** As submitted, and 0 until then. They repeat the snapshot so that a child's history is read from one index. */
+    activeSeconds: number;
+    idleSeconds: number;
     /** The child's first submission of this paper: the one that a leaderboard counts. */
     isFirst: Flag;
     hasStalled: Flag;

@@ -3,7 +3,10 @@ import { batched } from '../db/batched';
 import type { Db, Row } from '../db/tables';
 import { notFound } from './refusal';
 
-export type LinkedAttempt = Omit<Row<'attempts'>, 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'> &
+export type LinkedAttempt = Omit<
+  Row<'attempts'>,
+  'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'
+> &
   Omit<Row<'papers'>, 'id' | 'courseId' | 'choiceKeys'>;
 
 /** The only way from a parent to a child's records. Another family's answers exactly as a missing one does. */

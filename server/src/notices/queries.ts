@@ -33,10 +33,10 @@ export async function readNotices(
     serverNow: iso(now),
     cursor: rows.at(-1)?.id ?? after ?? 0,
     notifications: rows.map(({ id, createdAt, state, lastWorkAt, ...notice }) => ({
-      ...notice,
       id: String(id),
       createdAt: iso(createdAt),
       attemptState: state && stateAt({ state, lastWorkAt: lastWorkAt ?? now }, now),
+      ...notice,
     })),
   };
 }

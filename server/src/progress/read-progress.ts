@@ -2,7 +2,6 @@ import type { Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/con
 import { filterAttempts, progressFigures } from '@tracker/core/rules/progress';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { termToOpenOn } from '@tracker/core/rules/terms';
-import { activityOf } from '../attempts/queries';
 import { listTerms } from '../college/queries';
 import type { Db, Row } from '../db/tables';
 import { notFound } from '../http/refusal';
@@ -12,7 +11,7 @@ async function listSubmitted(db: Db, childId: string, terms: readonly Row<'terms
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'score', 'submittedAt', 'activity'])
+    .select(['attempts.id', 'score', 'submittedAt', 'activeSeconds', 'idleSeconds'])
     .select(['title', 'subject', 'maxScore', 'passPercent', 'allowedSeconds'])
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
@@ -22,16 +21,10 @@ async function listSubmitted(db: Db, childId: string, terms: readonly Row<'terms
     .execute();
   return rows.map((row) => {
     const summary = summaryOf(row);
-    const { elapsedSeconds, idleSeconds } = activityOf(row).clock;
     const term = terms.find(({ startsOn, endsOn }) => startsOn <= summary.submittedOn && summary.submittedOn <= endsOn);
-    const { allowedSeconds } = row;
-    return {
-      ...summary,
-      activeSeconds: elapsedSeconds - idleSeconds,
-      idleSeconds,
-      allowedSeconds,
-      termId: term?.id ?? null,
-    };
+    const { activeSeconds, idleSeconds, allowedSeconds } = row;
+    // Adding fields after a spread is slow in V8, and was the largest cost of this call.
+    return Object.assign(summary, { activeSeconds, idleSeconds, allowedSeconds, termId: term?.id ?? null });
   });
 }
 

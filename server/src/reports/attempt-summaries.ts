@@ -7,8 +7,9 @@ import type { Db, Row, Tables } from '../db/tables';
 export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score'> &
   Pick<Row<'papers'>, 'title' | 'subject' | 'maxScore' | 'passPercent'> & { submittedAt: number };
 
-export function summaryOf({ id, title, subject, submittedAt, ...marks }: SummaryRow): AttemptSummary {
-  return { attemptId: id, title, subject, submittedOn: sydneyDay(submittedAt), ...resultOf(marks) };
+export function summaryOf(row: SummaryRow): AttemptSummary {
+  const { id, title, subject, submittedAt } = row;
+  return { attemptId: id, title, subject, submittedOn: sydneyDay(submittedAt), ...resultOf(row) };
 }
 
 /** A child's submitted attempts, newest first, whether marked yet or not. */

@@ -2,6 +2,7 @@ import type { Report } from '@tracker/core/contract/report';
 import { stateAt } from '@tracker/core/rules/activity';
 import { resultOf } from '@tracker/core/rules/marking';
 import { sydneyDay } from '@tracker/core/rules/sydney';
+import { timesOf } from '@tracker/core/rules/paper-clock';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import { activityOf } from '../attempts/queries';
 import type { Db } from '../db/tables';
@@ -15,15 +16,13 @@ export async function readReport(db: Db, attempt: LinkedAttempt, now: number): P
   if (state === 'in_progress') throw conflict('in_progress', 'This paper is still being sat');
   const [keys, answerTo] = await Promise.all([listQuestionKeys(db, attempt.paperId), readAnswers(db, attempt)]);
   const { childId, paperId, title, subject, kind, passPercent, allowedSeconds } = attempt;
-  const { elapsedSeconds, idleSeconds } = activityOf(attempt).clock;
   return {
     ...{ attemptId: attempt.id, childId, paperId, title, subject, kind, state, passPercent, allowedSeconds },
     ...resultOf(attempt),
     startedAt: iso(attempt.startedAt),
     submittedAt: isoOrNull(attempt.submittedAt),
     endedOn: sydneyDay(attempt.submittedAt ?? attempt.lastWorkAt),
-    activeSeconds: elapsedSeconds - idleSeconds,
-    idleSeconds,
+    ...timesOf(activityOf(attempt).clock),
     questions: keys.map(answerTo),
   };
 }

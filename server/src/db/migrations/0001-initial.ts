@@ -39,8 +39,9 @@ create table attempts (
   "assignmentId" text references assignments (id), state text not null, "startedAt" bigint not null,
   "lastWorkAt" bigint not null, "submittedAt" bigint, score integer, "isFirst" integer not null,
   "hasStalled" integer not null, "lastReminderAt" bigint, revision integer not null, "eventCount" integer not null,
-  "claimedStartAt" bigint, activity text not null);
-create index attempts_by_child on attempts ("childId", "submittedAt", "isFirst", "paperId", score);
+  "claimedStartAt" bigint, "activeSeconds" integer not null, "idleSeconds" integer not null, activity text not null);
+create index attempts_by_child on attempts (
+  "childId", "submittedAt", id, "isFirst", "paperId", score, "activeSeconds", "idleSeconds");
 create index attempts_by_paper on attempts ("paperId", "childId");
 create index attempts_by_assignment on attempts ("childId", "assignmentId", "submittedAt");
 create index attempts_by_state on attempts (state, "hasStalled", "lastWorkAt");

@@ -5,6 +5,7 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort, spawnServer } from '@tracker/server/testing/process';
+import { name } from '../package.json';
 
 const PAGES = ['/health', '/register', '/desk/sign-in', '/sit', '/app', '/app/live/any'];
 
@@ -12,16 +13,19 @@ const folder = mkdtempSync(join(tmpdir(), 'tracker-package-'));
 const npm = (cwd: string, ...args: string[]): string =>
   execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
-/** npm leaves some names out of a package, so every built asset is asked for. */
-const assets = readdirSync('dist', { recursive: true, encoding: 'utf8' })
-  .filter((file) => /^(app|sit)\/.*\.(js|css|ttf|png|ico)$/.test(file))
-  .map((file) => `/${file}`);
+const assetsIn = (dist: string): string[] =>
+  readdirSync(dist, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /^(app|sit)\/.*\.(js|css|ttf|png|ico)$/.test(file))
+    .map((file) => `/${file}`);
 
 try {
   const tarball = (): string =>
     join(folder, JSON.parse(npm('.', 'pack', '--json', '--silent', '--pack-destination', folder))[0].filename);
   writeFileSync(join(folder, 'package.json'), '{}');
   npm(folder, 'install', process.argv[2] ?? tarball());
+  // npm leaves some names out of a package. Only the counts can be compared, as each build hashes its names afresh.
+  const assets = assetsIn(join(folder, 'node_modules', name, 'dist'));
+  assert.equal(assets.length, assetsIn('dist').length, 'The package lacks some built assets');
 
   for (const command of ['serve', 'demo']) {
     const bin = join(folder, 'node_modules/.bin/test-tracker');

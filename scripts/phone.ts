@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { lanAddress, originOf } from '../server/src/addresses';
+import { lanAddress, originOf } from '../server/src/platform/addresses';
 
 const port = process.env.PORT || '4000';
 const address = lanAddress();

@@ -2,7 +2,7 @@ import { DAY } from '@tracker/core/rules/time';
 import { answerEvents, choiceQuestions } from '@tracker/server/testing/college';
 import { uploadImage } from '@tracker/server/testing/images';
 import { DIST_DIR } from '@tracker/server/testing/process';
-import { readBuiltPages } from '@tracker/server/web-app/built-pages';
+import { readBuiltPages } from '@tracker/server/pages/web-app/built-pages';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openApp, openPage, openRunningCollege } from './harness/browser';

@@ -6,13 +6,13 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { ZodType } from 'zod';
 import { FEATURES } from './features';
-import { guardRoutes } from './http/credentials';
-import { refusalOfIssues, sendError } from './http/errors';
-import { publishOpenApi } from './http/openapi';
-import { limitPolls } from './http/poll-limit';
-import { notFound, tooSoon } from './http/refusal';
-import type { App } from './http/routes';
-import type { Services } from './services';
+import { guardRoutes } from './people/guards';
+import { refusalOfIssues, sendError } from './platform/http/errors';
+import { publishOpenApi } from './platform/http/openapi';
+import { limitPolls } from './platform/http/poll-limit';
+import { notFound, tooSoon } from './platform/http/refusal';
+import type { App } from './platform/http/routes';
+import type { Services } from './platform/services';
 
 /** Smaller replies fit a few packets, and compressing them costs more than it saves. */
 const COMPRESS_FROM_BYTES = 8_192;

@@ -4,7 +4,7 @@ import { backUp } from './backup/back-up';
 import { restore } from './backup/restore';
 import { demo } from './cli/demo';
 import { serve } from './cli/serve';
-import { loadConfig, loadStorage, StartupError } from './config';
+import { loadConfig, loadStorage, StartupError } from './platform/config';
 
 program.name('test-tracker').version(version).description('Selective School Test Tracker');
 

@@ -1,9 +1,9 @@
 import type { FastifyServerOptions } from 'fastify';
 import { buildApp } from './app';
-import { StartupError } from './config';
-import type { App } from './http/routes';
-import { startJobs } from './jobs/schedule';
-import type { Services } from './services';
+import { StartupError } from './platform/config';
+import type { App } from './platform/http/routes';
+import { startJobs } from './platform/jobs';
+import type { Services } from './platform/services';
 
 /** Node's default of 511 drops connections when a cohort's parents all arrive at once. */
 const BACKLOG = 8_192;

@@ -2,7 +2,7 @@ import type { Subject } from '@tracker/core/contract/common';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 
 import type { IconName } from './icons';
-import type { Tone } from './tokens';
+import type { Tone } from '@tracker/core/design/tokens';
 
 interface SubjectLook {
   label: string;

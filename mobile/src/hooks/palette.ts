@@ -1,7 +1,7 @@
 import { Appearance } from 'react-native';
 import { create } from 'zustand';
 
-import { palettes, type Palette } from '@/constants/tokens';
+import { palettes, type Palette } from '@tracker/core/design/tokens';
 
 const paletteOf = (scheme: unknown): Palette => (scheme === 'dark' ? palettes.dark : palettes.light);
 

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { systemClock } from '../clock';
-import { StartupError, type Storage } from '../config';
-import { FORMAT_VERSION, storedFormat } from '../db/migrate';
-import { openEngine, unopenable } from '../db/open-engine';
-import { sqliteFile } from '../db/sqlite';
-import { openStore } from '../db/store';
-import type { Db } from '../db/tables';
+import { systemClock } from '../platform/clock';
+import { StartupError, type Storage } from '../platform/config';
+import { FORMAT_VERSION, storedFormat } from '../platform/db/migrate';
+import { openEngine, unopenable } from '../platform/db/open-engine';
+import { sqliteFile } from '../platform/db/sqlite';
+import { openStore } from '../platform/db/store';
+import type { Db } from '../platform/db/tables';
 import { copyTables } from './copy-tables';
 import { withScratchStorage } from './scratch-database';
 

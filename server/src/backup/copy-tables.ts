@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
-import { TABLE_KEYS } from '../db/table-keys';
-import type { Db } from '../db/tables';
+import { TABLE_KEYS } from '../platform/db/table-keys';
+import type { Db } from '../platform/db/tables';
 
 type AnyRow = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, AnyRow>>;

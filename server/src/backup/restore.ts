@@ -1,12 +1,12 @@
 import { copyFile, mkdir } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { systemClock } from '../clock';
-import { StartupError, type Storage } from '../config';
-import type { Engine } from '../db/engine';
-import { migrate, storedFormat } from '../db/migrate';
-import { openSqlite, sqliteFile } from '../db/sqlite';
-import { openStore } from '../db/store';
-import type { Db } from '../db/tables';
+import { systemClock } from '../platform/clock';
+import { StartupError, type Storage } from '../platform/config';
+import type { Engine } from '../platform/db/engine';
+import { migrate, storedFormat } from '../platform/db/migrate';
+import { openSqlite, sqliteFile } from '../platform/db/sqlite';
+import { openStore } from '../platform/db/store';
+import type { Db } from '../platform/db/tables';
 import { copyTables, isEmpty } from './copy-tables';
 import { withScratchStorage } from './scratch-database';
 

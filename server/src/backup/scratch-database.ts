@@ -1,6 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Storage } from '../config';
+import type { Storage } from '../platform/config';
 
 /** Lends a private folder for a SQLite database, inside `parent` so that its file can be moved out whole. */
 export async function withScratchStorage<Result>(

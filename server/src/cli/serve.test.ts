@@ -3,7 +3,7 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
-import { courseKeyFile, loadConfig } from '../config';
+import { courseKeyFile, loadConfig } from '../platform/config';
 import { client } from '../testing/client';
 import { runCommand, spawnCollege } from '../testing/commands';
 import { freePort } from '../testing/process';

@@ -1,9 +1,9 @@
 import { setFlagsFromString } from 'node:v8';
-import { systemClock } from '../clock';
-import type { Config } from '../config';
-import type { App } from '../http/routes';
+import { systemClock } from '../platform/clock';
+import type { Config } from '../platform/config';
+import type { App } from '../platform/http/routes';
 import { startServer } from '../server';
-import { openServices } from '../services';
+import { openServices } from '../platform/services';
 
 /** Runs the server until the process is told to stop. */
 export async function listen(config: Config): Promise<App> {

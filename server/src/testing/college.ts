@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { iso } from '@tracker/core/rules/time';
 import { vi } from 'vitest';
-import { outboxDir } from '../mail/deliver';
+import { outboxDir } from '../people/mail/deliver';
 import { client } from './client';
 import { COURSE_KEY, startTestServer } from './server';
 

@@ -2,10 +2,10 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
-import { loadConfig } from '../config';
-import { JOBS } from '../jobs/schedule';
+import { loadConfig } from '../platform/config';
+import { JOBS } from '../platform/jobs';
 import { startServer } from '../server';
-import { openServices } from '../services';
+import { openServices } from '../platform/services';
 import { createDatabase } from './database';
 import { DIST_DIR, freePort } from './process';
 

@@ -1,4 +1,4 @@
-import { TABLE_KEYS } from '../db/table-keys';
+import { TABLE_KEYS } from '../platform/db/table-keys';
 
 /** Every row of every table, in key order. */
 export async function dumpTables(db) {

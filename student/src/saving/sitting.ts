@@ -2,7 +2,7 @@ import type { Pulse, Sheet, SheetAnswer } from '@tracker/core/contract/student';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { iso, SECOND } from '@tracker/core/rules/time';
 import { Refused, type Api } from '../api';
-import { ServerClock } from './server-clock';
+import { ServerClock } from '@tracker/core/rules/server-clock';
 import type { Shelf } from './shelf';
 import { essentials, nextCall, reconcile, roomLeft, withEvents, withoutOlderDrafts } from './unsent';
 import type { Action, Unsent } from './unsent';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import { useServerNow } from '@/hooks/clock';
 import { useScreenInView } from '@/hooks/presence';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { closingText, statusLooks, statusNow, timeLeftText } from './wording';
 

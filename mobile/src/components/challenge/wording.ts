@@ -4,8 +4,8 @@ import { DAY, HOUR, MINUTE } from '@tracker/core/rules/time';
 import dayjs from 'dayjs';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/tokens';
-import { counted } from '@/services/counted';
+import type { Tone } from '@tracker/core/design/tokens';
+import { counted } from '@tracker/core/rules/counted';
 
 export const statusLooks: Record<ChallengeStatus, { label: string; icon: IconName; tone: Tone }> = {
   open: { label: 'Open', icon: 'challenge', tone: 'info' },

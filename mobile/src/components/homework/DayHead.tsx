@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/tokens';
+import type { ColorName } from '@tracker/core/design/tokens';
 import { useSittings } from '@/hooks/sittings';
 
 import { loadText, longDate, nearDay, shortDate } from './wording';

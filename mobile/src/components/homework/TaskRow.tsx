@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { shadows } from '@/constants/tokens';
+import { shadows } from '@tracker/core/design/tokens';
 import type { SydneyTime } from '@/hooks/homework';
 import { useSittings } from '@/hooks/sittings';
 

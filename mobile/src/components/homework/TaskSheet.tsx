@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { stateLooks, typeLooks } from './looks';
 import { allowedText, longDate, momentText } from './wording';

@@ -2,7 +2,7 @@ import type { AssignmentType } from '@tracker/core/contract/common';
 import type { DayState } from '@tracker/core/rules/homework-agenda';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/tokens';
+import type { Tone } from '@tracker/core/design/tokens';
 
 interface Look {
   label: string;

@@ -4,7 +4,7 @@ import type { WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
 import type { SydneyTime } from '@/hooks/homework';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 export const NO_HOMEWORK = 'No homework set.';
 

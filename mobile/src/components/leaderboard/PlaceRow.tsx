@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { Emblem } from './Emblem';
 import { RankMark } from './RankMark';

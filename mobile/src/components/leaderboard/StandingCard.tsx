@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { Emblem } from './Emblem';
 import { RankChart } from './RankChart';

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { figure } from './wording';
 

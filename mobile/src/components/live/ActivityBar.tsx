@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 export function ActivityBar({ live }: { live: Live }): ReactNode {
   const { activeSeconds, idleSeconds, elapsedSeconds, stretches, reminders, paper } = live;

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { radii } from '@/constants/tokens';
+import { radii } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 import { cellLooks } from './cellLooks';

@@ -7,10 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/tokens';
+import type { Tone } from '@tracker/core/design/tokens';
 import { serverNow } from '@/services/serverClock';
 import { timeOfDay } from '@/services/timeOfDay';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import { secondsSinceWork } from './wording';
 

@@ -1,6 +1,6 @@
 import type { LiveQuestion } from '@tracker/core/contract/live';
 
-import type { ColorName } from '@/constants/tokens';
+import type { ColorName } from '@tracker/core/design/tokens';
 
 interface CellLook {
   label: string;

@@ -3,7 +3,7 @@ import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { clockText, SECOND } from '@tracker/core/rules/time';
 
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 /** One writing task has a word count where other papers have a strip. */
 export const isSingleWritingTask = (paper: LivePaper): boolean =>

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { shadows, type Tone } from '@/constants/tokens';
+import { shadows, type Tone } from '@tracker/core/design/tokens';
 import { useEntrance } from '@/hooks/motion';
 import { dismissNotice, openNotice, useNoticeBanners, useNoticeDelivery } from '@/hooks/notices';
 import { useAppInView } from '@/hooks/presence';

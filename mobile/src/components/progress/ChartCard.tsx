@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Decoration } from '@/components/ui/Decoration';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
-import { fontFamilies, typeScale } from '@/constants/tokens';
+import { fontFamilies, typeScale } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 const AXIS_WIDTH = 46;

@@ -1,4 +1,4 @@
-import { fontFamilies, palettes, radii, type FontWeight, type Palette } from '@/constants/tokens';
+import { fontFamilies, palettes, radii, type FontWeight, type Palette } from '@tracker/core/design/tokens';
 
 const WEIGHTS = { regular: 400, semibold: 600, bold: 700, extrabold: 800 };
 

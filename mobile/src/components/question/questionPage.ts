@@ -1,6 +1,6 @@
 import type { Question } from '@tracker/core/contract/question';
 
-import type { Palette } from '@/constants/tokens';
+import type { Palette } from '@tracker/core/design/tokens';
 
 import { pageStyles } from './pageStyles';
 

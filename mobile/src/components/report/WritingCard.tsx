@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@/services/counted';
+import { counted } from '@tracker/core/rules/counted';
 
 import type { AnswerProps } from './AnswerRow';
 import { verdictOf } from './verdict';

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/tokens';
+import type { Tone } from '@tracker/core/design/tokens';
 
 interface SettingRowProps extends Omit<TappableProps, 'children'> {
   icon: IconName;

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { shadows } from '@/constants/tokens';
+import { shadows } from '@tracker/core/design/tokens';
 
 interface CardProps extends ViewProps {
   /** For a card on a white ground, where a shadow would not show. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 
 import { icons, type IconName } from '@/constants/icons';
-import type { ColorName } from '@/constants/tokens';
+import type { ColorName } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 interface IconProps {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@/constants/tokens';
+import type { Tone } from '@tracker/core/design/tokens';
 
 import { Icon } from './Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ColorName } from '@/constants/tokens';
+import type { ColorName } from '@tracker/core/design/tokens';
 
 interface ProgressBarProps {
   label: string;

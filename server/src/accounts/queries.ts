@@ -1,4 +1,0 @@
-import type { Db, Row } from '../db/tables';
-
-export const findParentByEmail = (db: Db, email: string): Promise<Row<'parents'> | undefined> =>
-  db.selectFrom('parents').selectAll().where('email', '=', email).executeTakeFirst();

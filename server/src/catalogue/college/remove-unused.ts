@@ -1,0 +1,38 @@
+import type { Write } from '../../platform/db/store';
+import type { Db } from '../../platform/db/tables';
+import { conflict } from '../../platform/http/refusal';
+
+/** What points at each kind of record, and what that means to the person removing it. */
+const USES = {
+  terms: [],
+  courses: [
+    ['classes', 'courseId', 'it has a class'],
+    ['papers', 'courseId', 'it has a paper'],
+  ],
+  classes: [
+    ['memberships', 'classId', 'children are or were in it'],
+    ['assignments', 'classId', 'homework is set for it'],
+  ],
+  papers: [
+    ['attempts', 'paperId', 'a child has started it'],
+    ['assignments', 'paperId', 'it is set for a class'],
+  ],
+  assignments: [['attempts', 'assignmentId', 'a child has started it']],
+} as const;
+
+export type Removable = keyof typeof USES;
+
+export async function assertUnused(db: Db, table: Removable, id: string): Promise<void> {
+  for (const [user, column, reason] of USES[table]) {
+    const use = await db.selectFrom(user).select(column).where(column, '=', id).limit(1).executeTakeFirst();
+    if (use) throw conflict('in_use', `This cannot be removed, because ${reason}.`);
+  }
+}
+
+/** For undoing a mistake. Nothing that a child's record rests on can go this way. */
+export async function removeUnused({ db }: Write, table: Removable, id: string): Promise<void> {
+  await assertUnused(db, table, id);
+  if (table === 'assignments') await db.deleteFrom('notices').where('assignmentId', '=', id).execute();
+  if (table === 'papers') await db.deleteFrom('notices').where('paperId', '=', id).execute();
+  await db.deleteFrom(table).where('id', '=', id).execute();
+}

@@ -1,0 +1,28 @@
+import type { AssignmentBody } from '@tracker/core/contract/course';
+import { findById } from '../../platform/db/find';
+import type { Write } from '../../platform/db/store';
+import { upsert } from '../../platform/db/upsert';
+import { conflict } from '../../platform/http/refusal';
+
+const instantOrNull = (text: string | null | undefined): number | null => (text ? Date.parse(text) : null);
+
+export async function saveAssignment({ db, now }: Write, id: string, body: AssignmentBody): Promise<void> {
+  await findById(db, 'papers', body.paperId);
+  await findById(db, 'classes', body.classId);
+  const attemptOfOtherPaper = await db
+    .selectFrom('assignments')
+    .innerJoin('attempts', 'attempts.paperId', 'assignments.paperId')
+    .select('attempts.id')
+    .where('assignments.id', '=', id)
+    .where('assignments.paperId', '!=', body.paperId)
+    .where('attempts.assignmentId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (attemptOfOtherPaper) {
+    throw conflict('assignment_attempted', 'paperId: cannot change once the assignment has an attempt');
+  }
+  const window = { opensAt: instantOrNull(body.opensAt), closesAt: instantOrNull(body.closesAt) };
+  await upsert(db, 'assignments', [{ id, ...body, ...window, createdAt: now }], {
+    updated: ['paperId', 'classId', 'dueDate', 'type', 'opensAt', 'closesAt'],
+  });
+}

@@ -1,0 +1,17 @@
+import type { TermBody } from '@tracker/core/contract/course';
+import type { Write } from '../../platform/db/store';
+import { upsert } from '../../platform/db/upsert';
+import { conflict } from '../../platform/http/refusal';
+
+export async function saveTerm({ db }: Write, id: string, term: TermBody): Promise<void> {
+  const other = await db
+    .selectFrom('terms')
+    .selectAll()
+    .where('id', '!=', id)
+    .where('startsOn', '<=', term.endsOn)
+    .where('endsOn', '>=', term.startsOn)
+    .executeTakeFirst();
+  if (other)
+    throw conflict('terms_overlap', `These days overlap ${other.label} (${other.startsOn} to ${other.endsOn})`);
+  await upsert(db, 'terms', [{ id, ...term }]);
+}

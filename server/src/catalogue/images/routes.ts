@@ -1,0 +1,28 @@
+import { empty, idParams } from '@tracker/core/contract/common';
+import { LIMITS } from '@tracker/core/contract/limits';
+import { acceptFiles, fileBody } from '../../platform/http/file-body';
+import type { Routes } from '../../platform/http/routes';
+import { IMAGE_TYPES, saveImage } from './save-image';
+
+export const imageRoutes: Routes = (app, { store }) => {
+  acceptFiles(app);
+
+  app.put(
+    '/course/images/:id',
+    {
+      config: { caller: 'course' },
+      schema: {
+        summary: 'Upload an image, which Markdown then shows with `![description](id)`',
+        description: `One question may show ${LIMITS.imageBytesPerQuestion / 2 ** 20} MB of images, counting every showing.`,
+        consumes: IMAGE_TYPES,
+        params: idParams,
+        body: fileBody,
+        response: { 200: empty },
+      },
+    },
+    async ({ params, body }) => {
+      await store.write((write) => saveImage(write, params.id, body));
+      return {};
+    },
+  );
+};

@@ -1,0 +1,49 @@
+import type { PaperBody } from '@tracker/core/contract/course';
+import { toHundredths } from '@tracker/core/rules/marking';
+import { markAttempts } from '../../sitting/attempts/mark-attempts';
+import { findById } from '../../platform/db/find';
+import type { Write } from '../../platform/db/store';
+import type { Row } from '../../platform/db/tables';
+import { upsert } from '../../platform/db/upsert';
+import { conflict } from '../../platform/http/refusal';
+import { checkImageLimit } from '../images/queries';
+import { listQuestionKeys } from './queries';
+
+function questionRows(paperId: string, questions: PaperBody['questions']): Row<'questions'>[] {
+  return questions.map((question, slot) => ({
+    ...question,
+    id: `${paperId}.${slot + 1}`,
+    paperId,
+    index: slot + 1,
+    choices: JSON.stringify(question.choices),
+    marks: toHundredths(question.marks),
+  }));
+}
+
+/** A changed key or mark marks every submitted attempt again, as does a move to another course's boards. */
+export async function savePaper(write: Write, id: string, { questions, ...paper }: PaperBody): Promise<void> {
+  const { db } = write;
+  await findById(db, 'courses', paper.courseId);
+  const before = await listQuestionKeys(db, id);
+  const stored = await db.selectFrom('papers').select('courseId').where('id', '=', id).executeTakeFirst();
+  const attempts = db.selectFrom('attempts').where('paperId', '=', id);
+  if (before.length !== questions.length && (await attempts.select('id').limit(1).executeTakeFirst())) {
+    throw conflict('paper_attempted', `questions: must stay at ${before.length} now that the paper has an attempt`);
+  }
+
+  for (const [slot, question] of questions.entries()) await checkImageLimit(db, question, `Question ${slot + 1}`);
+
+  const rows = questionRows(id, questions);
+  const maxScore = rows.reduce((total, row) => total + row.marks, 0);
+  const choiceKeys = questions.map(({ choices }) => choices.map(({ key }) => key).join('')).join(',');
+  await upsert(db, 'papers', [{ id, ...paper, questionCount: rows.length, maxScore, choiceKeys }]);
+  await db.deleteFrom('questions').where('paperId', '=', id).execute();
+  await db.insertInto('questions').values(rows).execute();
+
+  const sameKey = before.every(
+    (old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks,
+  );
+  if (sameKey && stored?.courseId === paper.courseId) return;
+  const submitted = await attempts.select(['id', 'activity']).where('submittedAt', 'is not', null).execute();
+  await markAttempts(write, id, submitted);
+}

@@ -1,5 +1,0 @@
-import type { Db, Row } from '../db/tables';
-
-/** Oldest first. */
-export const listTerms = (db: Db): Promise<Row<'terms'>[]> =>
-  db.selectFrom('terms').selectAll().orderBy('startsOn').execute();

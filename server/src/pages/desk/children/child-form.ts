@@ -1,0 +1,69 @@
+import { id as idRule } from '@tracker/core/contract/common';
+import { childBody } from '@tracker/core/contract/course';
+import { saveChildren, trackOf } from '../../../people/children/save-children';
+import { findById } from '../../../platform/db/find';
+import { conflict } from '../../../platform/http/refusal';
+import type { Routes } from '../../../platform/http/routes';
+import { field, selectField, tickField } from '../../../platform/html/fields';
+import { html } from '../../../platform/html/html';
+import { NO_CLASS } from '../college/classes';
+import { classOptions, listClasses } from '../college/queries';
+import { addForm, CHOOSE, formCard, parseTyped, typedNumber } from '../parts/form';
+import { optionsOf } from '../parts/words';
+import { loadClassesOf } from './queries';
+
+const typedChild = childBody.omit({ track: true }).extend({ id: idRule.regex(/[^.]/, 'must not be empty') });
+
+export const childFormPages: Routes = (app, { store }) =>
+  addForm(app, {
+    urls: ['/desk/add-child', '/desk/children/:id/edit'],
+    load: async ({ params: { id } }) => ({
+      stored: id ? await findById(store.db, 'children', id) : undefined,
+      classIds: id ? (await loadClassesOf(store.db, [id]))(id).map((each) => each.id) : [],
+      classes: await listClasses(store.db),
+    }),
+    values: ({ stored, classIds }) => ({ ...stored, classIds }),
+    draw: ({ stored, classes }, form) => ({
+      title: stored ? `Edit ${stored.firstName}` : 'Add a child',
+      section: 'Children',
+      body:
+        !stored && classes.length === 0
+          ? NO_CLASS
+          : formCard(
+              form,
+              { submit: 'Save child', cancel: `/desk/children/${stored?.id ?? ''}` },
+              !stored && field({ name: 'id', label: 'Student ID', hint: 'The one in your own roster.' }, form),
+              html`<div class="pair">
+                ${field({ name: 'firstName', label: 'First name', hint: 'No surname.' }, form)}
+                ${selectField({ name: 'yearLevel', label: 'Year' }, optionsOf({ 4: 'Year 4', 6: 'Year 6' }), form)}
+              </div>`,
+              field(
+                {
+                  name: 'nickname',
+                  label: 'Nickname',
+                  hint: `Other families see this.${stored ? '' : ' Leave it empty to have one made up.'}`,
+                },
+                form,
+              ),
+              tickField({ name: 'classIds', label: 'Classes', type: 'checkbox' }, classOptions(classes), form),
+            ),
+    }),
+    async submit({ stored }, typed) {
+      const child = parseTyped(
+        typedChild,
+        {
+          ...typed,
+          id: stored?.id ?? String(typed.id ?? '').trim(),
+          yearLevel: typedNumber(typed.yearLevel),
+          classIds: [typed.classIds ?? []].flat(),
+        },
+        { yearLevel: CHOOSE },
+      );
+      await store.write(async (write) => {
+        const holder = await write.db.selectFrom('children').select('id').where('id', '=', child.id).executeTakeFirst();
+        if (holder && !stored) throw conflict('id_taken', 'id: Another child has this ID.');
+        await saveChildren(write, [{ ...child, track: trackOf(child.yearLevel, stored) }]);
+      });
+      return { to: `/desk/children/${child.id}`, note: 'The child is saved.' };
+    },
+  });

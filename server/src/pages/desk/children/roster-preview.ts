@@ -1,0 +1,76 @@
+import { groupBy } from '../../../platform/group-by';
+import type { RosterChange, RosterOutcome } from '../../../people/roster/import-roster';
+import type { RosterColumn } from '../../../people/roster/read-roster';
+import { html, type Content } from '../../../platform/html/html';
+import type { Table } from '../../../platform/spreadsheets/read-table';
+import { previewButtons } from '../parts/form';
+import type { View } from '../parts/layout';
+import { callout, card, table, tile } from '../parts/pieces';
+import { childCount, number } from '../parts/words';
+import { classNames } from './queries';
+
+const ROWS_SHOWN = 500;
+
+/** What an upload does to a child who is already enrolled, in words; nothing if it changes nothing. */
+function differences({ before, after, isNicknameGiven }: RosterChange): string[] {
+  if (!before) return [];
+  const left = before.classes.filter((each) => !after.classes.includes(each));
+  const joined = after.classes.filter((each) => !before.classes.includes(each));
+  const kept = after.classes.filter((each) => before.classes.includes(each));
+  return [
+    before.firstName !== after.firstName && `First name was ${before.firstName}.`,
+    before.yearLevel !== after.yearLevel && `Year ${before.yearLevel} becomes Year ${after.yearLevel}.`,
+    left.length > 0 && `Leaves ${classNames(left)}.`,
+    joined.length > 0 && `Joins ${classNames(joined)}.`,
+    left.length + joined.length > 0 && kept.length > 0 && `Stays in ${classNames(kept)}.`,
+    before.nickname !== after.nickname &&
+      `Nickname ${before.nickname} becomes ${isNicknameGiven ? after.nickname : 'a new one, as it no longer suits'}.`,
+  ].flatMap((change) => change || []);
+}
+
+const group = <Item>(heading: string, items: Item[], columns: Record<string, (item: Item) => Content>): Content =>
+  items.length > 0 &&
+  card(
+    heading,
+    table(items.slice(0, ROWS_SHOWN), columns),
+    items.length > ROWS_SHOWN && html`<p class="muted">And ${number(items.length - ROWS_SHOWN)} more.</p>`,
+  );
+
+export function rosterPreview(roster: Table<RosterColumn>, { changes, unlisted }: RosterOutcome): View {
+  const byKind = groupBy(changes, (change) =>
+    !change.before ? 'added' : differences(change).length ? 'changed' : 'same',
+  );
+  const added = byKind.get('added') ?? [];
+  const changed = byKind.get('changed') ?? [];
+  const child = {
+    'Student ID': ({ after }: RosterChange) => after.id,
+    'First name': ({ after }: RosterChange) => after.firstName,
+  };
+  return {
+    title: 'Check the roster',
+    section: 'Children',
+    lead: 'Nothing is saved yet.',
+    actions: previewButtons(`Save ${childCount(changes.length)}`, '/desk/roster', { rows: roster.rows }),
+    body: [
+      html`<div class="tiles">
+        ${tile(added.length, 'new')} ${tile(changed.length, 'changed')}
+        ${tile(byKind.get('same')?.length ?? 0, 'unchanged')}
+      </div>`,
+      roster.ignoredHeadings.length > 0 &&
+        callout(`Columns that are not kept: ${roster.ignoredHeadings.join(', ')}.`, 'info'),
+      group('Changed', changed, { ...child, Change: (change) => differences(change).join(' ') }),
+      group('New', added, {
+        ...child,
+        Year: ({ after }) => after.yearLevel,
+        Class: ({ after }) => classNames(after.classes),
+        Nickname: ({ after, isNicknameGiven }) =>
+          isNicknameGiven ? after.nickname : html`<span class="muted">Will be made up</span>`,
+      }),
+      group('Not in this file, and left as they are', unlisted, {
+        'Student ID': ({ id }) => id,
+        'First name': ({ firstName }) => firstName,
+        Class: ({ classes }) => classNames(classes),
+      }),
+    ],
+  };
+}

@@ -1,0 +1,95 @@
+import { marksBody, writingMark, type MarksBody } from '@tracker/core/contract/attempts';
+import type { QuestionBody } from '@tracker/core/contract/course';
+import { fromHundredths } from '@tracker/core/rules/marking';
+import { z, type ZodType } from 'zod';
+import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
+import { saveMarks } from '../../../sitting/attempts/save-marks';
+import { findById } from '../../../platform/db/find';
+import { notFound } from '../../../platform/http/refusal';
+import type { Routes } from '../../../platform/http/routes';
+import { field, textField } from '../../../platform/html/fields';
+import { html, type Content } from '../../../platform/html/html';
+import { readPaper } from '../papers/queries';
+import { richText } from '../papers/question-card';
+import { addForm, formCard, parseTyped, typedNumber, typedText, type DeskForm, type Typed } from '../parts/form';
+import { instantText } from '../parts/words';
+import { oldestUnmarked, QUEUE } from './queue';
+
+type Task = QuestionBody & { index: number; writing: string };
+
+const taskFields = ({ index, stemMd, marks, writing }: Task, form: DeskForm): Content => [
+  html`<h2>Question ${index}</h2>
+    <div class="rich muted">${richText(stemMd)}</div>
+    <div class="key field"><p class="script">${writing.trim() || html`<em>Nothing was written.</em>`}</p></div>`,
+  html`<div class="short">
+    ${field({ name: `score${index}`, label: `Mark out of ${marks}`, type: 'number' }, form)}
+  </div>`,
+  textField({ name: `feedback${index}`, label: 'Feedback', hint: 'Parents read this in the report.' }, form),
+];
+
+/** Each mark goes through the contract's own rules, under the name of its field so that its fault is shown there. */
+function parseMarks(tasks: readonly Task[], typed: Typed): MarksBody {
+  const shape: Record<string, ZodType> = {};
+  const values: Typed = {};
+  const wording: Record<string, string> = {};
+  for (const { index, marks } of tasks) {
+    shape[`score${index}`] = writingMark.shape.score.max(marks);
+    shape[`feedback${index}`] = writingMark.shape.feedbackMd.trim().min(1, 'must not be empty');
+    values[`score${index}`] = typedNumber(typed[`score${index}`]);
+    values[`feedback${index}`] = typedText(typed[`feedback${index}`]);
+    wording[`score${index}`] = `Give a mark from 0 to ${marks}, with at most two decimal places.`;
+  }
+  const parsed = parseTyped(z.object(shape), values, wording);
+  return marksBody.parse({
+    marks: tasks.map(({ index }) => ({
+      questionIndex: index,
+      score: parsed[`score${index}`],
+      feedbackMd: parsed[`feedback${index}`],
+    })),
+  });
+}
+
+export const markPage: Routes = (app, { store }) => {
+  const { db } = store;
+  addForm(app, {
+    urls: [`${QUEUE}/:id`],
+    async load({ params: { id = '' } }) {
+      const attempt = await findById(db, 'attempts', id);
+      const { title, questions } = await readPaper(db, attempt.paperId);
+      const drafts = await readDrafts(db, id, activityOf(attempt));
+      const tasks = questions
+        .map((question, slot) => ({ ...question, index: slot + 1, writing: drafts.get(slot + 1) ?? '' }))
+        .filter(({ correctKey }) => correctKey === null);
+      if (attempt.submittedAt === null || tasks.length === 0) throw notFound('writing to mark here');
+      const given = await db.selectFrom('writingMarks').selectAll().where('attemptId', '=', id).execute();
+      const child = await findById(db, 'children', attempt.childId);
+      return { id, title, tasks, given, child, submittedAt: attempt.submittedAt, isMarked: attempt.state === 'marked' };
+    },
+    values: ({ given }) =>
+      Object.fromEntries(
+        given.flatMap(({ questionIndex, score, feedbackMd }) => [
+          [`score${questionIndex}`, fromHundredths(score)],
+          [`feedback${questionIndex}`, feedbackMd],
+        ]),
+      ),
+    draw: ({ title, tasks, child, submittedAt, isMarked }, form) => ({
+      title: `${child.firstName}: ${title}`,
+      section: 'Marking',
+      lead: `Student ID ${child.id} · handed in ${instantText(submittedAt)}`,
+      body: formCard(
+        form,
+        { submit: isMarked ? 'Save correction' : 'Save and open the next', cancel: QUEUE },
+        tasks.map((task) => taskFields(task, form)),
+      ),
+    }),
+    async submit({ id, tasks, isMarked }, typed) {
+      const marks = parseMarks(tasks, typed);
+      await store.write((write) => saveMarks(write, id, marks));
+      if (isMarked) return { to: `${QUEUE}?show=marked`, note: 'The correction is saved.' };
+      const next = await oldestUnmarked(db);
+      return next
+        ? { to: `${QUEUE}/${next.id}`, note: 'The mark is saved. Here is the next.' }
+        : { to: QUEUE, note: 'The mark is saved.' };
+    },
+  });
+};

@@ -1,0 +1,57 @@
+import { paperBody, type PaperBody } from '@tracker/core/contract/course';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import type { Row } from '../../../platform/db/tables';
+import { IMAGE_TYPES } from '../../../catalogue/images/save-image';
+import { field, fileField, selectField } from '../../../platform/html/fields';
+import { html, type Content } from '../../../platform/html/html';
+import { courseOptions } from '../college/queries';
+import { CHOOSE, formCard, parseTyped, typedNumber, type DeskForm, type Typed } from '../parts/form';
+import { SPREADSHEETS } from '../parts/upload';
+import { KINDS, optionsOf } from '../parts/words';
+
+type Details = Omit<PaperBody, 'questions'>;
+
+const WORDING = {
+  courseId: CHOOSE,
+  subject: CHOOSE,
+  kind: CHOOSE,
+  allowedSeconds: 'must be a number of minutes, up to 1,440',
+  passPercent: 'must be a whole number from 0 to 100',
+};
+
+/** The field `allowedSeconds` is typed in minutes; it has the contract's name so that its fault finds it. */
+export const typedDetails = (details: Details): Typed => ({ ...details, allowedSeconds: details.allowedSeconds / 60 });
+
+export const parseDetails = (typed: Typed): Details =>
+  parseTyped(
+    paperBody.omit({ questions: true }),
+    {
+      ...typed,
+      allowedSeconds: Math.round(typedNumber(typed.allowedSeconds) * 60),
+      passPercent: typedNumber(typed.passPercent),
+    },
+    WORDING,
+  );
+
+export function detailsForm(form: DeskForm, courses: readonly Row<'courses'>[], storedId: string | undefined): Content {
+  const again = 'file' in form.values && 'Your browser has forgotten the files, so choose them again.';
+  const fileHint = storedId
+    ? 'Leave this empty to keep the questions. To change them, download the paper, edit it and choose it here.'
+    : 'An Excel workbook or a CSV file, with a row for each question. The template shows the columns.';
+  const imagesHint =
+    "Optional. Put each file's name in the Image column, or alone in a choice, and select them all here.";
+  return formCard(
+    form,
+    { submit: 'Preview', cancel: `/desk/papers/${storedId ?? ''}`, hasFiles: true },
+    field({ name: 'title', label: 'Title', hint: 'Children and parents see this.' }, form),
+    html`<div class="pair">
+      ${selectField({ name: 'courseId', label: 'Course' }, courseOptions(courses), form)}
+      ${selectField({ name: 'subject', label: 'Subject' }, optionsOf(SUBJECT_NAMES), form)}
+      ${selectField({ name: 'kind', label: 'Kind' }, optionsOf(KINDS), form)}
+      ${field({ name: 'allowedSeconds', label: 'Time allowed (minutes)', type: 'number' }, form)}
+      ${field({ name: 'passPercent', label: 'Pass mark (%)', type: 'number' }, form)}
+    </div>`,
+    fileField({ name: 'file', label: 'Questions', accept: SPREADSHEETS, hint: again || fileHint }, form),
+    fileField({ name: 'images', label: 'Images', accept: IMAGE_TYPES.join(), multiple: true, hint: imagesHint }, form),
+  );
+}

@@ -1,0 +1,64 @@
+import { findById } from '../../../platform/db/find';
+import type { Routes } from '../../../platform/http/routes';
+import { SAMPLE_QUESTIONS, writePaperSheet } from '../../../catalogue/papers/paper-sheet';
+import { html } from '../../../platform/html/html';
+import { addRemoval } from '../parts/confirm';
+import { addPage, askedOf, DESK } from '../parts/layout';
+import { button, platformId } from '../parts/pieces';
+import { sendWorkbook } from '../parts/upload';
+import { readPaper } from './queries';
+import { paperFacts, questionCard } from './question-card';
+
+const LIST = '/desk/papers';
+export const PAPER_TEMPLATE = '/desk/add-paper/template';
+
+export const paperPages: Routes = (app, { store }) => {
+  const { db } = store;
+
+  addPage(app, `${LIST}/:id`, async ({ params: { id = '' } }) => {
+    const paper = await readPaper(db, id);
+    const here = `${LIST}/${id}`;
+    return {
+      title: paper.title,
+      section: 'Papers',
+      lead: paperFacts(paper),
+      actions: [
+        button(`/desk/set-homework?paper=${id}`, 'Set for a class'),
+        button(`${here}/edit`, 'Edit', 'secondary'),
+        button(`${here}/sheet`, 'Download', 'secondary'),
+      ],
+      body: [
+        paper.questions.map((question, slot) => questionCard(question, slot, `${here}/questions/${slot + 1}`)),
+        html`<p>${button(`${here}/remove`, 'Remove this paper', 'risky')}</p>`,
+        platformId(id),
+      ],
+    };
+  });
+
+  app.get(`${LIST}/:id/sheet`, DESK, async (request, reply) => {
+    const { title, questions } = await readPaper(db, askedOf(request).params.id ?? '');
+    return sendWorkbook(reply, title, await writePaperSheet(questions));
+  });
+
+  app.get(PAPER_TEMPLATE, DESK, async (_request, reply) =>
+    sendWorkbook(reply, 'paper', await writePaperSheet(SAMPLE_QUESTIONS)),
+  );
+
+  app.get('/desk/images/:id', DESK, async (request, reply) => {
+    const { mediaType, bytes } = await findById(db, 'images', askedOf(request).params.id ?? '');
+    return reply.type(mediaType).send(bytes);
+  });
+
+  addRemoval(
+    app,
+    store,
+    {
+      table: 'papers',
+      url: LIST,
+      list: LIST,
+      section: 'Papers',
+      consequence: 'No child has started it. Its questions will be gone.',
+    },
+    async (id) => (await findById(db, 'papers', id)).title,
+  );
+};

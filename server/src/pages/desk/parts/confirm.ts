@@ -1,0 +1,58 @@
+import { assertUnused, removeUnused, type Removable } from '../../../catalogue/college/remove-unused';
+import type { Store, Write } from '../../../platform/db/store';
+import type { App } from '../../../platform/http/routes';
+import { html, type Content } from '../../../platform/html/html';
+import { addForm, formCard } from './form';
+import type { Asked, Done, View } from './layout';
+
+export interface Question {
+  title: string;
+  consequence: Content;
+  verb: string;
+  cancel: string;
+  act(write: Write): Promise<void>;
+  done: Done;
+}
+
+/** A page that says what a destructive action will do, and does it only when its button is pressed. */
+export function addConfirmation(
+  app: App,
+  store: Store,
+  { url, section }: { url: string; section: View['section'] },
+  ask: (asked: Asked) => Promise<Question>,
+): void {
+  addForm(app, {
+    urls: [url],
+    load: ask,
+    draw: ({ title, consequence, verb, cancel }, form) => ({
+      title,
+      section,
+      body: formCard(form, { submit: verb, cancel, isDestructive: true }, html`<p>${consequence}</p>`),
+    }),
+    async submit({ act, done }) {
+      await store.erase(act);
+      return done;
+    },
+  });
+}
+
+export function addRemoval(
+  app: App,
+  store: Store,
+  page: { table: Removable; url: string; list: string; section: View['section']; consequence: string },
+  nameOf: (id: string) => Promise<string>,
+): void {
+  const { table, url, list, section, consequence } = page;
+  addConfirmation(app, store, { url: `${url}/:id/remove`, section }, async ({ params: { id = '' } }) => {
+    const name = await nameOf(id);
+    await assertUnused(store.db, table, id);
+    return {
+      title: `Remove ${name}?`,
+      consequence,
+      verb: 'Remove',
+      cancel: `${url}/${id}`,
+      act: (write) => removeUnused(write, table, id),
+      done: { to: list, note: `${name} is removed.` },
+    };
+  });
+}

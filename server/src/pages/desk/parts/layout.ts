@@ -1,0 +1,95 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { App } from '../../../platform/http/routes';
+import { html, type Content, type Html } from '../../../platform/html/html';
+import { sendPage } from '../../../platform/html/page';
+import { COOKIE_SCOPE } from '../session';
+
+export const DESK = { config: { caller: 'desk' } } as const;
+
+const SECTIONS = {
+  Start: '/desk',
+  Terms: '/desk/terms',
+  Classes: '/desk/classes',
+  Children: '/desk/children',
+  Papers: '/desk/papers',
+  Homework: '/desk/homework',
+  Slips: '/desk/slips',
+  Marking: '/desk/marking',
+  Deletions: '/desk/deletions',
+};
+
+export interface View {
+  title: string;
+  section?: keyof typeof SECTIONS;
+  lead?: Content;
+  actions?: Content;
+  body: Content;
+}
+
+/** Where to go after a change, and what to say there. The note travels in a cookie, so it names no child. */
+export interface Done {
+  to: string;
+  note: string;
+}
+
+/** A page's own part of its address, with anything repeated or unprintable left out. */
+export interface Asked {
+  params: Partial<Record<string, string>>;
+  query: Partial<Record<string, string>>;
+}
+
+const NOTE_COOKIE = 'desk_note';
+const HEAD = html`<link rel="stylesheet" href="/desk/desk.css" />
+  <script src="/desk/desk.js" defer></script>`;
+
+const plainStrings = (values: unknown): Asked['query'] =>
+  Object.fromEntries(
+    Object.entries(values as object).filter(([, value]) => typeof value === 'string' && !value.includes('\0')),
+  );
+
+export const askedOf = ({ params, query }: FastifyRequest): Asked => ({
+  params: plainStrings(params),
+  query: plainStrings(query),
+});
+
+const navigation = (current: View['section']): Html =>
+  html`<header class="side">
+    <p class="brand">Course desk</p>
+    <nav aria-label="Course desk">
+      ${Object.entries(SECTIONS).map(
+        ([name, url]) => html`<a href="${url}" aria-current="${name === current ? 'page' : 'false'}">${name}</a>`,
+      )}
+    </nav>
+    <form method="post" action="/desk/sign-out"><button class="plain">Sign out</button></form>
+  </header>`;
+
+export function sendView(reply: FastifyReply, { title, section, lead, actions, body }: View): FastifyReply {
+  const note = reply.request.cookies[NOTE_COOKIE];
+  if (note) reply.clearCookie(NOTE_COOKIE, COOKIE_SCOPE);
+  return sendPage(
+    reply,
+    title,
+    html`<div class="desk">
+      ${navigation(section)}
+      <main>
+        ${note && html`<p class="callout success" role="status">${note}</p>`}
+        <div class="head">
+          <div>
+            <h1>${title}</h1>
+            ${lead && html`<p class="lead">${lead}</p>`}
+          </div>
+          ${actions && html`<div class="actions">${actions}</div>`}
+        </div>
+        ${body}
+      </main>
+    </div>`,
+    HEAD,
+  );
+}
+
+export const sendDone = (reply: FastifyReply, { to, note }: Done): FastifyReply =>
+  reply.setCookie(NOTE_COOKIE, note, { ...COOKIE_SCOPE, maxAge: 60 }).redirect(to, 303);
+
+export function addPage(app: App, url: string, draw: (asked: Asked) => Promise<View>): void {
+  app.get(url, DESK, async (request, reply) => sendView(reply, await draw(askedOf(request))));
+}

@@ -1,0 +1,85 @@
+import cookie from '@fastify/cookie';
+import formbody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@tracker/core/contract/limits';
+import type { FastifyError } from 'fastify';
+import { asRefusal } from '../../platform/http/errors';
+import { protectPages } from '../../platform/http/page-headers';
+import { notFound } from '../../platform/http/refusal';
+import type { Routes } from '../../platform/http/routes';
+import { html } from '../../platform/html/html';
+import { sendCard } from '../../platform/html/page';
+import { childPages } from './children/child';
+import { childFormPages } from './children/child-form';
+import { childListPage } from './children/list';
+import { rosterPages } from './children/roster';
+import { classPages } from './college/classes';
+import { coursePages } from './college/courses';
+import { termPages } from './college/terms';
+import { deletionPages } from './deletions';
+import { homePage } from './home';
+import { homeworkFormPages } from './homework/form';
+import { homeworkListPage } from './homework/list';
+import { markPage } from './marking/mark';
+import { queuePage } from './marking/queue';
+import { assertOwnOrigin } from './own-origin';
+import { keyPage } from './papers/key';
+import { paperListPage } from './papers/list';
+import { paperPages } from './papers/paper';
+import { paperUploadPages } from './papers/upload';
+import { DESK, sendView } from './parts/layout';
+import { SCRIPT, STYLESHEET } from './parts/stylesheet';
+import { hasDeskSession } from './session';
+import { SIGN_IN, signInPages } from './sign-in';
+import { slipPages } from './slips/pages';
+
+const PAGES: Routes[] = [
+  signInPages,
+  homePage,
+  termPages,
+  coursePages,
+  classPages,
+  childListPage,
+  childPages,
+  childFormPages,
+  rosterPages,
+  paperListPage,
+  paperPages,
+  paperUploadPages,
+  keyPage,
+  homeworkListPage,
+  homeworkFormPages,
+  slipPages,
+  queuePage,
+  markPage,
+  deletionPages,
+];
+
+export const deskRoutes: Routes = async (app, services) => {
+  const { config, clock } = services;
+  await protectPages(app);
+  await app.register(cookie);
+  // A preview's form carries what it shows, so that any server can take the save.
+  await app.register(formbody, { bodyLimit: LIMITS.paperUploadBytes });
+  await app.register(multipart, { throwFileSizeLimit: false, limits: { fileSize: LIMITS.bodyBytes } });
+  app.addHook('preParsing', async (request) => assertOwnOrigin(request, config.publicUrl));
+
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { status, message } = asRefusal(error, request);
+    if (status === 401) {
+      const hasPlace = request.method === 'GET' && request.url !== '/desk';
+      return reply.redirect(hasPlace ? `${SIGN_IN}?${new URLSearchParams({ next: request.url })}` : SIGN_IN, 303);
+    }
+    const title = status === 404 ? 'Not found' : 'That did not work';
+    const body = html`<p class="lead">${message}</p>
+      <a class="button" href="/desk">Go to the desk's first page</a>`;
+    reply.code(status);
+    if (!hasDeskSession(request, config, clock())) return sendCard(reply, title, body);
+    return sendView(reply, { title, body: html`<div class="card form">${body}</div>` });
+  });
+
+  app.get('/desk/desk.css', DESK, (_request, reply) => reply.type('text/css').send(STYLESHEET));
+  app.get('/desk/desk.js', DESK, (_request, reply) => reply.type('text/javascript').send(SCRIPT));
+  app.get('/desk/*', DESK, () => Promise.reject(notFound('such page')));
+  for (const addPages of PAGES) await addPages(app, services);
+};

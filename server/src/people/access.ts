@@ -1,0 +1,74 @@
+import type { Child } from '@tracker/core/contract/children';
+import { batched } from '../platform/db/batched';
+import type { Db, Row } from '../platform/db/tables';
+import { notFound } from '../platform/http/refusal';
+
+export type LinkedAttempt = Omit<
+  Row<'attempts'>,
+  'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'
+> &
+  Omit<Row<'papers'>, 'id' | 'courseId' | 'choiceKeys'>;
+
+/** The only way from a parent to a child's records. Another family's answers exactly as a missing one does. */
+export interface Access {
+  children(parentId: string): Promise<Child[]>;
+  child(parentId: string, childId: string): Promise<Child>;
+  /** The attempt with its paper's facts. */
+  attempt(parentId: string, attemptId: string): Promise<LinkedAttempt>;
+}
+
+const ATTEMPT_COLUMNS = [
+  'attempts.id',
+  'attempts.childId',
+  'paperId',
+  'state',
+  'startedAt',
+  'lastWorkAt',
+  'submittedAt',
+  'score',
+  'lastReminderAt',
+  'revision',
+  'activity',
+  'title',
+  'subject',
+  'kind',
+  'allowedSeconds',
+  'passPercent',
+  'questionCount',
+  'maxScore',
+  'links.parentId',
+] as const;
+
+export function createAccess(db: Db): Access {
+  const findAttempt = batched<{ parentId: string; attemptId: string }, LinkedAttempt>(async (asks) => {
+    const rows = await db
+      .selectFrom('attempts')
+      .innerJoin('papers', 'papers.id', 'attempts.paperId')
+      .innerJoin('links', 'links.childId', 'attempts.childId')
+      .select(ATTEMPT_COLUMNS)
+      .where('attempts.id', 'in', [...new Set(asks.map((ask) => ask.attemptId))])
+      .execute();
+    const byLink = new Map(rows.map((row) => [`${row.parentId} ${row.id}`, row]));
+    return asks.map(({ parentId, attemptId }) => byLink.get(`${parentId} ${attemptId}`) ?? notFound('such attempt'));
+  });
+
+  const children = (parentId: string): Promise<Child[]> =>
+    db
+      .selectFrom('links')
+      .innerJoin('children', 'children.id', 'links.childId')
+      .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
+      .where('parentId', '=', parentId)
+      .orderBy('linkedAt')
+      .orderBy('id')
+      .execute();
+
+  return {
+    children,
+    async child(parentId, childId) {
+      const child = (await children(parentId)).find(({ id }) => id === childId);
+      if (!child) throw notFound('such child');
+      return child;
+    },
+    attempt: (parentId, attemptId) => findAttempt({ parentId, attemptId }),
+  };
+}

@@ -1,0 +1,58 @@
+import { randomInt } from 'node:crypto';
+import type { LinkCodeReply } from '@tracker/core/contract/course';
+import { DAY, iso } from '@tracker/core/rules/time';
+import { GUESSES_PER_WINDOW, takeTurn, waitBeforeTurn } from '../accounts/throttle';
+import { findById } from '../../platform/db/find';
+import type { Store, Write } from '../../platform/db/store';
+import { conflict, Refusal, tooSoon } from '../../platform/http/refusal';
+import { digest } from '../../platform/secrets';
+
+/** No I or O, which a reader takes for 1 and 0. */
+const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const LENGTH = 8;
+const LIFETIME = 7 * DAY;
+
+export async function issueLinkCode({ db, now }: Write, childId: string): Promise<LinkCodeReply> {
+  await findById(db, 'children', childId);
+  const code = Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  const expiresAt = now + LIFETIME;
+  await db
+    .insertInto('linkCodes')
+    .values({ hash: digest(code), childId, expiresAt, usedAt: null })
+    .execute();
+  return { code, expiresAt: iso(expiresAt) };
+}
+
+export async function revokeLinkCodes({ db }: Write, childId: string): Promise<void> {
+  await db.deleteFrom('linkCodes').where('childId', '=', childId).where('usedAt', 'is', null).execute();
+}
+
+async function tryCode(write: Write, parentId: string, code: string): Promise<string | undefined> {
+  const { db, now } = write;
+  const guesses = `link code ${parentId}`;
+  const wait = await waitBeforeTurn(write, guesses, GUESSES_PER_WINDOW);
+  if (wait > 0) throw tooSoon('Too many wrong codes', wait);
+  const found = await db.selectFrom('linkCodes').selectAll().where('hash', '=', digest(code)).executeTakeFirst();
+  if (!found) {
+    await takeTurn(write, guesses, GUESSES_PER_WINDOW);
+    return undefined;
+  }
+  if (found.usedAt !== null) throw conflict('code_used', 'Code already used');
+  if (found.expiresAt <= now)
+    throw new Refusal(410, 'code_expired', 'This code has expired. Ask the course for a new one.');
+  await db.updateTable('linkCodes').set({ usedAt: now }).where('hash', '=', found.hash).execute();
+  await db
+    .insertInto('links')
+    .values({ parentId, childId: found.childId, linkedAt: now })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  return found.childId;
+}
+
+/** Links the parent to the code's child, whose id it returns. */
+export async function redeemLinkCode(store: Store, parentId: string, code: string): Promise<string> {
+  // The refusal is thrown after the commit, which would otherwise undo the counting of a wrong guess.
+  const childId = await store.write((write) => tryCode(write, parentId, code));
+  if (!childId) throw new Refusal(404, 'not_found', 'That code is not one of ours. Check it and try again.');
+  return childId;
+}

@@ -1,0 +1,83 @@
+import type { Child } from '@tracker/core/contract/children';
+import type { Track, YearLevel } from '@tracker/core/contract/common';
+import type { ChildBody } from '@tracker/core/contract/course';
+import { selectInChunks } from '../../platform/db/chunks';
+import type { Write } from '../../platform/db/store';
+import type { Row } from '../../platform/db/tables';
+import { upsert } from '../../platform/db/upsert';
+import { groupBy } from '../../platform/group-by';
+import { notFound, Refusal } from '../../platform/http/refusal';
+import { chooseNicknames } from './nicknames';
+
+export type Enrolment = ChildBody & { id: string };
+type Spells = Map<string, Row<'memberships'>[]>;
+
+/** Where only the year is given, the track follows it, unless the child already has that year. */
+export function trackOf(yearLevel: YearLevel, stored: Pick<Child, 'yearLevel' | 'track'> | undefined): Track {
+  if (stored?.yearLevel === yearLevel) return stored.track;
+  return yearLevel === 4 ? 'oc' : 'selective';
+}
+
+/** Every faulty child of one save, by position; the message is the first one's. */
+export class EnrolmentRefusal extends Refusal {
+  constructor(readonly faults: [{ position: number; refusal: Refusal }, ...{ position: number; refusal: Refusal }[]]) {
+    const { status, code, message } = faults[0].refusal;
+    super(status, code, message);
+  }
+}
+
+async function saveMemberships({ db, now }: Write, children: readonly Enrolment[], spells: Spells): Promise<void> {
+  const joined: Row<'memberships'>[] = [];
+  const left: Row<'memberships'>[] = [];
+  for (const { id, classIds } of children) {
+    const current = (spells.get(id) ?? []).filter(({ leftAt }) => leftAt === null);
+    left.push(...current.filter(({ classId }) => !classIds.includes(classId)));
+    for (const classId of new Set(classIds)) {
+      if (current.every((spell) => spell.classId !== classId))
+        joined.push({ childId: id, classId, joinedAt: now, leftAt: null });
+    }
+  }
+  const rows = [...left.map((spell) => ({ ...spell, leftAt: now })), ...joined];
+  await upsert(db, 'memberships', rows);
+}
+
+/** Creates or updates children with distinct ids, all or none. Each leaves any class that is not listed. */
+export async function saveChildren(write: Write, children: readonly Enrolment[]): Promise<Child[]> {
+  const { db } = write;
+  const ids = children.map(({ id }) => id);
+  const classes = new Set((await db.selectFrom('classes').select('id').execute()).map(({ id }) => id));
+  const stored = await selectInChunks(ids, (chunk) =>
+    db.selectFrom('children').select(['id', 'nickname']).where('id', 'in', chunk).execute(),
+  );
+  const storedNicknames = new Map(stored.map(({ id, nickname }) => [id, nickname]));
+  const spells = groupBy(
+    await selectInChunks(ids, (chunk) =>
+      db.selectFrom('memberships').selectAll().where('childId', 'in', chunk).execute(),
+    ),
+    ({ childId }) => childId,
+  );
+  const nicknames = await chooseNicknames(
+    db,
+    children.map((child) => ({
+      ...child,
+      storedNickname: storedNicknames.get(child.id),
+      classIds: [...child.classIds, ...(spells.get(child.id) ?? []).map(({ classId }) => classId)],
+    })),
+  );
+
+  const saved: Child[] = [];
+  const faults: { position: number; refusal: Refusal }[] = [];
+  children.forEach(({ id, firstName, yearLevel, track, classIds }, position) => {
+    const unknownClass = classIds.find((classId) => !classes.has(classId));
+    const nickname = unknownClass ? notFound(`class "${unknownClass}"`) : (nicknames[position] ?? '');
+    if (nickname instanceof Refusal) faults.push({ position, refusal: nickname });
+    else saved.push({ id, firstName, nickname, yearLevel, track });
+  });
+  const [firstFault, ...otherFaults] = faults;
+  if (firstFault) throw new EnrolmentRefusal([firstFault, ...otherFaults]);
+
+  const rows = saved.map((child) => ({ ...child, studentTokenHash: null }));
+  await upsert(db, 'children', rows, { updated: ['firstName', 'nickname', 'yearLevel', 'track'] });
+  await saveMemberships(write, children, spells);
+  return saved;
+}

@@ -1,0 +1,40 @@
+import { hash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SECOND } from '@tracker/core/rules/time';
+import nodemailer from 'nodemailer';
+import type { Config } from '../../platform/config';
+import type { Message } from './messages';
+
+const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND, socketTimeout: 20 * SECOND };
+
+export const outboxDir = (dataDir: string): string => join(dataDir, 'outbox');
+
+/** Part of a file's name, so that one parent's mail is found without reading everyone's. */
+const mailboxTag = (email: string): string => hash('sha256', email, 'hex').slice(0, 16);
+
+/** Plain text, not MIME, whose line wrapping would break a link that a person has to copy. */
+async function writeToOutbox(dataDir: string, to: string, { subject, text }: Message, now: number): Promise<void> {
+  const folder = outboxDir(dataDir);
+  const file = join(folder, `${now}-${mailboxTag(to)}-${randomUUID()}`);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFile(`${file}.part`, `To: ${to}\nSubject: ${subject}\n\n${text}`, { mode: 0o600 });
+  await rename(`${file}.part`, `${file}.txt`);
+}
+
+export async function discardOutboxMail(dataDir: string, parents: readonly { email: string }[]): Promise<void> {
+  const folder = outboxDir(dataDir);
+  if (parents.length === 0 || !existsSync(folder)) return;
+  const tags = new Set(parents.map(({ email }) => mailboxTag(email)));
+  for (const file of await readdir(folder)) {
+    if (tags.has(file.split('-')[1] ?? '')) await rm(join(folder, file), { force: true });
+  }
+}
+
+export async function deliver(config: Config, to: string, message: Message, now: number): Promise<void> {
+  if (!config.smtpUrl) return writeToOutbox(config.dataDir, to, message, now);
+  await nodemailer
+    .createTransport({ url: config.smtpUrl, ...TIMEOUTS })
+    .sendMail({ from: config.mailFrom, to, ...message });
+}

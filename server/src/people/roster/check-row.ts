@@ -1,0 +1,76 @@
+import { id as idRule, type YearLevel } from '@tracker/core/contract/common';
+import { childBody } from '@tracker/core/contract/course';
+import { nicknameKey } from '@tracker/core/rules/nickname';
+import type { ZodType } from 'zod';
+import type { Row } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+import { quoted } from '../../platform/spreadsheets/faults';
+import type { RosterRow } from './read-roster';
+
+export interface CheckedRow {
+  row: number;
+  id: string;
+  firstName: string;
+  nickname: string;
+  yearLevel: YearLevel;
+  inClass: Row<'classes'>;
+}
+
+const YEAR = /^(?:year|yr|y|grade)?[\s.-]*0?(?:(4|four)|(6|six))(?:th|[.,]0+)?$/i;
+const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?e\+\d+$/i;
+
+const oneLine = (cell: string): string => cell.replace(/\s+/g, ' ');
+const causeOf = (heading: string, rule: ZodType, cell: string): string | undefined => {
+  const message = rule.safeParse(cell).error?.issues[0]?.message;
+  return message && `${heading} ${message}`;
+};
+
+function idCause(id: string): string | undefined {
+  if (!/[^.]/.test(id)) return 'Student ID must not be empty';
+  if (ROUNDED_BY_EXCEL.test(id)) return `Student ID was shortened by Excel to ${id}. Upload the workbook, not a CSV`;
+  return causeOf('Student ID', idRule, id);
+}
+
+function firstNameCause(firstName: string): string | undefined {
+  if (firstName.includes('?')) return 'First name has "?" in place of a letter. Save the file as .xlsx or "CSV UTF-8"';
+  return causeOf('First name', childBody.shape.firstName, firstName);
+}
+
+function classFinder(classes: readonly Row<'classes'>[]): (cell: string) => Row<'classes'> | string {
+  const byId = new Map(classes.map((each) => [each.id, each]));
+  const byName = groupBy(classes, ({ name }) => nicknameKey(name));
+  const byLooseId = groupBy(classes, ({ id }) => id.toLowerCase());
+  return (cell) => {
+    if (!cell) return 'Class must not be empty';
+    const exact = byId.get(cell);
+    const [found, ...namesakes] = exact
+      ? [exact]
+      : (byName.get(nicknameKey(cell)) ?? byLooseId.get(cell.toLowerCase()) ?? []);
+    if (!found) return `there is no class ${quoted(cell)}`;
+    if (namesakes.length === 0) return found;
+    const ids = [found, ...namesakes].map(({ id }) => id).join(', ');
+    return `more than one class is named ${quoted(cell)}. Rename one, or give the class's id (${ids})`;
+  };
+}
+
+/** Returns a function that gives a row's child, or everything that is wrong with the row by itself. */
+export function rowChecker(classes: readonly Row<'classes'>[]): (cells: RosterRow) => CheckedRow | string[] {
+  const findClass = classFinder(classes);
+  return (cells) => {
+    // An apostrophe is how Excel is told to keep leading zeros, and some exports leave it in.
+    const id = cells.id.replace(/^'/, '');
+    const firstName = oneLine(cells.firstName);
+    const nickname = oneLine(cells.nickname);
+    const year = YEAR.exec(cells.year);
+    const inClass = findClass(cells.className);
+    const causes = [
+      idCause(id),
+      firstNameCause(firstName),
+      year ? undefined : `Year must be 4 or 6${cells.year && `, not ${quoted(cells.year)}`}`,
+      typeof inClass === 'string' ? inClass : undefined,
+      causeOf('Nickname', childBody.shape.nickname, nickname),
+    ].filter((cause) => cause !== undefined);
+    if (causes.length > 0 || typeof inClass === 'string') return causes;
+    return { row: cells.row, id, firstName, nickname, yearLevel: year?.[1] ? 4 : 6, inClass };
+  };
+}

@@ -1,0 +1,153 @@
+import type { Child } from '@tracker/core/contract/children';
+import { childBody } from '@tracker/core/contract/course';
+import { nicknameKey } from '@tracker/core/rules/nickname';
+import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
+import type { Write } from '../../platform/db/store';
+import type { Db, Row } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+import { FileRefusal, type RowFault } from '../../platform/spreadsheets/faults';
+import { rowChecker, type CheckedRow } from './check-row';
+import type { Roster } from './read-roster';
+
+type Classes = Row<'classes'>[];
+type Enrolled = Child & { classes: Classes };
+
+export interface RosterChange {
+  before: Enrolled | undefined;
+  after: Enrolled;
+  /** False if the nickname was kept or generated. */
+  isNicknameGiven: boolean;
+}
+
+export interface RosterOutcome {
+  /** One for each of the file's rows, in its order. */
+  children: Child[];
+  /** One for each child. */
+  changes: RosterChange[];
+  /** Members of the file's classes whom it does not list. They are left as they are. */
+  unlisted: Enrolled[];
+}
+
+async function loadEnrolled(db: Db, classes: Classes): Promise<Map<string, Enrolled>> {
+  const classById = new Map(classes.map((each) => [each.id, each]));
+  const children = await db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
+    .execute();
+  const enrolled = new Map<string, Enrolled>(children.map((child) => [child.id, { ...child, classes: [] }]));
+  const spells = await db
+    .selectFrom('memberships')
+    .select(['childId', 'classId'])
+    .where('leftAt', 'is', null)
+    .execute();
+  for (const { childId, classId } of spells) {
+    const inClass = classById.get(classId);
+    if (inClass) enrolled.get(childId)?.classes.push(inClass);
+  }
+  return enrolled;
+}
+
+/** A second row for a child may only add a class. */
+function clashWith(earlier: readonly CheckedRow[], row: CheckedRow): string | undefined {
+  for (const other of earlier) {
+    const also = `Student ID ${row.id} is also in row ${other.row}`;
+    if (other.firstName !== row.firstName || other.yearLevel !== row.yearLevel) {
+      return `${also}, with another first name or year`;
+    }
+    if (other.nickname && row.nickname && other.nickname !== row.nickname) return `${also}, with another nickname`;
+    if (other.inClass === row.inClass) return `${also}, with the same class`;
+  }
+  return undefined;
+}
+
+/** Excel drops an id's leading zeros when it opens a CSV file, which would enrol every child a second time. */
+function lookalikeKey({ id, firstName }: Pick<Child, 'id' | 'firstName'>): string {
+  return `${id.toLowerCase().replace(/^0+|\.0$/g, '')} ${nicknameKey(firstName)}`;
+}
+
+function soundRows(roster: Roster, classes: Classes, faults: RowFault[]): CheckedRow[] {
+  const check = rowChecker(classes);
+  const seen = new Map<string, CheckedRow[]>();
+  return roster.rows.flatMap((cells) => {
+    const checked = check(cells);
+    if (Array.isArray(checked)) {
+      faults.push(...checked.map((cause) => ({ row: cells.row, cause })));
+      return [];
+    }
+    const earlier = seen.get(checked.id) ?? [];
+    const cause = clashWith(earlier, checked);
+    if (cause) faults.push({ row: cells.row, cause });
+    else seen.set(checked.id, [...earlier, checked]);
+    return cause ? [] : [checked];
+  });
+}
+
+/** A row moves a child within its class's course. Their classes in other courses stay. */
+function enrolmentOf(
+  first: CheckedRow,
+  rows: CheckedRow[],
+  before: Enrolled | undefined,
+): Enrolment & { classes: Classes } {
+  const listed = rows.map(({ inClass }) => inClass);
+  const kept = (before?.classes ?? []).filter(({ courseId }) => listed.every((each) => each.courseId !== courseId));
+  const classes = [...listed, ...kept];
+  const { id, firstName, yearLevel } = first;
+  return {
+    id,
+    firstName,
+    nickname: rows.find(({ nickname }) => nickname)?.nickname,
+    yearLevel,
+    track: trackOf(yearLevel, before),
+    classIds: classes.map((each) => each.id),
+    classes,
+  };
+}
+
+/** Creates and updates children by student ID. One faulty row refuses the whole roster. */
+export async function importRoster(write: Write, roster: Roster): Promise<RosterOutcome> {
+  const classes = await write.db.selectFrom('classes').selectAll().execute();
+  const enrolled = await loadEnrolled(write.db, classes);
+  const faults = [...roster.faults];
+  const rows = soundRows(roster, classes, faults);
+  const rowsByChild = groupBy(rows, ({ id }) => id);
+  const absent = [...enrolled.values()].filter(({ id }) => !rowsByChild.has(id));
+  const lookalikes = new Map(absent.map((child) => [lookalikeKey(child), child.id]));
+
+  const enrolments = rows.flatMap((first) => {
+    const own = rowsByChild.get(first.id) ?? [];
+    if (own[0] !== first) return [];
+    const { row, id } = first;
+    const twin = lookalikes.size > 0 && !enrolled.has(id) && lookalikes.get(lookalikeKey(first));
+    if (twin)
+      faults.push({
+        row,
+        cause: `Student ID ${id} looks like ${twin}, who has the same first name. Type it as ${twin}`,
+      });
+    const enrolment = enrolmentOf(first, own, enrolled.get(id));
+    const tooMany = enrolment.classIds.length > 1 && childBody.shape.classIds.safeParse(enrolment.classIds).error;
+    if (tooMany) faults.push({ row, cause: `a child's rows ${tooMany.issues[0]?.message}` });
+    return [{ ...enrolment, row }];
+  });
+
+  // Saved even when rows are faulty, so that the nicknames' faults are told at the same time. The refusal undoes it.
+  const saved = await saveChildren(write, enrolments).catch((error: unknown) => {
+    if (!(error instanceof EnrolmentRefusal)) throw error;
+    for (const { position, refusal } of error.faults) {
+      faults.push({ row: enrolments[position]?.row ?? 0, cause: refusal.message.replace(/^nickname/, 'Nickname') });
+    }
+    return [];
+  });
+  if (faults.length > 0) throw new FileRefusal(faults);
+
+  const savedById = new Map(saved.map((child) => [child.id, child]));
+  const listedClasses = new Set(rows.map(({ inClass }) => inClass));
+  return {
+    children: rows.flatMap(({ id }) => savedById.get(id) ?? []),
+    changes: saved.map((child, position) => ({
+      before: enrolled.get(child.id),
+      after: { ...child, classes: enrolments[position]?.classes ?? [] },
+      isNicknameGiven: Boolean(enrolments[position]?.nickname),
+    })),
+    unlisted: absent.filter((child) => child.classes.some((each) => listedClasses.has(each))),
+  };
+}

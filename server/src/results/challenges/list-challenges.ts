@@ -1,0 +1,67 @@
+import type { Challenge, ChallengesReply, PastChallenge } from '@tracker/core/contract/challenges';
+import { challengeWeek } from '@tracker/core/rules/assignment-window';
+import { challengeStatusAt } from '@tracker/core/rules/challenge';
+import { mondayOf } from '@tracker/core/rules/days';
+import { resultOf } from '@tracker/core/rules/marking';
+import { hasClosed, hasOpened } from '@tracker/core/rules/opening-hours';
+import { sydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
+import { iso, SECOND } from '@tracker/core/rules/time';
+import { wallClock } from '@tracker/core/rules/wall-clock';
+import type { Db } from '../../platform/db/tables';
+import { listTasks, type Task } from '../homework/list-tasks';
+
+const closingOf = (task: Task): number => task.closesAt ?? challengeWeek(task.dueDate).closesAt;
+
+function outcomeOf(task: Task, now: number): PastChallenge {
+  const { assignmentId, title, subject, dueDate, maxScore, passPercent, attempt } = task;
+  const submittedAt = attempt?.submittedAt ?? null;
+  const { dueFrom } = challengeWeek(dueDate);
+  return {
+    assignmentId,
+    title,
+    subject,
+    status: challengeStatusAt({ isSubmitted: submittedAt !== null, dueFrom, closesAt: closingOf(task) }, now),
+    weekOf: mondayOf(dueDate),
+    late: submittedAt !== null && hasClosed(task, submittedAt),
+    attemptId: attempt?.id ?? null,
+    ...resultOf({ score: attempt?.score ?? null, maxScore, passPercent }),
+  };
+}
+
+function timingOf(task: Task): Omit<Challenge, keyof PastChallenge> {
+  const { dueFrom, remindAt } = challengeWeek(task.dueDate);
+  const closesAt = closingOf(task);
+  return {
+    questionCount: task.questionCount,
+    allowedSeconds: task.allowedSeconds,
+    dueFrom: iso(dueFrom),
+    remindAt: iso(remindAt),
+    closesAt: iso(closesAt),
+    closesInSydney: wallClock(sydneyOffsets([closesAt]), closesAt),
+  };
+}
+
+const nextToDoFirst = (a: Challenge, b: Challenge): number =>
+  Number(a.status === 'done') - Number(b.status === 'done') || a.closesAt.localeCompare(b.closesAt);
+
+/** A child's challenges that have opened. The caller has checked access to the child. */
+export async function listChallenges(
+  db: Db,
+  childId: string,
+  now: number,
+  { withPast = true } = {},
+): Promise<ChallengesReply> {
+  const thisWeek = mondayOf(sydneyDay(now));
+  const current: Challenge[] = [];
+  const past: PastChallenge[] = [];
+  const recent = withPast ? undefined : { day: thisWeek, instant: now - SECOND };
+  for (const task of await listTasks(db, childId, now, { kind: 'challenge', current: recent })) {
+    if (!hasOpened(task, now)) continue;
+    const outcome = outcomeOf(task, now);
+    // A course may set its own closing time, before or after the week's end.
+    const isCurrent = outcome.status === 'done' ? outcome.weekOf >= thisWeek : outcome.status !== 'missed';
+    if (isCurrent) current.push({ ...outcome, ...timingOf(task) });
+    else past.push(outcome);
+  }
+  return { serverNow: iso(now), current: current.sort(nextToDoFirst), past: past.reverse() };
+}

@@ -1,0 +1,19 @@
+import { challengesReply } from '@tracker/core/contract/challenges';
+import { idParams } from '@tracker/core/contract/common';
+import type { Routes } from '../../platform/http/routes';
+import { listChallenges } from './list-challenges';
+
+export const challengeRoutes: Routes = (app, { store, access, clock }) => {
+  app.get(
+    '/children/:id/challenges',
+    {
+      config: { caller: 'parent' },
+      schema: {
+        summary: "A child's weekly challenges, this week's and past",
+        params: idParams,
+        response: { 200: challengesReply },
+      },
+    },
+    async ({ parentId, params }) => listChallenges(store.db, (await access.child(parentId, params.id)).id, clock()),
+  );
+};

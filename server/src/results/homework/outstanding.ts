@@ -1,0 +1,42 @@
+import type { Child, ChildrenReply } from '@tracker/core/contract/children';
+import { addDays } from '@tracker/core/rules/days';
+import { isOutstanding, lastLapsedDay } from '@tracker/core/rules/homework';
+import { sydneyDay } from '@tracker/core/rules/sydney';
+import type { TermDays } from '@tracker/core/rules/terms';
+import { listTerms } from '../../catalogue/college/queries';
+import type { Db } from '../../platform/db/tables';
+import { listTasks } from './list-tasks';
+import { factsOf } from './task-facts';
+
+/** No outstanding work is due before this day, so older terms need not be read. Undefined when any day may hold some. */
+export async function outstandingFrom(
+  db: Db,
+  childId: string,
+  terms: readonly TermDays[],
+  now: number,
+): Promise<string | undefined> {
+  const lapsed = lastLapsedDay(terms, sydneyDay(now));
+  if (lapsed === undefined) return undefined;
+  const oldestBeingSat = await db
+    .selectFrom('attempts')
+    .innerJoin('assignments', 'assignments.id', 'attempts.assignmentId')
+    .select('dueDate')
+    .where('childId', '=', childId)
+    .where('submittedAt', 'is', null)
+    .where('state', '=', 'in_progress')
+    .where('dueDate', '<=', lapsed)
+    .orderBy('dueDate')
+    .executeTakeFirst();
+  return oldestBeingSat?.dueDate ?? addDays(lapsed, 1);
+}
+
+export async function withOutstanding(db: Db, children: Child[], now: number): Promise<ChildrenReply['children']> {
+  const terms = await listTerms(db);
+  return Promise.all(
+    children.map(async (child) => {
+      const dueFrom = await outstandingFrom(db, child.id, terms, now);
+      const tasks = await listTasks(db, child.id, now, { dueFrom, unfinished: true });
+      return { ...child, outstanding: tasks.filter((task) => isOutstanding(factsOf(task, terms), now)).length };
+    }),
+  );
+}

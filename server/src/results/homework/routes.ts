@@ -1,0 +1,24 @@
+import { idParams } from '@tracker/core/contract/common';
+import { homeworkQuery, homeworkReply } from '@tracker/core/contract/homework';
+import type { Routes } from '../../platform/http/routes';
+import { readHomework } from './read-homework';
+
+export const homeworkRoutes: Routes = (app, { store, access, clock }) => {
+  app.get(
+    '/children/:id/homework',
+    {
+      config: { caller: 'parent' },
+      schema: {
+        summary:
+          "A child's homework by Sydney due day: this term's and what is to come, or with `before`, earlier work",
+        params: idParams,
+        querystring: homeworkQuery,
+        response: { 200: homeworkReply },
+      },
+    },
+    async ({ parentId, params, query }) => {
+      const child = await access.child(parentId, params.id);
+      return readHomework(store.db, child.id, clock(), query.before);
+    },
+  );
+};

@@ -1,0 +1,25 @@
+import { idParams } from '@tracker/core/contract/common';
+import { leaderboardQuery, leaderboardReply } from '@tracker/core/contract/leaderboard';
+import type { Routes } from '../../platform/http/routes';
+import { readLeaderboard } from './read-leaderboard';
+import { createTotals } from './totals';
+
+export const leaderboardRoutes: Routes = (app, { store, access, clock }) => {
+  const totals = createTotals(store.db);
+  app.get(
+    '/children/:id/leaderboard',
+    {
+      config: { caller: 'parent' },
+      schema: {
+        summary: "A class's board for a term, by nickname, with the child's own standing and marks",
+        params: idParams,
+        querystring: leaderboardQuery,
+        response: { 200: leaderboardReply },
+      },
+    },
+    async ({ parentId, params, query }) => {
+      const child = await access.child(parentId, params.id);
+      return readLeaderboard({ db: store.db, totals, now: clock() }, child.id, query);
+    },
+  );
+};

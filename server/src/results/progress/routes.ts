@@ -1,0 +1,21 @@
+import { idParams } from '@tracker/core/contract/common';
+import { progressQuery, progressReply } from '@tracker/core/contract/progress';
+import type { Routes } from '../../platform/http/routes';
+import { readProgress } from './read-progress';
+
+export const progressRoutes: Routes = (app, { store, access, clock }) => {
+  app.get(
+    '/children/:id/progress',
+    {
+      config: { caller: 'parent' },
+      schema: {
+        summary: "A child's submitted attempts, with their average, pass rate and trend",
+        params: idParams,
+        querystring: progressQuery,
+        response: { 200: progressReply },
+      },
+    },
+    async ({ parentId, params, query }) =>
+      readProgress(store.db, (await access.child(parentId, params.id)).id, query, clock()),
+  );
+};

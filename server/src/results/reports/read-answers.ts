@@ -1,0 +1,43 @@
+import type { ReportQuestion } from '@tracker/core/contract/report';
+import { fromHundredths, scoreQuestion } from '@tracker/core/rules/marking';
+import { activityOf, readDrafts } from '../../sitting/attempts/queries';
+import type { Db } from '../../platform/db/tables';
+import type { LinkedAttempt } from '../../people/access';
+import type { QuestionKeyRow } from '../../catalogue/papers/queries';
+import { renderBlock } from '../../platform/rich-text/markdown';
+import { toParagraphs } from '../../platform/rich-text/paragraphs';
+
+/** Reads an attempt's work, and returns what tells how any one of its questions went. */
+export async function readAnswers(
+  db: Db,
+  attempt: LinkedAttempt,
+): Promise<(question: QuestionKeyRow) => ReportQuestion> {
+  const activity = activityOf(attempt);
+  const [drafts, writingMarks] = await Promise.all([
+    readDrafts(db, attempt.id, activity),
+    db.selectFrom('writingMarks').selectAll().where('attemptId', '=', attempt.id).execute(),
+  ]);
+
+  return (question) => {
+    const slot = question.index - 1;
+    const isWriting = question.correctKey === null;
+    const chosenKey = activity.picks[slot] ?? null;
+    const mark = isWriting ? writingMarks.find(({ questionIndex }) => questionIndex === question.index) : undefined;
+    // An abandoned paper can be reopened, so its report must not say which answers are right.
+    const score = attempt.submittedAt === null ? null : scoreQuestion(question, chosenKey, mark?.score);
+    return {
+      id: question.id,
+      index: question.index,
+      isWriting,
+      chosenKey,
+      writtenText: drafts.get(question.index) ?? null,
+      correct: isWriting || score === null ? null : score > 0,
+      score: score === null ? null : fromHundredths(score),
+      marks: fromHundredths(question.marks),
+      secondsSpent: activity.clock.seconds[slot] ?? 0,
+      flagged: activity.flags[slot] === 1,
+      feedbackHtml: mark ? renderBlock(mark.feedbackMd) : null,
+      feedback: mark ? toParagraphs(mark.feedbackMd) : null,
+    };
+  };
+}

@@ -1,0 +1,28 @@
+import type { Report } from '@tracker/core/contract/report';
+import { stateAt } from '@tracker/core/rules/activity';
+import { resultOf } from '@tracker/core/rules/marking';
+import { sydneyDay } from '@tracker/core/rules/sydney';
+import { timesOf } from '@tracker/core/rules/paper-clock';
+import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { activityOf } from '../../sitting/attempts/queries';
+import type { Db } from '../../platform/db/tables';
+import type { LinkedAttempt } from '../../people/access';
+import { conflict } from '../../platform/http/refusal';
+import { listQuestionKeys } from '../../catalogue/papers/queries';
+import { readAnswers } from './read-answers';
+
+export async function readReport(db: Db, attempt: LinkedAttempt, now: number): Promise<Report> {
+  const state = stateAt(attempt, now);
+  if (state === 'in_progress') throw conflict('in_progress', 'This paper is still being sat');
+  const [keys, answerTo] = await Promise.all([listQuestionKeys(db, attempt.paperId), readAnswers(db, attempt)]);
+  const { childId, paperId, title, subject, kind, passPercent, allowedSeconds } = attempt;
+  return {
+    ...{ attemptId: attempt.id, childId, paperId, title, subject, kind, state, passPercent, allowedSeconds },
+    ...resultOf(attempt),
+    startedAt: iso(attempt.startedAt),
+    submittedAt: isoOrNull(attempt.submittedAt),
+    endedOn: sydneyDay(attempt.submittedAt ?? attempt.lastWorkAt),
+    ...timesOf(activityOf(attempt).clock),
+    questions: keys.map(answerTo),
+  };
+}

@@ -1,0 +1,15 @@
+import { idParams } from '@tracker/core/contract/common';
+import { reportReply } from '@tracker/core/contract/report';
+import type { Routes } from '../../platform/http/routes';
+import { readReport } from './read-report';
+
+export const reportRoutes: Routes = (app, { store, access, clock }) => {
+  app.get(
+    '/attempts/:id/report',
+    {
+      config: { caller: 'parent' },
+      schema: { summary: "An ended attempt's marks and times", params: idParams, response: { 200: reportReply } },
+    },
+    async ({ parentId, params }) => readReport(store.db, await access.attempt(parentId, params.id), clock()),
+  );
+};

@@ -1,0 +1,118 @@
+import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
+import { LIMITS } from '@tracker/core/contract/limits';
+import { foldEvents, startActivity } from '@tracker/core/rules/activity';
+import { batched } from '../../platform/db/batched';
+import { chunks } from '../../platform/db/chunks';
+import type { Store, Write } from '../../platform/db/store';
+import type { Db } from '../../platform/db/tables';
+import { conflict, notFound, Refusal, tooLarge } from '../../platform/http/refusal';
+import { checkAgainstPaper, toEventRow, withoutRepeats, type EventRow } from './event-rows';
+import { activityOf, listEvents } from './queries';
+import { saveActivity, type Folded } from './save-activity';
+
+export interface Delivery {
+  attemptId: string;
+  events: EventBody[];
+  /** Set when the events come from a student's own token. */
+  studentId?: string;
+}
+
+/** Resolves once the events are on disk and any marking is done. */
+export type Intake = (delivery: Delivery) => Promise<AttemptReply>;
+
+interface Target extends Folded {
+  choiceKeys: string[];
+  /** Accepted in this batch, and not yet inserted. */
+  accepted: EventRow[];
+}
+
+async function loadTargets(db: Db, deliveries: readonly Delivery[]): Promise<Map<string, Target>> {
+  const rows = await db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .selectAll('attempts')
+    .select(['kind', 'choiceKeys'])
+    .where('attempts.id', 'in', [...new Set(deliveries.map(({ attemptId }) => attemptId))])
+    .execute();
+  return new Map(
+    rows.map(({ kind, choiceKeys, ...attempt }) => [
+      attempt.id,
+      { attempt, paper: { kind }, activity: activityOf(attempt), choiceKeys: choiceKeys.split(','), accepted: [] },
+    ]),
+  );
+}
+
+async function findEarlier(db: Db, target: Target, sent: EventRow[]): Promise<EventRow[]> {
+  const seqs = sent.map(({ seq }) => seq).filter((seq) => seq <= target.activity.lastSeq);
+  if (seqs.length === 0) return [];
+  const query = db.selectFrom('events').selectAll().where('attemptId', '=', target.attempt.id).where('seq', 'in', seqs);
+  return [...(await query.execute()), ...target.accepted];
+}
+
+/** Submitting reveals the key, so from a student no earlier event may be missing then, or arrive afterwards. */
+async function checkStudentOrder(db: Db, target: Target, fresh: EventRow[]): Promise<void> {
+  if (target.activity.submittedAt !== null) throw conflict('attempt_ended', 'This paper has been submitted');
+  const submitSeq = Math.min(...fresh.filter(({ type }) => type === 'submit').map(({ seq }) => seq));
+  if (submitSeq === Infinity) return;
+  const known = [...(await listEvents(db, target.attempt.id)), ...target.accepted, ...fresh];
+  if (known.filter(({ seq }) => seq < submitSeq).length < submitSeq - 1) {
+    throw conflict('events_missing', `Events before the submit (${submitSeq}) have not all arrived`);
+  }
+}
+
+function checkEventLimit({ attempt, activity }: Target, fresh: EventRow[]): void {
+  const endsThePaper = activity.submittedAt === null && fresh.some(({ type }) => type === 'submit');
+  const counted = fresh.length - (endsThePaper ? 1 : 0);
+  if (counted > 0 && attempt.eventCount + counted > LIMITS.eventsPerAttempt) {
+    throw tooLarge(`An attempt may hold at most ${LIMITS.eventsPerAttempt} events, besides its submit`);
+  }
+}
+
+/** Every check comes before the first change to `target`, so a refused delivery leaves no trace in its batch. */
+async function accept({ db, now }: Write, target: Target | undefined, delivery: Delivery): Promise<Target> {
+  const { attemptId, studentId } = delivery;
+  if (!target || (studentId !== undefined && studentId !== target.attempt.childId)) throw notFound('such attempt');
+  const sent = delivery.events.map((event) => toEventRow(attemptId, event, now));
+  const fresh = withoutRepeats(sent, await findEarlier(db, target, sent));
+  if (fresh.length === 0) return target;
+  for (const event of fresh) checkAgainstPaper(event, target.choiceKeys);
+  checkEventLimit(target, fresh);
+  if (studentId !== undefined) await checkStudentOrder(db, target, fresh);
+
+  target.accepted.push(...fresh);
+  target.attempt.eventCount += fresh.length;
+  if (fresh.every(({ seq }) => seq > target.activity.lastSeq)) {
+    foldEvents(target.activity, fresh);
+  } else {
+    const all = [...(await listEvents(db, attemptId)), ...target.accepted];
+    target.activity = foldEvents(startActivity(target.attempt.startedAt, target.choiceKeys.length), all);
+  }
+  return target;
+}
+
+async function recordDeliveries(write: Write, deliveries: readonly Delivery[]): Promise<(AttemptReply | Error)[]> {
+  const targets = await loadTargets(write.db, deliveries);
+  const outcomes: (Target | Refusal)[] = [];
+  for (const delivery of deliveries) {
+    try {
+      outcomes.push(await accept(write, targets.get(delivery.attemptId), delivery));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcomes.push(error);
+    }
+  }
+  const changed = [...targets.values()].filter(({ accepted }) => accepted.length > 0);
+  for (const events of chunks(changed.flatMap(({ accepted }) => accepted))) {
+    await write.db.insertInto('events').values(events).execute();
+  }
+  await saveActivity(write, changed);
+  return outcomes.map((outcome) =>
+    outcome instanceof Refusal
+      ? outcome
+      : { lastSeq: outcome.activity.lastSeq, submitted: outcome.activity.submittedAt !== null },
+  );
+}
+
+/** Deliveries that arrive together share one transaction, and so one sync of the disk. */
+export const createIntake = (store: Store): Intake =>
+  batched((deliveries: readonly Delivery[]) => store.write((write) => recordDeliveries(write, deliveries)));

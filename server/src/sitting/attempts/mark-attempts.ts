@@ -1,0 +1,50 @@
+import { scorePaper } from '@tracker/core/rules/marking';
+import { selectInChunks } from '../../platform/db/chunks';
+import type { Write } from '../../platform/db/store';
+import type { Row } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+import { restampMarks } from '../../results/leaderboard/totals';
+import { raiseNotices } from '../../people/notices/raise-notices';
+import { listQuestionKeys } from '../../catalogue/papers/queries';
+import { activityOf } from './queries';
+import { touchAttempts } from './touch-attempts';
+
+type Submitted = Pick<Row<'attempts'>, 'id' | 'activity'>;
+
+/** Scores submitted attempts of one paper from its present key, and returns the ids that are now fully marked. */
+export async function markAttempts(write: Write, paperId: string, attempts: readonly Submitted[]): Promise<string[]> {
+  const { db } = write;
+  const questions = await listQuestionKeys(db, paperId);
+  const hasWriting = questions.some((question) => question.correctKey === null);
+  const writingMarks = await selectInChunks(hasWriting ? attempts.map(({ id }) => id) : [], (ids) =>
+    db
+      .selectFrom('writingMarks')
+      .select(['attemptId', 'questionIndex', 'score'])
+      .where('attemptId', 'in', ids)
+      .execute(),
+  );
+  const marksByAttempt = groupBy(writingMarks, (mark) => mark.attemptId);
+  const byScore = groupBy(attempts, (attempt) => {
+    const marks = marksByAttempt.get(attempt.id) ?? [];
+    return scorePaper(questions, activityOf(attempt).picks, new Map(marks.map((m) => [m.questionIndex, m.score])));
+  });
+
+  for (const [score, group] of byScore) {
+    const ids = group.map(({ id }) => id);
+    await touchAttempts(write, ids, { score, state: score === null ? 'marking' : 'marked' });
+    await restampMarks(write, ids);
+  }
+  return [...byScore].flatMap(([score, group]) => (score === null ? [] : group.map(({ id }) => id)));
+}
+
+/** Marks one attempt after a change to it. A challenge that this completes is reported to the parents. */
+export async function markAndReport(
+  write: Write,
+  attempt: Submitted & Pick<Row<'attempts'>, 'childId' | 'paperId' | 'score'>,
+  paper: Pick<Row<'papers'>, 'kind'>,
+): Promise<void> {
+  const [marked] = await markAttempts(write, attempt.paperId, [attempt]);
+  if (!marked || attempt.score !== null || paper.kind !== 'challenge') return;
+  const { childId, paperId } = attempt;
+  await raiseNotices(write, 'challenge_report', [{ childId, paperId, attemptId: marked }]);
+}

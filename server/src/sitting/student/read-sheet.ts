@@ -1,0 +1,47 @@
+import type { Pulse, Sheet } from '@tracker/core/contract/student';
+import { stateAt } from '@tracker/core/rules/activity';
+import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { activityOf, readDrafts } from '../attempts/queries';
+import type { Db } from '../../platform/db/tables';
+import { listWaitingReminders } from '../reminders/queries';
+import type { OwnAttempt } from './queries';
+
+function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> {
+  const { clock, lastSeq, lastWorkAt } = activityOf(attempt);
+  const offTheClock = stateAt(attempt, now) === 'abandoned' ? now - lastWorkAt : 0;
+  return { serverNow: iso(now), clockZeroAt: iso(clock.zeroAt + offTheClock), lastSeq };
+}
+
+export async function readPulse(db: Db, attempt: OwnAttempt, now: number): Promise<Pulse> {
+  const waiting =
+    attempt.lastReminderAt === null ? [] : await listWaitingReminders(db, attempt.id, attempt.childId, now);
+  return { ...progressOf(attempt, now), reminders: waiting.map((one) => ({ ...one, sentAt: iso(one.sentAt) })) };
+}
+
+/** The child's own answers so far. Their times let a page tell its own events from another screen's. */
+export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promise<Sheet> {
+  const activity = activityOf(attempt);
+  const events = db.selectFrom('events').where('attemptId', '=', attempt.id).where('seq', '<=', activity.lastSeq);
+  const standingSeqs = events
+    .select(({ fn }) => fn.max('seq').as('seq'))
+    .where('type', '=', 'answer')
+    .groupBy('questionIndex');
+  const standing = await events.select(['questionIndex', 'claimedAt']).where('seq', 'in', standingSeqs).execute();
+  const answeredAt = new Map(standing.map(({ questionIndex, claimedAt }) => [questionIndex, claimedAt]));
+  const last = await events.select('claimedAt').where('seq', '=', activity.lastSeq).executeTakeFirst();
+  const drafts = await readDrafts(db, attempt.id, activity);
+
+  return {
+    ...progressOf(attempt, now),
+    paper: attempt,
+    submitted: activity.submittedAt !== null,
+    lastSentAt: isoOrNull(last?.claimedAt ?? null),
+    currentIndex: activity.clock.currentIndex,
+    answers: activity.picks.map((chosenKey, slot) => ({
+      chosenKey,
+      writtenText: drafts.get(slot + 1) ?? '',
+      flagged: activity.flags[slot] === 1,
+      answeredAt: isoOrNull(answeredAt.get(slot + 1) ?? null),
+    })),
+  };
+}

@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
@@ -7,6 +8,9 @@ const WORKSPACES = ['server', 'mobile', 'student', 'demo', 'e2e', 'bench'];
 
 /** Within the app, a layer imports only those after it. */
 const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'constants'];
+
+/** Within the server, an area imports only those after it, and none imports the files that wire them together. */
+const SERVER_AREAS = ['pages', 'results', 'sitting', 'people', 'catalogue', 'platform'];
 
 const otherWorkspaces = {
   group: WORKSPACES.flatMap((name) => [`@tracker/${name}/*`, `**/${name}/src/*`]),
@@ -27,6 +31,27 @@ const forbidInApp = (folder, layers) =>
     regex: `^@/(${layers.join('|')})`,
     message: `Imports run down this list: ${APP_LAYERS.join(', ')}.`,
   });
+
+const serverAreas = {
+  files: [`server/src/{${SERVER_AREAS.join()}}/**`],
+  ignores: TESTS,
+  plugins: { import: imports },
+  settings: { 'import/resolver': { node: { extensions: ['.ts'] } } },
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      {
+        basePath: `${import.meta.dirname}/server/src`,
+        zones: SERVER_AREAS.map((area, position) => ({
+          target: area,
+          from: '.',
+          except: SERVER_AREAS.slice(position),
+          message: `Imports run down this list: ${SERVER_AREAS.join(', ')}.`,
+        })),
+      },
+    ],
+  },
+};
 
 export default defineConfig(
   globalIgnores(['**/dist*/', '**/.expo/', '**/expo-env.d.ts', 'data/', 'demo-data/']),
@@ -59,6 +84,8 @@ export default defineConfig(
     },
   },
   forbid(['core/**', 'student/**', 'demo/**'], otherWorkspaces),
+  forbid(['server/**'], { ...otherWorkspaces, group: [...otherWorkspaces.group, '!@tracker/demo/*'] }),
+  serverAreas,
   ...APP_LAYERS.slice(1).map((layer, above) =>
     forbidInApp(
       layer,

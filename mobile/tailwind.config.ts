@@ -1,7 +1,6 @@
+import { fontFamilies, palettes, radii, typeScale, type Palette } from '@tracker/core/design/tokens';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
-
-import { fontFamilies, palettes, radii, typeScale, type Palette } from '@tracker/core/design/tokens';
 
 function mapValues<In, Out>(table: Record<string, In>, convert: (value: In, name: string) => Out): Record<string, Out> {
   return Object.fromEntries(Object.entries(table).map(([name, value]) => [name, convert(value, name)]));

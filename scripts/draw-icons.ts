@@ -1,6 +1,6 @@
 // Draws the PNGs in mobile/assets: npx tsx scripts/draw-icons.ts <path to Chromium>
-import { chromium } from 'playwright-core';
 import { palettes } from '@tracker/core/design/tokens';
+import { chromium } from 'playwright-core';
 
 const { 'hero-from': from, 'hero-to': to, 'on-fill': white, 'warning-fill': amber } = palettes.light;
 

@@ -1,8 +1,8 @@
 import { DAY } from '@tracker/core/rules/time';
+import { readBuiltPages } from '@tracker/server/pages/web-app/built-pages';
 import { answerEvents, choiceQuestions } from '@tracker/server/testing/college';
 import { uploadImage } from '@tracker/server/testing/images';
 import { DIST_DIR } from '@tracker/server/testing/process';
-import { readBuiltPages } from '@tracker/server/pages/web-app/built-pages';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openApp, openPage, openRunningCollege } from './harness/browser';

@@ -6,18 +6,20 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { ZodType } from 'zod';
 import { FEATURES } from './features';
-import { guardRoutes } from './people/guards';
+import { deskGuard } from './pages/desk/session';
+import type { ParentServices } from './people/access';
+import { tokenGuards } from './people/guards';
+import { guardRoutes } from './platform/http/callers';
 import { refusalOfIssues, sendError } from './platform/http/errors';
 import { publishOpenApi } from './platform/http/openapi';
 import { limitPolls } from './platform/http/poll-limit';
 import { notFound, tooSoon } from './platform/http/refusal';
 import type { App } from './platform/http/routes';
-import type { Services } from './platform/services';
 
 /** Smaller replies fit a few packets, and compressing them costs more than it saves. */
 const COMPRESS_FROM_BYTES = 8_192;
 
-export async function buildApp(services: Services, logger: FastifyServerOptions['logger']): Promise<App> {
+export async function buildApp(services: ParentServices, logger: FastifyServerOptions['logger']): Promise<App> {
   const app = fastify({
     logger,
     return503OnClosing: false,
@@ -47,7 +49,7 @@ export async function buildApp(services: Services, logger: FastifyServerOptions[
     done();
   });
 
-  guardRoutes(app, services);
+  guardRoutes(app, { ...tokenGuards(services), desk: deskGuard(services) });
   limitPolls(app, services.config.maxPolls);
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {

@@ -1,28 +1,33 @@
-import { accountRoutes } from './people/accounts/routes';
-import { attemptRoutes } from './sitting/attempts/routes';
-import { challengeRoutes } from './results/challenges/routes';
-import { childRoutes } from './people/children/routes';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import { collegeRoutes } from './catalogue/college/routes';
-import { deskRoutes } from './pages/desk/routes';
-import { homeworkRoutes } from './results/homework/routes';
-import type { Routes } from './platform/http/routes';
 import { imageRoutes } from './catalogue/images/routes';
-import { leaderboardRoutes } from './results/leaderboard/routes';
-import { liveRoutes } from './sitting/live/routes';
+import { deskRoutes } from './pages/desk/routes';
+import { siteRoutes } from './pages/site/routes';
+import { webAppRoutes } from './pages/web-app/routes';
+import type { ParentRoutes } from './people/access';
+import { deleteExpiredRows } from './people/accounts/expired-rows';
+import { accountRoutes } from './people/accounts/routes';
+import { childRoutes } from './people/children/routes';
+import { sendDueMail } from './people/mail/send-due-mail';
 import { noticeRoutes } from './people/notices/routes';
-import { paperRoutes } from './sitting/attempts/paper-routes';
-import { progressRoutes } from './results/progress/routes';
-import { questionRoutes } from './results/questions/routes';
-import { reminderRoutes } from './sitting/reminders/routes';
-import { reportRoutes } from './results/reports/routes';
 import { rosterRoutes } from './people/roster/routes';
 import { settingsRoutes } from './people/settings/routes';
-import { siteRoutes } from './pages/site/routes';
-import { studentRoutes } from './sitting/student/routes';
+import type { Job } from './platform/jobs';
+import { remindOfChallenges } from './results/challenges/remind-of-challenges';
+import { challengeRoutes } from './results/challenges/routes';
+import { homeworkRoutes } from './results/homework/routes';
+import { leaderboardRoutes } from './results/leaderboard/routes';
+import { progressRoutes } from './results/progress/routes';
+import { questionRoutes } from './results/questions/routes';
+import { reportRoutes } from './results/reports/routes';
 import { todayRoutes } from './results/today/routes';
-import { webAppRoutes } from './pages/web-app/routes';
+import { sweepQuietAttempts } from './sitting/attempts/quiet-attempts';
+import { attemptRoutes } from './sitting/attempts/routes';
+import { liveRoutes } from './sitting/live/routes';
+import { reminderRoutes } from './sitting/reminders/routes';
+import { studentRoutes } from './sitting/student/routes';
 
-export const FEATURES: Routes[] = [
+export const FEATURES: ParentRoutes[] = [
   accountRoutes,
   attemptRoutes,
   challengeRoutes,
@@ -34,7 +39,6 @@ export const FEATURES: Routes[] = [
   leaderboardRoutes,
   liveRoutes,
   noticeRoutes,
-  paperRoutes,
   progressRoutes,
   questionRoutes,
   reminderRoutes,
@@ -46,3 +50,11 @@ export const FEATURES: Routes[] = [
   todayRoutes,
   webAppRoutes,
 ];
+
+/** Each is safe to repeat, to miss, and to run on several servers at once. */
+export const JOBS = {
+  quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
+  challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
+  mail: { run: sendDueMail, pause: SECOND / 4 },
+  expiredRows: { run: deleteExpiredRows, pause: 10 * MINUTE },
+} satisfies Record<string, Job>;

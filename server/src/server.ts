@@ -1,18 +1,26 @@
 import type { FastifyServerOptions } from 'fastify';
 import { buildApp } from './app';
-import { StartupError } from './platform/config';
+import { JOBS } from './features';
+import { createAccess, type ParentServices } from './people/access';
+import type { Clock } from './platform/clock';
+import { StartupError, type Config } from './platform/config';
+import { openStore } from './platform/db/store';
 import type { App } from './platform/http/routes';
 import { startJobs } from './platform/jobs';
-import type { Services } from './platform/services';
 
 /** Node's default of 511 drops connections when a cohort's parents all arrive at once. */
 const BACKLOG = 8_192;
 
+export async function openServices(config: Config, clock: Clock, distDir: string): Promise<ParentServices> {
+  const store = await openStore(config, clock);
+  return { config, clock, store, access: createAccess(store.db), distDir };
+}
+
 /** Listens and runs the jobs. `app.close()` drains requests, then stops the jobs and closes the database. */
-export async function startServer(services: Services, logger: FastifyServerOptions['logger']): Promise<App> {
+export async function startServer(services: ParentServices, logger: FastifyServerOptions['logger']): Promise<App> {
   const { config, store } = services;
   const app = await buildApp(services, logger);
-  const stopJobs = startJobs(services, app.log);
+  const stopJobs = startJobs(JOBS, services, app.log);
   // Node closes only the connections that are idle when closing begins, not those that finish afterwards.
   let closingIdle: NodeJS.Timeout | undefined;
   app.addHook('preClose', async () => {

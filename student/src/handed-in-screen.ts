@@ -1,7 +1,7 @@
+import { counted } from '@tracker/core/rules/counted';
 import { button, element, showMessage } from './dom';
 import { signOut } from './link';
 import type { Sitting } from './saving/sitting';
-import { counted } from './words';
 
 function wordsFor({ sheet, saveState, answersRefused }: Sitting): [title: string, text: string] {
   if (sheet.submitted) {

@@ -2,8 +2,6 @@ import { daysBetween } from '@tracker/core/rules/days';
 
 export const FOLLOWED = 'A parent can follow along while you work.';
 
-export const counted = (count: number, noun: string): string => `${count}\u00a0${noun}${count === 1 ? '' : 's'}`;
-
 /** "question 4", or "questions 2, 3 and 7 to 12". */
 export function questionList(ascending: number[]): string {
   const runs: number[][] = [];

@@ -1,9 +1,12 @@
 import type { WorkItem, WorkReply } from '@tracker/core/contract/student';
+import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { Refused, type Api } from './api';
 import { button, element, setText, showScreen } from './dom';
 import { isRemembered, setRemembered, signOut } from './link';
-import { counted, dueText, FOLLOWED } from './words';
+import { dueText, FOLLOWED } from './words';
+
+const unbroken = (text: string): string => text.replace(' ', '\u00a0');
 
 function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
   const { paper, dueDate, attemptId, assignmentId, done } = item;
@@ -27,7 +30,11 @@ function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
     paper.kind === 'challenge' && badge('Weekly challenge', 'other'),
     item.type === 'revision' && badge('Revision', 'other'),
   );
-  const facts = element('p', { className: 'hint' }, [SUBJECT_NAMES[paper.subject], ...length].join(' · '));
+  const facts = element(
+    'p',
+    { className: 'hint' },
+    [SUBJECT_NAMES[paper.subject], ...length.map(unbroken)].join(' · '),
+  );
   const about = element('div', {}, element('h3', {}, paper.title), facts, badges, fault);
   return element('li', { className: 'card' }, about, action);
 }

@@ -1,3 +1,4 @@
+import { describe, expect, it } from 'vitest';
 import { palettes, tones } from './tokens';
 
 function channels(color) {

@@ -1,6 +1,7 @@
 import type { AttemptState } from '../contract/common';
 import type { HomeworkStatus } from '../contract/homework';
 import { isFinished } from './activity';
+import type { Spell } from './board-membership';
 import { hasClosed, hasOpened, type AssignmentWindow } from './opening-hours';
 import type { TermDays } from './terms';
 
@@ -49,13 +50,11 @@ export function attemptThatCounts<Attempt extends TaskAttempt>(attempts: readonl
   );
 }
 
-export interface Spell {
-  joinedAt: number;
-  leftAt: number | null;
-}
-
 /** Whether a class's work was asked of a child during this spell in it: not if it was set and past due beforehand. */
-export function wasSetDuring({ joinedAt, leftAt }: Spell, work: { createdAt: number; dueAt: number }): boolean {
+export function wasSetDuring(
+  { joinedAt, leftAt }: Omit<Spell, 'classId'>,
+  work: { createdAt: number; dueAt: number },
+): boolean {
   if (work.createdAt < joinedAt && work.dueAt <= joinedAt) return false;
   return leftAt === null || (work.createdAt <= leftAt && work.dueAt <= leftAt);
 }

@@ -2,7 +2,7 @@ import type { AttemptState } from '../contract/common';
 import type { Live, LivePaper, LiveQuestion } from '../contract/live';
 import type { Activity } from './activity';
 import { paceOf, type Progress } from './pace';
-import { clockAt, stretchesOf, turnsOf, type PaperClock } from './paper-clock';
+import { clockAt, stretchesOf, timesOf, turnsOf, type PaperClock } from './paper-clock';
 import { iso } from './time';
 
 type TimeFigures = Pick<
@@ -12,10 +12,11 @@ type TimeFigures = Pick<
 export type LiveFigures = Omit<Live, 'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt'>;
 
 function timeFigures(clock: PaperClock, paper: LivePaper, progress: Progress): TimeFigures {
-  const { elapsedSeconds, idleSeconds } = clock;
+  const { elapsedSeconds } = clock;
   const stretches = stretchesOf(clock);
   const { pace, expectedSeconds } = paceOf(paper, progress, elapsedSeconds);
-  return { elapsedSeconds, activeSeconds: elapsedSeconds - idleSeconds, idleSeconds, stretches, pace, expectedSeconds };
+  const { activeSeconds, idleSeconds } = timesOf(clock);
+  return { elapsedSeconds, activeSeconds, idleSeconds, stretches, pace, expectedSeconds };
 }
 
 function describeQuestion(activity: Activity, seconds: number, slot: number): LiveQuestion {

@@ -1,18 +1,24 @@
-import { SECOND } from '@tracker/core/rules/time';
+import { SECOND } from './time';
 
 /** A reading this far behind means that a clock was changed; anything less, that the reply was slow. */
 const SLOW_REPLY = 2 * SECOND;
 
-/** The server's time, however this computer's clock is set. */
+/** The server's time, however this device's clock is set. */
 export class ServerClock {
-  private offset = -Infinity;
+  /** How far the server is ahead. A remembered value may be set here, and stands until the first reading. */
+  offset = 0;
+  isMeasured = false;
 
   now(): number {
     return Date.now() + this.offset;
   }
 
-  note(serverNow: string): void {
-    const ahead = Date.parse(serverNow) - this.now();
-    if (ahead > 0 || ahead < -SLOW_REPLY) this.offset = Date.parse(serverNow) - Date.now();
+  /** Replies are late, never early, so the furthest-ahead reading is the best. Returns whether this one was taken. */
+  note(serverNow: number): boolean {
+    const ahead = serverNow - this.now();
+    if (this.isMeasured && ahead <= 0 && ahead > -SLOW_REPLY) return false;
+    this.isMeasured = true;
+    this.offset += ahead;
+    return true;
   }
 }

@@ -39,7 +39,6 @@ export const icons = {
   lock: ['lock', 'lock'],
   mail: ['envelope', 'mail'],
   maths: ['x.squareroot', 'calculate'],
-  medal: ['medal', 'military_tech'],
   minus: ['minus', 'remove'],
   newWork: ['sparkles', 'auto_awesome'],
   offline: ['wifi.slash', 'wifi_off'],

@@ -1,8 +1,8 @@
 import type { Subject } from '@tracker/core/contract/common';
+import type { Tone } from '@tracker/core/design/tokens';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 
 import type { IconName } from './icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 interface SubjectLook {
   label: string;

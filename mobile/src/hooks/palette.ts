@@ -1,7 +1,6 @@
+import { palettes, type Palette } from '@tracker/core/design/tokens';
 import { Appearance } from 'react-native';
 import { create } from 'zustand';
-
-import { palettes, type Palette } from '@tracker/core/design/tokens';
 
 const paletteOf = (scheme: unknown): Palette => (scheme === 'dark' ? palettes.dark : palettes.light);
 

@@ -1,27 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ServerClock } from '@tracker/core/rules/server-clock';
 
 const KEY = 'tracker.clockOffset';
-/** A reading this far behind is taken for a changed phone clock; anything less, for a slow reply. */
-const SLOW_REPLY_MS = 2000;
 
-let offset = 0;
-let measured = false;
+const clock = new ServerClock();
 
-export const toServerTime = (phoneTime: number): number => phoneTime + offset;
+export const toServerTime = (phoneTime: number): number => phoneTime + clock.offset;
 
 /** The server's time in milliseconds, however the phone's clock is set. */
-export const serverNow = (): number => toServerTime(Date.now());
+export const serverNow = (): number => clock.now();
 
-/** Replies are always late, never early, so the furthest-ahead reading is the best, and clocks never jitter back. */
 export function noteServerTime(instant: number): void {
-  const reading = instant - Date.now();
-  if (measured && reading <= offset && reading > offset - SLOW_REPLY_MS) return;
-  measured = true;
-  offset = reading;
-  AsyncStorage.setItem(KEY, String(offset)).catch(() => undefined);
+  if (clock.note(instant)) AsyncStorage.setItem(KEY, String(clock.offset)).catch(() => undefined);
 }
 
 export async function restoreServerClock(): Promise<void> {
   const stored = Number(await AsyncStorage.getItem(KEY)) || 0;
-  if (!measured) offset = stored;
+  if (!clock.isMeasured) clock.offset = stored;
 }

@@ -2,8 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { systemClock } from '../platform/clock';
 import type { Config } from '../platform/config';
 import type { App } from '../platform/http/routes';
-import { startServer } from '../server';
-import { openServices } from '../platform/services';
+import { openServices, startServer } from '../server';
 
 /** Runs the server until the process is told to stop. */
 export async function listen(config: Config): Promise<App> {

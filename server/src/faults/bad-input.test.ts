@@ -1,5 +1,5 @@
-import { LIMITS } from '@tracker/core/contract/limits';
 import { request } from 'node:http';
+import { LIMITS } from '@tracker/core/contract/limits';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { choiceQuestions, openFamily } from '../testing/college';

@@ -2,6 +2,8 @@ import type { Child } from '@tracker/core/contract/children';
 import { batched } from '../platform/db/batched';
 import type { Db, Row } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
+import type { Routes } from '../platform/http/routes';
+import type { Services } from '../platform/services';
 
 export type LinkedAttempt = Omit<
   Row<'attempts'>,
@@ -16,6 +18,13 @@ export interface Access {
   /** The attempt with its paper's facts. */
   attempt(parentId: string, attemptId: string): Promise<LinkedAttempt>;
 }
+
+export interface ParentServices extends Services {
+  access: Access;
+}
+
+/** Routes through which a parent reaches a child's records. */
+export type ParentRoutes = Routes<ParentServices>;
 
 const ATTEMPT_COLUMNS = [
   'attempts.id',

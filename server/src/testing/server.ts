@@ -2,10 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
+import { JOBS } from '../features';
 import { loadConfig } from '../platform/config';
-import { JOBS } from '../platform/jobs';
-import { startServer } from '../server';
-import { openServices } from '../platform/services';
+import { openServices, startServer } from '../server';
 import { createDatabase } from './database';
 import { DIST_DIR, freePort } from './process';
 

@@ -2,8 +2,8 @@ import type { ChoiceKey } from '@tracker/core/contract/common';
 import { LIMITS } from '@tracker/core/contract/limits';
 import type { SheetAnswer, StudentQuestion } from '@tracker/core/contract/student';
 import { countWords } from '@tracker/core/rules/activity';
+import { counted } from '@tracker/core/rules/counted';
 import { button, element, setText } from '../dom';
-import { counted } from '../words';
 
 export interface AnswerField {
   node: HTMLElement;

@@ -1,8 +1,8 @@
 import type { Pulse, Sheet, SheetAnswer } from '@tracker/core/contract/student';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
+import { ServerClock } from '@tracker/core/rules/server-clock';
 import { iso, SECOND } from '@tracker/core/rules/time';
 import { Refused, type Api } from '../api';
-import { ServerClock } from '@tracker/core/rules/server-clock';
 import type { Shelf } from './shelf';
 import { essentials, nextCall, reconcile, roomLeft, withEvents, withoutOlderDrafts } from './unsent';
 import type { Action, Unsent } from './unsent';
@@ -100,7 +100,7 @@ export class Sitting extends EventTarget {
   }
 
   notePulse({ serverNow, clockZeroAt, lastSeq }: Pulse): void {
-    this.clock.note(serverNow);
+    this.clock.note(Date.parse(serverNow));
     this.sheet = { ...this.sheet, clockZeroAt };
     if (!this.sending && lastSeq > this.sheet.lastSeq) void this.refresh();
   }
@@ -144,7 +144,7 @@ export class Sitting extends EventTarget {
 
   private adopt(sheet: Sheet): void {
     this.releaseDraft();
-    this.clock.note(sheet.serverNow);
+    this.clock.note(Date.parse(sheet.serverNow));
     this.sheet = sheet;
     const knownTimes = [sheet.lastSentAt, this.queue.at(-1)?.at].map((at) => (at ? Date.parse(at) : 0));
     this.lastAt = Math.max(this.lastAt, ...knownTimes);

@@ -1,4 +1,5 @@
 import type { Challenge, ChallengeStatus } from '@tracker/core/contract/challenges';
+import { counted } from '@tracker/core/rules/counted';
 import { SECOND } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import { useServerNow } from '@/hooks/clock';
 import { useScreenInView } from '@/hooks/presence';
-import { counted } from '@tracker/core/rules/counted';
 
 import { closingText, statusLooks, statusNow, timeLeftText } from './wording';
 

@@ -1,11 +1,11 @@
 import type { Challenge, ChallengeStatus } from '@tracker/core/contract/challenges';
+import type { Tone } from '@tracker/core/design/tokens';
 import { challengeStatusAt } from '@tracker/core/rules/challenge';
+import { counted } from '@tracker/core/rules/counted';
 import { DAY, HOUR, MINUTE } from '@tracker/core/rules/time';
 import dayjs from 'dayjs';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
-import { counted } from '@tracker/core/rules/counted';
 
 export const statusLooks: Record<ChallengeStatus, { label: string; icon: IconName; tone: Tone }> = {
   open: { label: 'Open', icon: 'challenge', tone: 'info' },

@@ -1,9 +1,9 @@
+import type { ColorName } from '@tracker/core/design/tokens';
 import { loadOf, type AgendaDay, type AgendaTask } from '@tracker/core/rules/homework-agenda';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@tracker/core/design/tokens';
 import { useSittings } from '@/hooks/sittings';
 
 import { loadText, longDate, nearDay, shortDate } from './wording';

@@ -1,10 +1,10 @@
+import { counted } from '@tracker/core/rules/counted';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { EarlierWork } from '@/hooks/homework';
-import { counted } from '@tracker/core/rules/counted';
 
 /** Stands in for a day's rows. With `onClearFilters`, the day has work that the filters hide. */
 export function NothingDue({ onClearFilters }: { onClearFilters?: () => void }): ReactNode {

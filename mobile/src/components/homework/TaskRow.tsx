@@ -1,3 +1,4 @@
+import { shadows } from '@tracker/core/design/tokens';
 import type { AgendaTask } from '@tracker/core/rules/homework-agenda';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { shadows } from '@tracker/core/design/tokens';
 import type { SydneyTime } from '@/hooks/homework';
 import { useSittings } from '@/hooks/sittings';
 

@@ -1,3 +1,4 @@
+import { counted } from '@tracker/core/rules/counted';
 import { isMissed, type AgendaTask } from '@tracker/core/rules/homework-agenda';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
-import { counted } from '@tracker/core/rules/counted';
 
 import { stateLooks, typeLooks } from './looks';
 import { allowedText, longDate, momentText } from './wording';

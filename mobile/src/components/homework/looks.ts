@@ -1,8 +1,8 @@
 import type { AssignmentType } from '@tracker/core/contract/common';
+import type { Tone } from '@tracker/core/design/tokens';
 import type { DayState } from '@tracker/core/rules/homework-agenda';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 interface Look {
   label: string;

@@ -1,10 +1,10 @@
+import { counted } from '@tracker/core/rules/counted';
 import { addDays, daysBetween } from '@tracker/core/rules/days';
 import type { AgendaDay, AgendaTask, Load } from '@tracker/core/rules/homework-agenda';
 import type { WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
 import type { SydneyTime } from '@/hooks/homework';
-import { counted } from '@tracker/core/rules/counted';
 
 export const NO_HOMEWORK = 'No homework set.';
 

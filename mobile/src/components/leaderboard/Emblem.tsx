@@ -1,7 +1,6 @@
+import type { Tone } from '@tracker/core/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-import type { Tone } from '@tracker/core/design/tokens';
 
 const COLOURS = ['accent', 'success', 'info', 'warning', 'danger'] as const satisfies Tone[];
 /** How round a petal is at its tip, on either side, and at the centre of the flower. */

@@ -1,3 +1,4 @@
+import { counted } from '@tracker/core/rules/counted';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { counted } from '@tracker/core/rules/counted';
 
 import { Emblem } from './Emblem';
 import { RankMark } from './RankMark';

@@ -1,5 +1,6 @@
 import type { Child } from '@tracker/core/contract/children';
 import type { BoardTerm, Leaderboard, Standing } from '@tracker/core/contract/leaderboard';
+import { counted } from '@tracker/core/rules/counted';
 import { termWeekStarts } from '@tracker/core/rules/terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@tracker/core/rules/counted';
 
 import { Emblem } from './Emblem';
 import { RankChart } from './RankChart';

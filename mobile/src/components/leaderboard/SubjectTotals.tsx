@@ -1,4 +1,5 @@
 import type { Breakdown } from '@tracker/core/contract/leaderboard';
+import { counted } from '@tracker/core/rules/counted';
 import { fromHundredths, toHundredths } from '@tracker/core/rules/marking';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
-import { counted } from '@tracker/core/rules/counted';
 
 import { figure } from './wording';
 

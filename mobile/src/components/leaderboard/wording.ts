@@ -1,7 +1,6 @@
 import type { BoardRow, BoardTerm, Leaderboard, Standing } from '@tracker/core/contract/leaderboard';
-import dayjs from 'dayjs';
-
 import { counted } from '@tracker/core/rules/counted';
+import dayjs from 'dayjs';
 
 export const figure = (value: number): string => value.toLocaleString('en-AU');
 export const dayAndMonth = (day: string): string => dayjs(day).format('D MMM');

@@ -1,4 +1,5 @@
 import type { Live } from '@tracker/core/contract/live';
+import { counted } from '@tracker/core/rules/counted';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View, type DimensionValue, type ViewProps } from 'react-native';
@@ -7,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@tracker/core/rules/counted';
 
 export function ActivityBar({ live }: { live: Live }): ReactNode {
   const { activeSeconds, idleSeconds, elapsedSeconds, stretches, reminders, paper } = live;

@@ -1,4 +1,5 @@
 import type { LivePaper, LiveQuestion } from '@tracker/core/contract/live';
+import { radii } from '@tracker/core/design/tokens';
 import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
 import { memo, type ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { radii } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 import { cellLooks } from './cellLooks';

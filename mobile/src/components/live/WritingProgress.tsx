@@ -1,4 +1,6 @@
 import type { Live } from '@tracker/core/contract/live';
+import type { Tone } from '@tracker/core/design/tokens';
+import { counted } from '@tracker/core/rules/counted';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,10 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 import { serverNow } from '@/services/serverClock';
 import { timeOfDay } from '@/services/timeOfDay';
-import { counted } from '@tracker/core/rules/counted';
 
 import { secondsSinceWork } from './wording';
 

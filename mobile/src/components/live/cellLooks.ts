@@ -1,5 +1,4 @@
 import type { LiveQuestion } from '@tracker/core/contract/live';
-
 import type { ColorName } from '@tracker/core/design/tokens';
 
 interface CellLook {

@@ -1,7 +1,7 @@
 import type { Pace } from '@tracker/core/contract/live';
+import type { Tone } from '@tracker/core/design/tokens';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 export const paceLooks: Record<Pace, { label: string; icon: IconName; tone: Tone }> = {
   ahead: { label: 'Ahead', icon: 'trendUp', tone: 'success' },

@@ -1,9 +1,8 @@
 import type { Live, LivePaper, LiveQuestion } from '@tracker/core/contract/live';
+import { counted } from '@tracker/core/rules/counted';
 import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { clockText, SECOND } from '@tracker/core/rules/time';
-
-import { counted } from '@tracker/core/rules/counted';
 
 /** One writing task has a word count where other papers have a strip. */
 export const isSingleWritingTask = (paper: LivePaper): boolean =>

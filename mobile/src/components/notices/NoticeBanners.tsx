@@ -1,4 +1,5 @@
 import type { NoticeType } from '@tracker/core/contract/notices';
+import { shadows, type Tone } from '@tracker/core/design/tokens';
 import { useEffect, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +9,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import { shadows, type Tone } from '@tracker/core/design/tokens';
 import { useEntrance } from '@/hooks/motion';
 import { dismissNotice, openNotice, useNoticeBanners, useNoticeDelivery } from '@/hooks/notices';
 import { useAppInView } from '@/hooks/presence';

@@ -1,4 +1,5 @@
 import type { ProgressAttempt } from '@tracker/core/contract/progress';
+import { fontFamilies, typeScale } from '@tracker/core/design/tokens';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { Card } from '@/components/ui/Card';
 import { Decoration } from '@/components/ui/Decoration';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
-import { fontFamilies, typeScale } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 const AXIS_WIDTH = 46;

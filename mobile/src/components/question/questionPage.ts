@@ -1,5 +1,4 @@
 import type { Question } from '@tracker/core/contract/question';
-
 import type { Palette } from '@tracker/core/design/tokens';
 
 import { pageStyles } from './pageStyles';

@@ -1,5 +1,6 @@
 import type { Paragraph } from '@tracker/core/contract/report';
 import { countWords } from '@tracker/core/rules/activity';
+import { counted } from '@tracker/core/rules/counted';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { counted } from '@tracker/core/rules/counted';
 
 import type { AnswerProps } from './AnswerRow';
 import { verdictOf } from './verdict';

@@ -1,7 +1,7 @@
 import type { ReportQuestion } from '@tracker/core/contract/report';
+import type { Tone } from '@tracker/core/design/tokens';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 export interface Verdict {
   label: string;

@@ -1,3 +1,4 @@
+import type { Tone } from '@tracker/core/design/tokens';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable, type TappableProps } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 interface SettingRowProps extends Omit<TappableProps, 'children'> {
   icon: IconName;

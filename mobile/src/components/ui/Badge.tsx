@@ -1,9 +1,9 @@
+import type { Tone } from '@tracker/core/design/tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 import { Icon } from './Icon';
 import { Text } from './Text';

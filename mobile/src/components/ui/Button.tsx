@@ -1,9 +1,9 @@
+import type { ColorName } from '@tracker/core/design/tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import type { ColorName } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 import { Icon } from './Icon';
@@ -15,7 +15,6 @@ const looks = {
   tint: { ground: 'bg-accent-tint', color: 'accent' },
   neutral: { ground: 'bg-neutral-tint', color: 'ink' },
   danger: { ground: 'bg-danger-fill', color: 'on-fill' },
-  glass: { ground: 'bg-glass', color: 'on-fill' },
   link: { ground: 'bg-transparent', color: 'accent' },
   disabled: { ground: 'bg-neutral-tint', color: 'muted' },
 } as const satisfies Record<string, { ground: string; color: ColorName }>;

@@ -1,9 +1,9 @@
+import type { ColorName } from '@tracker/core/design/tokens';
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 
 import { icons, type IconName } from '@/constants/icons';
-import type { ColorName } from '@tracker/core/design/tokens';
 import { usePalette } from '@/hooks/palette';
 
 interface IconProps {

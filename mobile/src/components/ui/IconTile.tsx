@@ -1,8 +1,8 @@
+import type { Tone } from '@tracker/core/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import type { Tone } from '@tracker/core/design/tokens';
 
 import { Icon } from './Icon';
 

@@ -1,7 +1,6 @@
+import type { ColorName } from '@tracker/core/design/tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-import type { ColorName } from '@tracker/core/design/tokens';
 
 interface ProgressBarProps {
   label: string;

@@ -1,8 +1,7 @@
+import { typeScale, type ColorName, type FontWeight, type TextVariant } from '@tracker/core/design/tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-
-import { typeScale, type ColorName, type FontWeight, type TextVariant } from '@tracker/core/design/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

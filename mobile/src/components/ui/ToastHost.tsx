@@ -1,8 +1,8 @@
+import { shadows } from '@tracker/core/design/tokens';
 import { useEffect, useId, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { shadows } from '@tracker/core/design/tokens';
 import { useEntrance } from '@/hooks/motion';
 import { useToastStore, type ToastMessage } from '@/hooks/toast';
 

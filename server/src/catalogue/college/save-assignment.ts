@@ -19,7 +19,7 @@ export async function saveAssignment({ db, now }: Write, id: string, body: Assig
     .limit(1)
     .executeTakeFirst();
   if (attemptOfOtherPaper) {
-    throw conflict('assignment_attempted', 'paperId: cannot change once the assignment has an attempt');
+    throw conflict('assignment_attempted', 'cannot change once the assignment has an attempt').about('paperId');
   }
   const window = { opensAt: instantOrNull(body.opensAt), closesAt: instantOrNull(body.closesAt) };
   await upsert(db, 'assignments', [{ id, ...body, ...window, createdAt: now }], {

@@ -6,7 +6,7 @@ import { collegeOf } from '../../testing/college';
 import { COURSE_KEY, startTestServer } from '../../testing/server';
 
 it("leads from the docs' curl commands to a marked report", async () => {
-  const page = readFileSync(new URL('../../../docs/test-platform.md', import.meta.url), 'utf8');
+  const page = readFileSync(new URL('../../../../docs/test-platform.md', import.meta.url), 'utf8');
   const script = [...page.matchAll(/```sh\n(.*?)```/gs)].map(([, commands]) => commands).join('');
   const server = await startTestServer({ at: new Date().toISOString(), running: true });
   const env = { PATH: process.env.PATH, URL: server.url, COURSE_KEY };

@@ -1,7 +1,7 @@
 import type { ChoiceKey } from '@tracker/core/contract/common';
 import type { Db } from '../../platform/db/tables';
-import { loadImages, type QuestionText } from '../images/queries';
 import { renderBlock, renderInline } from '../../platform/rich-text/markdown';
+import { loadImages, type QuestionText } from '../images/queries';
 
 export interface RenderedQuestion {
   stemHtml: string;

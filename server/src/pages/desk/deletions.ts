@@ -1,7 +1,7 @@
+import { listDeletionRequests } from '../../people/settings/queries';
 import { notFound } from '../../platform/http/refusal';
 import type { Routes } from '../../platform/http/routes';
-import { completeDeletion } from '../../people/settings/deletion';
-import { listDeletionRequests } from '../../people/settings/queries';
+import { completeDeletion } from '../../sitting/reminders/complete-deletion';
 import { addConfirmation } from './parts/confirm';
 import { addPage } from './parts/layout';
 import { badge, card, emptyCard, link, pageOf, table } from './parts/pieces';

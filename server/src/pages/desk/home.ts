@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Config } from '../../platform/config';
 import type { Db } from '../../platform/db/tables';
-import type { Routes } from '../../platform/http/routes';
 import { html, type Content } from '../../platform/html/html';
+import type { Routes } from '../../platform/http/routes';
 import { addPage } from './parts/layout';
 import { button, callout, card, tile } from './parts/pieces';
 import { localOnlyCaution } from './slips/slip';

@@ -2,6 +2,9 @@ import { sign, unsign, type CookieSerializeOptions } from '@fastify/cookie';
 import { HOUR, SECOND } from '@tracker/core/rules/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../../platform/config';
+import type { Guard } from '../../platform/http/callers';
+import { unauthorised } from '../../platform/http/refusal';
+import type { Services } from '../../platform/services';
 
 const COOKIE = 'desk_session';
 const LIFETIME = 12 * HOUR;
@@ -22,4 +25,10 @@ export const endDeskSession = (reply: FastifyReply): FastifyReply => reply.clear
 export function hasDeskSession(request: FastifyRequest, config: Config, now: number): boolean {
   const { valid, value } = unsign(request.cookies[COOKIE] ?? '', config.courseKey);
   return valid && Number(value) > now;
+}
+
+export function deskGuard({ config, clock }: Services): Guard {
+  return async (request) => {
+    if (!hasDeskSession(request, config, clock())) throw unauthorised('Sign in to the course desk');
+  };
 }

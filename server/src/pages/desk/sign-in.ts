@@ -1,12 +1,12 @@
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { forgetTurns, GUESSES_PER_WINDOW, PER_NETWORK, takeTurn } from '../../people/accounts/throttle';
-import { tooSoon } from '../../platform/http/refusal';
+import { forgetTurns, GUESSES_PER_WINDOW, takeTurn } from '../../people/accounts/throttle';
+import { field, hidden } from '../../platform/html/fields';
+import { serveForm, type Frame } from '../../platform/html/form';
+import { html } from '../../platform/html/html';
+import { tooSoon, unauthorised } from '../../platform/http/refusal';
 import type { Routes } from '../../platform/http/routes';
 import { isSameSecret } from '../../platform/secrets';
-import { field } from '../../platform/html/fields';
-import { html } from '../../platform/html/html';
-import { sendCard } from '../../platform/html/page';
+import { PUBLIC_FRAME, type Card } from '../site/form-page';
 import { DESK } from './parts/layout';
 import { endDeskSession, startDeskSession } from './session';
 
@@ -28,38 +28,37 @@ const KEY = {
   hint: "It is in the file course-key in the server's data folder, unless COURSE_KEY was set.",
 };
 
-const show = (reply: FastifyReply, next: string, error?: string): FastifyReply =>
-  sendCard(
-    reply,
-    'Course desk',
-    html`<p class="lead">For the college's staff. Parents use <a href="/app">the app</a>.</p>
-      <form method="post" action="${SIGN_IN}">
-        <input type="hidden" name="next" value="${next}" />
-        ${field(KEY, { values: {}, errors: error ? { key: error } : {} })}
-        <button>Sign in</button>
-      </form>`,
-  );
+/** A card to show, or the address to go on to. */
+const FRAME: Frame<Card | string> = {
+  ...PUBLIC_FRAME,
+  taking: { ...PUBLIC_FRAME.taking, bodyLimit: 4_096 },
+  send: (reply, page) => (typeof page === 'string' ? reply.redirect(page, 303) : PUBLIC_FRAME.send(reply, page)),
+  read: async ({ body }) => typed.parse({ ...(body as object) }),
+};
 
 export const signInPages: Routes = (app, { store, config, clock }) => {
-  app.get(SIGN_IN, { config: { caller: 'anyone' } }, ({ query }, reply) => show(reply, typed.parse(query).next));
-
-  app.post(
-    SIGN_IN,
-    { config: { caller: 'anyone', rateLimit: PER_NETWORK }, bodyLimit: 4_096 },
-    async (request, reply) => {
-      const { key, next } = typed.parse({ ...(request.body as object) });
-      const guesses = `course key ${request.ip}`;
+  serveForm(app, FRAME, {
+    urls: [SIGN_IN],
+    load: async ({ query }) => typed.parse(query),
+    values: ({ next }) => ({ next }),
+    draw: (_asked, form) => ({
+      title: 'Course desk',
+      content: html`<p class="lead">For the college's staff. Parents use <a href="/app">the app</a>.</p>
+        <form method="post" action="${SIGN_IN}">
+          ${hidden('next', String(form.values.next))} ${field(KEY, form)}
+          <button>Sign in</button>
+        </form>`,
+    }),
+    async submit(_asked, { key, next }, reply) {
+      const guesses = `course key ${reply.request.ip}`;
       const wait = await store.write((write) => takeTurn(write, guesses, GUESSES_PER_WINDOW));
-      if (wait > 0) {
-        const { message, retryAfterSeconds } = tooSoon('Too many wrong keys', wait);
-        return show(reply.code(429).header('retry-after', retryAfterSeconds), next, message);
-      }
-      if (!isSameSecret(key, config.courseKey)) return show(reply.code(401), next, 'That is not the course key.');
+      if (wait > 0) throw tooSoon('Too many wrong keys', wait).about('key');
+      if (!isSameSecret(String(key), config.courseKey)) throw unauthorised('That is not the course key.').about('key');
       await store.write((write) => forgetTurns(write, guesses));
       startDeskSession(reply, config, clock());
-      return reply.redirect(next, 303);
+      return String(next);
     },
-  );
+  });
 
   app.post('/desk/sign-out', DESK, (_request, reply) => endDeskSession(reply).redirect(SIGN_IN, 303));
 };

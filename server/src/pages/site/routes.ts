@@ -4,13 +4,12 @@ import type { FastifyError } from 'fastify';
 import { register } from '../../people/accounts/register';
 import { requestMail } from '../../people/accounts/request-mail';
 import { setPassword } from '../../people/accounts/set-password';
+import type { Field } from '../../platform/html/fields';
+import { html } from '../../platform/html/html';
 import { asRefusal } from '../../platform/http/errors';
 import { protectPages } from '../../platform/http/page-headers';
 import type { Routes } from '../../platform/http/routes';
-import { addFormPage } from './form-page';
-import type { Field } from '../../platform/html/fields';
-import { html } from '../../platform/html/html';
-import { sendCard } from '../../platform/html/page';
+import { addPublicForm, PUBLIC_FRAME, refusalCard } from './form-page';
 import { STYLESHEET } from './stylesheet';
 
 const EMAIL: Field = { name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email' };
@@ -29,20 +28,14 @@ export const siteRoutes: Routes = async (app, { store }) => {
   await protectPages(app);
   await app.register(formbody);
   app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, code, message } = asRefusal(error, request);
-    const wayOn = code === 'link_invalid' && html`<a class="button" href="/forgot-password">Get a new link</a>`;
-    return sendCard(
-      reply.code(status),
-      'That did not work',
-      html`<p class="lead">${message}</p>
-        ${wayOn}`,
-    );
+    const refusal = asRefusal(error, request);
+    return PUBLIC_FRAME.send(reply.code(refusal.status), refusalCard(refusal));
   });
 
   app.get('/', { config: { caller: 'anyone' } }, (_request, reply) => reply.redirect('/app'));
   app.get('/site.css', { config: { caller: 'anyone' } }, (_request, reply) => reply.type('text/css').send(STYLESHEET));
 
-  addFormPage(app, {
+  addPublicForm(app, {
     url: '/register',
     title: 'Create your account',
     lead: "Follow your child's Opportunity Class or selective-test practice.",
@@ -57,7 +50,7 @@ export const siteRoutes: Routes = async (app, { store }) => {
     }),
   });
 
-  addFormPage(app, {
+  addPublicForm(app, {
     url: '/confirm',
     title: 'Confirm your e-mail',
     lead: 'Enter your password once more. This is the one you will sign in with.',
@@ -68,7 +61,7 @@ export const siteRoutes: Routes = async (app, { store }) => {
     done: () => ({ title: 'Your e-mail is confirmed', content: SIGN_IN }),
   });
 
-  addFormPage(app, {
+  addPublicForm(app, {
     url: '/forgot-password',
     title: 'Reset your password',
     lead: 'We will e-mail you a link to choose a new one.',
@@ -83,7 +76,7 @@ export const siteRoutes: Routes = async (app, { store }) => {
     }),
   });
 
-  addFormPage(app, {
+  addPublicForm(app, {
     url: '/reset-password',
     title: 'Choose a new password',
     lead: 'This signs you out on every phone.',

@@ -1,6 +1,6 @@
 import { DAY } from '@tracker/core/rules/time';
-import { discardOutboxMail } from '../mail/deliver';
 import type { Services } from '../../platform/services';
+import { discardOutboxMail } from '../mail/deliver';
 
 /** An address that nobody proved may be a stranger's typing, so it is not kept. */
 const UNCONFIRMED_KEPT = 30 * DAY;

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import type { LinkCodeReply } from '@tracker/core/contract/course';
 import { DAY, iso } from '@tracker/core/rules/time';
-import { GUESSES_PER_WINDOW, takeTurn, waitBeforeTurn } from '../accounts/throttle';
 import { findById } from '../../platform/db/find';
 import type { Store, Write } from '../../platform/db/store';
 import { conflict, Refusal, tooSoon } from '../../platform/http/refusal';
 import { digest } from '../../platform/secrets';
+import { GUESSES_PER_WINDOW, takeTurn, waitBeforeTurn } from '../accounts/throttle';
 
 /** No I or O, which a reader takes for 1 and 0. */
 const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';

@@ -60,9 +60,10 @@ export async function chooseNicknames(db: Db, children: readonly Naming[]): Prom
   for (const child of children) {
     const given = givenNickname(child);
     if (chosen.has(child) || !given) continue;
-    if (holdsName(given, child.firstName)) chosen.set(child, invalid("nickname: must not hold the child's first name"));
+    if (holdsName(given, child.firstName))
+      chosen.set(child, invalid("must not hold the child's first name").about('nickname'));
     else if (clashes(child, given))
-      chosen.set(child, conflict('nickname_taken', 'nickname: a classmate already has it'));
+      chosen.set(child, conflict('nickname_taken', 'A classmate already has it').about('nickname'));
     else choose(child, given);
   }
   return children.map((child) => {

@@ -1,15 +1,14 @@
-import { childrenReply, linkBody, linkReply } from '@tracker/core/contract/children';
+import { linkBody, linkReply } from '@tracker/core/contract/children';
 import { idParams } from '@tracker/core/contract/common';
 import { childBody, linkCodeReply, studentLinkReply } from '@tracker/core/contract/course';
-import { PER_NETWORK } from '../accounts/throttle';
-import { withOutstanding } from '../../results/homework/outstanding';
 import { putRoute } from '../../platform/http/put-route';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../access';
+import { PER_NETWORK } from '../accounts/throttle';
 import { issueLinkCode, redeemLinkCode } from './link-codes';
 import { saveChildren } from './save-children';
 import { issueStudentLink } from './student-link';
 
-export const childRoutes: Routes = (app, { store, access, config, clock }) => {
+export const childRoutes: ParentRoutes = (app, { store, access, config }) => {
   putRoute(app, store, { url: '/course/children/:id', summary: 'Save a child', body: childBody }, (write, id, body) =>
     saveChildren(write, [{ id, ...body }]),
   );
@@ -38,14 +37,6 @@ export const childRoutes: Routes = (app, { store, access, config, clock }) => {
       },
     },
     async ({ params }) => ({ url: await store.write((write) => issueStudentLink(write, params.id, config.publicUrl)) }),
-  );
-
-  app.get(
-    '/children',
-    { config: { caller: 'parent' }, schema: { summary: 'The linked children', response: { 200: childrenReply } } },
-    async ({ parentId }) => ({
-      children: await withOutstanding(store.db, await access.children(parentId), clock()),
-    }),
   );
 
   app.post(

@@ -21,8 +21,8 @@ export function trackOf(yearLevel: YearLevel, stored: Pick<Child, 'yearLevel' | 
 /** Every faulty child of one save, by position; the message is the first one's. */
 export class EnrolmentRefusal extends Refusal {
   constructor(readonly faults: [{ position: number; refusal: Refusal }, ...{ position: number; refusal: Refusal }[]]) {
-    const { status, code, message } = faults[0].refusal;
-    super(status, code, message);
+    const { status, code, reason, field } = faults[0].refusal;
+    super(status, code, reason, undefined, field);
   }
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { takeTurn } from '../accounts/throttle';
 import type { Write } from '../../platform/db/store';
 import type { MailKind } from '../../platform/db/tables';
+import { takeTurn } from '../accounts/throttle';
 
 const MAILS_PER_WINDOW = 5;
 

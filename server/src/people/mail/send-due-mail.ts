@@ -1,8 +1,8 @@
 import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
-import { issueToken } from '../accounts/tokens';
 import type { Write } from '../../platform/db/store';
 import type { Db, Row } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
+import { issueToken } from '../accounts/tokens';
 import { deliver } from './deliver';
 import { MESSAGES, type Message } from './messages';
 

@@ -1,8 +1,10 @@
 import type { Prefs } from '@tracker/core/contract/accounts';
 import type { NoticeType } from '@tracker/core/contract/notices';
+import { sql } from 'kysely';
 import { chunks, selectInChunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
 import { groupBy } from '../../platform/group-by';
+import { assignmentTopic } from './topic';
 
 const PREF_OF: Record<NoticeType, keyof Prefs> = {
   paper_started: 'paperStarted',
@@ -46,7 +48,7 @@ export async function raiseNotices(
       id: (id += 1),
       parentId,
       type,
-      topic: attemptId ?? `${childId} ${assignmentId}`,
+      topic: attemptId ?? assignmentTopic(sql.val(childId), sql.val(assignmentId)),
       childId,
       paperId,
       attemptId,

@@ -1,11 +1,11 @@
 import type { Child } from '@tracker/core/contract/children';
 import { childBody } from '@tracker/core/contract/course';
 import { nicknameKey } from '@tracker/core/rules/nickname';
-import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
 import type { Write } from '../../platform/db/store';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { FileRefusal, type RowFault } from '../../platform/spreadsheets/faults';
+import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
 import { rowChecker, type CheckedRow } from './check-row';
 import type { Roster } from './read-roster';
 
@@ -133,7 +133,8 @@ export async function importRoster(write: Write, roster: Roster): Promise<Roster
   const saved = await saveChildren(write, enrolments).catch((error: unknown) => {
     if (!(error instanceof EnrolmentRefusal)) throw error;
     for (const { position, refusal } of error.faults) {
-      faults.push({ row: enrolments[position]?.row ?? 0, cause: refusal.message.replace(/^nickname/, 'Nickname') });
+      const { message } = refusal.field === 'nickname' ? refusal.about('Nickname') : refusal;
+      faults.push({ row: enrolments[position]?.row ?? 0, cause: message });
     }
     return [];
   });

@@ -1,12 +1,12 @@
 import { meReply, prefs, pushTokenBody } from '@tracker/core/contract/accounts';
-import { empty, idParams } from '@tracker/core/contract/common';
+import { empty } from '@tracker/core/contract/common';
 import { deletionRequestsReply } from '@tracker/core/contract/course';
 import { toFlag, type Row } from '../../platform/db/tables';
 import type { Routes } from '../../platform/http/routes';
-import { completeDeletion, requestDeletion } from './deletion';
+import { requestDeletion } from './deletion';
 import { listDeletionRequests, readMe } from './queries';
 
-export const settingsRoutes: Routes = (app, { store, config: { dataDir } }) => {
+export const settingsRoutes: Routes = (app, { store }) => {
   const config = { caller: 'parent' } as const;
   const response = { 200: empty };
   const updateParent = async (parentId: string, changes: Partial<Row<'parents'>>): Promise<Record<string, never>> => {
@@ -53,14 +53,5 @@ export const settingsRoutes: Routes = (app, { store, config: { dataDir } }) => {
       schema: { summary: 'List deletion requests', response: { 200: deletionRequestsReply } },
     },
     async () => ({ requests: await listDeletionRequests(store.db) }),
-  );
-
-  app.post(
-    '/course/deletion-requests/:id/complete',
-    { config: { caller: 'course' }, schema: { summary: "Erase the parent's account", params: idParams, response } },
-    async ({ params }) => {
-      await store.erase((write) => completeDeletion(write, params.id, dataDir));
-      return {};
-    },
   );
 };

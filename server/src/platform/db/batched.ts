@@ -27,3 +27,14 @@ export function batched<Input, Output>(
   );
   return (input) => loader.load(input);
 }
+
+/** Finds one row by a unique column, sharing a query with the calls that arrive together. */
+export function batchedByKey<Column extends string, Found extends Record<Column, string | null>>(
+  column: Column,
+  select: (keys: readonly string[]) => Promise<Found[]>,
+): (key: string) => Promise<Found | undefined> {
+  return batched(async (keys: readonly string[]) => {
+    const byKey = new Map<string | null, Found>((await select(keys)).map((row) => [row[column], row]));
+    return keys.map((key) => byKey.get(key));
+  });
+}

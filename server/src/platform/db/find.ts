@@ -13,7 +13,7 @@ const NOUNS = {
   deletionRequests: 'deletion request',
 } as const;
 
-/** For the course, which may see everything. A parent's lookups go through `http/access.ts`. */
+/** For the course, which may see everything. A parent's lookups go through `people/access.ts`. */
 export async function findById<Name extends keyof typeof NOUNS>(
   db: Db,
   table: Name,

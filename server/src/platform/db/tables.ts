@@ -29,7 +29,7 @@ export interface Tables {
     yearLevel: YearLevel;
     track: Track;
     studentTokenHash: string | null;
-    /** Changes whenever the child's marks do; see `leaderboard/totals.ts`. */
+    /** Changes whenever the child's marks do; see `results/leaderboard/totals.ts`. */
     marksStamp?: string;
   };
   /** A row per spell in a class; past spells decide past terms' boards. */

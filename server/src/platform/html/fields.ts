@@ -1,11 +1,5 @@
-import type { ZodError } from 'zod';
+import type { FormState } from './form';
 import { html, type Content, type Html } from './html';
-
-/** What was typed into a form, and what is wrong with it, by field name. */
-export interface FormState {
-  values: Record<string, unknown>;
-  errors: Record<string, string>;
-}
 
 export interface Field {
   name: string;
@@ -14,12 +8,6 @@ export interface Field {
   autocomplete?: string;
   hint?: string;
 }
-
-export const formState = (typed: unknown, error?: ZodError): FormState => ({
-  values: { ...(typed as object) },
-  // Reversed, so that each field keeps its first fault.
-  errors: Object.fromEntries((error?.issues ?? []).toReversed().map(({ path, message }) => [path[0], message])),
-});
 
 export interface Option {
   value: string | number;
@@ -117,3 +105,6 @@ export function tickField(
     ${note(about, form)}
   </fieldset>`;
 }
+
+export const hidden = (name: string, value: string): Html =>
+  html`<input type="hidden" name="${name}" value="${value}" />`;

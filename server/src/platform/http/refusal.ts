@@ -5,14 +5,21 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    readonly reason: string,
     readonly retryAfterSeconds?: number,
+    /** The field of the request or form that is at fault. */
+    readonly field?: string,
   ) {
-    super(message);
+    super(field ? `${field}: ${reason}` : reason);
+  }
+
+  about(field: string): Refusal {
+    return new Refusal(this.status, this.code, this.reason, this.retryAfterSeconds, field);
   }
 }
 
 export const invalid = (message: string): Refusal => new Refusal(400, 'invalid_request', message);
+export const unauthorised = (message: string): Refusal => new Refusal(401, 'unauthorised', message);
 export const notFound = (what: string): Refusal => new Refusal(404, 'not_found', `There is no ${what}`);
 export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message);
 export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);

@@ -17,4 +17,4 @@ export type App = FastifyInstance<
 >;
 
 /** A feature's routes. Each gets a Fastify scope of its own, so its parsers and hooks reach no other. */
-export type Routes = (app: App, services: Services) => void | Promise<void>;
+export type Routes<Given = Services> = (app: App, services: Given) => void | Promise<void>;

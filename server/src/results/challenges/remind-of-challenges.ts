@@ -5,9 +5,10 @@ import { wasSetDuring } from '@tracker/core/rules/homework';
 import { isOpen } from '@tracker/core/rules/opening-hours';
 import { endOfSydneyDay, sydneyDay } from '@tracker/core/rules/sydney';
 import { sql } from 'kysely';
+import { raiseNotices, type Occasion } from '../../people/notices/raise-notices';
+import { assignmentTopic } from '../../people/notices/topic';
 import { chunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
-import { raiseNotices, type Occasion } from '../../people/notices/raise-notices';
 import type { Services } from '../../platform/services';
 
 const CLASSES_AT_ONCE = 20;
@@ -49,8 +50,7 @@ async function listUnreminded(db: Db, assignmentIds: string[]): Promise<Occasion
         .select('notices.id')
         .whereRef('notices.parentId', '=', 'links.parentId')
         .where('notices.type', '=', 'challenge_deadline')
-        // As `raiseNotices` writes it, which makes this one lookup in the unique index.
-        .where('topic', '=', sql<string>`memberships."childId" || ' ' || assignments.id`);
+        .where('topic', '=', assignmentTopic(sql.ref('memberships.childId'), sql.ref('assignments.id')));
       const submission = selectFrom('attempts')
         .select('attempts.id')
         .whereRef('attempts.paperId', '=', 'assignments.paperId')

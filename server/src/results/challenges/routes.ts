@@ -1,9 +1,9 @@
 import { challengesReply } from '@tracker/core/contract/challenges';
 import { idParams } from '@tracker/core/contract/common';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { listChallenges } from './list-challenges';
 
-export const challengeRoutes: Routes = (app, { store, access, clock }) => {
+export const challengeRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/children/:id/challenges',
     {

@@ -1,9 +1,25 @@
+import { childrenReply } from '@tracker/core/contract/children';
 import { idParams } from '@tracker/core/contract/common';
 import { homeworkQuery, homeworkReply } from '@tracker/core/contract/homework';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
+import { withOutstanding } from './outstanding';
 import { readHomework } from './read-homework';
 
-export const homeworkRoutes: Routes = (app, { store, access, clock }) => {
+export const homeworkRoutes: ParentRoutes = (app, { store, access, clock }) => {
+  app.get(
+    '/children',
+    {
+      config: { caller: 'parent' },
+      schema: {
+        summary: 'The linked children, each with a count of outstanding work',
+        response: { 200: childrenReply },
+      },
+    },
+    async ({ parentId }) => ({
+      children: await withOutstanding(store.db, await access.children(parentId), clock()),
+    }),
+  );
+
   app.get(
     '/children/:id/homework',
     {

@@ -1,10 +1,10 @@
 import { idParams } from '@tracker/core/contract/common';
 import { leaderboardQuery, leaderboardReply } from '@tracker/core/contract/leaderboard';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { readLeaderboard } from './read-leaderboard';
 import { createTotals } from './totals';
 
-export const leaderboardRoutes: Routes = (app, { store, access, clock }) => {
+export const leaderboardRoutes: ParentRoutes = (app, { store, access, clock }) => {
   const totals = createTotals(store.db);
   app.get(
     '/children/:id/leaderboard',

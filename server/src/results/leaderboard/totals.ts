@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Total } from '@tracker/core/rules/ranking';
 import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { termWeekStarts, type TermDays } from '@tracker/core/rules/terms';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { chunks, selectInChunks } from '../../platform/db/chunks';
-import type { Write } from '../../platform/db/store';
+import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
 import type { MemberSpell } from './queries';
 
@@ -16,17 +14,6 @@ export type Totals = (members: readonly Member[], courseId: string, term: TermDa
 
 /** About 10 MB: one term of a college with this many children. */
 const REMEMBERED = 20_000;
-
-/** Any write that changes what these attempts add to a board must call this, so that every server sums them again. */
-export async function restampMarks({ db }: Write, attemptIds: readonly string[]): Promise<void> {
-  for (const ids of chunks(attemptIds)) {
-    await db
-      .updateTable('children')
-      .set({ marksStamp: randomUUID() })
-      .where('id', 'in', db.selectFrom('attempts').select('childId').where('id', 'in', ids))
-      .execute();
-  }
-}
 
 async function sumWeeks(db: Db, childIds: string[], courseId: string, term: TermDays): Promise<Map<string, Total[]>> {
   const endsAt = endOfSydneyDay(term.endsOn);

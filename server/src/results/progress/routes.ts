@@ -1,9 +1,9 @@
 import { idParams } from '@tracker/core/contract/common';
 import { progressQuery, progressReply } from '@tracker/core/contract/progress';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { readProgress } from './read-progress';
 
-export const progressRoutes: Routes = (app, { store, access, clock }) => {
+export const progressRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/children/:id/progress',
     {

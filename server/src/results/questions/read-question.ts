@@ -1,10 +1,10 @@
 import type { Question } from '@tracker/core/contract/question';
 import { stateAt } from '@tracker/core/rules/activity';
-import type { Db } from '../../platform/db/tables';
-import type { LinkedAttempt } from '../../people/access';
-import { conflict, notFound } from '../../platform/http/refusal';
 import { choicesOf } from '../../catalogue/papers/queries';
 import { renderQuestion } from '../../catalogue/papers/render-question';
+import type { LinkedAttempt } from '../../people/access';
+import type { Db } from '../../platform/db/tables';
+import { conflict, notFound } from '../../platform/http/refusal';
 import { readAnswers } from '../reports/read-answers';
 
 async function isSittingAgain(db: Db, { childId, paperId }: LinkedAttempt, now: number): Promise<boolean> {

@@ -1,8 +1,8 @@
 import { questionParams, questionQuery, questionReply } from '@tracker/core/contract/question';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { readQuestion } from './read-question';
 
-export const questionRoutes: Routes = (app, { store, access, clock }) => {
+export const questionRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/questions/:id',
     {

@@ -1,11 +1,11 @@
 import type { ReportQuestion } from '@tracker/core/contract/report';
 import { fromHundredths, scoreQuestion } from '@tracker/core/rules/marking';
-import { activityOf, readDrafts } from '../../sitting/attempts/queries';
-import type { Db } from '../../platform/db/tables';
-import type { LinkedAttempt } from '../../people/access';
 import type { QuestionKeyRow } from '../../catalogue/papers/queries';
+import type { LinkedAttempt } from '../../people/access';
+import type { Db } from '../../platform/db/tables';
 import { renderBlock } from '../../platform/rich-text/markdown';
 import { toParagraphs } from '../../platform/rich-text/paragraphs';
+import { activityOf, readDrafts } from '../../sitting/attempts/queries';
 
 /** Reads an attempt's work, and returns what tells how any one of its questions went. */
 export async function readAnswers(

@@ -1,14 +1,14 @@
 import type { Report } from '@tracker/core/contract/report';
 import { stateAt } from '@tracker/core/rules/activity';
 import { resultOf } from '@tracker/core/rules/marking';
-import { sydneyDay } from '@tracker/core/rules/sydney';
 import { timesOf } from '@tracker/core/rules/paper-clock';
+import { sydneyDay } from '@tracker/core/rules/sydney';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
-import { activityOf } from '../../sitting/attempts/queries';
-import type { Db } from '../../platform/db/tables';
-import type { LinkedAttempt } from '../../people/access';
-import { conflict } from '../../platform/http/refusal';
 import { listQuestionKeys } from '../../catalogue/papers/queries';
+import type { LinkedAttempt } from '../../people/access';
+import type { Db } from '../../platform/db/tables';
+import { conflict } from '../../platform/http/refusal';
+import { activityOf } from '../../sitting/attempts/queries';
 import { readAnswers } from './read-answers';
 
 export async function readReport(db: Db, attempt: LinkedAttempt, now: number): Promise<Report> {

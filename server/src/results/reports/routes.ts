@@ -1,9 +1,9 @@
 import { idParams } from '@tracker/core/contract/common';
 import { reportReply } from '@tracker/core/contract/report';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { readReport } from './read-report';
 
-export const reportRoutes: Routes = (app, { store, access, clock }) => {
+export const reportRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/attempts/:id/report',
     {

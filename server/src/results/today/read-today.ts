@@ -1,7 +1,7 @@
 import type { TodayReply } from '@tracker/core/contract/today';
-import { listChallenges } from '../challenges/list-challenges';
 import type { Db } from '../../platform/db/tables';
 import { listSittings } from '../../sitting/live/list-sittings';
+import { listChallenges } from '../challenges/list-challenges';
 import { listLatestReports } from '../reports/attempt-summaries';
 
 const REPORTS_SHOWN = 3;

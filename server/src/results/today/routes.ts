@@ -1,9 +1,9 @@
 import { idParams } from '@tracker/core/contract/common';
 import { todayReply } from '@tracker/core/contract/today';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
 import { readToday } from './read-today';
 
-export const todayRoutes: Routes = (app, { store, access, clock }) => {
+export const todayRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/children/:id/today',
     {

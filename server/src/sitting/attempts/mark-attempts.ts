@@ -1,15 +1,26 @@
+import { randomUUID } from 'node:crypto';
 import { scorePaper } from '@tracker/core/rules/marking';
-import { selectInChunks } from '../../platform/db/chunks';
+import { listQuestionKeys } from '../../catalogue/papers/queries';
+import { raiseNotices } from '../../people/notices/raise-notices';
+import { chunks, selectInChunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import { restampMarks } from '../../results/leaderboard/totals';
-import { raiseNotices } from '../../people/notices/raise-notices';
-import { listQuestionKeys } from '../../catalogue/papers/queries';
 import { activityOf } from './queries';
 import { touchAttempts } from './touch-attempts';
 
 type Submitted = Pick<Row<'attempts'>, 'id' | 'activity'>;
+
+/** A new stamp makes every server sum these attempts' children again for the leaderboards. */
+async function restampMarks({ db }: Write, attemptIds: readonly string[]): Promise<void> {
+  for (const ids of chunks(attemptIds)) {
+    await db
+      .updateTable('children')
+      .set({ marksStamp: randomUUID() })
+      .where('id', 'in', db.selectFrom('attempts').select('childId').where('id', 'in', ids))
+      .execute();
+  }
+}
 
 /** Scores submitted attempts of one paper from its present key, and returns the ids that are now fully marked. */
 export async function markAttempts(write: Write, paperId: string, attempts: readonly Submitted[]): Promise<string[]> {

@@ -1,8 +1,8 @@
 import { ABANDONED_AFTER, STALLED_AFTER } from '@tracker/core/rules/activity';
-import { touchAttempts } from './touch-attempts';
-import type { Db, Flag } from '../../platform/db/tables';
 import { raiseNotices, type Occasion } from '../../people/notices/raise-notices';
+import type { Db, Flag } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
+import { touchAttempts } from './touch-attempts';
 
 function listQuiet(db: Db, hasStalled: Flag[], since: number): Promise<(Occasion & { attemptId: string })[]> {
   return db

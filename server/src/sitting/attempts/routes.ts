@@ -1,11 +1,17 @@
 import { attemptBody, attemptReply, eventsBody, marksBody } from '@tracker/core/contract/attempts';
 import { idParams } from '@tracker/core/contract/common';
+import { paperBody } from '@tracker/core/contract/course';
 import { putRoute } from '../../platform/http/put-route';
 import type { Routes } from '../../platform/http/routes';
+import { createIntake } from './intake';
 import { saveAttempt } from './save-attempt';
 import { saveMarks } from './save-marks';
+import { savePaper } from './save-paper';
 
-export const attemptRoutes: Routes = (app, { store, intake }) => {
+export const attemptRoutes: Routes = (app, { store }) => {
+  const intake = createIntake(store);
+  const summary = 'Save a paper; correcting a key marks its attempts again';
+  putRoute(app, store, { url: '/course/papers/:id', summary, body: paperBody }, savePaper);
   putRoute(app, store, { url: '/course/attempts/:id', summary: 'Start an attempt', body: attemptBody }, saveAttempt);
   putRoute(app, store, { url: '/course/attempts/:id/marks', summary: 'Mark writing', body: marksBody }, saveMarks);
 

@@ -1,10 +1,10 @@
 import type { AttemptBody } from '@tracker/core/contract/attempts';
 import { ABANDONED_AFTER, foldEvents, startActivity } from '@tracker/core/rules/activity';
+import { raiseNotices } from '../../people/notices/raise-notices';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { conflict, invalid } from '../../platform/http/refusal';
-import { raiseNotices } from '../../people/notices/raise-notices';
 import { listEvents } from './queries';
 import { saveActivity } from './save-activity';
 
@@ -53,7 +53,7 @@ export async function saveAttempt(write: Write, id: string, body: AttemptBody): 
   await findById(db, 'children', childId);
   const paper = await findById(db, 'papers', paperId);
   if (assignmentId && (await findById(db, 'assignments', assignmentId)).paperId !== paperId) {
-    throw invalid(`assignmentId: "${assignmentId}" sets a different paper`);
+    throw invalid(`"${assignmentId}" sets a different paper`).about('assignmentId');
   }
   const existing = await db.selectFrom('attempts').selectAll().where('id', '=', id).executeTakeFirst();
   if (existing) return updateAttempt(write, existing, paper, body);

@@ -1,10 +1,10 @@
 import type { MarksBody } from '@tracker/core/contract/attempts';
 import { fromHundredths, toHundredths } from '@tracker/core/rules/marking';
+import { listQuestionKeys } from '../../catalogue/papers/queries';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 import { conflict, invalid } from '../../platform/http/refusal';
-import { listQuestionKeys } from '../../catalogue/papers/queries';
 import { markAndReport } from './mark-attempts';
 
 /** Gives writing its marks and feedback. A mark may be given again to correct it. */
@@ -16,10 +16,11 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
   const seen = new Set<number>();
   const rows = marks.map(({ questionIndex, score, feedbackMd }) => {
     const question = questions[questionIndex - 1];
-    if (question?.correctKey !== null) throw invalid(`questionIndex: ${questionIndex} is not a writing question`);
-    if (seen.has(questionIndex)) throw invalid(`questionIndex: ${questionIndex} is marked twice`);
+    if (question?.correctKey !== null)
+      throw invalid(`${questionIndex} is not a writing question`).about('questionIndex');
+    if (seen.has(questionIndex)) throw invalid(`${questionIndex} is marked twice`).about('questionIndex');
     if (toHundredths(score) > question.marks) {
-      throw invalid(`score: question ${questionIndex} is out of ${fromHundredths(question.marks)}`);
+      throw invalid(`question ${questionIndex} is out of ${fromHundredths(question.marks)}`).about('score');
     }
     seen.add(questionIndex);
     return { attemptId, questionIndex, score: toHundredths(score), feedbackMd };

@@ -3,9 +3,9 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { liveFigures } from '@tracker/core/rules/live';
 import { REMINDER_WAIT, reminderStatus } from '@tracker/core/rules/reminders';
 import { iso } from '@tracker/core/rules/time';
-import { activityOf } from '../attempts/queries';
-import type { Row } from '../../platform/db/tables';
 import type { LinkedAttempt } from '../../people/access';
+import type { Row } from '../../platform/db/tables';
+import { activityOf } from '../attempts/queries';
 
 export function livePaper({ title, subject, questionCount, allowedSeconds }: LivePaper): LivePaper {
   return { title, subject, questionCount, allowedSeconds };

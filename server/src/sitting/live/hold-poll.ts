@@ -1,6 +1,5 @@
 import { SECOND } from '@tracker/core/rules/time';
-import type { LinkedAttempt } from '../../people/access';
-import type { Services } from '../../platform/services';
+import type { LinkedAttempt, ParentServices } from '../../people/access';
 
 const HOLD = 2 * SECOND;
 const QUIET_REPLIES_PER_TURN = 8;
@@ -20,7 +19,7 @@ function expire(settle: (hasChanged: false) => void): void {
 
 /** The attempt as soon as it differs from revision `after`, or as it stands after two seconds. */
 export async function holdPoll(
-  { store, access }: Services,
+  { store, access }: ParentServices,
   parentId: string,
   attemptId: string,
   after: number,

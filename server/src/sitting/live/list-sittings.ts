@@ -2,9 +2,9 @@ import type { Sitting } from '@tracker/core/contract/live';
 import { stateAt } from '@tracker/core/rules/activity';
 import { liveFigures } from '@tracker/core/rules/live';
 import { iso } from '@tracker/core/rules/time';
-import { activityOf } from '../attempts/queries';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
+import { activityOf } from '../attempts/queries';
 import { livePaper } from './describe-live';
 
 /** The papers that these children are sitting now, latest start first. */

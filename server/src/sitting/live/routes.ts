@@ -1,14 +1,14 @@
 import { idParams } from '@tracker/core/contract/common';
 import { liveQuery, liveReply, sittingsReply } from '@tracker/core/contract/live';
 import { iso } from '@tracker/core/rules/time';
+import type { ParentRoutes } from '../../people/access';
 import { batched } from '../../platform/db/batched';
-import type { Routes } from '../../platform/http/routes';
 import { listReminders } from '../reminders/queries';
 import { describeLive } from './describe-live';
 import { holdPoll } from './hold-poll';
 import { listSittings } from './list-sittings';
 
-export const liveRoutes: Routes = (app, services) => {
+export const liveRoutes: ParentRoutes = (app, services) => {
   const { store, access, clock } = services;
   const remindersOf = batched((attemptIds: readonly string[]) => listReminders(store.db, attemptIds));
 

@@ -1,9 +1,9 @@
 import { stateAt } from '@tracker/core/rules/activity';
 import { reminderStatus } from '@tracker/core/rules/reminders';
-import { activityOf } from '../attempts/queries';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { notFound } from '../../platform/http/refusal';
+import { activityOf } from '../attempts/queries';
 
 /** Each attempt's reminders, oldest first. */
 export async function listReminders(db: Db, attemptIds: readonly string[]): Promise<Row<'reminders'>[][]> {

@@ -1,6 +1,6 @@
-import { touchAttempts } from '../attempts/touch-attempts';
 import type { Write } from '../../platform/db/store';
 import { notFound } from '../../platform/http/refusal';
+import { touchAttempts } from '../attempts/touch-attempts';
 
 export async function recordDelivery(write: Write, reminderId: string, studentId: string | undefined): Promise<void> {
   const reminder = await write.db

@@ -1,12 +1,13 @@
 import { empty, idParams } from '@tracker/core/contract/common';
 import { reminderBody, reminderReply, waitingRemindersReply } from '@tracker/core/contract/reminders';
 import { iso } from '@tracker/core/rules/time';
-import type { Routes } from '../../platform/http/routes';
+import type { ParentRoutes } from '../../people/access';
+import { completeDeletion } from './complete-deletion';
 import { listWaitingReminders } from './queries';
 import { recordDelivery } from './record-delivery';
 import { sendReminder } from './send-reminder';
 
-export const reminderRoutes: Routes = (app, { store, access, clock }) => {
+export const reminderRoutes: ParentRoutes = (app, { store, access, clock, config }) => {
   app.post(
     '/attempts/:id/reminders',
     {
@@ -49,4 +50,16 @@ export const reminderRoutes: Routes = (app, { store, access, clock }) => {
       },
     );
   }
+
+  app.post(
+    '/course/deletion-requests/:id/complete',
+    {
+      config: { caller: 'course' },
+      schema: { summary: "Erase the parent's account", params: idParams, response: { 200: empty } },
+    },
+    async ({ params }) => {
+      await store.erase((write) => completeDeletion(write, params.id, config.dataDir));
+      return {};
+    },
+  );
 };

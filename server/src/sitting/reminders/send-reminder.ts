@@ -4,11 +4,11 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { REMINDER_WAIT } from '@tracker/core/rules/reminders';
 import { iso } from '@tracker/core/rules/time';
-import { activityOf } from '../attempts/queries';
-import { touchAttempts } from '../attempts/touch-attempts';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import { conflict, tooSoon } from '../../platform/http/refusal';
+import { activityOf } from '../attempts/queries';
+import { touchAttempts } from '../attempts/touch-attempts';
 
 export async function sendReminder(
   write: Write,

@@ -1,8 +1,8 @@
 import type { StudentQuestion } from '@tracker/core/contract/student';
-import type { Db } from '../../platform/db/tables';
-import { conflict, notFound } from '../../platform/http/refusal';
 import { choicesOf } from '../../catalogue/papers/queries';
 import { renderQuestion } from '../../catalogue/papers/render-question';
+import type { Db } from '../../platform/db/tables';
+import { conflict, notFound } from '../../platform/http/refusal';
 import type { OwnAttempt } from './queries';
 
 /** One question to a reply, because each may carry megabytes of images. */

@@ -1,8 +1,8 @@
 import type { Pulse, Sheet } from '@tracker/core/contract/student';
 import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
-import { activityOf, readDrafts } from '../attempts/queries';
 import type { Db } from '../../platform/db/tables';
+import { activityOf, readDrafts } from '../attempts/queries';
 import { listWaitingReminders } from '../reminders/queries';
 import type { OwnAttempt } from './queries';
 

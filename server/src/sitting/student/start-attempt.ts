@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { iso } from '@tracker/core/rules/time';
-import { saveAttempt } from '../attempts/save-attempt';
 import type { Write } from '../../platform/db/store';
 import { notFound } from '../../platform/http/refusal';
+import { saveAttempt } from '../attempts/save-attempt';
 import { listOpenAssignments } from './queries';
 
 /** Returns the assignment's unfinished attempt, starting one if there is none, so a double click starts one paper. */

@@ -2,13 +2,14 @@ import { id as idRule } from '@tracker/core/contract/common';
 import { childBody } from '@tracker/core/contract/course';
 import { saveChildren, trackOf } from '../../../people/children/save-children';
 import { findById } from '../../../platform/db/find';
+import { field, selectField, tickField } from '../../../platform/html/fields';
+import { CHOOSE, parseTyped, typedNumber } from '../../../platform/html/form';
+import { html } from '../../../platform/html/html';
 import { conflict } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { field, selectField, tickField } from '../../../platform/html/fields';
-import { html } from '../../../platform/html/html';
 import { NO_CLASS } from '../college/classes';
 import { classOptions, listClasses } from '../college/queries';
-import { addForm, CHOOSE, formCard, parseTyped, typedNumber } from '../parts/form';
+import { addForm, formCard } from '../parts/form';
 import { optionsOf } from '../parts/words';
 import { loadClassesOf } from './queries';
 
@@ -61,7 +62,7 @@ export const childFormPages: Routes = (app, { store }) =>
       );
       await store.write(async (write) => {
         const holder = await write.db.selectFrom('children').select('id').where('id', '=', child.id).executeTakeFirst();
-        if (holder && !stored) throw conflict('id_taken', 'id: Another child has this ID.');
+        if (holder && !stored) throw conflict('id_taken', 'Another child has this ID.').about('id');
         await saveChildren(write, [{ ...child, track: trackOf(child.yearLevel, stored) }]);
       });
       return { to: `/desk/children/${child.id}`, note: 'The child is saved.' };

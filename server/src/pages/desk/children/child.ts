@@ -1,13 +1,14 @@
+import { counted } from '@tracker/core/rules/counted';
 import { eraseChild, unlinkParent } from '../../../people/children/erase';
 import { findById } from '../../../platform/db/find';
+import { html } from '../../../platform/html/html';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { html } from '../../../platform/html/html';
 import { countAttempts } from '../papers/queries';
 import { addConfirmation } from '../parts/confirm';
 import { addPage } from '../parts/layout';
 import { button, card, link, table } from '../parts/pieces';
-import { counted, instantText } from '../parts/words';
+import { instantText } from '../parts/words';
 import { classNames, listGuardians, loadClassesOf } from './queries';
 
 const URL = '/desk/children/:id';

@@ -1,5 +1,6 @@
+import { field, selectField } from '../../../platform/html/fields';
+import { formState } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
-import { field, formState, selectField } from '../../../platform/html/fields';
 import { classOptions, listClasses } from '../college/queries';
 import { addPage } from '../parts/layout';
 import { badge, button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';

@@ -1,6 +1,6 @@
-import { groupBy } from '../../../platform/group-by';
 import type { RosterChange, RosterOutcome } from '../../../people/roster/import-roster';
 import type { RosterColumn } from '../../../people/roster/read-roster';
+import { groupBy } from '../../../platform/group-by';
 import { html, type Content } from '../../../platform/html/html';
 import type { Table } from '../../../platform/spreadsheets/read-table';
 import { previewButtons } from '../parts/form';

@@ -1,11 +1,11 @@
 import { LIMITS } from '@tracker/core/contract/limits';
 import { z } from 'zod';
-import { rehearse } from '../../../platform/db/rehearse';
-import type { Routes } from '../../../platform/http/routes';
 import { importRoster } from '../../../people/roster/import-roster';
 import { readRoster, ROSTER } from '../../../people/roster/read-roster';
+import { rehearse } from '../../../platform/db/rehearse';
 import { fileField } from '../../../platform/html/fields';
 import { html } from '../../../platform/html/html';
+import type { Routes } from '../../../platform/http/routes';
 import { writeWorkbook } from '../../../platform/spreadsheets/write-workbook';
 import { NO_CLASS } from '../college/classes';
 import { listClasses } from '../college/queries';

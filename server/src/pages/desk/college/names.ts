@@ -11,5 +11,5 @@ export function assertNameFree(
   advice: string,
 ): void {
   if (was !== undefined && isSameName(was, name)) return;
-  if (taken.some((other) => isSameName(other, name))) throw conflict('name_taken', `${field}: ${advice}`);
+  if (taken.some((other) => isSameName(other, name))) throw conflict('name_taken', advice).about(field);
 }

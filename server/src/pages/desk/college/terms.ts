@@ -3,11 +3,12 @@ import { termBody, type TermBody } from '@tracker/core/contract/course';
 import { listTerms } from '../../../catalogue/college/queries';
 import { saveTerm } from '../../../catalogue/college/save-term';
 import { findById } from '../../../platform/db/find';
-import type { Routes } from '../../../platform/http/routes';
 import { field } from '../../../platform/html/fields';
+import { A_DAY, parseTyped } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
+import type { Routes } from '../../../platform/http/routes';
 import { addRemoval } from '../parts/confirm';
-import { A_DAY, addForm, formCard, parseTyped } from '../parts/form';
+import { addForm, formCard } from '../parts/form';
 import { button, card, link, table } from '../parts/pieces';
 import { dayText } from '../parts/words';
 

@@ -1,12 +1,13 @@
 import { findById } from '../../../platform/db/find';
-import type { Routes } from '../../../platform/http/routes';
 import { field, selectField, tickField } from '../../../platform/html/fields';
+import { A_DAY, CHOOSE, parseTyped, type FormState } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
+import type { Routes } from '../../../platform/http/routes';
 import { NO_CLASS } from '../college/classes';
 import { classOptions, listClasses, type ClassInCourse } from '../college/queries';
 import { listPapers, type ListedPaper } from '../papers/queries';
 import { addRemoval } from '../parts/confirm';
-import { A_DAY, addForm, CHOOSE, formCard, parseTyped, type DeskForm } from '../parts/form';
+import { addForm, formCard } from '../parts/form';
 import { button, emptyCard, platformId } from '../parts/pieces';
 import { dayText, KINDS, optionsOf, WORK_TYPES } from '../parts/words';
 import { dayOrBlank, setWork, typedWork } from './set-work';
@@ -15,7 +16,7 @@ const LIST = '/desk/homework';
 const WORDING = { paperId: CHOOSE, classId: CHOOSE, type: CHOOSE, dueDate: A_DAY, opensAt: A_DAY, closesAt: A_DAY };
 const NO_PAPER = emptyCard('There is no paper to set yet.', button('/desk/add-paper', 'Upload a paper'));
 
-const whatFields = (classes: ClassInCourse[], papers: ListedPaper[], form: DeskForm): Content => [
+const whatFields = (classes: ClassInCourse[], papers: ListedPaper[], form: FormState): Content => [
   selectField({ name: 'classId', label: 'Class' }, classOptions(classes), form),
   selectField(
     { name: 'paperId', label: 'Paper' },
@@ -27,7 +28,7 @@ const whatFields = (classes: ClassInCourse[], papers: ListedPaper[], form: DeskF
   ),
 ];
 
-const whenFields = (form: DeskForm): Content => [
+const whenFields = (form: FormState): Content => [
   tickField({ name: 'type', label: 'Set as', type: 'radio' }, optionsOf(WORK_TYPES), form),
   field(
     {

@@ -1,6 +1,7 @@
 import { sydneyDay } from '@tracker/core/rules/sydney';
+import { selectField } from '../../../platform/html/fields';
+import { formState } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
-import { formState, selectField } from '../../../platform/html/fields';
 import { classOptions, listClasses } from '../college/queries';
 import { addPage } from '../parts/layout';
 import { badge, button, card, emptyCard, filterForm, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';

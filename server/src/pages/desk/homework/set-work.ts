@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { assignmentBody, type AssignmentBody } from '@tracker/core/contract/course';
 import { dayInput } from '@tracker/core/contract/common';
+import { assignmentBody, type AssignmentBody } from '@tracker/core/contract/course';
 import { addDays, mondayOf } from '@tracker/core/rules/days';
 import { endOfSydneyDay, sydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { isoOrNull, SECOND } from '@tracker/core/rules/time';
@@ -35,10 +35,11 @@ async function assertNoTwin({ db }: Write, id: string, work: AssignmentBody, isC
     .where('dueDate', '<=', addDays(monday, 6))
     .execute();
   if (sameWeek.some(({ paperId, dueDate }) => paperId === work.paperId && dueDate === work.dueDate)) {
-    throw conflict('already_set', 'dueDate: This class already has this paper due that day.');
+    throw conflict('already_set', 'This class already has this paper due that day.').about('dueDate');
   }
   const challenge = isChallenge && sameWeek.find(({ kind }) => kind === 'challenge');
-  if (challenge) throw conflict('already_set', `dueDate: This class's challenge that week is ${challenge.title}.`);
+  if (challenge)
+    throw conflict('already_set', `This class's challenge that week is ${challenge.title}.`).about('dueDate');
 }
 
 /** Saves an assignment after the checks that catch a slip of the hand. The course API, which loads history, has none. */
@@ -52,11 +53,13 @@ export async function setWork(
   const isChallenge = paper.kind === 'challenge';
   const dueDate = isChallenge ? addDays(mondayOf(typed.dueDate), 6) : typed.dueDate;
   if (!stored && paper.courseId !== courseId) {
-    throw invalid("paperId: This paper belongs to another course, so it would not count on this class's leaderboard.");
+    throw invalid("This paper belongs to another course, so it would not count on this class's leaderboard.").about(
+      'paperId',
+    );
   }
-  if (!stored && dueDate < sydneyDay(write.now)) throw invalid('dueDate: That day has passed.');
-  if (typed.opensAt > dueDate) throw invalid('opensAt: must not be after the due day');
-  if (typed.closesAt && typed.closesAt < dueDate) throw invalid('closesAt: must not be before the due day');
+  if (!stored && dueDate < sydneyDay(write.now)) throw invalid('That day has passed.').about('dueDate');
+  if (typed.opensAt > dueDate) throw invalid('must not be after the due day').about('opensAt');
+  if (typed.closesAt && typed.closesAt < dueDate) throw invalid('must not be before the due day').about('closesAt');
 
   const id = stored?.id ?? randomUUID();
   const work = {

@@ -2,22 +2,23 @@ import { marksBody, writingMark, type MarksBody } from '@tracker/core/contract/a
 import type { QuestionBody } from '@tracker/core/contract/course';
 import { fromHundredths } from '@tracker/core/rules/marking';
 import { z, type ZodType } from 'zod';
-import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
-import { saveMarks } from '../../../sitting/attempts/save-marks';
 import { findById } from '../../../platform/db/find';
+import { field, textField } from '../../../platform/html/fields';
+import { parseTyped, typedNumber, typedText, type FormState, type Typed } from '../../../platform/html/form';
+import { html, type Content } from '../../../platform/html/html';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { field, textField } from '../../../platform/html/fields';
-import { html, type Content } from '../../../platform/html/html';
+import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
+import { saveMarks } from '../../../sitting/attempts/save-marks';
 import { readPaper } from '../papers/queries';
 import { richText } from '../papers/question-card';
-import { addForm, formCard, parseTyped, typedNumber, typedText, type DeskForm, type Typed } from '../parts/form';
+import { addForm, formCard } from '../parts/form';
 import { instantText } from '../parts/words';
 import { oldestUnmarked, QUEUE } from './queue';
 
 type Task = QuestionBody & { index: number; writing: string };
 
-const taskFields = ({ index, stemMd, marks, writing }: Task, form: DeskForm): Content => [
+const taskFields = ({ index, stemMd, marks, writing }: Task, form: FormState): Content => [
   html`<h2>Question ${index}</h2>
     <div class="rich muted">${richText(stemMd)}</div>
     <div class="key field"><p class="script">${writing.trim() || html`<em>Nothing was written.</em>`}</p></div>`,

@@ -1,9 +1,10 @@
+import { counted } from '@tracker/core/rules/counted';
 import { resultOf } from '@tracker/core/rules/marking';
 import type { Db } from '../../../platform/db/tables';
 import type { Routes } from '../../../platform/http/routes';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';
-import { counted, instantText } from '../parts/words';
+import { instantText } from '../parts/words';
 
 export const QUEUE = '/desk/marking';
 

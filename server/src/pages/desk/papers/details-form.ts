@@ -1,11 +1,12 @@
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
-import type { Row } from '../../../platform/db/tables';
 import { IMAGE_TYPES } from '../../../catalogue/images/save-image';
+import type { Row } from '../../../platform/db/tables';
 import { field, fileField, selectField } from '../../../platform/html/fields';
+import { CHOOSE, parseTyped, typedNumber, type FormState, type Typed } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import { courseOptions } from '../college/queries';
-import { CHOOSE, formCard, parseTyped, typedNumber, type DeskForm, type Typed } from '../parts/form';
+import { formCard } from '../parts/form';
 import { SPREADSHEETS } from '../parts/upload';
 import { KINDS, optionsOf } from '../parts/words';
 
@@ -33,7 +34,11 @@ export const parseDetails = (typed: Typed): Details =>
     WORDING,
   );
 
-export function detailsForm(form: DeskForm, courses: readonly Row<'courses'>[], storedId: string | undefined): Content {
+export function detailsForm(
+  form: FormState,
+  courses: readonly Row<'courses'>[],
+  storedId: string | undefined,
+): Content {
   const again = 'file' in form.values && 'Your browser has forgotten the files, so choose them again.';
   const fileHint = storedId
     ? 'Leave this empty to keep the questions. To change them, download the paper, edit it and choose it here.'

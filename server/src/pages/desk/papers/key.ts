@@ -1,11 +1,12 @@
 import { questionBody } from '@tracker/core/contract/course';
+import { counted } from '@tracker/core/rules/counted';
+import { selectField, textField } from '../../../platform/html/fields';
+import { CHOOSE, parseTyped, typedText } from '../../../platform/html/form';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { savePaper } from '../../../catalogue/papers/save-paper';
-import { selectField, textField } from '../../../platform/html/fields';
-import { addForm, CHOOSE, formCard, parseTyped, typedText } from '../parts/form';
+import { savePaper } from '../../../sitting/attempts/save-paper';
+import { addForm, formCard } from '../parts/form';
 import { callout } from '../parts/pieces';
-import { counted } from '../parts/words';
 import { countAttempts, readPaper } from './queries';
 import { questionCard } from './question-card';
 

@@ -1,10 +1,12 @@
+import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import { field, selectField } from '../../../platform/html/fields';
+import { formState } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
-import { field, formState, selectField } from '../../../platform/html/fields';
 import { courseOptions, listCourses } from '../college/queries';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';
-import { counted, KINDS, optionsOf, searchFor } from '../parts/words';
+import { KINDS, optionsOf, searchFor } from '../parts/words';
 import { listPapers } from './queries';
 
 export const paperListPage: Routes = (app, { store: { db } }) =>

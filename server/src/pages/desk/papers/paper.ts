@@ -1,9 +1,10 @@
-import { findById } from '../../../platform/db/find';
-import type { Routes } from '../../../platform/http/routes';
 import { SAMPLE_QUESTIONS, writePaperSheet } from '../../../catalogue/papers/paper-sheet';
+import { findById } from '../../../platform/db/find';
+import { askedOf } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
+import type { Routes } from '../../../platform/http/routes';
 import { addRemoval } from '../parts/confirm';
-import { addPage, askedOf, DESK } from '../parts/layout';
+import { addPage, DESK } from '../parts/layout';
 import { button, platformId } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
 import { readPaper } from './queries';

@@ -1,7 +1,7 @@
 import type { PaperBody } from '@tracker/core/contract/course';
+import { listQuestions } from '../../../catalogue/papers/queries';
 import { findById } from '../../../platform/db/find';
 import type { Db, Row } from '../../../platform/db/tables';
-import { listQuestions } from '../../../catalogue/papers/queries';
 import { inOrder } from '../parts/words';
 
 export type ListedPaper = Omit<Row<'papers'>, 'choiceKeys'> & { courseName: string };

@@ -1,9 +1,10 @@
 import type { PaperBody, QuestionBody } from '@tracker/core/contract/course';
+import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
-import { imageIdsIn, inlineImageIdsIn, renderBlock, renderInline } from '../../../platform/rich-text/markdown';
 import { html, Html, type Content } from '../../../platform/html/html';
+import { imageIdsIn, inlineImageIdsIn, renderBlock, renderInline } from '../../../platform/rich-text/markdown';
 import { link } from '../parts/pieces';
-import { counted, KINDS } from '../parts/words';
+import { KINDS } from '../parts/words';
 
 /** By address, not inline as on the phone: one page here may show the same picture 200 times. */
 export function richText(text: string, isChoice = false): Html {

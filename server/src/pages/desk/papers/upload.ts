@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
-import { rehearse } from '../../../platform/db/rehearse';
-import type { Store, Write } from '../../../platform/db/store';
-import { invalid, Refusal } from '../../../platform/http/refusal';
-import type { Routes } from '../../../platform/http/routes';
 import { saveImage } from '../../../catalogue/images/save-image';
 import { readQuestions } from '../../../catalogue/papers/read-questions';
-import { savePaper } from '../../../catalogue/papers/save-paper';
 import { SheetImages } from '../../../catalogue/papers/sheet-images';
+import { rehearse } from '../../../platform/db/rehearse';
+import type { Store, Write } from '../../../platform/db/store';
+import type { Typed } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
+import { invalid, Refusal } from '../../../platform/http/refusal';
+import type { Routes } from '../../../platform/http/routes';
+import { savePaper } from '../../../sitting/attempts/save-paper';
 import { NO_COURSE } from '../college/classes';
 import { assertNameFree } from '../college/names';
 import { listCourses } from '../college/queries';
-import { addForm, carried, previewButtons, type Typed } from '../parts/form';
+import { addForm, carried, previewButtons } from '../parts/form';
 import type { View } from '../parts/layout';
 import { button, callout } from '../parts/pieces';
 import { blameField, filesIn, noFileChosen } from '../parts/upload';
@@ -33,7 +34,9 @@ async function save(write: Write, paper: PaperBody, stored: Stored | undefined):
   const id = stored?.id ?? randomUUID();
   await savePaper(write, id, paper).catch((error: unknown) => {
     if (!(error instanceof Refusal && error.code === 'paper_attempted')) throw error;
-    throw invalid(`file: A child has started this paper, so it must keep its ${stored?.questions.length} questions.`);
+    throw invalid(`A child has started this paper, so it must keep its ${stored?.questions.length} questions.`).about(
+      'file',
+    );
   });
   return id;
 }

@@ -1,9 +1,10 @@
 import { assertUnused, removeUnused, type Removable } from '../../../catalogue/college/remove-unused';
 import type { Store, Write } from '../../../platform/db/store';
-import type { App } from '../../../platform/http/routes';
+import type { Asked } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
+import type { App } from '../../../platform/http/routes';
 import { addForm, formCard } from './form';
-import type { Asked, Done, View } from './layout';
+import type { Done, View } from './layout';
 
 export interface Question {
   title: string;

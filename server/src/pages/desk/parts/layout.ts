@@ -1,7 +1,8 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { App } from '../../../platform/http/routes';
+import type { FastifyReply } from 'fastify';
+import { askedOf, type Asked } from '../../../platform/html/form';
 import { html, type Content, type Html } from '../../../platform/html/html';
 import { sendPage } from '../../../platform/html/page';
+import type { App } from '../../../platform/http/routes';
 import { COOKIE_SCOPE } from '../session';
 
 export const DESK = { config: { caller: 'desk' } } as const;
@@ -32,25 +33,9 @@ export interface Done {
   note: string;
 }
 
-/** A page's own part of its address, with anything repeated or unprintable left out. */
-export interface Asked {
-  params: Partial<Record<string, string>>;
-  query: Partial<Record<string, string>>;
-}
-
 const NOTE_COOKIE = 'desk_note';
 const HEAD = html`<link rel="stylesheet" href="/desk/desk.css" />
   <script src="/desk/desk.js" defer></script>`;
-
-const plainStrings = (values: unknown): Asked['query'] =>
-  Object.fromEntries(
-    Object.entries(values as object).filter(([, value]) => typeof value === 'string' && !value.includes('\0')),
-  );
-
-export const askedOf = ({ params, query }: FastifyRequest): Asked => ({
-  params: plainStrings(params),
-  query: plainStrings(query),
-});
 
 const navigation = (current: View['section']): Html =>
   html`<header class="side">

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tracker/core/contract/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { invalid, Refusal, tooLarge } from '../../../platform/http/refusal';
 import type { NamedFile } from '../../../catalogue/papers/sheet-images';
+import { invalid, Refusal, tooLarge } from '../../../platform/http/refusal';
 import { FileRefusal } from '../../../platform/spreadsheets/faults';
 import { XLSX_TYPE } from '../../../platform/spreadsheets/sheet';
 
@@ -34,7 +34,7 @@ export async function readUpload(request: FastifyRequest): Promise<Record<string
 export function filesIn(typed: Record<string, unknown>, name: string): NamedFile[] {
   const files = [typed[name]].flat().filter((file): file is Upload => Buffer.isBuffer((file as Upload)?.bytes));
   const large = files.find(({ isCutShort }) => isCutShort);
-  if (large) throw tooLarge(`${name}: ${large.name} is larger than ${megabytes(LIMITS.bodyBytes)}.`);
+  if (large) throw tooLarge(`${large.name} is larger than ${megabytes(LIMITS.bodyBytes)}.`).about(name);
   return files;
 }
 
@@ -42,11 +42,11 @@ export function filesIn(typed: Record<string, unknown>, name: string): NamedFile
 export async function blameField<Result>(name: string, reading: Promise<Result>): Promise<Result> {
   return reading.catch((error: unknown) => {
     if (!(error instanceof Refusal) || error instanceof FileRefusal) throw error;
-    throw new Refusal(error.status, error.code, `${name}: ${error.message}`);
+    throw error.about(name);
   });
 }
 
-export const noFileChosen = (): Refusal => invalid('file: Choose a file.');
+export const noFileChosen = (): Refusal => invalid('Choose a file.').about('file');
 
 export const sendWorkbook = (reply: FastifyReply, name: string, bytes: Buffer): FastifyReply =>
   reply

@@ -1,4 +1,5 @@
 import type { AssignmentType, PaperKind, Track } from '@tracker/core/contract/common';
+import { counted } from '@tracker/core/rules/counted';
 import { nicknameKey } from '@tracker/core/rules/nickname';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { Option } from '../../../platform/html/fields';
@@ -27,8 +28,6 @@ export const dayText = (day: string): string => DAY.format(Date.parse(day)).repl
 export const instantText = (instant: number): string => `${dayText(sydneyDay(instant))}, ${TIME.format(instant)}`;
 
 export const number = new Intl.NumberFormat('en-AU').format;
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${number(count)} ${count === 1 ? one : many}`;
 export const childCount = (count: number): string => counted(count, 'child', 'children');
 
 /** As people sort: "Paper 2" before "Paper 10", and the same on both databases. */

@@ -1,13 +1,15 @@
+import { counted } from '@tracker/core/rules/counted';
 import { z } from 'zod';
-import type { Routes } from '../../../platform/http/routes';
-import { formState, tickField, type Option } from '../../../platform/html/fields';
+import { tickField, type Option, hidden } from '../../../platform/html/fields';
+import { formState, parseTyped, type FormState } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
+import type { Routes } from '../../../platform/http/routes';
 import { NO_CLASS } from '../college/classes';
 import { countMembers, listClasses } from '../college/queries';
-import { addForm, formCard, hidden, parseTyped, type DeskForm } from '../parts/form';
+import { addForm, formCard } from '../parts/form';
 import { addPage, type View } from '../parts/layout';
 import { badge, button, callout, card, emptyCard, link, table } from '../parts/pieces';
-import { childCount, counted, number } from '../parts/words';
+import { childCount, number } from '../parts/words';
 import { issueSlips, loadBatch, type Batch, type Scope } from './batch';
 import { drawSlips, localOnlyCaution } from './slip';
 
@@ -31,7 +33,7 @@ function reachOptions(batch: Batch): Option[] {
   return [...(without > 0 ? [first] : []), ...(holders(batch) > 0 ? again : [])];
 }
 
-const chooseView = (printing: Printing, form: DeskForm, publicUrl: string): View => ({
+const chooseView = (printing: Printing, form: FormState, publicUrl: string): View => ({
   title: `Slips for ${printing.name}`,
   section: 'Slips',
   lead: 'Slips are shown only once, so have the printer ready. Their codes last 7 days.',

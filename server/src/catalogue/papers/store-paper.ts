@@ -1,6 +1,5 @@
 import type { PaperBody } from '@tracker/core/contract/course';
 import { toHundredths } from '@tracker/core/rules/marking';
-import { markAttempts } from '../../sitting/attempts/mark-attempts';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
@@ -20,15 +19,20 @@ function questionRows(paperId: string, questions: PaperBody['questions']): Row<'
   }));
 }
 
-/** A changed key or mark marks every submitted attempt again, as does a move to another course's boards. */
-export async function savePaper(write: Write, id: string, { questions, ...paper }: PaperBody): Promise<void> {
-  const { db } = write;
+/** Marks are outdated by a changed key or mark, and by a move to another course's boards. `savePaper` mends them. */
+export async function storePaper(
+  { db }: Write,
+  id: string,
+  { questions, ...paper }: PaperBody,
+): Promise<{ outdatesMarks: boolean }> {
   await findById(db, 'courses', paper.courseId);
   const before = await listQuestionKeys(db, id);
   const stored = await db.selectFrom('papers').select('courseId').where('id', '=', id).executeTakeFirst();
   const attempts = db.selectFrom('attempts').where('paperId', '=', id);
   if (before.length !== questions.length && (await attempts.select('id').limit(1).executeTakeFirst())) {
-    throw conflict('paper_attempted', `questions: must stay at ${before.length} now that the paper has an attempt`);
+    throw conflict('paper_attempted', `must stay at ${before.length} now that the paper has an attempt`).about(
+      'questions',
+    );
   }
 
   for (const [slot, question] of questions.entries()) await checkImageLimit(db, question, `Question ${slot + 1}`);
@@ -43,7 +47,5 @@ export async function savePaper(write: Write, id: string, { questions, ...paper 
   const sameKey = before.every(
     (old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks,
   );
-  if (sameKey && stored?.courseId === paper.courseId) return;
-  const submitted = await attempts.select(['id', 'activity']).where('submittedAt', 'is not', null).execute();
-  await markAttempts(write, id, submitted);
+  return { outdatesMarks: !sameKey || stored?.courseId !== paper.courseId };
 }

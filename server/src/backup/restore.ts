@@ -19,7 +19,7 @@ async function openBackup(file: string, copy: string): Promise<Engine> {
     const { rows } = await sql<{ quick_check: string }>`pragma quick_check`.execute(backup.db);
     if (rows[0]?.quick_check !== 'ok') throw new Error('it is damaged');
     await storedFormat(backup.db).catch(() => Promise.reject(new Error('it holds no Test Tracker data')));
-    await migrate(backup.db);
+    await migrate(backup);
     return backup;
   } catch (error) {
     await backup?.close();

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { StartupError } from '../config';
+import type { Engine } from './engine';
+import { changesOn, type Migration } from './migration';
 import { initial } from './migrations/0001-initial';
 import type { Db } from './tables';
 
-/** Each is SQL for both engines, with statements parted by semicolons. A released one never changes. */
-const MIGRATIONS = [initial];
+export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';'))];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 
@@ -13,18 +14,21 @@ export async function storedFormat(db: Db): Promise<number> {
   return rows[0]?.version ?? 0;
 }
 
-/** Runs inside a write, whose lock lets two servers start at once and whose rollback undoes a half-made change. */
-export async function migrate(db: Db): Promise<void> {
-  await sql`create table if not exists migrations (version integer primary key)`.execute(db);
-  const stored = await storedFormat(db);
-  if (stored > FORMAT_VERSION) {
-    throw new StartupError(
-      `The database has format ${stored}, from a newer release; this one reads up to format ${FORMAT_VERSION}. ` +
-        'Nothing was changed. Upgrade Test Tracker.',
-    );
-  }
-  for (const [offset, migration] of MIGRATIONS.slice(stored).entries()) {
-    for (const statement of migration.split(';')) await sql.raw(statement).execute(db);
-    await sql`insert into migrations values (${stored + offset + 1})`.execute(db);
-  }
+/** One transaction holds every step: its lock lets two servers start at once, and a failure leaves nothing half made. */
+export function migrate(engine: Engine, migrations = MIGRATIONS): Promise<void> {
+  return engine.changeSchema(async (db) => {
+    await sql`create table if not exists migrations (version integer primary key)`.execute(db);
+    const stored = await storedFormat(db);
+    if (stored > migrations.length) {
+      throw new StartupError(
+        `The database has format ${stored}, from a newer release; this one reads up to format ${migrations.length}. ` +
+          'Nothing was changed. Upgrade Test Tracker.',
+      );
+    }
+    for (const [offset, migration] of migrations.slice(stored).entries()) {
+      await migration(changesOn(engine, db));
+      await engine.checkReferences(db);
+      await sql`insert into migrations values (${stored + offset + 1})`.execute(db);
+    }
+  });
 }

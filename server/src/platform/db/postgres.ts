@@ -46,11 +46,30 @@ function listen(options: pg.ClientConfig, onPayload: (payload: string) => void):
 }
 
 function openPool(options: pg.PoolConfig): Db {
-  const pool = new pg.Pool({ ...options, Client: PreparingClient })
+  const pool = new pg.Pool({ Client: PreparingClient, ...options })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
+
+async function lockWrites(transaction: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(transaction);
+}
+
+const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
+  const oid = sql`quote_ident(${table})::regclass`;
+  const references = await sql<{ detach: string; attach: string }>`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as detach,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as attach
+    from pg_constraint where confrelid = ${oid} and conrelid <> confrelid`.execute(transaction);
+  const indexes = await sql<{ attach: string }>`
+    select pg_get_indexdef(indexrelid) as attach from pg_index
+    where indrelid = ${oid} and indexrelid not in (select conindid from pg_constraint)`.execute(transaction);
+  return {
+    detach: references.rows.map(({ detach }) => detach),
+    attach: [...indexes.rows, ...references.rows].map(({ attach }) => attach),
+  };
+};
 
 export function openPostgres(connectionString: string, onChange: (attemptIds: string[]) => void): Engine {
   const options = { connectionString, types, ...TIMEOUTS };
@@ -67,9 +86,18 @@ export function openPostgres(connectionString: string, onChange: (attemptIds: st
     writer,
     readSnapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
     scrub: async () => {},
-    async lockWrites(transaction) {
-      await sql`select pg_advisory_xact_lock(${sql.lit(WRITE_LOCK)})`.execute(transaction);
+    lockWrites,
+    async changeSchema(change) {
+      // On a connection that prepares nothing: a prepared `select *` fails once its table has changed.
+      const plain = openPool({ ...options, Client: pg.Client });
+      await plain
+        .transaction()
+        .execute((transaction) => lockWrites(transaction).then(() => change(transaction)))
+        .finally(() => plain.destroy());
     },
+    tiesOf,
+    // They are never switched off, and adding one back checks it.
+    checkReferences: async () => {},
     async announce(transaction, attemptIds) {
       for (const ids of chunks(attemptIds, IDS_PER_NOTIFICATION)) {
         await sql`select pg_notify(${CHANNEL}, ${[thisServer, ...ids].join(' ')})`.execute(transaction);

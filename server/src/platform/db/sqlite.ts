@@ -35,6 +35,27 @@ export function openSqlite(file: string): Engine {
     writer: db,
     lockWrites: async () => {},
     announce: async () => {},
+    async changeSchema(change) {
+      // With them on, dropping a table deletes every row that refers to it. A transaction cannot switch them.
+      connection.pragma('foreign_keys = OFF');
+      await db
+        .transaction()
+        .execute(change)
+        .finally(() => connection.pragma('foreign_keys = ON'));
+    },
+    async tiesOf(transaction, table) {
+      const { rows } = await sql<{ sql: string }>`
+        select sql from sqlite_schema where type = 'index' and tbl_name = ${table} and sql is not null`.execute(
+        transaction,
+      );
+      return { detach: [], attach: rows.map((index) => index.sql) };
+    },
+    async checkReferences(transaction) {
+      const { rows } = await sql<{ table: string }>`select * from pragma_foreign_key_check limit 1`.execute(
+        transaction,
+      );
+      if (rows[0]) throw new Error(`a row of ${rows[0].table} violates a foreign key`);
+    },
     // In WAL mode every transaction reads from one snapshot.
     readSnapshot: (read) => db.transaction().execute(read),
     // The write-ahead log holds pages as they once were until it is emptied.

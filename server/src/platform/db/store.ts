@@ -29,7 +29,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-function createStore(storage: Storage, clock: Clock): Store {
+async function createStore(storage: Storage, clock: Clock): Promise<Store> {
   const changes = new EventEmitter().setMaxListeners(0);
   // The prefix keeps an attempt named "error" or "newListener" from meaning anything to the emitter.
   const eventOf = (attemptId: string): string => `/${attemptId}`;
@@ -37,9 +37,13 @@ function createStore(storage: Storage, clock: Clock): Store {
     for (const attemptId of attemptIds) changes.emit(eventOf(attemptId));
   };
   const engine = openEngine(storage, wake);
+  await migrate(engine).catch(async (error) => {
+    await engine.close();
+    throw error;
+  });
   // Waiting here, not for the one writing connection, means that a long write times no other out.
   const inTurn = pLimit(1);
-  return {
+  const store: Store = {
     db: engine.db,
     async write(action) {
       const changedAttempts = new Set<string>();
@@ -55,7 +59,7 @@ function createStore(storage: Storage, clock: Clock): Store {
       return result;
     },
     async erase(action) {
-      await this.write(action);
+      await store.write(action);
       await engine.scrub();
     },
     watch(attemptId, listener) {
@@ -64,16 +68,8 @@ function createStore(storage: Storage, clock: Clock): Store {
     },
     close: () => inTurn(() => engine.close()),
   };
+  return store;
 }
 
-export async function openStore(storage: Storage, clock: Clock): Promise<Store> {
-  let store: Store | undefined;
-  try {
-    store = createStore(storage, clock);
-    await store.write(({ db }) => migrate(db));
-    return store;
-  } catch (error) {
-    await store?.close();
-    throw unopenable(storage, error);
-  }
-}
+export const openStore = (storage: Storage, clock: Clock): Promise<Store> =>
+  createStore(storage, clock).catch((error) => Promise.reject(unopenable(storage, error)));

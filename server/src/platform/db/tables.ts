@@ -163,3 +163,8 @@ export interface Tables {
 
 export type Db = Kysely<Tables>;
 export type Row<Name extends keyof Tables> = Tables[Name];
+
+/** For work on tables by name, or on those of an earlier format. */
+export type AnyRow = Record<string, unknown>;
+export type AnyDb = Kysely<Record<string, AnyRow>>;
+export const untyped = (db: Db): AnyDb => db as unknown as AnyDb;

@@ -1,10 +1,10 @@
-import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
+import { runQuietly } from './quietly.js';
 
 const WEB_APP = 'dist/app';
 const WEB_APP_STAMP = 'mobile/dist/sources.sha256';
@@ -29,8 +29,7 @@ function webAppFingerprint(): string {
 function buildWebApp(): void {
   const fingerprint = webAppFingerprint();
   if (!existsSync(WEB_APP_STAMP) || readFileSync(WEB_APP_STAMP, 'utf8') !== fingerprint) {
-    // To standard error, because `npm pack` prints its result on standard output.
-    execSync('npm run build:web', { cwd: 'mobile', stdio: ['ignore', process.stderr, process.stderr] });
+    runQuietly('Building the web app, which takes a minute or two…', 'npm run build:web', 'mobile');
     writeFileSync(WEB_APP_STAMP, fingerprint);
   }
   cpSync('mobile/dist', WEB_APP, { recursive: true });

@@ -1,0 +1,1 @@
+export function runQuietly(progress: string, command: string, cwd?: string): void;

@@ -1,14 +1,21 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { chromiumPath } from './e2e/src/harness/chromium.ts';
 
-const slow = { testTimeout: 120_000, hookTimeout: 60_000, expect: { poll: { timeout: 30_000 } } };
+const shared = {
+  testTimeout: 120_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 30_000, interval: 100 } },
+  // A worker loads the server once for all its files. Each test still has a server and a database of its own.
+  isolate: false,
+};
 const server = ['server/src/**/*.test.ts'];
 
 const projects = [
-  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts'], ...slow },
-  { name: 'sqlite', include: server, ...slow },
-  { name: 'postgres', include: server, env: { TEST_ENGINE: 'postgres' }, ...slow },
-  { name: 'browser', include: ['e2e/src/**/*.test.ts'], ...slow },
+  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts'], ...shared },
+  { name: 'sqlite', include: server, ...shared },
+  { name: 'postgres', include: server, env: { TEST_ENGINE: 'postgres' }, ...shared },
+  { name: 'browser', include: ['e2e/src/**/*.test.ts'], setupFiles: 'e2e/src/harness/each-file.ts', ...shared },
 ];
 
 const missing = {
@@ -19,5 +26,9 @@ const missing = {
 for (const reason of Object.values(missing)) if (reason) console.warn(reason);
 
 export default defineConfig({
-  test: { projects: projects.filter(({ name }) => !missing[name]).map((test) => ({ test })) },
+  test: {
+    // More workers than cores, since many tests wait on real polls and timers.
+    maxWorkers: Math.min(availableParallelism() + 2, 8),
+    projects: projects.filter(({ name }) => !missing[name]).map((test) => ({ test })),
+  },
 });

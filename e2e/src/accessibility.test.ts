@@ -5,7 +5,7 @@ import { uploadImage } from '@tracker/server/testing/images';
 import { DIST_DIR } from '@tracker/server/testing/process';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
-import { openApp, openPage, openRunningCollege } from './harness/browser';
+import { openPage, openRunningCollege, openSignedInPage } from './harness/browser';
 import { beginSitting, button, MIA } from './harness/sitting';
 
 /** Small, so that whatever can scroll does. */
@@ -149,6 +149,8 @@ const SIGNED_IN = {
     await open('/question/trial.1?attempt=sat-3', 'Zoom');
     await checkFrame(page);
     await sheet('Zoom');
+    await open('/question/trial.2?attempt=sat-3', 'Question 2 of 8');
+    await checkFrame(page);
     await open('/question/essay.1?attempt=marked', 'Question 1 of 1');
     await checkFrame(page);
   },
@@ -172,5 +174,5 @@ it.each(Object.keys(SIGNED_OUT))('finds no serious fault on /app%s', async (scre
 
 it.each(Object.keys(SIGNED_IN))('finds no serious fault on /app%s', async (screen) => {
   const { college, parent } = await openBusyFamily();
-  await SIGNED_IN[screen](walkerOf(college, await openApp(college, parent, '/', PHONE)));
+  await SIGNED_IN[screen](walkerOf(college, await openSignedInPage(college, parent, PHONE)));
 });

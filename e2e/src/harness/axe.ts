@@ -1,4 +1,7 @@
-import axe from 'axe-core';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 /** Fading text would be measured at the wrong contrast, so this waits until the page's styles hold still. */
 async function settle() {
@@ -17,7 +20,7 @@ async function settle() {
 /** axe's serious and critical faults on the page as it stands, light and dark: `expect(await axeFaults(page)).toEqual([])`. */
 export async function axeFaults(page) {
   // Evaluated, since the pages' content security policy refuses an added script.
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   const faults = [];
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });

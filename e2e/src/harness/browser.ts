@@ -1,14 +1,14 @@
 import { openCollege, PASSWORD } from '@tracker/server/testing/college';
 import { chromium } from 'playwright-core';
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { LAUNCH, PHONE } from './chromium';
 
 let launched;
 
-afterAll(async () => {
+export async function closeBrowser() {
   await (await launched)?.close();
   launched = undefined;
-});
+}
 
 function browser() {
   launched ??= chromium.launch(LAUNCH);
@@ -32,12 +32,19 @@ export async function signIn(page, email) {
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-/** The app at `path`, signed in as a parent from `college.parent` who has seen the tour. */
-export async function openApp(college, parent, path = '/', options = {}) {
+/** A page whose profile holds a sign-in of its own, as the app keeps it, for a parent who has seen the tour. */
+export async function openSignedInPage(college, parent, options = {}) {
   await parent.put('/me/tour-seen');
+  const tokens = await college.anyone.post('/auth/sign-in', { email: parent.email, password: PASSWORD });
   const page = await openPage(options);
-  await page.goto(`${college.url}/app${path}`);
-  await signIn(page, parent.email);
-  await page.waitForURL((url) => !url.pathname.endsWith('/sign-in'));
+  await page.goto(`${college.url}/health`);
+  await page.evaluate((stored) => localStorage.setItem('tracker.tokens', stored), JSON.stringify(tokens));
+  return page;
+}
+
+/** The app at `path`, signed in as a parent from `college.parent`, once it has started and reached the server. */
+export async function openApp(college, parent, path = '/', options = {}) {
+  const page = await openSignedInPage(college, parent, options);
+  await Promise.all([page.waitForResponse(`${college.url}/children`), page.goto(`${college.url}/app${path}`)]);
   return page;
 }

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
-import { openApp, openPage, signIn } from '../harness/browser';
+import { openApp, openSignedInPage, signIn } from '../harness/browser';
 import { cutOffApi, miaOn, openMiasClass, row, storedOnPhone } from '../harness/homework';
 import { button } from '../harness/sitting';
 
@@ -113,11 +113,9 @@ it('keeps a slow reply for one child from showing under the other', async () => 
   await college.link(parent, 'leo');
   await college.assign('hers', 'fractions', '2027-03-10');
   await college.assign('his', 'poems', '2027-03-10', { classId: '6b' });
-  await parent.put('/me/tour-seen');
-  const page = await openPage();
+  const page = await openSignedInPage(college, parent);
   const mias = await holdReplies(page, '**/children/mia/homework');
   await page.goto(`${college.url}/app/homework`);
-  await signIn(page, parent.email);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
 
   await button(page, /Choose a child/).click();
@@ -171,11 +169,9 @@ it.each([
 it('shows a skeleton for a reply that hangs, then times out with Retry', async () => {
   const { college, parent } = await openMiasClass();
   await college.assign('tonight', 'fractions', '2027-03-10');
-  await parent.put('/me/tour-seen');
-  const page = await openPage();
+  const page = await openSignedInPage(college, parent);
   await holdReplies(page, '**/children/mia/homework');
   await page.goto(`${college.url}/app/homework`);
-  await signIn(page, parent.email);
   await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
   await page.getByText('This is taking too long').waitFor();
   await page.unrouteAll();

@@ -1,6 +1,6 @@
 import { MINUTE } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
-import { openApp, openPage, signIn } from '../harness/browser';
+import { openApp, openSignedInPage } from '../harness/browser';
 import { beginSitting, button, dismissBanner, openMiasFamily, secondsIn, textOf } from '../harness/sitting';
 
 const LIVE_POLL = /\/attempts\/sitting\/live/;
@@ -24,11 +24,9 @@ async function expectFrozen(page) {
 it('shows the server’s time on a phone that is ten minutes fast', async () => {
   const { college, parent } = await openMiasFamily();
   await beginSitting(college, 2);
-  await parent.put('/me/tour-seen');
-  const page = await openPage();
+  const page = await openSignedInPage(college, parent);
   await page.clock.setSystemTime(college.clock() + 10 * MINUTE);
   await page.goto(`${college.url}/app/live/sitting`);
-  await signIn(page, parent.email);
 
   const first = await secondsIn(page, 'elapsed');
   await expect.poll(() => secondsIn(page, 'elapsed')).toBeGreaterThan(first + 2);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { loadStorage } from '../platform/config';
 import { openStore } from '../platform/db/store';
-import { spawnCollege } from '../testing/commands';
+import { quickServeCommand, spawnCollege } from '../testing/commands';
 import { emptyServerEnv } from '../testing/server';
 import { dumpTables } from '../testing/tables';
 
@@ -44,10 +44,11 @@ it(`loses no acknowledged event and repeats no notice over ${KILLS} kills`, { ti
   await first.college.parent('parent@example.com', 'kid');
   await first.running.stop('SIGKILL');
 
+  const command = await quickServeCommand();
   const acknowledged = [];
   const sitters = Array.from({ length: SITTERS }, (_, n) => sitter(`sitter${n}`, acknowledged));
   for (const lifetime of fc.sample(fc.integer({ min: 0, max: 60 }), { seed: 2027, numRuns: KILLS })) {
-    const { running, college } = await spawnCollege(env);
+    const { running, college } = await spawnCollege(env, command);
     const before = acknowledged.length;
     const sitting = Promise.allSettled(sitters.map((sit) => sit(college)));
     await expect.poll(() => acknowledged.length, { interval: 5 }).toBeGreaterThan(before);

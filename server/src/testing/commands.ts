@@ -1,7 +1,11 @@
 import { execFile } from 'node:child_process';
+import { symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
 import { onTestFinished } from 'vitest';
 import { collegeOf } from './college';
-import { BUILT_COMMAND, spawnServer } from './process';
+import { BUILT_COMMAND, DIST_DIR, spawnServer } from './process';
+import { scratchDir } from './server';
 
 /** Runs the built `test-tracker` to its end. */
 export function runCommand(env, ...args) {
@@ -18,4 +22,23 @@ export async function spawnCollege(env, command?, cwd?) {
   const running = await spawnServer(env, command, cwd);
   onTestFinished(async () => void (await running.stop('SIGKILL')));
   return { running, college: collegeOf({ url: running.url, clock: Date.now, config: { dataDir: env.DATA_DIR } }) };
+}
+
+/** The built `serve` with its libraries in the same file. It starts in half the time, for a test of many starts. */
+export async function quickServeCommand() {
+  const [node, main] = BUILT_COMMAND;
+  const folder = scratchDir();
+  const outfile = join(folder, 'main.mjs');
+  symlinkSync(join(DIST_DIR, '../node_modules'), join(folder, 'node_modules'));
+  await build({
+    entryPoints: [main],
+    outfile,
+    bundle: true,
+    minifyWhitespace: true,
+    platform: 'node',
+    format: 'esm',
+    external: ['better-sqlite3', '@node-rs/argon2'],
+    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
+  });
+  return [node, outfile, 'serve'];
 }

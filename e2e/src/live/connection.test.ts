@@ -56,7 +56,12 @@ it('takes a poll that hangs for the connection’s silence, not the child’s', 
 
 it('needs a connection with no network, and resumes by itself', async () => {
   const { college, page } = await watchSitting();
+  let lastPoll;
+  page.on('request', (request) => LIVE_POLL.test(request.url()) && (lastPoll = request));
+  await page.waitForRequest(LIVE_POLL);
   await page.context().setOffline(true);
+  // Chromium's offline mode lets a poll that the server is holding finish, and its reply moves the clock once more.
+  await (await lastPoll.response())?.finished();
   await page.getByText('Needs a connection').waitFor();
   await expectFrozen(page);
 

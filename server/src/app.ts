@@ -11,6 +11,7 @@ import type { ParentServices } from './people/access';
 import { tokenGuards } from './people/guards';
 import { guardRoutes } from './platform/http/callers';
 import { refusalOfIssues, sendError } from './platform/http/errors';
+import { holdPolls } from './platform/http/hold-poll';
 import { publishOpenApi } from './platform/http/openapi';
 import { limitPolls } from './platform/http/poll-limit';
 import { notFound, tooSoon } from './platform/http/refusal';
@@ -50,6 +51,7 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
   });
 
   guardRoutes(app, { ...tokenGuards(services), desk: deskGuard(services) });
+  holdPolls(app, services.store.changes);
   limitPolls(app, services.config.maxPolls);
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {

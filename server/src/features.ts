@@ -9,6 +9,7 @@ import { deleteExpiredRows } from './people/accounts/expired-rows';
 import { accountRoutes } from './people/accounts/routes';
 import { childRoutes } from './people/children/routes';
 import { sendDueMail } from './people/mail/send-due-mail';
+import { mailNotices } from './people/notices/notice-mail';
 import { noticeRoutes } from './people/notices/routes';
 import { rosterRoutes } from './people/roster/routes';
 import { settingsRoutes } from './people/settings/routes';
@@ -56,5 +57,6 @@ export const JOBS = {
   quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
+  noticeMail: { run: mailNotices, pause: SECOND / 2 },
   expiredRows: { run: deleteExpiredRows, pause: 10 * MINUTE },
 } satisfies Record<string, Job>;

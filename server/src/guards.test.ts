@@ -7,7 +7,7 @@ import { fillPath, storedIds, withRouteTable } from './testing/route-table';
 const PUBLIC = [
   /^GET \/(health|openapi\.json|site\.css)?$/,
   /^GET \/(app|sit)(\/|$)/,
-  /^(GET|POST) \/(register|confirm|forgot-password|reset-password|desk\/sign-in)$/,
+  /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe|desk\/sign-in)$/,
   /^GET \/desk\/desk\.(css|js)$/,
   /^POST \/auth\/(register|confirm|resend-confirmation|sign-in|email-link|email-link\/redeem|refresh)$/,
 ];

@@ -31,7 +31,10 @@ export const prefs = z.object({
   stalled: z.boolean(),
   challengeDeadline: z.boolean(),
   challengeReport: z.boolean(),
+  resultReady: z.boolean(),
+  byEmail: z.boolean().describe('Mail the notices that no visible app fetches.'),
 });
+export const prefsBody = prefs.partial().describe('One that is left out is unchanged.');
 
 export const meReply = z.object({
   id: z.string(),
@@ -39,6 +42,7 @@ export const meReply = z.object({
   displayName: z.string(),
   tourSeen: z.boolean(),
   prefs,
+  emailChosen: z.boolean().describe('Whether `byEmail` has ever been set, on or off. Until then the app offers it.'),
   deletionRequestedAt: instant.nullable(),
 });
 export const pushTokenBody = z.object({ token: text(4096).nullable() });

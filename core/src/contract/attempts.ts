@@ -27,7 +27,10 @@ export const eventBody = z
     if (event.type === 'flag' && typeof event.flagged !== 'boolean') require('flagged');
   });
 
-export const eventsBody = z.object({ events: capped(z.array(eventBody), LIMITS.eventsPerCall, 'events') });
+export const eventsBody = z.object({
+  events: capped(z.array(eventBody), LIMITS.eventsPerCall, 'events'),
+  page: id.optional().describe('Names one open student page, whose own events then do not end its held pulse.'),
+});
 export const attemptReply = z.object({ lastSeq: z.number(), submitted: z.boolean() });
 
 export const writingMark = z.object({

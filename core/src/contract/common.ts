@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from './limits';
 
 /** Clients drop "." and ".." from an address, so a record with such an id could never be opened. */
 export const id = z
@@ -51,6 +52,9 @@ export const paperKind = z.enum(['trial', 'homework', 'challenge']);
 export const assignmentType = z.enum(['new', 'revision']);
 export const choiceKey = z.enum(['A', 'B', 'C', 'D', 'E']);
 export const attemptState = z.enum(['in_progress', 'submitted', 'marking', 'marked', 'abandoned']);
+
+/** How long the server may hold a poll that has no news. */
+export const waitSeconds = z.coerce.number().min(0).max(LIMITS.waitSeconds).default(0);
 
 export const empty = z.object({});
 export const errorReply = z.object({ error: z.object({ code: z.string(), message: z.string() }) });

@@ -12,4 +12,5 @@ export const LIMITS = {
   paperUploadBytes: 40 * 1024 * 1024,
   rosterRows: 20_000,
   reminderCharacters: 80,
+  waitSeconds: 25,
 } as const;

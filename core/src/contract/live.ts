@@ -3,7 +3,27 @@ import { attemptState, instant, subject } from './common';
 
 export const pace = z.enum(['ahead', 'on_pace', 'behind']);
 
-const livePaper = z.object({ title: z.string(), subject, questionCount: z.number(), allowedSeconds: z.number() });
+export const contact = z
+  .enum(['connected', 'lost', 'unknown'])
+  .describe('Whether our student page is reachable. Unknown on another platform, and once the paper is in.');
+
+const outlook = z.object({
+  status: z.enum(['too_early', 'on_course', 'short_of_time']),
+  finishSeconds: z
+    .number()
+    .nullable()
+    .describe("The likely finish on the paper's clock, in whole minutes; null while too early."),
+  questionsLeft: z.number().describe('How many are likely to be unanswered at time up; 0 unless short of time.'),
+  isRushing: z.boolean().describe('The latest five answers each took under a quarter of the typical time.'),
+});
+
+const livePaper = z.object({
+  title: z.string(),
+  subject,
+  questionCount: z.number(),
+  allowedSeconds: z.number(),
+  writingIndexes: z.array(z.number()).describe('The questions that are writing.'),
+});
 
 const liveQuestion = z.object({
   index: z.number(),
@@ -12,6 +32,7 @@ const liveQuestion = z.object({
   flagged: z.boolean(),
   seconds: z.number(),
   visits: z.number(),
+  typicalSeconds: z.number().nullable().describe('The mean of other children, once five have answered it.'),
 });
 
 const stretch = z.object({ kind: z.enum(['working', 'idle']), from: z.number(), to: z.number() });
@@ -44,6 +65,9 @@ export const liveReply = z.object({
   wordCount: z.number(),
   expectedSeconds: z.number(),
   pace,
+  outlook: outlook.nullable().describe('Null for a paper that is all writing, and once the paper has ended.'),
+  contact,
+  heardAt: instant.nullable().describe("Our student page's last call."),
   currentIndex: z.number().describe('0 until the first question is opened.'),
   questions: z.array(liveQuestion),
   stretches: z.array(stretch),
@@ -51,24 +75,15 @@ export const liveReply = z.object({
   nextReminderAt: instant.nullable().describe('The end of the wait after the latest reminder.'),
 });
 
-const sitting = liveReply
-  .pick({
-    childId: true,
-    paper: true,
-    startedAt: true,
-    clockZeroAt: true,
-    idleFrom: true,
-    elapsedSeconds: true,
-    answered: true,
-    wordCount: true,
-    pace: true,
-    currentIndex: true,
-  })
+export const sitting = liveReply
+  .omit({ revision: true, reminders: true, nextReminderAt: true })
   .extend({ attemptId: z.string(), paperId: z.string(), assignmentId: z.string().nullable() });
 
 export const sittingsReply = z.object({ serverNow: instant, sittings: z.array(sitting) });
 
 export type Pace = z.infer<typeof pace>;
+export type Contact = z.infer<typeof contact>;
+export type Outlook = z.infer<typeof outlook>;
 export type LivePaper = z.infer<typeof livePaper>;
 export type LiveQuestion = z.infer<typeof liveQuestion>;
 export type LiveReminder = z.infer<typeof liveReminder>;

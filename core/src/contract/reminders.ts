@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countCharacters } from '../rules/reminders';
-import { instant, storableText } from './common';
+import { id, instant, storableText } from './common';
 import { LIMITS } from './limits';
 
 /** The longest emoji takes 15 code units; the bound keeps piles of combining marks out. */
@@ -14,6 +14,7 @@ export const reminderBody = z.object({
       (text) => text.length <= MAX_CODE_UNITS && countCharacters(text) <= LIMITS.reminderCharacters,
       `Use at most ${LIMITS.reminderCharacters} characters`,
     ),
+  requestId: id.optional().describe('Sent again with the same text, it answers as it did the first time.'),
 });
 
 export const reminderReply = z.object({ id: z.string(), sentAt: instant, nextReminderAt: instant });

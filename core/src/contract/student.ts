@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { assignmentType, choiceKey, day, id, instant, paperKind, subject } from './common';
+import { assignmentType, choiceKey, day, id, instant, paperKind, subject, waitSeconds } from './common';
 import { LIMITS } from './limits';
 import { waitingRemindersReply } from './reminders';
 
@@ -52,6 +52,14 @@ export const sheetReply = sheetProgress.extend({
   answers: z.array(sheetAnswer),
 });
 
+export const pulseQuery = z.object({
+  wait: waitSeconds.describe(
+    'Seconds to hold the poll until there is a reminder, or the sitting changes from elsewhere.',
+  ),
+  page: id.optional().describe('As sent with events.'),
+  after: z.coerce.number().int().min(0).optional().describe('The last event that the page knows of.'),
+  reminder: id.optional().describe('The latest reminder that the page already holds.'),
+});
 export const pulseReply = sheetProgress.extend(waitingRemindersReply.shape);
 
 export const studentQuestionParams = z.object({
@@ -69,5 +77,6 @@ export type WorkReply = z.infer<typeof workReply>;
 export type StartReply = z.infer<typeof startReply>;
 export type SheetAnswer = z.infer<typeof sheetAnswer>;
 export type Sheet = z.infer<typeof sheetReply>;
+export type PulseQuery = z.infer<typeof pulseQuery>;
 export type Pulse = z.infer<typeof pulseReply>;
 export type StudentQuestion = z.infer<typeof studentQuestionReply>;

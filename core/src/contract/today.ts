@@ -1,12 +1,31 @@
 import { z } from 'zod';
 import { challenge } from './challenges';
 import { instant } from './common';
-import { sittingsReply } from './live';
+import { sitting } from './live';
 import { attemptSummary } from './report';
+
+/** Without its questions and times of activity, since a phone keeps this reply offline. */
+const openPaper = sitting.pick({
+  attemptId: true,
+  childId: true,
+  paperId: true,
+  assignmentId: true,
+  paper: true,
+  startedAt: true,
+  clockZeroAt: true,
+  idleFrom: true,
+  elapsedSeconds: true,
+  answered: true,
+  wordCount: true,
+  pace: true,
+  outlook: true,
+  contact: true,
+  currentIndex: true,
+});
 
 export const todayReply = z.object({
   serverNow: instant,
-  live: sittingsReply.shape.sittings,
+  live: z.array(openPaper),
   challenge: challenge.nullable().describe("This week's, which is never `missed`. Of several, the next to be done."),
   otherChallenges: z.number().describe('How many more there are this week.'),
   reports: z.array(attemptSummary).describe('The latest three, newest first.'),

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { foldEvents, startActivity, stateAt } from './activity';
+import { countWords, foldEvents, startActivity, stateAt } from './activity';
 import { advanceLive, liveFigures } from './live';
 
 const START = Date.parse('2027-03-10T05:00:00Z');
-const PAPER = { title: 'Sample', subject: 'maths', questionCount: 5, allowedSeconds: 400 };
+const PAPER = { title: 'Sample', subject: 'maths', questionCount: 5, allowedSeconds: 400, writingIndexes: [] };
 const BLANK = { questionIndex: null, chosenKey: null, words: 0, flagged: 0 };
 const seeded = { seed: 2027, numRuns: 300 };
 
@@ -20,7 +20,7 @@ function figuresAt(second, events) {
   const state = activity.submittedAt
     ? 'marked'
     : stateAt({ state: 'in_progress', lastWorkAt: activity.lastWorkAt }, now);
-  return liveFigures(activity, PAPER, state, now);
+  return liveFigures(activity, PAPER, state, now, []);
 }
 const at = (second, ...steps) => figuresAt(second, eventsOf(steps));
 
@@ -145,4 +145,14 @@ describe('any sitting', () => {
     });
     fc.assert(property, seeded);
   });
+});
+
+it.each([
+  ['We ran—very fast—home.', 5],
+  ['We ran — very fast — home.', 5],
+  ["Stop ! Who's there ?", 3],
+  ['A well-known cafe\u0301 isn’t 10 minutes away', 7],
+  ['- … -', 0],
+])('counts "%s" as %i words', (text, count) => {
+  expect(countWords(text)).toBe(count);
 });

@@ -35,11 +35,14 @@ export interface Activity {
   flags: (0 | 1)[];
   picks: (ChoiceKey | null)[];
   words: number[];
-  /** The event that holds the latest draft, or 0. */
+  /** The latest answer that is not a pick, and so may hold a draft; or 0. */
   draftSeqs: number[];
 }
 
-export const countWords = (text: string): number => text.match(/\S+/g)?.length ?? 0;
+/** Runs of letters or digits, joined by an apostrophe or a hyphen. */
+const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['’\u2010\u2011-][\p{L}\p{N}][\p{L}\p{N}\p{M}]*)*/gu;
+
+export const countWords = (text: string): number => text.match(WORD)?.length ?? 0;
 
 export function startActivity(startedAt: number, questionCount: number): Activity {
   const each = <Value>(value: Value): Value[] => new Array<Value>(questionCount).fill(value);
@@ -87,7 +90,8 @@ function noteQuestion(activity: Activity, event: ActivityEvent, index: number): 
   if (event.type !== 'answer') return;
   activity.picks[slot] = event.chosenKey;
   activity.words[slot] = event.words;
-  activity.draftSeqs[slot] = event.words > 0 ? event.seq : 0;
+  // A draft may hold no word, and is still the child's own.
+  activity.draftSeqs[slot] = event.chosenKey === null ? event.seq : 0;
 }
 
 function applyEvent(activity: Activity, event: ActivityEvent): void {

@@ -1,25 +1,35 @@
 import type { AttemptState } from '../contract/common';
 import type { Live, LivePaper, LiveQuestion } from '../contract/live';
 import type { Activity } from './activity';
-import { paceOf, type Progress } from './pace';
+import { isDone, outlookOf } from './outlook';
+import { paceOf } from './pace';
 import { clockAt, stretchesOf, timesOf, turnsOf, type PaperClock } from './paper-clock';
 import { iso } from './time';
 
+export type LiveFigures = Omit<
+  Live,
+  'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt' | 'contact' | 'heardAt'
+>;
 type TimeFigures = Pick<
   Live,
-  'elapsedSeconds' | 'activeSeconds' | 'idleSeconds' | 'stretches' | 'pace' | 'expectedSeconds'
+  'elapsedSeconds' | 'activeSeconds' | 'idleSeconds' | 'stretches' | 'pace' | 'expectedSeconds' | 'outlook'
 >;
-export type LiveFigures = Omit<Live, 'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt'>;
 
-function timeFigures(clock: PaperClock, paper: LivePaper, progress: Progress): TimeFigures {
-  const { elapsedSeconds } = clock;
-  const stretches = stretchesOf(clock);
-  const { pace, expectedSeconds } = paceOf(paper, progress, elapsedSeconds);
+function timeFigures(clock: PaperClock, paper: LivePaper, questions: LiveQuestion[], isRunning: boolean): TimeFigures {
+  const { elapsedSeconds, currentIndex } = clock;
   const { activeSeconds, idleSeconds } = timesOf(clock);
-  return { elapsedSeconds, activeSeconds, idleSeconds, stretches, pace, expectedSeconds };
+  const finished = questions.filter((question) => isDone(paper, question)).length;
+  const { pace, expectedSeconds } = paceOf(paper, finished, elapsedSeconds);
+  const outlook = isRunning ? outlookOf({ paper, questions, currentIndex, elapsedSeconds }) : null;
+  return { elapsedSeconds, activeSeconds, idleSeconds, stretches: stretchesOf(clock), pace, expectedSeconds, outlook };
 }
 
-function describeQuestion(activity: Activity, seconds: number, slot: number): LiveQuestion {
+function describeQuestion(
+  activity: Activity,
+  seconds: number,
+  slot: number,
+  typicalSeconds: number | null,
+): LiveQuestion {
   const answered = activity.picks[slot] !== null || activity.words[slot] !== 0;
   const flagged = activity.flags[slot] === 1;
   const visits = activity.visits[slot] ?? 0;
@@ -27,13 +37,21 @@ function describeQuestion(activity: Activity, seconds: number, slot: number): Li
   if (answered) status = 'answered';
   if (flagged) status = 'flagged';
   if (activity.clock.currentIndex === slot + 1) status = 'current';
-  return { index: slot + 1, status, answered, flagged, seconds, visits };
+  return { index: slot + 1, status, answered, flagged, seconds, visits, typicalSeconds };
 }
 
 /** What a watching parent may know: never a pick, a key or a score. An ended paper's clock stands still. */
-export function liveFigures(activity: Activity, paper: LivePaper, state: AttemptState, now: number): LiveFigures {
+export function liveFigures(
+  activity: Activity,
+  paper: LivePaper,
+  state: AttemptState,
+  now: number,
+  typical: readonly (number | null)[],
+): LiveFigures {
   const clock = state === 'in_progress' ? clockAt(activity.clock, now) : activity.clock;
-  const questions = clock.seconds.map((seconds, slot) => describeQuestion(activity, seconds, slot));
+  const questions = clock.seconds.map((seconds, slot) =>
+    describeQuestion(activity, seconds, slot, typical[slot] ?? null),
+  );
   const answered = questions.filter((question) => question.answered).length;
   const wordCount = activity.words.reduce((total, words) => total + words, 0);
   return {
@@ -48,7 +66,7 @@ export function liveFigures(activity: Activity, paper: LivePaper, state: Attempt
     wordCount,
     currentIndex: clock.currentIndex,
     questions,
-    ...timeFigures(clock, paper, { answered, wordCount }),
+    ...timeFigures(clock, paper, questions, state === 'in_progress'),
   };
 }
 
@@ -67,5 +85,5 @@ export function advanceLive<Figures extends LiveFigures>(live: Figures, now: num
   const questions = live.questions.map((question, slot) =>
     question.seconds === clock.seconds[slot] ? question : { ...question, seconds: clock.seconds[slot] ?? 0 },
   );
-  return { ...live, serverNow: iso(now), questions, ...timeFigures(clock, live.paper, live) };
+  return { ...live, serverNow: iso(now), questions, ...timeFigures(clock, live.paper, questions, true) };
 }

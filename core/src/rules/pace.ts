@@ -2,18 +2,12 @@ import type { LivePaper, Pace } from '../contract/live';
 
 type PaperSize = Pick<LivePaper, 'questionCount' | 'allowedSeconds'>;
 
-export interface Progress {
-  answered: number;
-  wordCount: number;
-}
-
+/** `finished` leaves out drafts, which are never finished answers. */
 export function paceOf(
   { questionCount, allowedSeconds }: PaperSize,
-  { answered, wordCount }: Progress,
+  finished: number,
   elapsedSeconds: number,
 ): { pace: Pace; expectedSeconds: number } {
-  // On a single writing task a draft is not a finished answer.
-  const finished = questionCount === 1 && wordCount > 0 ? 0 : answered;
   // Both sides are scaled to whole numbers, so that 0.9 and 1.1 are exact at the boundary.
   const elapsed = 10 * elapsedSeconds * questionCount;
   const isAhead = elapsed < 9 * allowedSeconds * finished;
@@ -25,8 +19,5 @@ export function paceOf(
   };
 }
 
-/** Twice a question's share of the allowed time. */
-export const slowAfterSeconds = ({ questionCount, allowedSeconds }: PaperSize): number =>
-  (2 * allowedSeconds) / questionCount;
-
-export const isSlowQuestion = (paper: PaperSize, seconds: number): boolean => seconds > slowAfterSeconds(paper);
+export const isAllWriting = ({ writingIndexes, questionCount }: LivePaper): boolean =>
+  writingIndexes.length === questionCount;

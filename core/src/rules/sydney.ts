@@ -51,3 +51,8 @@ export function sydneyOffsets(moments: readonly number[]): UtcOffset[] {
   const years = new Set(moments.map((moment) => new Date(moment).getUTCFullYear()));
   return [...years].sort((a, b) => a - b).flatMap((year) => offsetsByYear.memo(year));
 }
+
+const TIME_OF_DAY = new Intl.DateTimeFormat('en-AU', { timeStyle: 'short', timeZone: 'Australia/Sydney' });
+
+/** "4:41 pm". */
+export const sydneyTimeText = (instant: number): string => TIME_OF_DAY.format(instant);

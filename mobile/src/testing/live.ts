@@ -19,7 +19,7 @@ export function liveReply(events, { now = Date.now(), state = 'in_progress', pap
   const activity = foldEvents(startActivity(START, whole.questionCount), numbered);
   return {
     ...{ revision: events.length, childId: 'mia', startedAt: iso(START), reminders: [], nextReminderAt: null },
-    ...liveFigures(activity, whole, state, now),
+    ...liveFigures(activity, { writingIndexes: [], ...whole }, state, now, []),
     ...fields,
   };
 }

@@ -30,7 +30,7 @@ export async function backUp(storage: Storage, file: string): Promise<number> {
   if (!storage.databaseUrl && !existsSync(sqliteFile(storage.dataDir))) {
     throw new StartupError(`There is no database in DATA_DIR (${storage.dataDir}), and DATABASE_URL is not set`);
   }
-  const source = openEngine(storage, () => {});
+  const source = openEngine(storage);
   try {
     const format = await storedFormat(source.db).catch((error) => Promise.reject(unopenable(storage, error)));
     if (format !== FORMAT_VERSION) {

@@ -104,7 +104,7 @@ it.runIf(onPostgres)('answers 503 while PostgreSQL restarts, then recovers, held
   expect((await eventsCall(college, view)).status).toBe(200);
   expect((await parent.get('/attempts/sat/live')).currentIndex).toBe(2);
   const woken = vi.fn();
-  college.server.services.store.watch('sat', woken);
+  college.server.services.store.changes.watch(['child/kid'], woken);
   const announce = () => runOnPostgres(DATABASE_URL, `notify attempt_changed, 'another-server sat'`);
   await expect.poll(() => announce().then(() => woken.mock.calls.length)).toBeGreaterThan(0);
 });

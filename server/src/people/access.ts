@@ -1,4 +1,5 @@
 import type { Child } from '@tracker/core/contract/children';
+import { sql } from 'kysely';
 import { batched } from '../platform/db/batched';
 import type { Db, Row } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
@@ -9,7 +10,10 @@ export type LinkedAttempt = Omit<
   Row<'attempts'>,
   'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'
 > &
-  Omit<Row<'papers'>, 'id' | 'courseId' | 'choiceKeys'>;
+  Omit<Row<'papers'>, 'id' | 'courseId'> & {
+    /** The snapshot of the child's first submission of this paper, if they have made one. */
+    firstActivity: string | null;
+  };
 
 /** The only way from a parent to a child's records. Another family's answers exactly as a missing one does. */
 export interface Access {
@@ -26,7 +30,8 @@ export interface ParentServices extends Services {
 /** Routes through which a parent reaches a child's records. */
 export type ParentRoutes = Routes<ParentServices>;
 
-const ATTEMPT_COLUMNS = [
+/** What a `LinkedAttempt` holds, from attempts joined to papers. */
+export const ATTEMPT_COLUMNS = [
   'attempts.id',
   'attempts.childId',
   'paperId',
@@ -36,6 +41,7 @@ const ATTEMPT_COLUMNS = [
   'submittedAt',
   'score',
   'lastReminderAt',
+  'heardAt',
   'revision',
   'activity',
   'title',
@@ -45,7 +51,12 @@ const ATTEMPT_COLUMNS = [
   'passPercent',
   'questionCount',
   'maxScore',
-  'links.parentId',
+  'choiceKeys',
+  'timings',
+  sql<string | null>`(select activity from attempts as sat
+    where sat."paperId" = attempts."paperId" and sat."childId" = attempts."childId" and sat."isFirst" = 1)`.as(
+    'firstActivity',
+  ),
 ] as const;
 
 export function createAccess(db: Db): Access {
@@ -54,7 +65,7 @@ export function createAccess(db: Db): Access {
       .selectFrom('attempts')
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
       .innerJoin('links', 'links.childId', 'attempts.childId')
-      .select(ATTEMPT_COLUMNS)
+      .select([...ATTEMPT_COLUMNS, 'links.parentId'])
       .where('attempts.id', 'in', [...new Set(asks.map((ask) => ask.attemptId))])
       .execute();
     const byLink = new Map(rows.map((row) => [`${row.parentId} ${row.id}`, row]));

@@ -49,7 +49,7 @@ const settings = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address like smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   TRUST_PROXY: z.coerce.number(PROXIES).int(PROXIES).min(0, PROXIES).max(9, PROXIES).default(0),
-  MAX_POLLS: z.coerce.number(POLLS).int(POLLS).min(1, POLLS).default(10_000),
+  MAX_POLLS: z.coerce.number(POLLS).int(POLLS).min(1, POLLS).default(20_000),
 });
 
 export const courseKeyFile = (dataDir: string): string => join(dataDir, 'course-key');

@@ -1,7 +1,7 @@
 import type { LivePaper, LiveQuestion } from '@tracker/core/contract/live';
 import { radii } from '@tracker/core/design/tokens';
-import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
+import { isSlow } from '@tracker/core/rules/typical-times';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -40,7 +40,7 @@ export const QuestionCell = memo(function QuestionCell({
   const { index, status, flagged, seconds, visits } = question;
   const look = cellLooks[status];
   const seen = status !== 'unseen';
-  const slow = isSlowQuestion(paper, seconds);
+  const slow = isSlow(paper, question);
   return (
     <Tappable
       aria-label={`Question ${index}: ${[...(seen ? [cellTime(seconds)] : []), ...questionFacts(question, paper)].join(', ')}`}

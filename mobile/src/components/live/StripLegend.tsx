@@ -1,5 +1,4 @@
 import type { LivePaper } from '@tracker/core/contract/live';
-import { slowAfterSeconds } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -31,7 +30,7 @@ export function StripLegend({ paper }: { paper: LivePaper }): ReactNode {
       <Key label="Slow">
         <View className="rounded-bar bg-warning-tint px-1">
           <Text variant="caption" weight="bold" color="warning" tabular>
-            {clockText(slowAfterSeconds(paper))}+
+            {clockText((2 * paper.allowedSeconds) / paper.questionCount)}+
           </Text>
         </View>
       </Key>

@@ -1,8 +1,8 @@
 import type { Live, LivePaper, LiveQuestion } from '@tracker/core/contract/live';
 import { counted } from '@tracker/core/rules/counted';
-import { isSlowQuestion } from '@tracker/core/rules/pace';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { clockText, SECOND } from '@tracker/core/rules/time';
+import { isSlow } from '@tracker/core/rules/typical-times';
 
 /** One writing task has a word count where other papers have a strip. */
 export const isSingleWritingTask = (paper: LivePaper): boolean =>
@@ -41,14 +41,14 @@ export function reminderWaitSeconds({ nextReminderAt, serverNow }: Live): number
 
 /** What a cell shows by colour or mark, in words. */
 export function questionFacts(question: LiveQuestion, paper: LivePaper): string[] {
-  const { status, answered, flagged, seconds, visits } = question;
+  const { status, answered, flagged, visits } = question;
   if (status === 'unseen') return ['not seen yet'];
   return [
     status === 'current' && 'current',
     answered ? 'answered' : status === 'skipped' ? 'skipped' : 'not answered',
     flagged && 'flagged',
     counted(visits, 'visit'),
-    isSlowQuestion(paper, seconds) && 'slow',
+    isSlow(paper, question) && 'slow',
   ].filter((fact) => fact !== false);
 }
 

@@ -22,6 +22,7 @@ const looks: Record<NoticeType, { icon: IconName; tone: Tone }> = {
   stalled: { icon: 'pause', tone: 'warning' },
   challenge_deadline: { icon: 'clock', tone: 'warning' },
   challenge_report: { icon: 'report', tone: 'success' },
+  result_ready: { icon: 'report', tone: 'success' },
 };
 
 /** Receives the parent's notices, and floats them over whichever screen is open. */

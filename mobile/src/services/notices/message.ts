@@ -1,5 +1,8 @@
 import type { Notice } from '@tracker/core/contract/notices';
+import { noticeWords } from '@tracker/core/rules/notice-words';
 import { HOUR } from '@tracker/core/rules/time';
+
+import { timeOfDay } from '../timeOfDay';
 
 /** A notice in the words that a parent sees, with what a tap needs. It travels inside a system notification. */
 export interface NoticeMessage extends Pick<Notice, 'id' | 'type' | 'childId' | 'attemptId'> {
@@ -12,17 +15,15 @@ type Wordable = Pick<Notice, 'id' | 'type' | 'childId' | 'attemptId' | 'childFir
 /** From Saturday's reminder to Sunday night's close. */
 const DEADLINE_NOTICE_LIFE = 31 * HOUR;
 
-export function toMessage({ id, type, childId, attemptId, childFirstName: name, paperTitle }: Wordable): NoticeMessage {
-  const [title, body] = (
-    {
-      paper_started: [`${name} has started a paper`, `Watch ${paperTitle} live.`],
-      stalled: [`${name}’s paper has stalled`, `No activity for five minutes on ${paperTitle}.`],
-      // It may have been scheduled days ago, so it must stay true if the paper is already in.
-      challenge_deadline: [`${name}’s weekly challenge closes on Sunday`, `Tap to check that ${paperTitle} is in.`],
-      challenge_report: [`${name}’s challenge report is ready`, `${paperTitle} has been marked.`],
-    } as const
-  )[type];
-  return { id, type, childId, attemptId, title, body };
+export function toMessage(notice: Wordable): NoticeMessage {
+  const { id, type, childId, attemptId } = notice;
+  return {
+    id,
+    type,
+    childId,
+    attemptId,
+    ...noticeWords({ unheardSince: null, ...notice }, (instant) => timeOfDay(instant, instant)),
+  };
 }
 
 /** A phone's first poll brings the account's history, of which only what is still happening is news. */

@@ -1,6 +1,7 @@
 import type { Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
+import { restampWork } from './restamp-work';
 
 /** What points at each kind of record, and what that means to the person removing it. */
 const USES = {
@@ -30,9 +31,13 @@ export async function assertUnused(db: Db, table: Removable, id: string): Promis
 }
 
 /** For undoing a mistake. Nothing that a child's record rests on can go this way. */
-export async function removeUnused({ db }: Write, table: Removable, id: string): Promise<void> {
+export async function removeUnused(write: Write, table: Removable, id: string): Promise<void> {
+  const { db } = write;
   await assertUnused(db, table, id);
-  if (table === 'assignments') await db.deleteFrom('notices').where('assignmentId', '=', id).execute();
+  if (table === 'assignments') {
+    await restampWork(write, 'id', id);
+    await db.deleteFrom('notices').where('assignmentId', '=', id).execute();
+  }
   if (table === 'papers') await db.deleteFrom('notices').where('paperId', '=', id).execute();
   await db.deleteFrom(table).where('id', '=', id).execute();
 }

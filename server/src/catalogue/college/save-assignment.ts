@@ -3,10 +3,12 @@ import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 import { conflict } from '../../platform/http/refusal';
+import { restampWork } from './restamp-work';
 
 const instantOrNull = (text: string | null | undefined): number | null => (text ? Date.parse(text) : null);
 
-export async function saveAssignment({ db, now }: Write, id: string, body: AssignmentBody): Promise<void> {
+export async function saveAssignment(write: Write, id: string, body: AssignmentBody): Promise<void> {
+  const { db, now } = write;
   await findById(db, 'papers', body.paperId);
   await findById(db, 'classes', body.classId);
   const attemptOfOtherPaper = await db
@@ -22,7 +24,10 @@ export async function saveAssignment({ db, now }: Write, id: string, body: Assig
     throw conflict('assignment_attempted', 'cannot change once the assignment has an attempt').about('paperId');
   }
   const window = { opensAt: instantOrNull(body.opensAt), closesAt: instantOrNull(body.closesAt) };
+  // Before and after, since it may be moving to another class.
+  await restampWork(write, 'id', id);
   await upsert(db, 'assignments', [{ id, ...body, ...window, createdAt: now }], {
     updated: ['paperId', 'classId', 'dueDate', 'type', 'opensAt', 'closesAt'],
   });
+  await restampWork(write, 'id', id);
 }

@@ -5,6 +5,7 @@ import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { conflict } from '../../platform/http/refusal';
+import { restampWork } from '../college/restamp-work';
 import { checkImageLimit } from '../images/queries';
 import { listQuestionKeys } from './queries';
 
@@ -21,10 +22,11 @@ function questionRows(paperId: string, questions: PaperBody['questions']): Row<'
 
 /** Marks are outdated by a changed key or mark, and by a move to another course's boards. `savePaper` mends them. */
 export async function storePaper(
-  { db }: Write,
+  write: Write,
   id: string,
   { questions, ...paper }: PaperBody,
 ): Promise<{ outdatesMarks: boolean }> {
+  const { db } = write;
   await findById(db, 'courses', paper.courseId);
   const before = await listQuestionKeys(db, id);
   const stored = await db.selectFrom('papers').select('courseId').where('id', '=', id).executeTakeFirst();
@@ -43,6 +45,7 @@ export async function storePaper(
   await upsert(db, 'papers', [{ id, ...paper, questionCount: rows.length, maxScore, choiceKeys }]);
   await db.deleteFrom('questions').where('paperId', '=', id).execute();
   await db.insertInto('questions').values(rows).execute();
+  await restampWork(write, 'paperId', id);
 
   const sameKey = before.every(
     (old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks,

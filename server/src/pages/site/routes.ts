@@ -11,6 +11,7 @@ import { protectPages } from '../../platform/http/page-headers';
 import type { Routes } from '../../platform/http/routes';
 import { addPublicForm, PUBLIC_FRAME, refusalCard } from './form-page';
 import { STYLESHEET } from './stylesheet';
+import { unsubscribePage } from './unsubscribe';
 
 const EMAIL: Field = { name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email' };
 const PASSWORD: Field = {
@@ -24,7 +25,8 @@ const PASSWORD: Field = {
 const SIGN_IN = html`<p class="lead">Go back to the app on your phone and sign in, or use it here in the browser.</p>
   <a class="button" href="/app">Sign in</a>`;
 
-export const siteRoutes: Routes = async (app, { store }) => {
+export const siteRoutes: Routes = async (app, services) => {
+  const { store } = services;
   await protectPages(app);
   await app.register(formbody);
   app.setErrorHandler<FastifyError>((error, request, reply) => {
@@ -34,6 +36,8 @@ export const siteRoutes: Routes = async (app, { store }) => {
 
   app.get('/', { config: { caller: 'anyone' } }, (_request, reply) => reply.redirect('/app'));
   app.get('/site.css', { config: { caller: 'anyone' } }, (_request, reply) => reply.type('text/css').send(STYLESHEET));
+
+  app.register(async (scope) => unsubscribePage(scope.withTypeProvider(), services));
 
   addPublicForm(app, {
     url: '/register',

@@ -20,7 +20,8 @@ export async function setPassword(store: Store, purpose: 'confirm' | 'reset', bo
       .where('id', '=', parentId)
       .returning('email')
       .executeTakeFirstOrThrow();
-    await db.deleteFrom('tokens').where('parentId', '=', parentId).execute();
+    await db.deleteFrom('tokens').where('parentId', '=', parentId).where('purpose', '!=', 'unsubscribe').execute();
+    write.changed.add(`parent/${parentId}`);
     await db.deleteFrom('mails').where('parentId', '=', parentId).execute();
     await forgetTurns(write, passwordGuesses(email));
   });

@@ -6,7 +6,7 @@ import { digest } from '../../platform/secrets';
 const WINDOW = 15 * MINUTE;
 export const GUESSES_PER_WINDOW = 10;
 
-/** How long `name` must wait before it may act again, given `limit` turns in any 15 minutes; 0 if it need not. */
+/** How long `name` must wait before it may act again, given `limit` turns in any one window; 0 if it need not. */
 export async function waitBeforeTurn({ db, now }: Write, name: string, limit: number): Promise<number> {
   const oldestThatCounts = await db
     .selectFrom('throttles')
@@ -20,12 +20,12 @@ export async function waitBeforeTurn({ db, now }: Write, name: string, limit: nu
 }
 
 /** Counts a turn and returns 0, or returns the wait. Names are stored hashed, since one may be an address. */
-export async function takeTurn(write: Write, name: string, limit: number): Promise<number> {
+export async function takeTurn(write: Write, name: string, limit: number, window = WINDOW): Promise<number> {
   const wait = await waitBeforeTurn(write, name, limit);
   if (wait > 0) return wait;
   await write.db
     .insertInto('throttles')
-    .values({ id: randomUUID(), key: digest(name), expiresAt: write.now + WINDOW })
+    .values({ id: randomUUID(), key: digest(name), expiresAt: write.now + window })
     .execute();
   return 0;
 }

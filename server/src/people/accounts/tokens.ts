@@ -12,6 +12,7 @@ const LIFETIME: Record<TokenPurpose, number> = {
   confirm: DAY,
   sign_in: 15 * MINUTE,
   reset: HOUR,
+  unsubscribe: 90 * DAY,
 };
 
 export async function issueToken(
@@ -57,6 +58,7 @@ export async function spendMailedToken(write: Write, purpose: TokenPurpose, toke
   return found.parentId;
 }
 
-export async function endSignIn({ db }: Write, parentId: string, signInId: string | null): Promise<void> {
+export async function endSignIn({ db, changed }: Write, parentId: string, signInId: string | null): Promise<void> {
+  changed.add(`parent/${parentId}`);
   await db.deleteFrom('tokens').where('parentId', '=', parentId).where('signInId', '=', signInId).execute();
 }

@@ -46,6 +46,7 @@ async function tryCode(write: Write, parentId: string, code: string): Promise<st
     .values({ parentId, childId: found.childId, linkedAt: now })
     .onConflict((clash) => clash.doNothing())
     .execute();
+  write.changed.add(`parent/${parentId}`);
   return found.childId;
 }
 

@@ -79,5 +79,6 @@ export async function saveChildren(write: Write, children: readonly Enrolment[])
   const rows = saved.map((child) => ({ ...child, studentTokenHash: null }));
   await upsert(db, 'children', rows, { updated: ['firstName', 'nickname', 'yearLevel', 'track'] });
   await saveMemberships(write, children, spells);
+  for (const { id } of stored) write.changed.add(`child/${id}`);
   return saved;
 }

@@ -15,11 +15,17 @@ export const outboxDir = (dataDir: string): string => join(dataDir, 'outbox');
 const mailboxTag = (email: string): string => hash('sha256', email, 'hex').slice(0, 16);
 
 /** Plain text, not MIME, whose line wrapping would break a link that a person has to copy. */
-async function writeToOutbox(dataDir: string, to: string, { subject, text }: Message, now: number): Promise<void> {
+async function writeToOutbox(
+  dataDir: string,
+  to: string,
+  { subject, text, headers }: Message,
+  now: number,
+): Promise<void> {
   const folder = outboxDir(dataDir);
   const file = join(folder, `${now}-${mailboxTag(to)}-${randomUUID()}`);
+  const head = Object.entries({ To: to, Subject: subject, ...headers }).map(([name, value]) => `${name}: ${value}\n`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await writeFile(`${file}.part`, `To: ${to}\nSubject: ${subject}\n\n${text}`, { mode: 0o600 });
+  await writeFile(`${file}.part`, `${head.join('')}\n${text}`, { mode: 0o600 });
   await rename(`${file}.part`, `${file}.txt`);
 }
 
@@ -34,7 +40,11 @@ export async function discardOutboxMail(dataDir: string, parents: readonly { ema
 
 export async function deliver(config: Config, to: string, message: Message, now: number): Promise<void> {
   if (!config.smtpUrl) return writeToOutbox(config.dataDir, to, message, now);
+  // Ours are plain ASCII, and folding or encoding one would break the address in it.
+  const headers = Object.fromEntries(
+    Object.entries(message.headers ?? {}).map(([name, value]) => [name, { prepared: true, value }]),
+  );
   await nodemailer
     .createTransport({ url: config.smtpUrl, ...TIMEOUTS })
-    .sendMail({ from: config.mailFrom, to, ...message });
+    .sendMail({ from: config.mailFrom, to, ...message, headers });
 }

@@ -3,6 +3,7 @@ import type { MailKind } from '../../platform/db/tables';
 export interface Message {
   subject: string;
   text: string;
+  headers?: Record<string, string>;
 }
 
 const IGNORE = 'If you did not ask for this, you can ignore it.';

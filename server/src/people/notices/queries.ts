@@ -1,18 +1,24 @@
-import type { NoticesReply } from '@tracker/core/contract/notices';
-import { stateAt } from '@tracker/core/rules/activity';
-import { iso } from '@tracker/core/rules/time';
+import type { Notice } from '@tracker/core/contract/notices';
+import { STALLED_AFTER, stateAt } from '@tracker/core/rules/activity';
+import { challengeWeek, hasClosed } from '@tracker/core/rules/assignment-window';
+import { contactAt } from '@tracker/core/rules/contact';
+import { sydneyDay } from '@tracker/core/rules/sydney';
+import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { sql, type InferResult } from 'kysely';
 import type { Db } from '../../platform/db/tables';
 
 const PAGE = 100;
 
-/** The notices after a cursor, or with none the latest; oldest first either way. */
-export async function readNotices(
-  db: Db,
-  parentId: string,
-  after: number | undefined,
-  now: number,
-): Promise<NoticesReply> {
-  const rows = await db
+/** Any submission of the paper since the reminder, or one for its very assignment. */
+const IS_HANDED_IN = sql<number | null>`(select 1 from attempts as sat
+  where notices.type = 'challenge_deadline' and sat."paperId" = notices."paperId" and sat."childId" = notices."childId"
+    and sat."submittedAt" is not null
+    and (sat."submittedAt" >= notices."createdAt" or sat."assignmentId" = notices."assignmentId")
+  limit 1)`;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- only Kysely can spell the type of a join
+export const selectNotices = (db: Db) =>
+  db
     .selectFrom('notices')
     // Through the link, so that an unlinked parent loses the child's notices too.
     .innerJoin('links', (join) =>
@@ -21,22 +27,58 @@ export async function readNotices(
     .innerJoin('children', 'children.id', 'notices.childId')
     .innerJoin('papers', 'papers.id', 'notices.paperId')
     .leftJoin('attempts', 'attempts.id', 'notices.attemptId')
-    .select(['notices.id', 'type', 'notices.childId', 'attemptId', 'notices.assignmentId', 'createdAt'])
-    .select(['firstName as childFirstName', 'title as paperTitle', 'state', 'lastWorkAt'])
+    .leftJoin('assignments', 'assignments.id', 'notices.assignmentId')
+    .select(['notices.id', 'notices.type', 'notices.childId', 'attemptId', 'notices.assignmentId', 'notices.createdAt'])
+    .select([
+      'firstName',
+      'title',
+      'state',
+      'lastWorkAt',
+      'heardAt',
+      'closesAt',
+      'mailDueAt',
+      IS_HANDED_IN.as('isHandedIn'),
+    ])
+    .where('isWithdrawn', '=', 0);
+
+export type NoticeRow = InferResult<ReturnType<typeof selectNotices>>[number];
+
+function isCurrent(row: NoticeRow, state: Notice['attemptState'], now: number): boolean {
+  const { type, createdAt, lastWorkAt, closesAt } = row;
+  if (type === 'paper_started') return state === 'in_progress';
+  if (type === 'stalled') return state === 'in_progress' && (lastWorkAt ?? 0) <= createdAt - STALLED_AFTER;
+  if (type !== 'challenge_deadline') return state === 'marked';
+  const lastSecond = Math.min(closesAt ?? Infinity, challengeWeek(sydneyDay(createdAt)).closesAt);
+  return !row.isHandedIn && !hasClosed({ opensAt: null, closesAt: lastSecond }, now);
+}
+
+export function describeNotice(row: NoticeRow, now: number): Notice {
+  const { type, childId, attemptId, assignmentId, heardAt = null } = row;
+  const state = row.state && stateAt({ state: row.state, lastWorkAt: row.lastWorkAt ?? now }, now);
+  return {
+    ...{
+      id: String(row.id),
+      type,
+      childId,
+      attemptId,
+      assignmentId,
+      childFirstName: row.firstName,
+      paperTitle: row.title,
+    },
+    createdAt: iso(row.createdAt),
+    attemptState: state,
+    isCurrent: isCurrent(row, state, now),
+    unheardSince: state && contactAt({ state, heardAt }, now) === 'lost' ? isoOrNull(heardAt) : null,
+  };
+}
+
+/** The notices after a cursor, or with none the latest; oldest first either way. */
+export async function listNotices(db: Db, parentId: string, after: number | undefined): Promise<NoticeRow[]> {
+  const rows = await selectNotices(db)
     .where('notices.parentId', '=', parentId)
     .where('notices.id', '>', after ?? 0)
     .orderBy('notices.id', after === undefined ? 'desc' : 'asc')
     .limit(PAGE)
     .execute();
-  rows.sort((a, b) => a.id - b.id);
-  return {
-    serverNow: iso(now),
-    cursor: rows.at(-1)?.id ?? after ?? 0,
-    notifications: rows.map(({ id, createdAt, state, lastWorkAt, ...notice }) => ({
-      id: String(id),
-      createdAt: iso(createdAt),
-      attemptState: state && stateAt({ state, lastWorkAt: lastWorkAt ?? now }, now),
-      ...notice,
-    })),
-  };
+  return rows.sort((a, b) => a.id - b.id);
 }

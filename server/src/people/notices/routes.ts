@@ -1,18 +1,53 @@
 import { noticesQuery, noticesReply } from '@tracker/core/contract/notices';
+import { iso } from '@tracker/core/rules/time';
+import { batched } from '../../platform/db/batched';
 import type { Routes } from '../../platform/http/routes';
-import { readNotices } from './queries';
+import { createFamilyStamps } from './family-stamps';
+import { cancelMail, type Fetched } from './notice-mail';
+import { describeNotice, listNotices } from './queries';
 
 export const noticeRoutes: Routes = (app, { store, clock }) => {
+  const stampsOf = createFamilyStamps(store.db);
+  const noteFetched = batched(async (fetches: readonly Fetched[]) => {
+    await store.write((write) => cancelMail(write, fetches));
+    return fetches.map(() => undefined);
+  });
+
   app.get(
     '/notifications',
     {
       config: { caller: 'parent', isPoll: true },
       schema: {
-        summary: 'Up to 100 notices after a cursor, or the latest 100',
+        summary: 'Up to 100 notices after a cursor, or the latest 100; with `wait`, held until there is news',
         querystring: noticesQuery,
         response: { 200: noticesReply },
       },
     },
-    ({ parentId, query }) => readNotices(store.db, parentId, query.after, clock()),
+    async ({ parentId, query: { after, wait, seen, visible } }, reply) => {
+      const { stamp, children, latestNoticeId } = await reply.hold({
+        seconds: wait,
+        async read() {
+          const family = await stampsOf(parentId);
+          // The cursor is the proof: a reply to a held poll may go to a phone that has since been pocketed.
+          if (visible && after && (family.unmailedId ?? Infinity) <= after)
+            await noteFetched({ parentId, upTo: after });
+          return family;
+        },
+        topics: ({ topics }) => topics,
+        hasNews: (family, first) => family.latestNoticeId > (after ?? 0) || family.stamp !== (seen ?? first.stamp),
+      });
+      const rows = latestNoticeId > (after ?? 0) ? await listNotices(store.db, parentId, after) : [];
+      const cursor = rows.at(-1)?.id ?? after ?? 0;
+      if (visible === undefined && rows.some(({ mailDueAt }) => mailDueAt))
+        await noteFetched({ parentId, upTo: cursor });
+      const now = clock();
+      return {
+        serverNow: iso(now),
+        cursor,
+        notifications: rows.map((row) => describeNotice(row, now)),
+        stamp,
+        children,
+      };
+    },
   );
 };

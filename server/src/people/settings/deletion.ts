@@ -12,7 +12,8 @@ export async function requestDeletion({ db, now }: Write, parentId: string): Pro
 }
 
 /** The schema cascades to the parent's sign-ins, links, notices, reminders and mail. The child's results stay. */
-export async function eraseParent({ db }: Write, parentId: string, dataDir: string): Promise<void> {
+export async function eraseParent({ db, changed }: Write, parentId: string, dataDir: string): Promise<void> {
+  changed.add(`parent/${parentId}`);
   const erased = await db.deleteFrom('parents').where('id', '=', parentId).returning('email').execute();
   await discardOutboxMail(dataDir, erased);
 }

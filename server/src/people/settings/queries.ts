@@ -22,7 +22,10 @@ export async function readMe(db: Db, parentId: string): Promise<Me> {
       stalled: parent.stalled === 1,
       challengeDeadline: parent.challengeDeadline === 1,
       challengeReport: parent.challengeReport === 1,
+      resultReady: parent.resultReady === 1,
+      byEmail: parent.byEmail === 1,
     },
+    emailChosen: parent.byEmail !== null,
     deletionRequestedAt: isoOrNull(parent.requestedAt),
   };
 }

@@ -1,4 +1,4 @@
-import { meReply, prefs, pushTokenBody } from '@tracker/core/contract/accounts';
+import { meReply, prefsBody, pushTokenBody } from '@tracker/core/contract/accounts';
 import { empty } from '@tracker/core/contract/common';
 import { deletionRequestsReply } from '@tracker/core/contract/course';
 import { toFlag, type Row } from '../../platform/db/tables';
@@ -10,6 +10,7 @@ export const settingsRoutes: Routes = (app, { store }) => {
   const config = { caller: 'parent' } as const;
   const response = { 200: empty };
   const updateParent = async (parentId: string, changes: Partial<Row<'parents'>>): Promise<Record<string, never>> => {
+    if (Object.keys(changes).length === 0) return {};
     await store.write(({ db }) => db.updateTable('parents').set(changes).where('id', '=', parentId).execute());
     return {};
   };
@@ -20,7 +21,7 @@ export const settingsRoutes: Routes = (app, { store }) => {
 
   app.put(
     '/prefs',
-    { config, schema: { summary: 'Choose which notices to get', body: prefs, response } },
+    { config, schema: { summary: 'Choose which notices to get', body: prefsBody, response } },
     ({ parentId, body }) =>
       updateParent(parentId, Object.fromEntries(Object.entries(body).map(([name, isOn]) => [name, toFlag(isOn)]))),
   );

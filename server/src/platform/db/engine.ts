@@ -7,8 +7,8 @@ export interface Engine {
   writer: Db;
   /** Makes this transaction the only writer, across servers, until it ends. */
   lockWrites(transaction: Db): Promise<void>;
-  /** Tells other servers, if the transaction commits, that these attempts changed. */
-  announce(transaction: Db, attemptIds: string[]): Promise<void>;
+  /** Tells other servers, if the transaction commits, that these topics changed. */
+  announce(transaction: Db, topics: string[]): Promise<void>;
   /** A transaction, as the only writer, in which a table can be dropped with no cascade. */
   changeSchema(change: (transaction: Db) => Promise<void>): Promise<void>;
   /** The statements that free a table to be dropped, and those that give its successor the same indexes and references. */

@@ -17,8 +17,19 @@ import { TABLE_KEYS } from './table-keys';
 const RELEASED = join(import.meta.dirname, 'released/format-1.sqlite');
 const recorded = JSON.parse(readFileSync(join(import.meta.dirname, 'released/format-1.json'), 'utf8'));
 
-/** Columns that a later migration rewrites on purpose. Every other value must come through unchanged. */
-const REWRITTEN = {};
+/** What later migrations change on purpose; all else must come through as it was. Format 2 counts words afresh. */
+function withLaterChanges(tables) {
+  const recount = (attemptId, seq, words) => {
+    const attempt = tables.attempts[attemptId];
+    attempt.activity = JSON.stringify({ ...JSON.parse(attempt.activity), words: [words] });
+    tables.events[`${attemptId} ${seq}`].words = words;
+  };
+  recount('drafting', 2, 5);
+  recount('story', 1, 7);
+  recount('dashes', 1, 0);
+  return tables;
+}
+recorded.replies['/children/kid/today'].live.find(({ attemptId }) => attemptId === 'drafting').wordCount = 5;
 
 async function dump(db) {
   const names = (await db.introspection.getTables()).map(({ name }) => name);
@@ -40,7 +51,7 @@ async function releasedTables() {
 /** Leaves this project's engine as the first release would have. */
 async function layInPlace(storage) {
   if (!storage.databaseUrl) return copyFileSync(RELEASED, sqliteFile(storage.dataDir));
-  const engine = openEngine(storage, () => {});
+  const engine = openEngine(storage);
   await migrate(engine, MIGRATIONS.slice(0, 1));
   for (const [table, rows] of Object.entries(await releasedTables())) {
     await engine.db.insertInto(table).values(Object.values(rows)).execute();
@@ -49,7 +60,7 @@ async function layInPlace(storage) {
 }
 
 function open(storage) {
-  const engine = openEngine(storage, () => {});
+  const engine = openEngine(storage);
   onTestFinished(() => engine.close());
   return engine;
 }
@@ -62,12 +73,11 @@ it.each([
   await lay(loadStorage(env));
   const engine = open(loadStorage(env));
   await migrate(engine);
-  const [before, after] = [await releasedTables(), await dump(engine.db)];
+  const [before, after] = [withLaterChanges(await releasedTables()), await dump(engine.db)];
   expect(Object.keys(before)).toHaveLength(21);
   for (const [table, rows] of Object.entries(before)) {
     expect(Object.keys(rows), table).not.toEqual([]);
     expect(Object.keys(after[table]).sort(), table).toEqual(Object.keys(rows).sort());
-    for (const row of Object.values(rows)) for (const column of REWRITTEN[table] ?? []) delete row[column];
     expect(after[table], table).toMatchObject(rows);
   }
 
@@ -76,6 +86,9 @@ it.each([
   const parent = client(server.url, recorded.sessionToken);
   for (const [path, reply] of Object.entries(recorded.replies))
     expect(await parent.get(path), path).toMatchObject(reply);
+
+  const { questions } = await parent.get('/attempts/open/live');
+  expect(questions.map(({ typicalSeconds }) => typicalSeconds)).toEqual([60, 60, 60, null]);
 
   const student = client(server.url, recorded.studentToken);
   const finish = async (id, ...actions) => {

@@ -3,9 +3,10 @@ import { StartupError } from '../config';
 import type { Engine } from './engine';
 import { changesOn, type Migration } from './migration';
 import { initial } from './migrations/0001-initial';
+import { liveOutlook } from './migrations/0002-live-outlook';
 import type { Db } from './tables';
 
-export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';'))];
+export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';')), liveOutlook];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 

@@ -1,10 +1,11 @@
 import { StartupError, type Storage } from '../config';
+import { Changes } from './changes';
 import type { Engine } from './engine';
 import { openPostgres } from './postgres';
 import { openSqlite, sqliteFile } from './sqlite';
 
-export const openEngine = ({ databaseUrl, dataDir }: Storage, onChange: (attemptIds: string[]) => void): Engine =>
-  databaseUrl ? openPostgres(databaseUrl, onChange) : openSqlite(sqliteFile(dataDir));
+export const openEngine = ({ databaseUrl, dataDir }: Storage, changes = new Changes()): Engine =>
+  databaseUrl ? openPostgres(databaseUrl, changes) : openSqlite(sqliteFile(dataDir));
 
 /** Names the setting to look at, and never the address, which can hold a password. */
 export function unopenable({ databaseUrl }: Storage, error: unknown): StartupError {

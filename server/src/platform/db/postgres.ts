@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@tracker/core/rules/time';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import type { Changes } from './changes';
 import { chunks } from './chunks';
 import type { Engine } from './engine';
 import { PreparingClient } from './preparing-client';
 import type { Db, Tables } from './tables';
 
-const CHANNEL = 'attempt_changed';
+const CHANNEL = 'changed';
 const WRITE_LOCK = 7_414_220;
-/** A notification holds 8,000 bytes, and an id at most 64. */
-const IDS_PER_NOTIFICATION = 100;
+/** A notification holds 8,000 bytes, and a topic at most 71. */
+const TOPICS_PER_NOTIFICATION = 100;
 
 const TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
 
@@ -21,8 +22,12 @@ types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 /** A dropped connection also fails the query that is using it, which is where it is reported. */
 const ignore = (): void => {};
 
-/** Listens until the returned function is called. While the connection is down, polls just run their two seconds. */
-function listen(options: pg.ClientConfig, onPayload: (payload: string) => void): () => Promise<void> {
+/** Listens until the returned function is called. Polls run their full time while the connection is down. */
+function listen(
+  options: pg.ClientConfig,
+  onPayload: (payload: string) => void,
+  onListening: () => void,
+): () => Promise<void> {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
@@ -35,6 +40,7 @@ function listen(options: pg.ClientConfig, onPayload: (payload: string) => void):
     current
       .connect()
       .then(() => current.query(`listen ${CHANNEL}`))
+      .then(onListening)
       .catch(() => current.end());
   };
   connect();
@@ -71,16 +77,20 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
   };
 };
 
-export function openPostgres(connectionString: string, onChange: (attemptIds: string[]) => void): Engine {
+export function openPostgres(connectionString: string, changes: Changes): Engine {
   const options = { connectionString, types, ...TIMEOUTS };
   const db = openPool({ ...options, query_timeout: 15 * SECOND });
   // A server that freezes in a write would otherwise keep the lock from the others for ever.
   const writer = openPool({ ...options, max: 1, idle_in_transaction_session_timeout: 60 * SECOND });
   const thisServer = randomUUID();
-  const stopListening = listen(options, (payload) => {
-    const [sender, ...attemptIds] = payload.split(' ');
-    if (sender !== thisServer) onChange(attemptIds);
-  });
+  const stopListening = listen(
+    options,
+    (payload) => {
+      const [sender, ...topics] = payload.split(' ');
+      if (sender !== thisServer) changes.announce(topics);
+    },
+    () => changes.announceAll(),
+  );
   return {
     db,
     writer,
@@ -98,9 +108,9 @@ export function openPostgres(connectionString: string, onChange: (attemptIds: st
     tiesOf,
     // They are never switched off, and adding one back checks it.
     checkReferences: async () => {},
-    async announce(transaction, attemptIds) {
-      for (const ids of chunks(attemptIds, IDS_PER_NOTIFICATION)) {
-        await sql`select pg_notify(${CHANNEL}, ${[thisServer, ...ids].join(' ')})`.execute(transaction);
+    async announce(transaction, topics) {
+      for (const some of chunks(topics, TOPICS_PER_NOTIFICATION)) {
+        await sql`select pg_notify(${CHANNEL}, ${[thisServer, ...some].join(' ')})`.execute(transaction);
       }
     },
     async close() {

@@ -1,7 +1,7 @@
-import { EventEmitter } from 'node:events';
 import pLimit from 'p-limit';
 import type { Clock } from '../clock';
 import { type Storage } from '../config';
+import { Changes, type Topic } from './changes';
 import { migrate } from './migrate';
 import { openEngine, unopenable } from './open-engine';
 import type { Db } from './tables';
@@ -10,8 +10,8 @@ import type { Db } from './tables';
 export interface Write {
   db: Db;
   now: number;
-  /** Attempts whose held polls wake after the commit. */
-  changedAttempts: Set<string>;
+  /** The polls that are held on these wake after the commit. */
+  changed: Set<Topic>;
 }
 
 export interface Store {
@@ -24,19 +24,14 @@ export interface Store {
   write<Result>(action: (write: Write) => Promise<Result>): Promise<Result>;
   /** A write that deletes records, after which SQLite's files hold no copy of them. */
   erase(action: (write: Write) => Promise<void>): Promise<void>;
-  /** Calls `listener` when the attempt changes, on any server, until the returned function is called. */
-  watch(attemptId: string, listener: () => void): () => void;
+  /** Hears of every committed write, on any server. */
+  changes: Changes;
   close(): Promise<void>;
 }
 
 async function createStore(storage: Storage, clock: Clock): Promise<Store> {
-  const changes = new EventEmitter().setMaxListeners(0);
-  // The prefix keeps an attempt named "error" or "newListener" from meaning anything to the emitter.
-  const eventOf = (attemptId: string): string => `/${attemptId}`;
-  const wake = (attemptIds: Iterable<string>): void => {
-    for (const attemptId of attemptIds) changes.emit(eventOf(attemptId));
-  };
-  const engine = openEngine(storage, wake);
+  const changes = new Changes();
+  const engine = openEngine(storage, changes);
   await migrate(engine).catch(async (error) => {
     await engine.close();
     throw error;
@@ -46,26 +41,23 @@ async function createStore(storage: Storage, clock: Clock): Promise<Store> {
   const store: Store = {
     db: engine.db,
     async write(action) {
-      const changedAttempts = new Set<string>();
+      const changed = new Set<Topic>();
       const result = await inTurn(() =>
         engine.writer.transaction().execute(async (db) => {
           await engine.lockWrites(db);
-          const outcome = await action({ db, now: clock(), changedAttempts });
-          await engine.announce(db, [...changedAttempts]);
+          const outcome = await action({ db, now: clock(), changed });
+          await engine.announce(db, [...changed]);
           return outcome;
         }),
       );
-      wake(changedAttempts);
+      changes.announce(changed);
       return result;
     },
     async erase(action) {
       await store.write(action);
       await engine.scrub();
     },
-    watch(attemptId, listener) {
-      changes.on(eventOf(attemptId), listener);
-      return () => void changes.off(eventOf(attemptId), listener);
-    },
+    changes,
     close: () => inTurn(() => engine.close()),
   };
   return store;

@@ -16,12 +16,18 @@ export type Flag = 0 | 1;
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 export type MailKind = 'confirm' | 'sign_in' | 'reset' | 'already_registered';
-export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset';
+export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset' | 'unsubscribe';
 
 export interface Tables {
   terms: { id: string; label: string; startsOn: string; endsOn: string };
   courses: { id: string; name: string; track: Track };
-  classes: { id: string; name: string; courseId: string };
+  classes: {
+    id: string;
+    name: string;
+    courseId: string;
+    /** Changes whenever the work that is set for it does. */
+    workStamp?: string;
+  };
   children: {
     id: string;
     firstName: string;
@@ -46,6 +52,8 @@ export interface Tables {
     maxScore: number;
     /** Each question's letters, joined by commas ("ABCD,ABC,"), so that intake checks an answer from one row. */
     choiceKeys: string;
+    /** JSON: the running `Timings` of its first sittings. */
+    timings?: string;
   };
   questions: {
     id: string;
@@ -89,6 +97,14 @@ export interface Tables {
     /** The child's first submission of this paper: the one that a leaderboard counts. */
     isFirst: Flag;
     hasStalled: Flag;
+    /** When the stall was noticed. */
+    stalledAt?: number | null;
+    /** Our student page's last call; null on another platform. */
+    heardAt?: number | null;
+    /** Watchers have been woken to see that contact is lost. Read contact itself through `contactAt`. */
+    isUnheard?: Flag;
+    /** The student page that sent the latest events, if it named itself. */
+    lastPage?: string | null;
     lastReminderAt: number | null;
     revision: number;
     eventCount: number;
@@ -122,6 +138,9 @@ export interface Tables {
     stalled: Flag;
     challengeDeadline: Flag;
     challengeReport: Flag;
+    resultReady?: Flag;
+    /** Null until the parent has said yes or no. */
+    byEmail?: Flag | null;
   };
   tokens: {
     hash: string;
@@ -154,6 +173,11 @@ export interface Tables {
     attemptId: string | null;
     assignmentId: string | null;
     createdAt: number;
+    /** A disproved stall's. The row stays, since its id may be a phone's cursor and must not be given out again. */
+    isWithdrawn?: Flag;
+    /** Null unless it is waiting to be mailed. */
+    mailDueAt?: number | null;
+    mailTries?: number;
   };
   /** Mail still to be sent. Its token is made at sending, so no secret is stored in the clear. */
   mails: { id: string; parentId: string; kind: MailKind; createdAt: number; dueAt: number; tries: number };

@@ -15,6 +15,8 @@ declare module 'fastify' {
     signInId: string;
     /** The child's id on a student's routes, and undefined on the course's. */
     studentId: string | undefined;
+    /** Runs the route's guard again, for a request that has been waiting. */
+    checkCaller(): Promise<void>;
   }
 }
 
@@ -23,6 +25,10 @@ export type Guard = (request: FastifyRequest) => Promise<void>;
 /** Puts its caller's guard first on every later route, before the body is read. */
 export function guardRoutes(app: App, guards: Record<Exclude<Caller, 'anyone'>, Guard>): void {
   app.decorateRequest('parentId', '').decorateRequest('signInId', '').decorateRequest('studentId', undefined);
+  app.decorateRequest('checkCaller', async function (this: FastifyRequest) {
+    const { caller = 'anyone' } = this.routeOptions.config;
+    if (caller !== 'anyone') await guards[caller](this);
+  });
   app.addHook('onRoute', (route) => {
     const caller = route.config?.caller;
     if (!caller) throw new Error(`${String(route.method)} ${route.url} does not say who may call it`);

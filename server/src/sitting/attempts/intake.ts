@@ -8,6 +8,7 @@ import type { Db } from '../../platform/db/tables';
 import { conflict, notFound, Refusal, tooLarge } from '../../platform/http/refusal';
 import { checkAgainstPaper, toEventRow, withoutRepeats, type EventRow } from './event-rows';
 import { activityOf, listEvents } from './queries';
+import { withdrawDisprovedStall } from './quiet-attempts';
 import { saveActivity, type Folded } from './save-activity';
 
 export interface Delivery {
@@ -15,6 +16,7 @@ export interface Delivery {
   events: EventBody[];
   /** Set when the events come from a student's own token. */
   studentId?: string;
+  page?: string;
 }
 
 /** Resolves once the events are on disk and any marking is done. */
@@ -81,6 +83,8 @@ async function accept({ db, now }: Write, target: Target | undefined, delivery: 
 
   target.accepted.push(...fresh);
   target.attempt.eventCount += fresh.length;
+  target.attempt.lastPage = delivery.page ?? null;
+  if (studentId !== undefined) Object.assign(target.attempt, { heardAt: now, isUnheard: 0 });
   if (fresh.every(({ seq }) => seq > target.activity.lastSeq)) {
     foldEvents(target.activity, fresh);
   } else {
@@ -105,6 +109,7 @@ async function recordDeliveries(write: Write, deliveries: readonly Delivery[]): 
   for (const events of chunks(changed.flatMap(({ accepted }) => accepted))) {
     await write.db.insertInto('events').values(events).execute();
   }
+  for (const { attempt, accepted } of changed) await withdrawDisprovedStall(write, attempt, accepted);
   await saveActivity(write, changed);
   return outcomes.map((outcome) =>
     outcome instanceof Refusal

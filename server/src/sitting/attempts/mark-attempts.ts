@@ -48,14 +48,17 @@ export async function markAttempts(write: Write, paperId: string, attempts: read
   return [...byScore].flatMap(([score, group]) => (score === null ? [] : group.map(({ id }) => id)));
 }
 
-/** Marks one attempt after a change to it. A challenge that this completes is reported to the parents. */
+/** Marks one attempt after a change to it. The parents are told of a challenge's result, and of any that they have waited for. */
 export async function markAndReport(
   write: Write,
   attempt: Submitted & Pick<Row<'attempts'>, 'childId' | 'paperId' | 'score'>,
   paper: Pick<Row<'papers'>, 'kind'>,
+  { wasAwaited = false } = {},
 ): Promise<void> {
   const [marked] = await markAttempts(write, attempt.paperId, [attempt]);
-  if (!marked || attempt.score !== null || paper.kind !== 'challenge') return;
+  if (!marked || attempt.score !== null) return;
   const { childId, paperId } = attempt;
-  await raiseNotices(write, 'challenge_report', [{ childId, paperId, attemptId: marked }]);
+  const occasions = [{ childId, paperId, attemptId: marked }];
+  if (paper.kind === 'challenge') await raiseNotices(write, 'challenge_report', occasions);
+  else if (wasAwaited) await raiseNotices(write, 'result_ready', occasions);
 }

@@ -21,5 +21,9 @@ export async function readDrafts(db: Db, attemptId: string, activity: Activity):
     .where('attemptId', '=', attemptId)
     .where('seq', 'in', seqs)
     .execute();
-  return new Map(drafts.map((draft) => [draft.questionIndex ?? 0, draft.writtenText ?? '']));
+  return new Map(
+    drafts.flatMap(({ questionIndex, writtenText }) =>
+      writtenText?.trim() ? [[questionIndex ?? 0, writtenText]] : [],
+    ),
+  );
 }

@@ -28,7 +28,7 @@ export const attemptRoutes: Routes = (app, { store }) => {
           response: { 200: attemptReply },
         },
       },
-      ({ params, body, studentId }) => intake({ attemptId: params.id, events: body.events, studentId }),
+      ({ params, body, studentId }) => intake({ attemptId: params.id, ...body, studentId }),
     );
   }
 };

@@ -1,11 +1,12 @@
 import type { AttemptState } from '@tracker/core/contract/common';
 import { stateAt, type Activity } from '@tracker/core/rules/activity';
-import { timesOf } from '@tracker/core/rules/paper-clock';
+import { secondOnClock, timesOf } from '@tracker/core/rules/paper-clock';
 import { sql } from 'kysely';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { markAndReport } from './mark-attempts';
+import { listFirstSittings, updateTimings } from './timings';
 
 export interface Folded {
   attempt: Row<'attempts'>;
@@ -45,20 +46,51 @@ async function recordSubmission(
     .execute();
 }
 
-/** Stores newly folded activity with all that follows from it: state, marks and notices. */
+/** A reminder that was sent in a gap that has since come off the clock belongs where the clock stopped. */
+async function moveRemindersOutOfGap({ db }: Write, { attempt, activity }: Folded): Promise<void> {
+  if (attempt.lastReminderAt === null || activity.openedAt <= attempt.lastWorkAt) return;
+  const atSecond = secondOnClock(activity.clock.zeroAt, activity.openedAt);
+  await db
+    .updateTable('reminders')
+    .set({ atSecond })
+    .where('attemptId', '=', attempt.id)
+    .where('atSecond', '>', atSecond)
+    .execute();
+}
+
+const FOLDED_COLUMNS = [
+  'activity',
+  'lastWorkAt',
+  'state',
+  'revision',
+  'eventCount',
+  'hasStalled',
+  'stalledAt',
+  'heardAt',
+  'isUnheard',
+  'lastPage',
+] as const;
+
+/** Stores newly folded activity with all that follows from it: state, marks, typical times and notices. */
 export async function saveActivity(write: Write, folded: readonly Folded[]): Promise<void> {
-  for (const { attempt, activity } of folded) {
+  const { db } = write;
+  const submitted = folded.filter(({ activity }) => activity.submittedAt !== null);
+  const handedIn = submitted.map(({ attempt }) => attempt);
+  const firstsBefore = await listFirstSittings(db, handedIn);
+  for (const each of folded) {
+    const { attempt, activity } = each;
+    await moveRemindersOutOfGap(write, each);
     attempt.activity = JSON.stringify(activity);
     attempt.lastWorkAt = activity.lastWorkAt;
     attempt.state = stateBeforeMarking(activity, write.now);
     attempt.revision += 1;
-    write.changedAttempts.add(attempt.id);
+    write.changed.add(`child/${attempt.childId}`);
   }
   const rows = folded.map(({ attempt }) => attempt);
-  await upsert(write.db, 'attempts', rows, { updated: ['activity', 'lastWorkAt', 'state', 'revision', 'eventCount'] });
-  for (const { attempt, paper, activity } of folded) {
-    if (activity.submittedAt === null) continue;
+  await upsert(db, 'attempts', rows, { updated: FOLDED_COLUMNS });
+  for (const { attempt, paper, activity } of submitted) {
     await recordSubmission(write, attempt, activity);
     await markAndReport(write, attempt, paper);
   }
+  await updateTimings(write, firstsBefore, await listFirstSittings(db, handedIn));
 }

@@ -46,8 +46,13 @@ async function updateAttempt(
   await saveActivity(write, [{ attempt, paper, activity }]);
 }
 
-/** A start ahead of the server's clock is stored as the moment it was first received. */
-export async function saveAttempt(write: Write, id: string, body: AttemptBody): Promise<void> {
+/** A start ahead of the server's clock is stored as the moment it was first received. `heardAt` is for our own student page. */
+export async function saveAttempt(
+  write: Write,
+  id: string,
+  body: AttemptBody,
+  heardAt: number | null = null,
+): Promise<void> {
   const { db, now } = write;
   const { childId, paperId, assignmentId = null } = body;
   await findById(db, 'children', childId);
@@ -60,7 +65,7 @@ export async function saveAttempt(write: Write, id: string, body: AttemptBody): 
 
   const claimedStartAt = Date.parse(body.startedAt);
   const startedAt = Math.min(claimedStartAt, now);
-  const attempt = { ...UNTOUCHED, id, childId, paperId, assignmentId, startedAt, claimedStartAt };
+  const attempt = { ...UNTOUCHED, id, childId, paperId, assignmentId, startedAt, claimedStartAt, heardAt };
   await saveActivity(write, [{ attempt, paper, activity: startActivity(startedAt, paper.questionCount) }]);
   if (now - startedAt < ABANDONED_AFTER)
     await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id }]);

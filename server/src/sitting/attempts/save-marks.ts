@@ -26,5 +26,5 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
     return { attemptId, questionIndex, score: toHundredths(score), feedbackMd };
   });
   await upsert(db, 'writingMarks', rows);
-  await markAndReport(write, attempt, await findById(db, 'papers', attempt.paperId));
+  await markAndReport(write, attempt, await findById(db, 'papers', attempt.paperId), { wasAwaited: true });
 }

@@ -10,11 +10,12 @@ export async function touchAttempts(
   changes: Updateable<Row<'attempts'>> = {},
 ): Promise<void> {
   for (const ids of chunks(attemptIds)) {
-    await write.db
+    const touched = await write.db
       .updateTable('attempts')
       .set({ ...changes, revision: sql`revision + 1` })
       .where('id', 'in', ids)
+      .returning('childId')
       .execute();
-    for (const id of ids) write.changedAttempts.add(id);
+    for (const { childId } of touched) write.changed.add(`child/${childId}`);
   }
 }

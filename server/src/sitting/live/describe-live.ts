@@ -1,14 +1,34 @@
 import type { Live, LivePaper } from '@tracker/core/contract/live';
-import { stateAt } from '@tracker/core/rules/activity';
+import { stateAt, type Activity } from '@tracker/core/rules/activity';
+import { contactAt } from '@tracker/core/rules/contact';
 import { liveFigures } from '@tracker/core/rules/live';
 import { REMINDER_WAIT, reminderStatus } from '@tracker/core/rules/reminders';
-import { iso } from '@tracker/core/rules/time';
+import { iso, isoOrNull } from '@tracker/core/rules/time';
 import type { LinkedAttempt } from '../../people/access';
 import type { Row } from '../../platform/db/tables';
 import { activityOf } from '../attempts/queries';
+import { typicalTimesFor } from '../attempts/timings';
 
-export function livePaper({ title, subject, questionCount, allowedSeconds }: LivePaper): LivePaper {
-  return { title, subject, questionCount, allowedSeconds };
+function livePaper({ title, subject, questionCount, allowedSeconds, choiceKeys }: LinkedAttempt): LivePaper {
+  const writingIndexes = choiceKeys.split(',').flatMap((keys, slot) => (keys ? [] : slot + 1));
+  return { title, subject, questionCount, allowedSeconds, writingIndexes };
+}
+
+/** What Live and Today's banner share. */
+export function describeSitting(
+  attempt: LinkedAttempt,
+  activity: Activity,
+  now: number,
+): Omit<Live, 'revision' | 'reminders' | 'nextReminderAt'> {
+  const { childId, startedAt, heardAt = null } = attempt;
+  const state = stateAt(attempt, now);
+  return {
+    childId,
+    startedAt: iso(startedAt),
+    contact: contactAt({ state, heardAt }, now),
+    heardAt: isoOrNull(heardAt),
+    ...liveFigures(activity, livePaper(attempt), state, now, typicalTimesFor(attempt)),
+  };
 }
 
 export function describeLive(
@@ -18,21 +38,20 @@ export function describeLive(
   now: number,
 ): Live {
   const activity = activityOf(attempt);
-  const state = stateAt(attempt, now);
-  const sitting = { inProgress: state === 'in_progress', openedAt: activity.openedAt };
+  const sitting = describeSitting(attempt, activity, now);
+  const opening = { inProgress: sitting.state === 'in_progress', openedAt: activity.openedAt };
   return {
     revision: attempt.revision,
-    childId: attempt.childId,
-    startedAt: iso(attempt.startedAt),
     reminders: reminders.map((reminder) => ({
       id: reminder.id,
       // Two guardians may live apart; each one's words are for the child alone.
       text: reminder.parentId === parentId ? reminder.text : null,
       sentAt: iso(reminder.sentAt),
-      atSecond: reminder.atSecond,
-      status: reminderStatus(reminder, sitting),
+      // An abandoned paper's clock goes back to its last sign of work.
+      atSecond: Math.min(reminder.atSecond, sitting.elapsedSeconds),
+      status: reminderStatus(reminder, opening),
     })),
     nextReminderAt: attempt.lastReminderAt === null ? null : iso(attempt.lastReminderAt + REMINDER_WAIT),
-    ...liveFigures(activity, livePaper(attempt), state, now),
+    ...sitting,
   };
 }

@@ -5,11 +5,11 @@ import type { ParentRoutes } from '../../people/access';
 import { batched } from '../../platform/db/batched';
 import { listReminders } from '../reminders/queries';
 import { describeLive } from './describe-live';
-import { holdPoll } from './hold-poll';
 import { listSittings } from './list-sittings';
 
-export const liveRoutes: ParentRoutes = (app, services) => {
-  const { store, access, clock } = services;
+const HOLD_SECONDS = 2;
+
+export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
   const remindersOf = batched((attemptIds: readonly string[]) => listReminders(store.db, attemptIds));
 
   app.get(
@@ -26,10 +26,13 @@ export const liveRoutes: ParentRoutes = (app, services) => {
         response: { 200: liveReply },
       },
     },
-    async ({ parentId, params: { id }, query: { after } }) => {
-      const attempt = await (after === undefined
-        ? access.attempt(parentId, id)
-        : holdPoll(services, parentId, id, after));
+    async ({ parentId, params: { id }, query: { after } }, reply) => {
+      const attempt = await reply.hold({
+        seconds: after === undefined ? 0 : HOLD_SECONDS,
+        read: () => access.attempt(parentId, id),
+        topics: ({ childId }) => [`child/${childId}`, `parent/${parentId}`],
+        hasNews: ({ revision }) => revision !== after,
+      });
       const reminders = attempt.lastReminderAt === null ? [] : await remindersOf(id);
       return describeLive(attempt, reminders, parentId, clock());
     },

@@ -21,7 +21,7 @@ export const reminderRoutes: ParentRoutes = (app, { store, access, clock, config
     },
     async ({ parentId, params, body }) => {
       const attempt = await access.attempt(parentId, params.id);
-      return store.write((write) => sendReminder(write, attempt.id, parentId, body.text));
+      return store.write((write) => sendReminder(write, attempt.id, parentId, body));
     },
   );
 

@@ -1,26 +1,11 @@
 import type { StudentPaper } from '@tracker/core/contract/student';
 import { assignmentWindow, isOpen } from '@tracker/core/rules/assignment-window';
 import type { Db, Row } from '../../platform/db/tables';
-import { notFound } from '../../platform/http/refusal';
 
 export const PAPER_FACTS = ['title', 'subject', 'kind', 'questionCount', 'allowedSeconds'] as const;
 
 export type OwnAttempt = Row<'attempts'> & StudentPaper;
 export type OpenAssignment = Row<'assignments'> & StudentPaper;
-
-/** Another child's attempt answers exactly as a missing one does. */
-export async function findOwnAttempt(db: Db, childId: string, attemptId: string): Promise<OwnAttempt> {
-  const attempt = await db
-    .selectFrom('attempts')
-    .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .selectAll('attempts')
-    .select(PAPER_FACTS)
-    .where('attempts.id', '=', attemptId)
-    .where('childId', '=', childId)
-    .executeTakeFirst();
-  if (!attempt) throw notFound('such attempt');
-  return attempt;
-}
 
 /** Of the classes that the child is in now, soonest due first. */
 export async function listOpenAssignments(db: Db, childId: string, now: number): Promise<OpenAssignment[]> {

@@ -1,9 +1,8 @@
 import type { Pulse, Sheet } from '@tracker/core/contract/student';
 import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
-import type { Db } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { activityOf, readDrafts } from '../attempts/queries';
-import { listWaitingReminders } from '../reminders/queries';
 import type { OwnAttempt } from './queries';
 
 function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> {
@@ -12,11 +11,10 @@ function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> 
   return { serverNow: iso(now), clockZeroAt: iso(clock.zeroAt + offTheClock), lastSeq };
 }
 
-export async function readPulse(db: Db, attempt: OwnAttempt, now: number): Promise<Pulse> {
-  const waiting =
-    attempt.lastReminderAt === null ? [] : await listWaitingReminders(db, attempt.id, attempt.childId, now);
-  return { ...progressOf(attempt, now), reminders: waiting.map((one) => ({ ...one, sentAt: iso(one.sentAt) })) };
-}
+export const describePulse = (attempt: OwnAttempt, waiting: Row<'reminders'>[], now: number): Pulse => ({
+  ...progressOf(attempt, now),
+  reminders: waiting.map((one) => ({ ...one, sentAt: iso(one.sentAt) })),
+});
 
 /** The child's own answers so far. Their times let a page tell its own events from another screen's. */
 export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promise<Sheet> {

@@ -1,5 +1,6 @@
 import { idParams } from '@tracker/core/contract/common';
 import {
+  pulseQuery,
   pulseReply,
   sheetReply,
   startBody,
@@ -9,15 +10,25 @@ import {
   workReply,
 } from '@tracker/core/contract/student';
 import type { Routes } from '../../platform/http/routes';
+import { activityOf } from '../attempts/queries';
+import { listWaitingReminders } from '../reminders/queries';
 import { listWork } from './list-work';
-import { findOwnAttempt } from './queries';
+import { createOwnAttempts } from './own-attempts';
+import type { OwnAttempt } from './queries';
 import { readQuestion } from './read-question';
-import { readPulse, readSheet } from './read-sheet';
+import { describePulse, readSheet } from './read-sheet';
 import { startAttempt } from './start-attempt';
 
-export const studentRoutes: Routes = (app, { store, clock }) => {
+export const studentRoutes: Routes = (app, services) => {
+  const { store, clock } = services;
   const config = { caller: 'student' } as const;
   const { db } = store;
+  const own = createOwnAttempts(services);
+  const findAndHear = async (childId: string, attemptId: string): Promise<OwnAttempt> => {
+    const attempt = await own.find(childId, attemptId);
+    await own.hear(attempt);
+    return attempt;
+  };
 
   app.get(
     '/student/work',
@@ -43,7 +54,7 @@ export const studentRoutes: Routes = (app, { store, clock }) => {
   app.get(
     '/student/attempts/:id',
     { config, schema: { summary: "The child's own answers so far", params: idParams, response: { 200: sheetReply } } },
-    async ({ studentId = '', params }) => readSheet(db, await findOwnAttempt(db, studentId, params.id), clock()),
+    async ({ studentId = '', params }) => readSheet(db, await findAndHear(studentId, params.id), clock()),
   );
 
   app.get(
@@ -53,10 +64,28 @@ export const studentRoutes: Routes = (app, { store, clock }) => {
       schema: {
         summary: 'What an open page polls: the time, the last event and waiting reminders',
         params: idParams,
+        querystring: pulseQuery,
         response: { 200: pulseReply },
       },
     },
-    async ({ studentId = '', params }) => readPulse(db, await findOwnAttempt(db, studentId, params.id), clock()),
+    async ({ studentId = '', params: { id }, query: { wait, page, after, reminder } }, reply) => {
+      // Only the call's arrival shows that the page is there: a held one may outlive its network.
+      let find = findAndHear;
+      const { attempt, waiting } = await reply.hold({
+        seconds: wait,
+        async read() {
+          const found = await find(studentId, id);
+          find = own.find;
+          const reminders = found.lastReminderAt === null ? [] : await listWaitingReminders(db, id, studentId, clock());
+          return { attempt: found, waiting: reminders, lastSeq: activityOf(found).lastSeq };
+        },
+        topics: () => [`child/${studentId}`],
+        hasNews: (state, first) =>
+          (state.waiting.length > 0 && state.waiting.at(-1)?.id !== reminder) ||
+          (state.lastSeq > (after ?? first.lastSeq) && state.attempt.lastPage !== page),
+      });
+      return describePulse(attempt, waiting, clock());
+    },
   );
 
   app.get(
@@ -69,7 +98,6 @@ export const studentRoutes: Routes = (app, { store, clock }) => {
         response: { 200: studentQuestionReply },
       },
     },
-    async ({ studentId = '', params }) =>
-      readQuestion(db, await findOwnAttempt(db, studentId, params.id), params.index),
+    async ({ studentId = '', params }) => readQuestion(db, await own.find(studentId, params.id), params.index),
   );
 };

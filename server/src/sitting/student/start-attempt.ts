@@ -21,6 +21,6 @@ export async function startAttempt(write: Write, childId: string, assignmentId: 
   const assignment = (await listOpenAssignments(db, childId, now)).find(({ id }) => id === assignmentId);
   if (!assignment) throw notFound('such work open now');
   const id = randomUUID();
-  await saveAttempt(write, id, { childId, paperId: assignment.paperId, assignmentId, startedAt: iso(now) });
+  await saveAttempt(write, id, { childId, paperId: assignment.paperId, assignmentId, startedAt: iso(now) }, now);
   return id;
 }

@@ -1,9 +1,10 @@
 import { counted } from '@tracker/core/rules/counted';
-import { eraseChild, unlinkParent } from '../../../people/children/erase';
+import { unlinkParent } from '../../../people/children/erase';
 import { findById } from '../../../platform/db/find';
 import { html } from '../../../platform/html/html';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
+import { eraseChild } from '../../../sitting/attempts/erase-child';
 import { countAttempts } from '../papers/queries';
 import { addConfirmation } from '../parts/confirm';
 import { addPage } from '../parts/layout';

@@ -1,7 +1,7 @@
 import type { AssignmentType, PaperKind, Track } from '@tracker/core/contract/common';
 import { counted } from '@tracker/core/rules/counted';
 import { nicknameKey } from '@tracker/core/rules/nickname';
-import { sydneyDay } from '@tracker/core/rules/sydney';
+import { sydneyDay, sydneyTimeText } from '@tracker/core/rules/sydney';
 import type { Option } from '../../../platform/html/fields';
 
 export const TRACKS: Record<Track, string> = { oc: 'Opportunity Class (Year 4)', selective: 'Selective (Year 6)' };
@@ -22,10 +22,9 @@ const DAY = new Intl.DateTimeFormat('en-AU', {
   year: 'numeric',
   timeZone: 'UTC',
 });
-const TIME = new Intl.DateTimeFormat('en-AU', { timeStyle: 'short', timeZone: 'Australia/Sydney' });
 
 export const dayText = (day: string): string => DAY.format(Date.parse(day)).replace(',', '');
-export const instantText = (instant: number): string => `${dayText(sydneyDay(instant))}, ${TIME.format(instant)}`;
+export const instantText = (instant: number): string => `${dayText(sydneyDay(instant))}, ${sydneyTimeText(instant)}`;
 
 export const number = new Intl.NumberFormat('en-AU').format;
 export const childCount = (count: number): string => counted(count, 'child', 'children');

@@ -1,0 +1,33 @@
+import type { Notice } from '../contract/notices';
+import { noWordText } from './contact';
+
+export type Wordable = Pick<Notice, 'type' | 'childFirstName' | 'paperTitle' | 'unheardSince'>;
+
+/** A notice as a parent reads it, in the app or in mail. It holds a first name and a title, and never a score. */
+export function noticeWords(notice: Wordable, timeText: (instant: number) => string): { title: string; body: string } {
+  const { type, childFirstName: name, paperTitle, unheardSince } = notice;
+  switch (type) {
+    case 'paper_started':
+      return { title: `${name} has started a paper`, body: `Watch ${paperTitle} live.` };
+    case 'stalled':
+      return unheardSince
+        ? {
+            title: noWordText(name, timeText(Date.parse(unheardSince))),
+            body: `${name} may still be working on ${paperTitle}.`,
+          }
+        : { title: `${name}’s paper has stalled`, body: `No activity for five minutes on ${paperTitle}.` };
+    // It may have been scheduled days ago, so it must stay true if the paper is already in.
+    case 'challenge_deadline':
+      return { title: `${name}’s weekly challenge closes on Sunday`, body: `Tap to check that ${paperTitle} is in.` };
+    case 'challenge_report':
+      return { title: `${name}’s challenge report is ready`, body: `${paperTitle} has been marked.` };
+    case 'result_ready':
+      return { title: `${name}’s result is ready`, body: `${paperTitle} has been marked.` };
+  }
+}
+
+/** The app's screen that a notice leads to. */
+export function noticePath({ type, attemptId }: Pick<Notice, 'type' | 'attemptId'>): string {
+  if (attemptId === null) return '/challenge';
+  return `/${type === 'paper_started' || type === 'stalled' ? 'live' : 'report'}/${attemptId}`;
+}

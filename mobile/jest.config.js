@@ -28,5 +28,10 @@ const project = (platform) => ({
   ],
 });
 
-// The first test of a file also pays for transforming React Native, which is slow on a busy machine.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // Most of a cold run goes on transforming React Native, once for each preset, and more workers would repeat it.
+  maxWorkers: 2,
+  // The first test of a file also pays for that, which is slow on a busy machine.
+  testTimeout: 120_000,
+};

@@ -12,7 +12,7 @@ import { advanceLive } from '@tracker/core/rules/live';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { SECOND } from '@tracker/core/rules/time';
 
-import { isWithdrawn, type ApiError } from '@/services/apiError';
+import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { serverNow } from '@/services/serverClock';
@@ -23,7 +23,6 @@ import { useOnline, useScreenInView } from './presence';
 export type Connection = 'live' | 'reconnecting' | 'offline';
 
 const POLL = 2 * SECOND;
-const LONGEST_BACKOFF = 10 * SECOND;
 /** The server holds a poll for two seconds at most, so a longer silence is the connection's, never the child's. */
 const SILENCE_LIMIT = 6 * SECOND;
 /** Several reads a second keep the displayed second within a blink of the server's. */
@@ -31,16 +30,9 @@ const CLOCK_READ_MS = 200;
 
 const isFresh = (live: Live, now: number): boolean => now - Date.parse(live.serverNow) < SILENCE_LIMIT;
 
-function nextPollIn({
-  data,
-  error,
-  fetchStatus,
-  dataUpdatedAt,
-  errorUpdatedAt,
-}: QueryState<Live, ApiError>): number | false {
-  if (!data || fetchStatus !== 'idle' || isFinished(data.state) || isWithdrawn(error)) return false;
-  // Waiting as long as the outage has lasted doubles the wait each time.
-  if (error) return Math.min(LONGEST_BACKOFF, Math.max(POLL, errorUpdatedAt - dataUpdatedAt));
+function nextPollIn({ data, error, fetchStatus }: QueryState<Live, ApiError>): number | false {
+  // A failed poll is repeated as any other query is.
+  if (!data || error || fetchStatus !== 'idle' || isFinished(data.state)) return false;
   // The server does the waiting while a paper is open. An abandoned one is watched in case it reopens.
   return data.state === 'in_progress' ? 1 : POLL;
 }

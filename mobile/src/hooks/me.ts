@@ -16,23 +16,28 @@ export const meQuery = queryOptions({
 type PrefChange = Partial<Prefs>;
 const PREF_CHANGES = 'pref-changes';
 
-/** The server takes all four at once, so this reads them first: another phone may have changed one. */
-async function savePref(change: PrefChange): Promise<void> {
-  const me = await api.get<Me>('/me');
-  const prefs = { ...me.prefs, ...change };
-  await api.put('/prefs', prefs);
+async function savePrefs(change: PrefChange): Promise<void> {
+  await api.put('/prefs', change);
   await queryClient.cancelQueries(meQuery);
-  queryClient.setQueryData(meQuery.queryKey, { ...me, prefs });
+  queryClient.setQueryData(
+    meQuery.queryKey,
+    (me) => me && { ...me, prefs: { ...me.prefs, ...change }, emailChosen: me.emailChosen || 'byEmail' in change },
+  );
 }
 
-/** A change shows at once, is saved after those before it, and is taken back if it cannot be. */
-export function usePrefs(saved: Prefs): [Prefs, (change: PrefChange) => void] {
-  const { mutate } = useMutation({
+/** Saves only what has changed, after any change before it. */
+export function useSavePrefs(): UseMutationResult<void, ApiError, PrefChange> {
+  return useMutation({
     mutationKey: [PREF_CHANGES],
     scope: { id: PREF_CHANGES },
-    mutationFn: savePref,
+    mutationFn: savePrefs,
     onError: (error) => showToast(`Not saved. ${error.message}`, 'danger'),
   });
+}
+
+/** A change shows at once, and is taken back if it cannot be saved. */
+export function usePrefs(saved: Prefs): [Prefs, (change: PrefChange) => void] {
+  const { mutate } = useSavePrefs();
   const unsaved = useMutationState({
     filters: { mutationKey: [PREF_CHANGES], status: 'pending' },
     select: ({ state }) => state.variables as PrefChange,

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { noticePath } from '@tracker/core/rules/notice-words';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -7,7 +8,8 @@ import { create } from 'zustand';
 import { api } from '@/services/http';
 import { enableBackgroundTask } from '@/services/notices/backgroundTask';
 import { scheduleDeadlineReminders } from '@/services/notices/deadlineReminders';
-import type { NoticeMessage } from '@/services/notices/message';
+import { askForNotices, onFamilyNews } from '@/services/notices/familyPoll';
+import { toMessage, type NoticeMessage } from '@/services/notices/message';
 import { pushGateway } from '@/services/notices/pushGateway';
 import { systemNotices, type NoticePermission } from '@/services/notices/systemNotices';
 import { queryClient, queryKeys } from '@/services/queryClient';
@@ -15,7 +17,6 @@ import { queryClient, queryKeys } from '@/services/queryClient';
 import { selectChild } from './activeChild';
 import { useChildren } from './children';
 import { meQuery } from './me';
-import { refreshSittings } from './sittings';
 import { showToast } from './toast';
 
 const permissionKey = ['notice-permission'];
@@ -27,25 +28,30 @@ export function dismissNotice(id: string): void {
   useNoticeBanners.setState(({ messages }) => ({ messages: messages.filter((message) => message.id !== id) }));
 }
 
-function destinationOf({ type, attemptId }: NoticeMessage): Href {
-  if (type === 'challenge_deadline' || attemptId === null) return '/challenge';
-  return { pathname: type === 'challenge_report' ? '/report/[attemptId]' : '/live/[attemptId]', params: { attemptId } };
-}
-
 export function openNotice(message: NoticeMessage): void {
   dismissNotice(message.id);
-  selectChild(message.childId);
-  router.navigate(destinationOf(message));
+  // Live and a report name their own child, so only the challenge's screen needs the tabs to change.
+  if (message.attemptId === null) selectChild(message.childId);
+  router.navigate(noticePath(message) as Href);
 }
 
 function receive(message: NoticeMessage): void {
   useNoticeBanners.setState(({ messages }) => ({ messages: [...messages, message] }));
   AccessibilityInfo.announceForAccessibility(message.title);
-  if (message.type === 'paper_started') void refreshSittings();
-  if (message.type === 'challenge_report' && message.attemptId) {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.child(message.childId) });
-    void queryClient.invalidateQueries({ queryKey: queryKeys.attempt(message.attemptId) });
-  }
+}
+
+/** Asks after the banners that are still up: each takes its present words, or goes if it is no longer true. */
+async function reviewBanners(): Promise<void> {
+  const ids = useNoticeBanners.getState().messages.map(({ id }) => id);
+  if (ids.length === 0) return;
+  const { notifications } = await askForNotices({ after: Math.min(...ids.map(Number)) - 1, visible: false });
+  const current = new Map(
+    notifications.filter(({ isCurrent }) => isCurrent).map((notice) => [notice.id, toMessage(notice)]),
+  );
+  useNoticeBanners.setState(({ messages }) => ({
+    messages: messages.flatMap((message) => (ids.includes(message.id) ? (current.get(message.id) ?? []) : message)),
+  }));
+  await Promise.all(ids.filter((id) => !current.has(id)).map(systemNotices.dismiss));
 }
 
 async function register(): Promise<void> {
@@ -90,7 +96,7 @@ export function useNoticeDelivery(): void {
   });
 
   useEffect(() => {
-    const stops = [pushGateway.onReceive(receive), systemNotices.onOpen(openNotice)];
+    const stops = [onFamilyNews(reviewBanners), pushGateway.onReceive(receive), systemNotices.onOpen(openNotice)];
     return () => {
       stops.forEach((stop) => stop());
       useNoticeBanners.setState({ messages: [] });

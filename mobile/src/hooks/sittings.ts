@@ -1,17 +1,11 @@
 import { queryOptions, useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 import type { Sitting, SittingsReply } from '@tracker/core/contract/live';
 import type { Report } from '@tracker/core/contract/report';
-import { SECOND } from '@tracker/core/rules/time';
 
 import { api } from '@/services/http';
 import { queryClient, queryKeys } from '@/services/queryClient';
 
 import { useScreenInView } from './presence';
-
-const POLL_MS = 3 * SECOND;
-
-const missingFrom = (others: Sitting[], sittings: Sitting[]): Sitting[] =>
-  sittings.filter((sitting) => !others.some((other) => other.attemptId === sitting.attemptId));
 
 /** A question shows its key, so it goes unless its report proves that it is from another paper. */
 export function questionsOfPaper({ childId, paperId }: Pick<Sitting, 'childId' | 'paperId'>): QueryFilters {
@@ -24,38 +18,32 @@ export function questionsOfPaper({ childId, paperId }: Pick<Sitting, 'childId' |
   };
 }
 
-function followSittings(before: Sitting[], after: Sitting[]): void {
-  const started = missingFrom(before, after);
-  const ended = missingFrom(after, before);
+function hideRetakenPapers(before: Sitting[], after: Sitting[]): void {
+  const started = after.filter((sitting) => !before.some(({ attemptId }) => attemptId === sitting.attemptId));
   for (const sitting of started) void queryClient.resetQueries(questionsOfPaper(sitting));
-  const changed = [...started, ...ended];
-  if (changed.length === 0) return;
-  const stale = [
-    queryKeys.children,
-    ...[...new Set(changed.map(({ childId }) => childId))].map((childId) => queryKeys.child(childId)),
-    ...changed.map(({ attemptId }) => queryKeys.report(attemptId)),
-  ];
-  for (const queryKey of stale) void queryClient.invalidateQueries({ queryKey });
 }
 
 const sittingsQuery = queryOptions({
   queryKey: queryKeys.sittings,
   queryFn: async ({ signal }): Promise<Sitting[]> => {
     const { sittings } = await api.get<SittingsReply>('/sittings', { signal });
-    followSittings(queryClient.getQueryData<Sitting[]>(queryKeys.sittings) ?? [], sittings);
+    hideRetakenPapers(queryClient.getQueryData<Sitting[]>(queryKeys.sittings) ?? [], sittings);
     return sittings;
   },
+  // The parent's poll says when it is stale.
+  staleTime: Infinity,
 });
 
-/** For when a paper is known to have started, since not every screen polls. */
+/** Fetches them if they are stale, though no screen shows them. */
 export const refreshSittings = (): Promise<void> => queryClient.prefetchQuery(sittingsQuery);
 
-/** Polls while the calling screen is on top. Parts read the result through `useSittings`. */
+/** For a screen that must not miss a retake: while it is on top, a failed fetch of the sittings is repeated. */
 export function useSittingsPoll(): void {
-  useQuery({ ...sittingsQuery, enabled: useScreenInView(), refetchInterval: POLL_MS, notifyOnChangeProps: [] });
+  const inView = useScreenInView();
+  useQuery({ ...sittingsQuery, enabled: ({ state }) => inView && state.status !== 'success', notifyOnChangeProps: [] });
 }
 
-/** The open attempts of every linked child. Like Live, they are never kept offline. */
+/** The open attempts of every linked child, as of their last change. Like Live, they are never kept offline. */
 export function useSittings(): UseQueryResult<Sitting[]> {
-  return useQuery({ ...sittingsQuery, enabled: false });
+  return useQuery({ ...sittingsQuery, enabled: useScreenInView() });
 }

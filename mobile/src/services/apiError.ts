@@ -1,4 +1,6 @@
 import type { ErrorReply } from '@tracker/core/contract/common';
+import { backOff } from '@tracker/core/rules/back-off';
+import { SECOND } from '@tracker/core/rules/time';
 import { isAxiosError } from 'axios';
 
 /** Every failed call. `message` is fit to show to a parent. */
@@ -32,3 +34,11 @@ export function toApiError(error: unknown): ApiError {
 
 /** The server no longer lets this parent see it, so a cached copy must not show either. */
 export const isWithdrawn = (error: ApiError | null): boolean => error?.status === 404 || error?.status === 409;
+
+/** The same call may well succeed later: no reply came, or the server was in trouble or busy. */
+export const isPassing = ({ code, status }: ApiError): boolean =>
+  code === 'network' || code === 'timeout' || status === 429 || (status ?? 0) >= 500;
+
+/** How long to wait after this many failures in a row, or longer if the server asked. */
+export const retryDelay = (failures: number, { retryAfterSeconds }: ApiError): number =>
+  Math.max(backOff(failures), (retryAfterSeconds ?? 0) * SECOND);

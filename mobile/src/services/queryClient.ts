@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from './apiError';
+import { repeatFailedQueries } from './repeatFailed';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,6 +19,7 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+repeatFailedQueries(queryClient.getQueryCache());
 
 /** Spread into a query's options to keep its reply readable offline and after a restart. */
 export const keptOffline = { meta: { offline: true }, gcTime: Infinity } as const;
@@ -26,7 +28,7 @@ export const keptOffline = { meta: { offline: true }, gcTime: Infinity } as cons
 export const queryKeys = {
   children: ['children'] as const,
   sittings: ['sittings'] as const,
-  /** Fetched again whenever that child starts or ends a paper, and dropped when the child is unlinked. */
+  /** Fetched again whenever that child's work, marks or details change, and dropped when the child is unlinked. */
   child: (childId: string, ...rest: unknown[]): unknown[] => ['child', childId, ...rest],
   attempt: (attemptId: string, ...rest: unknown[]): unknown[] => ['attempt', attemptId, ...rest],
   report: (attemptId: string): unknown[] => ['attempt', attemptId, 'report'],

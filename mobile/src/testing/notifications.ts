@@ -15,6 +15,8 @@ export const scheduleNotificationAsync = async (request) =>
   request.trigger?.date ? system.scheduled.set(request.identifier, request) : system.shown.push(request);
 export const cancelScheduledNotificationAsync = async (id) => void system.scheduled.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => system.scheduled.clear();
+export const dismissNotificationAsync = async (id) =>
+  void (system.shown = system.shown.filter(({ identifier }) => identifier !== id));
 export const dismissAllNotificationsAsync = async () => void (system.shown = []);
 export const getLastNotificationResponse = () => system.launchResponse;
 export const clearLastNotificationResponse = () => void (system.launchResponse = null);

@@ -1,9 +1,11 @@
-import { Fragment, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SendToSignIn } from '@/components/auth/SendToSignIn';
 import { NoticeBanners } from '@/components/notices/NoticeBanners';
 import { PlainStack } from '@/components/shell/PlainStack';
 import { useSession } from '@/hooks/session';
+import { useFreshRecords } from '@/hooks/stamps';
 import { preloadScreens } from '@/services/screenScripts';
 
 /** Lets the first screen have the network to itself. */
@@ -18,10 +20,15 @@ export default function SignedInLayout(): ReactNode {
   }, [parentId]);
 
   if (parentId === null) return <SendToSignIn />;
+  return <SignedIn key={parentId} />;
+}
+
+function SignedIn(): ReactNode {
+  useFreshRecords();
   return (
-    <Fragment key={parentId}>
-      <PlainStack />
+    <View className="flex-1">
       <NoticeBanners />
-    </Fragment>
+      <PlainStack />
+    </View>
   );
 }

@@ -17,7 +17,7 @@ import { signOut } from '@/hooks/session';
 export default function Settings(): ReactNode {
   const query = useQuery(meQuery);
   // Signing out must not depend on the server.
-  const unreachable = query.data === undefined && (query.isError || query.isPaused);
+  const unreachable = query.data === undefined && (query.errorUpdateCount > 0 || query.isPaused);
   return (
     <Screen>
       <ScreenHeader title="Settings" subtitle={query.data?.email} />

@@ -11,12 +11,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-
 import { useChild } from '@/hooks/children';
 import { useServerNow } from '@/hooks/clock';
 import { openLive } from '@/hooks/navigation';
 import { useOnline, useScreenInView } from '@/hooks/presence';
 import { useSittings } from '@/hooks/sittings';
+import { useFamilyPoll } from '@/services/notices/familyPoll';
 
 import { paceLooks } from './pace';
 import { progressText } from './wording';
@@ -24,7 +24,8 @@ import { progressText } from './wording';
 /** A banner for each paper that any linked child is sitting; nothing when there is none. */
 export function LiveBanners(): ReactNode {
   const { data, isError } = useSittings();
-  const connected = useOnline() && !isError;
+  const pollFails = useFamilyPoll(({ status }) => status === 'failing');
+  const connected = useOnline() && !isError && !pollFails;
   return data?.map((sitting) => <LiveBanner key={sitting.attemptId} sitting={sitting} connected={connected} />);
 }
 

@@ -1,9 +1,8 @@
 import type { Live } from '@tracker/core/contract/live';
 import { isFinished } from '@tracker/core/rules/activity';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ScreenScroll } from '@/components/ui/Screen';
-import { selectChild } from '@/hooks/activeChild';
 import { useChild } from '@/hooks/children';
 import { useTickingLive } from '@/hooks/live';
 
@@ -31,8 +30,6 @@ export function LiveSitting({ attemptId, reply, failing }: LiveSittingProps): Re
   const frozen = connection !== 'live';
   // The screen stays, rather than moving on by itself, when it has to say that a reminder never appeared.
   const missedReminder = live.reminders.at(-1)?.status === 'not_shown';
-
-  useEffect(() => selectChild(reply.childId), [reply.childId]);
 
   return (
     <>

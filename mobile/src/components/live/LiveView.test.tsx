@@ -60,12 +60,14 @@ it('turns from working to idle a minute after the last sign of work', async () =
 
 it('backs off to ten seconds while polls fail, and never calls that idle', async () => {
   const server = await watch(55, () => liveReply([view(0, 1)]));
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0);
   const failedAt = [];
   server.reply = () => {
     failedAt.push(Date.now());
     throw refusal(503);
   };
   await pass(45_000);
+  random.mockRestore();
   const waits = failedAt.slice(1).map((at, slot) => Math.round((at - failedAt[slot]) / 1000));
   expect(waits).toEqual([2, 4, 8, 10, 10]);
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();

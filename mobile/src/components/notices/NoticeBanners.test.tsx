@@ -6,7 +6,9 @@ import { defineTask } from 'expo-task-manager';
 
 import { useActiveChildStore } from '@/hooks/activeChild';
 import { toMessage } from '@/services/notices/message';
+import { timeOfDay } from '@/services/timeOfDay';
 import { writeTokens } from '@/services/tokens';
+import { familyServer } from '@/testing/family';
 import { START } from '@/testing/live';
 import { system } from '@/testing/notifications';
 import { answerCalls, renderPart, sampleChild, sampleTokens } from '@/testing/render';
@@ -17,12 +19,13 @@ const [, backgroundTask] = defineTask.mock.calls[0];
 const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const systemTitles = () => system.shown.map(({ content }) => content.title);
 
+let family;
 let notices;
 let calls;
 
 function raise(type, fields = {}) {
   const about = { childId: 'leo', childFirstName: 'Leo', paperTitle: 'Sample trial', assignmentId: 'week' };
-  const attempt = { attemptId: 'a1', attemptState: 'in_progress' };
+  const attempt = { attemptId: 'a1', isCurrent: true, unheardSince: null };
   notices.push({ id: String(notices.length + 1), type, createdAt: iso(Date.now()), ...about, ...attempt, ...fields });
   return notices.at(-1);
 }
@@ -35,50 +38,80 @@ async function openApp() {
 beforeEach(() => {
   jest.useFakeTimers({ now: START });
   Object.assign(system, { status: 'granted', shown: [] });
-  notices = [];
+  useActiveChildStore.setState({ childId: 'mia' });
+  family = familyServer();
+  notices = family.notices;
   calls = answerCalls({
     'GET /children': { children: [sampleChild] },
     'PUT /me/push-token': {},
-    'GET /notifications': ({ params }) => ({
-      serverNow: iso(Date.now()),
-      cursor: notices.length,
-      notifications: notices.slice(params.after ?? 0),
-    }),
+    'GET /notifications': family.answer,
   });
 });
 
 const sentTokens = () => calls.filter(({ route }) => route === 'PUT /me/push-token').map(({ body }) => body.token);
-const attemptRoute = (screenName) => ({ pathname: `/${screenName}/[attemptId]`, params: { attemptId: 'a1' } });
 
 it.each([
-  ['paper_started', 'Leo has started a paper', attemptRoute('live')],
-  ['stalled', 'Leo’s paper has stalled', attemptRoute('live')],
-  ['challenge_deadline', 'Leo’s weekly challenge closes on Sunday', '/challenge'],
-  ['challenge_report', 'Leo’s challenge report is ready', attemptRoute('report')],
-])('raises %s in the app and the tray, and opens it for that child', async (type, title, destination) => {
+  ['paper_started', {}, 'Leo has started a paper', '/live/a1', 'mia'],
+  ['stalled', {}, 'Leo’s paper has stalled', '/live/a1', 'mia'],
+  [
+    'stalled',
+    { unheardSince: iso(START) },
+    `No word from Leo’s device since ${timeOfDay(START, START)}`,
+    '/live/a1',
+    'mia',
+  ],
+  ['challenge_deadline', { attemptId: null }, 'Leo’s weekly challenge closes on Sunday', '/challenge', 'leo'],
+  ['challenge_report', {}, 'Leo’s challenge report is ready', '/report/a1', 'mia'],
+  ['result_ready', {}, 'Leo’s result is ready', '/report/a1', 'mia'],
+])(
+  'raises %s %j in the app and the tray, and opens its screen',
+  async (type, fields, title, destination, tabsChild) => {
+    await openApp();
+    raise(type, fields);
+    await pass(500);
+    fireEvent.press(screen.getByText(title));
+    expect(systemTitles()).toEqual([title]);
+    expect(router.navigate).toHaveBeenCalledWith(destination);
+    expect(useActiveChildStore.getState().childId).toBe(tabsChild);
+  },
+);
+
+it('tells the server at once that a notice has been seen, so that it is not mailed', async () => {
   await openApp();
-  raise(type);
-  await pass(2500);
-  fireEvent.press(screen.getByText(title));
-  expect(systemTitles()).toEqual([title]);
-  expect(router.navigate).toHaveBeenCalledWith(destination);
-  expect(useActiveChildStore.getState().childId).toBe('leo');
+  raise('paper_started');
+  await pass(1000);
+  expect(calls.at(-1).params).toMatchObject({ after: 1, visible: true });
+});
+
+it('takes a banner and its copy in the tray away once it is no longer true', async () => {
+  await openApp();
+  raise('paper_started');
+  const stall = raise('stalled');
+  await pass(1000);
+  expect(screen.getByText('Leo’s paper has stalled')).toBeOnTheScreen();
+  stall.isCurrent = false;
+  family.stamps.mia.sittings += 1;
+  await pass(1000);
+  expect(screen.queryByText('Leo’s paper has stalled')).toBeNull();
+  expect(screen.getByText('Leo has started a paper')).toBeOnTheScreen();
+  expect(systemTitles()).toEqual(['Leo has started a paper']);
 });
 
 it('raises a notice once, between the background task and any number of starts', async () => {
   writeTokens(sampleTokens);
   raise('stalled');
   await Promise.all([backgroundTask(), backgroundTask()]);
+  expect(calls[0].params).toEqual({ visible: false });
   await openApp();
   await pass(5000);
   expect(systemTitles()).toEqual(['Leo’s paper has stalled']);
   expect(screen.queryByText('Leo’s paper has stalled')).toBeNull();
 });
 
-it('stays quiet about ended papers and old history', async () => {
-  raise('paper_started', { attemptState: 'marked' });
-  raise('stalled', { attemptState: 'abandoned' });
-  raise('challenge_deadline', { createdAt: iso(START - 40 * HOUR) });
+it('stays quiet about what is no longer true, and old results', async () => {
+  raise('paper_started', { isCurrent: false });
+  raise('stalled', { isCurrent: false });
+  raise('challenge_deadline', { isCurrent: false });
   raise('challenge_report', { createdAt: iso(START - 40 * HOUR) });
   raise('paper_started');
   await openApp();
@@ -106,5 +139,5 @@ it('opens the notice whose tap launched the app', async () => {
   const message = toMessage(raise('challenge_report'));
   system.launchResponse = { notification: { request: { content: { data: { message } } } } };
   await openApp();
-  expect(router.navigate).toHaveBeenCalledWith(attemptRoute('report'));
+  expect(router.navigate).toHaveBeenCalledWith('/report/a1');
 });

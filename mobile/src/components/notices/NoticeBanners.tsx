@@ -25,14 +25,18 @@ const looks: Record<NoticeType, { icon: IconName; tone: Tone }> = {
   result_ready: { icon: 'report', tone: 'success' },
 };
 
-/** Receives the parent's notices, and floats them over whichever screen is open. */
+/** Receives the parent's notices, and shows them in a strip of their own above the screen, so that they cover nothing. */
 export function NoticeBanners(): ReactNode {
   useNoticeDelivery();
   const insets = useSafeAreaInsets();
   const messages = useNoticeBanners((state) => state.messages);
   if (messages.length === 0) return null;
   return (
-    <View className="absolute w-full max-w-[640px] gap-2 self-center px-3" style={{ top: insets.top + 8 }}>
+    // The screen below keeps its room for the status bar, which the strip now lies over.
+    <View
+      className="z-10 w-full max-w-[640px] gap-2 self-center px-3"
+      style={{ paddingTop: insets.top + 8, marginBottom: 4 - insets.top }}
+    >
       {messages.slice(0, SHOWN_AT_ONCE).map((message) => (
         <NoticeBanner key={message.id} message={message} />
       ))}
@@ -56,7 +60,7 @@ function NoticeBanner({ message }: { message: NoticeMessage }): ReactNode {
       <View
         role="alert"
         className="flex-row items-center rounded-panel border border-outline bg-card"
-        style={shadows.floating}
+        style={shadows.card}
       >
         <Tappable onPress={() => openNotice(message)} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
           <IconTile {...looks[message.type]} />

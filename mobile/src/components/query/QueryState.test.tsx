@@ -50,3 +50,31 @@ it('hides a cached reply that the server no longer gives', async () => {
   expect(screen.queryByText('Cached tasks')).toBeNull();
   expect(screen.getByText('Go to Today')).toBeOnTheScreen();
 });
+
+it.each([
+  [new ApiError('network', 'It failed')],
+  [new ApiError('timeout', 'It failed')],
+  [new ApiError('unexpected', 'It failed', 503)],
+])('repeats a first request after %j, and shows the failure until it succeeds', async (error) => {
+  const slowly = () => new Promise((resolve) => setTimeout(resolve, 3000, 'Fresh tasks'));
+  const queryFn = jest.fn().mockRejectedValueOnce(error).mockImplementation(slowly);
+  await show(queryFn);
+  expect(screen.getByText('It failed')).toBeOnTheScreen();
+  await pass(2000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+  expect(screen.getByText('It failed')).toBeOnTheScreen();
+  await pass(3000);
+  expect(screen.getByText('Fresh tasks')).toBeOnTheScreen();
+});
+
+it('repeats neither a refusal nor what has left the screen', async () => {
+  const queryFn = jest.fn().mockRejectedValueOnce(new ApiError('retake', 'Hidden', 409));
+  await show(queryFn.mockRejectedValue(new ApiError('network', 'It failed')));
+  await pass(30_000);
+  expect(queryFn).toHaveBeenCalledTimes(1);
+  fireEvent.press(screen.getByText('Retry'));
+  await pass(10);
+  screen.unmount();
+  await pass(30_000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});

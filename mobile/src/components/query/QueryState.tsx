@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
@@ -27,7 +27,8 @@ interface QueryStateProps<Data> {
  */
 export function QueryState<Data>({ query, children, skeleton, explain, quiet }: QueryStateProps<Data>): ReactNode {
   const online = useOnline();
-  const { data, error, dataUpdatedAt, isFetching, refetch } = query;
+  const error = useShownError(query);
+  const { data, dataUpdatedAt, isFetching, refetch } = query;
   const retry = { label: 'Retry', onPress: () => void refetch(), busy: isFetching };
 
   if (data !== undefined && !isWithdrawn(error)) {
@@ -65,6 +66,13 @@ export function QueryState<Data>({ query, children, skeleton, explain, quiet }: 
   }
   const title = error.code === 'timeout' ? 'This is taking too long' : 'Couldn’t load this';
   return <Problem icon="warning" tone="warning" title={title} message={error.message} action={retry} />;
+}
+
+/** A query with no data drops its error while it asks again. The failure stays on the screen until there is an answer. */
+function useShownError({ error, data, isFetching, errorUpdateCount }: UseQueryResult): ApiError | null {
+  const [latest, setLatest] = useState(error);
+  if (error && error !== latest) setLatest(error);
+  return error ?? (data === undefined && isFetching && errorUpdateCount > 0 ? latest : null);
 }
 
 function Problem(props: EmptyStateProps): ReactNode {

@@ -10,13 +10,16 @@ const press = async (name, role = 'button') => fireEvent.press(await screen.find
 
 it('saves quick changes in turn, keeping one made on another phone', async () => {
   let { prefs } = sampleMe;
-  answerCalls({ 'GET /me': () => ({ ...sampleMe, prefs }), 'PUT /prefs': ({ body }) => (prefs = body) });
+  answerCalls({
+    'GET /me': () => ({ ...sampleMe, prefs }),
+    'PUT /prefs': ({ body }) => (prefs = { ...prefs, ...body }),
+  });
   renderPart(<Settings />);
   await screen.findByText(/every 15 minutes at best/);
   prefs = { ...prefs, challengeReport: false };
   await press(/Paper started/, 'switch');
   await press(/Paper stalled/, 'switch');
-  await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2));
   await waitFor(() =>
     expect(prefs).toEqual({ paperStarted: false, stalled: false, challengeDeadline: true, challengeReport: false }),
   );

@@ -1,6 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import { readTokens } from '../tokens';
 import { scheduleDeadlineReminders } from './deadlineReminders';
 import { collectNotices } from './pushGateway';
 
@@ -8,6 +9,7 @@ const TASK = 'collect-notices';
 
 // The system may start the app with no screen, so the app's entry file imports this module.
 defineTask(TASK, async () => {
+  if (!readTokens()) return BackgroundTaskResult.Success;
   try {
     await collectNotices();
     await scheduleDeadlineReminders();

@@ -31,6 +31,7 @@ beforeEach(() => {
     type: 'challenge_deadline',
     childId: 'mia',
     assignmentId: 'week',
+    isCurrent: true,
     createdAt: iso(SATURDAY),
   };
   answerCalls({
@@ -75,4 +76,12 @@ it('keeps it when the server cannot be reached, and withdraws it at sign-out', a
   expect(scheduledTimes()).toHaveLength(1);
   await withdrawNotices(sampleTokens.parentId);
   expect(scheduledTimes()).toEqual([]);
+});
+
+it('does not raise the server’s copy after a reminder that was shown before a sign-out', async () => {
+  await scheduleDeadlineReminders();
+  jest.setSystemTime(SATURDAY + PHONE_IS_FAST_BY + 1000);
+  await withdrawNotices(sampleTokens.parentId);
+  await reachSaturday();
+  expect(system.shown).toEqual([]);
 });

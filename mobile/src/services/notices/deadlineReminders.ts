@@ -21,7 +21,13 @@ async function reminderFor({ id: childId, firstName }: ChildrenReply['children']
   const { challenge } = await api.get<TodayReply>(path`/children/${childId}/today`);
   if (!challenge || challenge.status === 'done') return [];
   const id = deadlineId(childId, challenge.assignmentId);
-  const about = { childId, childFirstName: firstName, paperTitle: challenge.title, attemptId: null };
+  const about = {
+    childId,
+    childFirstName: firstName,
+    paperTitle: challenge.title,
+    attemptId: null,
+    unheardSince: null,
+  };
   return [{ message: toMessage({ id, type: 'challenge_deadline', ...about }), at: Date.parse(challenge.remindAt) }];
 }
 
@@ -42,7 +48,7 @@ export async function scheduleDeadlineReminders(): Promise<void> {
       if (at > now) await systemNotices.cancel(id);
       else if (now - at < REMEMBERED_FOR) scheduled[id] = at;
     }
-    for (const { message, at } of wanted.filter((reminder) => reminder.at > now)) {
+    for (const { message, at } of wanted.filter(({ message, at }) => at > now && !(message.id in scheduled))) {
       await systemNotices.schedule(message, Date.now() + at - now);
       scheduled[message.id] = at;
     }

@@ -33,5 +33,9 @@ export function withLedger(work: (ledger: Ledger) => Promise<void>, parentId = r
   return turn;
 }
 
+export async function readCursor(): Promise<number | undefined> {
+  return (await readLedger(readTokens()?.parentId ?? '')).cursor ?? undefined;
+}
+
 export const deadlineId = (childId: string, assignmentId: string | null): string =>
   `deadline/${childId}/${assignmentId}`;

@@ -1,9 +1,8 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { NoticesReply } from '@tracker/core/contract/notices';
-import { SECOND } from '@tracker/core/rules/time';
 
-import { api } from '../http';
-import { deadlineId, withLedger, writeLedger } from './ledger';
+import { serverNow } from '../serverClock';
+import { askForNotices, onFamilyNews } from './familyPoll';
+import { deadlineId, readCursor, withLedger, writeLedger } from './ledger';
 import { isNews, toMessage, type NoticeMessage } from './message';
 import { systemNotices } from './systemNotices';
 
@@ -17,37 +16,38 @@ export interface PushGateway {
   openSettings(): Promise<boolean>;
 }
 
-const POLL_MS = 2 * SECOND;
 /** No vendor issues one; it tells the server that this parent's phone raises its own notices. */
 const LOCAL_TOKEN = 'local';
 
-const handlers = new Set<(message: NoticeMessage) => void>();
-
-/** Raises, once each, the notices that the server has stored since the last call. */
-export const collectNotices = (): Promise<void> =>
+/**
+ * Hands on what is news in a reply. The tray gets each notice once, though the poll, the background task and other
+ * tabs may all have been sent it.
+ */
+const raise = (reply: NoticesReply, after?: number, handler?: (message: NoticeMessage) => void): Promise<void> =>
   withLedger(async (ledger) => {
-    const params = { after: ledger.cursor ?? undefined };
-    const { serverNow, cursor, notifications } = await api.get<NoticesReply>('/notifications', { params });
-    if (cursor === ledger.cursor) return;
-    await writeLedger({ ...ledger, cursor });
+    const raisedUpTo = ledger.cursor ?? -1;
+    if (reply.cursor > raisedUpTo) await writeLedger({ ...ledger, cursor: reply.cursor });
 
-    const allowed = (await systemNotices.permission()) === 'granted';
-    for (const notice of notifications) {
-      const alreadyScheduled =
-        allowed &&
-        notice.type === 'challenge_deadline' &&
-        deadlineId(notice.childId, notice.assignmentId) in ledger.scheduled;
-      if (alreadyScheduled || !isNews(notice, Date.parse(serverNow), ledger.cursor === null)) continue;
+    const news = reply.notifications.filter((notice) =>
+      isNews(notice, Date.parse(reply.serverNow), after === undefined),
+    );
+    const allowed = news.length > 0 && (await systemNotices.permission()) === 'granted';
+    for (const notice of news) {
+      const isScheduled =
+        notice.type === 'challenge_deadline' && deadlineId(notice.childId, notice.assignmentId) in ledger.scheduled;
+      if (allowed && isScheduled) continue;
       const message = toMessage(notice);
-      handlers.forEach((handler) => handler(message));
+      handler?.(message);
       // The in-app banner does not depend on the system taking its copy.
-      if (allowed) await systemNotices.show(message).catch(() => undefined);
+      if (allowed && Number(notice.id) > raisedUpTo) await systemNotices.show(message).catch(() => undefined);
     }
   });
 
-/** A hidden browser tab polls only if it can raise a notice that will be seen. */
-const canDeliver = async (): Promise<boolean> =>
-  onlineManager.isOnline() && (focusManager.isFocused() || (await systemNotices.permission()) === 'granted');
+/** Raises the notices that the server has stored since the last call, for an app that is not on the screen. */
+export async function collectNotices(): Promise<void> {
+  const after = await readCursor();
+  await raise(await askForNotices({ after, visible: false }), after);
+}
 
 export const pushGateway: PushGateway = {
   async register() {
@@ -56,20 +56,7 @@ export const pushGateway: PushGateway = {
     return permission === 'granted' ? LOCAL_TOKEN : null;
   },
 
-  onReceive(handler) {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const poll = async (): Promise<void> => {
-      // A failed poll loses nothing: the next one asks from the same cursor.
-      if (await canDeliver()) await collectNotices().catch(() => undefined);
-      if (handlers.has(handler)) timer = setTimeout(poll, POLL_MS);
-    };
-    handlers.add(handler);
-    void poll();
-    return () => {
-      handlers.delete(handler);
-      clearTimeout(timer);
-    };
-  },
+  onReceive: (handler) => onFamilyNews((reply, after) => raise(reply, after, handler)),
 
   openSettings: systemNotices.openSettings,
 };
@@ -78,5 +65,6 @@ export const pushGateway: PushGateway = {
 export const withdrawNotices = (parentId: string): Promise<void> =>
   withLedger(async (ledger) => {
     await systemNotices.clear();
-    await writeLedger({ ...ledger, scheduled: {} });
+    const alreadyShown = Object.entries(ledger.scheduled).filter(([, at]) => at <= serverNow());
+    await writeLedger({ ...ledger, scheduled: Object.fromEntries(alreadyShown) });
   }, parentId);

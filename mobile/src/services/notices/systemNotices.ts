@@ -65,6 +65,9 @@ export const systemNotices = {
 
   cancel: (id: string): Promise<void> => Notifications.cancelScheduledNotificationAsync(id),
 
+  /** Takes a notice that was shown out of the tray. */
+  dismiss: (id: string): Promise<void> => Notifications.dismissNotificationAsync(id),
+
   async clear(): Promise<void> {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();

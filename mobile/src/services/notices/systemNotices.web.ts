@@ -31,6 +31,7 @@ export const systemNotices: typeof phoneNotices = {
   },
   schedule: async () => undefined,
   cancel: async () => undefined,
+  dismiss: async (id) => [...shown].find(({ tag }) => tag === id)?.close(),
   clear: async () => shown.forEach((notice) => notice.close()),
   onOpen(handler) {
     openHandlers.add(handler);

@@ -6,11 +6,9 @@ import { TabBar } from '@/components/shell/TabBar';
 import { InsideTabs } from '@/components/ui/Screen';
 import { useHomeworkReadAhead } from '@/hooks/homework';
 import { usePalette } from '@/hooks/palette';
-import { useSittingsPoll } from '@/hooks/sittings';
 
 export default function TabsLayout(): ReactNode {
   const palette = usePalette();
-  useSittingsPoll();
   useHomeworkReadAhead();
   return (
     <InsideTabs value>

@@ -1,17 +1,21 @@
 import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
 import type { ErrorReply } from '@tracker/core/contract/common';
-import type { Pulse, Sheet, StartReply, StudentQuestion, WorkReply } from '@tracker/core/contract/student';
+import type { Pulse, PulseQuery, Sheet, StartReply, StudentQuestion, WorkReply } from '@tracker/core/contract/student';
 import { SECOND } from '@tracker/core/rules/time';
 
 const TIMEOUT = 15 * SECOND;
 /** A question's images can run to megabytes. */
 const QUESTION_TIMEOUT = 120 * SECOND;
+/** Past its wait. A pulse on a dead connection is replaced before the server calls this page lost. */
+const PULSE_TIMEOUT = 7 * SECOND;
 /** Browsers finish a request after its page has closed only if the body is under 64 kB. */
 const KEEPALIVE_CHARACTERS = 15_000;
+const TOO_BUSY = 429;
 
 /** The server's "no". Any other failure may pass, and is worth trying again. */
 export class Refused extends Error {
   constructor(
+    readonly status: number,
     readonly code: string,
     message: string,
   ) {
@@ -19,39 +23,61 @@ export class Refused extends Error {
   }
 }
 
+/** The link or the attempt is gone, so no later call can succeed. */
+export const isFinal = (error: unknown): boolean => error instanceof Refused && [401, 404].includes(error.status);
+
+interface Call {
+  payload?: object;
+  timeout?: number;
+  signal?: AbortSignal;
+}
+
+/** As `AbortSignal.any`, which iPads before 17.4 lack. */
+function firstOf(...signals: (AbortSignal | undefined)[]): AbortSignal {
+  const first = new AbortController();
+  for (const signal of signals) signal?.addEventListener('abort', () => first.abort());
+  return first.signal;
+}
+
 export interface Api {
   work(): Promise<WorkReply>;
   start(assignmentId: string): Promise<StartReply>;
   sheet(attemptId: string): Promise<Sheet>;
-  pulse(attemptId: string): Promise<Pulse>;
+  pulse(attemptId: string, query: PulseQuery, signal?: AbortSignal): Promise<Pulse>;
   question(attemptId: string, index: number): Promise<StudentQuestion>;
   sendEvents(attemptId: string, events: EventBody[]): Promise<AttemptReply>;
   reminderShown(reminderId: string): Promise<void>;
 }
 
 export function createApi(origin: string, token: string, onUnauthorised: () => void): Api {
-  async function call<Reply>(path: string, payload?: object, timeout = TIMEOUT): Promise<Reply> {
+  const page = Math.random().toString(36).slice(2);
+
+  async function call<Reply>(path: string, { payload, timeout = TIMEOUT, signal }: Call = {}): Promise<Reply> {
     const body = payload && JSON.stringify(payload);
     const reply = await fetch(`${origin}/student${path}`, {
       method: body ? 'POST' : 'GET',
       headers: { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) },
       body,
       keepalive: body !== undefined && body.length < KEEPALIVE_CHARACTERS,
-      signal: AbortSignal.timeout(timeout),
+      signal: firstOf(AbortSignal.timeout(timeout), signal),
     });
     if (reply.ok) return reply.json();
     const { error }: ErrorReply = await reply.json();
     if (reply.status === 401) onUnauthorised();
-    throw reply.status < 500 ? new Refused(error.code, error.message) : new Error(error.message);
+    const mayPass = reply.status >= 500 || reply.status === TOO_BUSY;
+    throw mayPass ? new Error(error.message) : new Refused(reply.status, error.code, error.message);
   }
 
   return {
     work: () => call('/work'),
-    start: (assignmentId) => call('/attempts', { assignmentId }),
+    start: (assignmentId) => call('/attempts', { payload: { assignmentId } }),
     sheet: (attemptId) => call(`/attempts/${attemptId}`),
-    pulse: (attemptId) => call(`/attempts/${attemptId}/pulse`),
-    question: (attemptId, index) => call(`/attempts/${attemptId}/questions/${index}`, undefined, QUESTION_TIMEOUT),
-    sendEvents: (attemptId, events) => call(`/attempts/${attemptId}/events`, { events }),
-    reminderShown: (reminderId) => call(`/reminders/${reminderId}/delivered`, {}),
+    pulse(attemptId, { wait, after = 0, reminder }, signal) {
+      const query = new URLSearchParams({ wait: `${wait}`, page, after: `${after}`, ...(reminder && { reminder }) });
+      return call(`/attempts/${attemptId}/pulse?${query}`, { timeout: wait * SECOND + PULSE_TIMEOUT, signal });
+    },
+    question: (attemptId, index) => call(`/attempts/${attemptId}/questions/${index}`, { timeout: QUESTION_TIMEOUT }),
+    sendEvents: (attemptId, events) => call(`/attempts/${attemptId}/events`, { payload: { events, page } }),
+    reminderShown: (reminderId) => call(`/reminders/${reminderId}/delivered`, { payload: {} }),
   };
 }

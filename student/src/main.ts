@@ -3,12 +3,16 @@ import { button, element, showMessage } from './dom';
 import { showHandedIn } from './handed-in-screen';
 import { addressPart, forgetToken, hasToken, signOutWhenUnattended, takeToken } from './link';
 import { showPaper } from './paper/paper-screen';
+import { retryNow } from './retry';
+import { Heartbeat } from './saving/heartbeat';
 import { attemptsOnShelves, openShelf } from './saving/shelf';
 import { Sitting } from './saving/sitting';
 import { showWork } from './work-screen';
 
 /** Kept after their screens close, so that they go on sending. */
 const sittings = new Map<string, Sitting>();
+/** Of the papers that this page has shown. */
+const heartbeats = new Map<Sitting, Heartbeat>();
 let screen = new AbortController();
 let childId: string | undefined;
 
@@ -28,7 +32,9 @@ async function openSitting(api: Api, owner: string, attemptId: string): Promise<
 function showSitting(sitting: Sitting, api: Api, signal: AbortSignal): void {
   if (sitting.isHandedIn) return showHandedIn(sitting, signal);
   sitting.addEventListener('change', () => sitting.isHandedIn && showHandedIn(sitting, nextScreen()), { signal });
-  showPaper(sitting, api, signal);
+  const heartbeat = heartbeats.get(sitting) ?? new Heartbeat(sitting, api);
+  heartbeats.set(sitting, heartbeat);
+  showPaper(sitting, heartbeat, api, signal);
 }
 
 async function showAddress(api: Api, signal: AbortSignal): Promise<void> {
@@ -72,6 +78,11 @@ addEventListener('hashchange', () => {
   // Another child's link, opened in this tab, starts afresh with nothing of the last child's in memory.
   if (addressPart('token')) location.reload();
   else if (api && hasToken()) void navigate(api);
+});
+addEventListener('online', () => {
+  retryNow();
+  for (const sitting of sittings.values()) void sitting.send();
+  for (const heartbeat of heartbeats.values()) heartbeat.callNow();
 });
 // A page that Back restores from memory may belong to a child who has since signed out.
 addEventListener('pageshow', ({ persisted }) => persisted && location.reload());

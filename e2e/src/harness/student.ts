@@ -47,5 +47,6 @@ export async function submitPaper(page) {
 
 /** After `college.clock.advance`, waits until the page stamps its events by the new time. */
 export async function untilClockCaughtUp(page) {
-  for (let polls = 0; polls < 2; polls += 1) await page.waitForRequest(/\/pulse$/);
+  // The page calls at once when its network returns, and holds its next call only after that reply.
+  await Promise.all([page.waitForRequest(/\/pulse\?wait=25/), page.evaluate(() => dispatchEvent(new Event('online')))]);
 }

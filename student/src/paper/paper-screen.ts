@@ -1,6 +1,7 @@
 import { clockText, SECOND } from '@tracker/core/rules/time';
 import type { Api } from '../api';
 import { button, element, every, setText, showScreen } from '../dom';
+import type { Heartbeat } from '../saving/heartbeat';
 import type { SaveState, Sitting } from '../saving/sitting';
 import { confirmSubmit } from './confirm-submit';
 import { questionCard, type QuestionCard } from './question-card';
@@ -9,7 +10,6 @@ import { createQuestionLoader } from './question-loader';
 import { reminderStrip } from './reminder-strip';
 import { watchPresence } from './watch-presence';
 
-const PULSE_EVERY = 2 * SECOND;
 const TICK_EVERY = SECOND / 4;
 
 const SAVE_WARNINGS: Partial<Record<SaveState, string>> = {
@@ -32,7 +32,7 @@ function timerPill(sitting: Sitting, signal: AbortSignal): HTMLElement {
 }
 
 /** Runs until `signal` aborts. */
-export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void {
+export function showPaper(sitting: Sitting, heartbeat: Heartbeat, api: Api, signal: AbortSignal): void {
   const { title, questionCount } = sitting.sheet.paper;
   const loader = createQuestionLoader(api, sitting.attemptId, questionCount, signal);
   let index = sitting.currentIndex || 1;
@@ -42,7 +42,6 @@ export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void
   const previous = button('Previous', 'secondary', () => open(index - 1));
   const next = button('Next', '', () => (index < questionCount ? open(index + 1) : askToSubmit()));
   const grid = questionGrid(questionCount, open);
-  const strip = reminderStrip(api);
   const saved = element('span', { className: 'saved' });
   const warning = element('p', { className: 'warning', role: 'status' });
   const stage = element('div', {});
@@ -69,29 +68,13 @@ export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void
     sitting.record({ type: 'question_view', questionIndex: index });
   }
 
-  let isPolling = false;
-  async function poll(): Promise<void> {
-    if (isPolling || document.hidden) return;
-    isPolling = true;
-    try {
-      const pulse = await api.pulse(sitting.attemptId);
-      sitting.notePulse(pulse);
-      card?.update();
-      loader.loadAhead().catch(() => undefined);
-      await strip.show(pulse.reminders);
-    } catch {
-      // The next poll asks again, and unsent answers have a warning of their own.
-    }
-    isPolling = false;
-  }
-
   const back = element('a', { className: 'back', href: '#', ariaLabel: 'Back to your papers' });
   const heading = element('div', { className: 'paper-title' }, element('h1', {}, title), saved);
   const header = element(
     'header',
     {},
     element('div', { className: 'bar' }, back, heading, timerPill(sitting, signal)),
-    strip.node,
+    reminderStrip(heartbeat, signal),
   );
   const footer = element('footer', {}, warning, element('div', { className: 'pair' }, previous, next));
   showScreen(
@@ -101,7 +84,6 @@ export function showPaper(sitting: Sitting, api: Api, signal: AbortSignal): void
 
   sitting.addEventListener('change', update, { signal });
   watchPresence(sitting, () => index, signal);
-  every(PULSE_EVERY, signal, poll);
   open(index);
-  void poll();
+  loader.loadAhead();
 }

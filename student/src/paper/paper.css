@@ -1,5 +1,6 @@
 .paper {
   --width: 1080px;
+  --bar-height: 60px;
   display: grid;
   grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
   height: 100dvh;
@@ -38,6 +39,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
+  height: var(--bar-height);
 }
 .back {
   display: grid;
@@ -90,23 +92,26 @@
 
 .strip {
   display: grid;
-  min-height: 44px;
+  grid-template-rows: minmax(0, 1fr);
+  height: 48px;
   border-top: 1px solid var(--outline);
+  background: var(--card);
   color: var(--muted);
   font-size: 14px;
-  line-height: 18px;
+  line-height: 1.2;
   text-align: center;
 }
 .strip > * {
   display: grid;
   grid-area: 1 / 1;
+  grid-template-rows: minmax(0, 1fr);
   min-width: 0;
 }
 .strip p {
   display: grid;
   align-items: center;
   margin: 0;
-  padding: 3px 16px;
+  padding: 0 12px;
   overflow-wrap: anywhere;
 }
 .reminder {
@@ -210,6 +215,11 @@
   border-width: 2px;
 }
 
+@media (max-width: 559px) {
+  .strip {
+    height: 60px;
+  }
+}
 @media (min-width: 860px) {
   .paper:not(.single) .columns {
     grid-template-columns: minmax(0, 1fr) 300px;
@@ -225,9 +235,18 @@
   }
 }
 
-/* On a phone on its side, or under an open keyboard, pinned bars would leave no room for the question. */
+/* On a phone on its side, or under an open keyboard, only the reminder's row is pinned, to leave room for the question. */
 @media (max-height: 480px) {
+  html {
+    scroll-padding-top: 64px;
+  }
   .paper {
+    display: block;
     height: auto;
+  }
+  .paper > header {
+    position: sticky;
+    top: calc(-1 * var(--bar-height));
+    z-index: 1;
   }
 }

@@ -7,7 +7,6 @@ import type { QuestionLoader } from './question-loader';
 export interface QuestionCard {
   node: HTMLElement;
   heading: HTMLElement;
-  /** Also tries again for a question that could not be loaded. */
   update(): void;
 }
 
@@ -21,7 +20,6 @@ export function questionCard(sitting: Sitting, loader: QuestionLoader, questionI
   let field: AnswerField | undefined;
 
   function fill({ stemHtml, choices }: StudentQuestion): void {
-    if (field) return;
     field =
       choices.length > 0
         ? choiceField(choices, (chosenKey) => sitting.record({ type: 'answer', questionIndex, chosenKey }))
@@ -33,11 +31,12 @@ export function questionCard(sitting: Sitting, loader: QuestionLoader, questionI
   function update(): void {
     const current = answer();
     flag.ariaPressed = String(current?.flagged);
-    if (field && current) return field.show(current);
-    loader
-      .get(questionIndex)
-      .then(fill, () => setText(waiting, 'This question will appear when the connection is back.'));
+    if (current) field?.show(current);
   }
+
+  loader
+    .get(questionIndex, () => setText(waiting, 'This question will appear when the connection is back.'))
+    .then(fill, () => setText(waiting, 'This question could not be opened. Please tell your teacher.'));
 
   const top = element('div', { className: 'question-top' }, heading, flag);
   return { node: element('section', { className: 'card question' }, top, waiting), heading, update };

@@ -1,41 +1,40 @@
-import type { Pulse } from '@tracker/core/contract/student';
 import { SECOND } from '@tracker/core/rules/time';
-import type { Api } from '../api';
 import { element } from '../dom';
+import type { Heartbeat } from '../saving/heartbeat';
 import { FOLLOWED } from '../words';
 
 const SHOWN_FOR = 15 * SECOND;
+const SMALLEST_TYPE = 10;
 
-export interface ReminderStrip {
-  node: HTMLElement;
-  show(waiting: Pulse['reminders']): Promise<void>;
+function shrinkToFit(message: HTMLElement): void {
+  let size = parseFloat(getComputedStyle(message).fontSize);
+  while (message.scrollHeight > message.clientHeight && size > SMALLEST_TYPE) {
+    message.style.fontSize = `${(size -= 1)}px`;
+  }
 }
 
-/** A row of its own that is always there, so a reminder neither covers the question nor moves it. */
-export function reminderStrip(api: Api): ReminderStrip {
+/** A row of one height that is always in sight, so a reminder neither covers the question nor moves it. */
+export function reminderStrip(heartbeat: Heartbeat, signal: AbortSignal): HTMLElement {
   const slot = element('div', { role: 'status', ariaLabel: 'Reminder' });
-  const shown = new Set<string>();
 
-  // On a short screen the row scrolls away, and a parent must not be told "shown" then.
-  const isInSight = (): boolean => !document.hidden && slot.isConnected && slot.getBoundingClientRect().top >= 0;
-
-  function display(text: string): void {
+  function show(text: string): boolean {
+    if (slot.hasChildNodes() || document.querySelector('dialog[open]')) return false;
     const message = element('p', { className: 'reminder' }, element('span', {}, element('b', {}, 'From home: '), text));
     slot.append(message);
+    shrinkToFit(message);
     const fade = message.animate({ opacity: [0, 1, 1, 0], offset: [0, 0.02, 0.95, 1] }, SHOWN_FOR);
-    fade.onfinish = () => message.remove();
+    fade.onfinish = () => {
+      message.remove();
+      heartbeat.callNow();
+    };
+    return true;
   }
 
-  return {
-    node: element('div', { className: 'strip' }, element('p', {}, FOLLOWED), slot),
-    async show([reminder]) {
-      if (!reminder) return;
-      if (!shown.has(reminder.id)) {
-        if (!isInSight() || slot.hasChildNodes()) return;
-        display(reminder.text);
-        shown.add(reminder.id);
-      }
-      await api.reminderShown(reminder.id);
-    },
-  };
+  const watch = (): void => heartbeat.watch(document.hidden || signal.aborted ? undefined : show);
+  document.addEventListener('visibilitychange', watch, { signal });
+  // A dialog's `close` does not bubble.
+  document.addEventListener('close', watch, { signal, capture: true });
+  signal.addEventListener('abort', watch);
+  watch();
+  return element('div', { className: 'strip' }, element('p', {}, FOLLOWED), slot);
 }

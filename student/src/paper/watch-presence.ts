@@ -16,6 +16,5 @@ export function watchPresence(sitting: Sitting, currentIndex: () => number, sign
     if (!signal.aborted) sitting.noteInput();
   }
   document.addEventListener('visibilitychange', () => (document.hidden ? leave() : comeBack()), { signal });
-  addEventListener('focus', () => void sitting.refresh(), { signal });
   signal.addEventListener('abort', leave);
 }

@@ -88,7 +88,7 @@ it('keeps the answers of two screens that took the same numbers, the later choic
   await laptop.pick(1, 'A');
   await laptop.pick(2, 'A');
   college.clock.advance(10 * SECOND);
-  tablet.sitting.notePulse(await api.pulse('sat'));
+  tablet.sitting.notePulse(await api.pulse('sat', { wait: 0 }));
   await tablet.pick(2, 'B');
   await tablet.pick(3, 'C');
   laptop.network.state = 'up';

@@ -1,15 +1,15 @@
 import type { Pulse, Sheet, SheetAnswer } from '@tracker/core/contract/student';
+import { backOff } from '@tracker/core/rules/back-off';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { ServerClock } from '@tracker/core/rules/server-clock';
 import { iso, SECOND } from '@tracker/core/rules/time';
-import { Refused, type Api } from '../api';
+import { isFinal, Refused, type Api } from '../api';
 import type { Shelf } from './shelf';
 import { essentials, nextCall, reconcile, roomLeft, withEvents, withoutOlderDrafts } from './unsent';
 import type { Action, Unsent } from './unsent';
 
 const DRAFT_EVERY = 3 * SECOND;
 const ACTIVE_EVERY = 15 * SECOND;
-const RETRY_AFTER = 2 * SECOND;
 const LARGEST_SLIP = 20 * SECOND;
 
 export type SaveState = 'saved' | 'saving' | 'offline' | 'offline_unkept' | 'refused' | 'full';
@@ -28,6 +28,10 @@ export class Sitting extends EventTarget {
   private lastWorkAt = -Infinity;
   private lastDraftAt = -Infinity;
   private isStale = false;
+  /** The last event that a pulse has told of. */
+  private heardSeq = 0;
+  private isGone = false;
+  private failures = 0;
   private isKept = true;
   private fault: 'offline' | 'refused' | undefined;
   private sending: Promise<void> | undefined;
@@ -58,6 +62,11 @@ export class Sitting extends EventTarget {
 
   get isHandedIn(): boolean {
     return this.sheet.submitted || this.queue.some(({ type }) => type === 'submit');
+  }
+
+  /** Nothing more will be sent or asked. */
+  get isOver(): boolean {
+    return this.sheet.submitted || this.isGone;
   }
 
   get elapsedSeconds(): number {
@@ -102,19 +111,22 @@ export class Sitting extends EventTarget {
   notePulse({ serverNow, clockZeroAt, lastSeq }: Pulse): void {
     this.clock.note(Date.parse(serverNow));
     this.sheet = { ...this.sheet, clockZeroAt };
-    if (!this.sending && lastSeq > this.sheet.lastSeq) void this.refresh();
+    this.heardSeq = lastSeq;
+    if (lastSeq > this.sheet.lastSeq || this.fault === 'offline') void this.send();
   }
 
-  /** Catches up with whatever another screen has done. */
-  refresh(): Promise<void> {
-    this.isStale = true;
-    return this.send();
+  /** The server no longer knows the link or the attempt. What is unsent stays on the shelf. */
+  noteGone(): void {
+    this.isGone = true;
+    this.fault = 'refused';
+    this.changed();
   }
 
   /** Settles when all is sent or a try has failed; it then keeps trying by itself. */
   send(): Promise<void> {
     this.changed();
     clearTimeout(this.retryTimer);
+    if (this.isOver) return Promise.resolve();
     this.sending ??= Promise.resolve().then(() => this.drain());
     return this.sending;
   }
@@ -191,11 +203,19 @@ export class Sitting extends EventTarget {
     }
   }
 
+  /** Learns whatever another screen has done. */
+  private async catchUp(): Promise<void> {
+    this.isStale = true;
+    this.heardSeq = 0;
+    this.adopt(await this.api.sheet(this.attemptId));
+    this.isStale = false;
+    this.changed();
+  }
+
   private async drain(): Promise<void> {
     try {
       for (;;) {
-        if (this.isStale) this.adopt(await this.api.sheet(this.attemptId));
-        this.isStale = false;
+        while (this.isStale || this.heardSeq > this.sheet.lastSeq) await this.catchUp();
         if (roomLeft(this.sheet) === 0) this.queue = essentials(this.queue);
         const events = nextCall(this.queue, this.sheet);
         if (events.length === 0) break;
@@ -203,9 +223,11 @@ export class Sitting extends EventTarget {
         this.changed();
       }
       this.fault = undefined;
+      this.failures = 0;
     } catch (error) {
       this.fault = error instanceof Refused ? 'refused' : 'offline';
-      this.retryTimer = setTimeout(() => void this.send(), RETRY_AFTER);
+      if (isFinal(error)) this.noteGone();
+      else this.retryTimer = setTimeout(() => void this.send(), backOff((this.failures += 1)));
     }
     this.sending = undefined;
     this.changed();

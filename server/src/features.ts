@@ -14,6 +14,7 @@ import { noticeRoutes } from './people/notices/routes';
 import { rosterRoutes } from './people/roster/routes';
 import { settingsRoutes } from './people/settings/routes';
 import type { Job } from './platform/jobs';
+import { calendarRoutes } from './results/calendar/routes';
 import { remindOfChallenges } from './results/challenges/remind-of-challenges';
 import { challengeRoutes } from './results/challenges/routes';
 import { homeworkRoutes } from './results/homework/routes';
@@ -31,6 +32,7 @@ import { studentRoutes } from './sitting/student/routes';
 export const FEATURES: ParentRoutes[] = [
   accountRoutes,
   attemptRoutes,
+  calendarRoutes,
   challengeRoutes,
   childRoutes,
   collegeRoutes,

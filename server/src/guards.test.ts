@@ -5,7 +5,7 @@ import { fillPath, storedIds, withRouteTable } from './testing/route-table';
 
 /** Opening a route to anyone means adding it here. */
 const PUBLIC = [
-  /^GET \/(health|openapi\.json|site\.css)?$/,
+  /^GET \/(health|calendar\.ics|openapi\.json|site\.css)?$/,
   /^GET \/(app|sit)(\/|$)/,
   /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe|desk\/sign-in)$/,
   /^GET \/desk\/desk\.(css|js)$/,

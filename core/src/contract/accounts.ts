@@ -43,8 +43,10 @@ export const meReply = z.object({
   tourSeen: z.boolean(),
   prefs,
   emailChosen: z.boolean().describe('Whether `byEmail` has ever been set, on or off. Until then the app offers it.'),
+  hasCalendar: z.boolean().describe('Whether a calendar address is in use.'),
   deletionRequestedAt: instant.nullable(),
 });
+export const calendarReply = z.object({ url: z.string().describe('Secret, and given only this once.') });
 export const pushTokenBody = z.object({ token: text(4096).nullable() });
 
 export type RegisterBody = z.infer<typeof registerBody>;
@@ -52,4 +54,5 @@ export type SetPasswordBody = z.infer<typeof setPasswordBody>;
 export type SignInBody = z.infer<typeof signInBody>;
 export type Tokens = z.infer<typeof tokensReply>;
 export type Prefs = z.infer<typeof prefs>;
+export type CalendarReply = z.infer<typeof calendarReply>;
 export type Me = z.infer<typeof meReply>;

@@ -13,6 +13,7 @@ const LIFETIME: Record<TokenPurpose, number> = {
   sign_in: 15 * MINUTE,
   reset: HOUR,
   unsubscribe: 90 * DAY,
+  calendar: 100 * 365 * DAY,
 };
 
 export async function issueToken(
@@ -37,7 +38,7 @@ export async function issueSession(write: Write, parentId: string, signInId: str
 }
 
 export function findToken(
-  { db, now }: Write,
+  { db, now }: Pick<Write, 'db' | 'now'>,
   purpose: TokenPurpose,
   token: string,
 ): Promise<Row<'tokens'> | undefined> {
@@ -50,11 +51,15 @@ export function findToken(
     .executeTakeFirst();
 }
 
+export async function revokeTokens({ db }: Write, purpose: TokenPurpose, parentId: string): Promise<void> {
+  await db.deleteFrom('tokens').where('parentId', '=', parentId).where('purpose', '=', purpose).execute();
+}
+
 /** Spends a mailed token, and the parent's others of its kind, and returns whose it was. */
 export async function spendMailedToken(write: Write, purpose: TokenPurpose, token: string): Promise<string> {
   const found = await findToken(write, purpose, token);
   if (!found) throw new Refusal(401, 'link_invalid', 'This link has expired or has already been used');
-  await write.db.deleteFrom('tokens').where('parentId', '=', found.parentId).where('purpose', '=', purpose).execute();
+  await revokeTokens(write, purpose, found.parentId);
   return found.parentId;
 }
 

@@ -5,6 +5,7 @@ import { HOUR } from '@tracker/core/rules/time';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { Refusal } from '../../platform/http/refusal';
+import { oneLine } from '../../platform/one-line';
 import type { Services } from '../../platform/services';
 import { takeTurn } from '../accounts/throttle';
 import { findToken, issueToken } from '../accounts/tokens';
@@ -25,9 +26,6 @@ type Waiting = Pick<Row<'parents'>, 'email' | keyof Prefs> & {
   createdAt: number;
   tries: number;
 };
-
-/** A name or title may hold a line break, which has no place in a subject. */
-const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ');
 
 const NOTICE_MAIL: MailQueue<Waiting> = {
   listDue: (db, now, limit) =>

@@ -5,11 +5,18 @@ import type { Db } from '../../platform/db/tables';
 import { notFound } from '../../platform/http/refusal';
 
 export async function readMe(db: Db, parentId: string): Promise<Me> {
+  const calendar = db
+    .selectFrom('tokens')
+    .select('purpose')
+    .where('parentId', '=', parentId)
+    .where('purpose', '=', 'calendar')
+    .limit(1);
   const parent = await db
     .selectFrom('parents')
     .leftJoin('deletionRequests', 'deletionRequests.parentId', 'parents.id')
     .selectAll('parents')
     .select('requestedAt')
+    .select(calendar.as('calendar'))
     .where('parents.id', '=', parentId)
     .executeTakeFirstOrThrow(() => notFound('such account'));
   return {
@@ -26,6 +33,7 @@ export async function readMe(db: Db, parentId: string): Promise<Me> {
       byEmail: parent.byEmail === 1,
     },
     emailChosen: parent.byEmail !== null,
+    hasCalendar: parent.calendar !== null,
     deletionRequestedAt: isoOrNull(parent.requestedAt),
   };
 }

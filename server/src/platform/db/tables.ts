@@ -16,7 +16,7 @@ export type Flag = 0 | 1;
 export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 export type MailKind = 'confirm' | 'sign_in' | 'reset' | 'already_registered';
-export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset' | 'unsubscribe';
+export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset' | 'unsubscribe' | 'calendar';
 
 export interface Tables {
   terms: { id: string; label: string; startsOn: string; endsOn: string };

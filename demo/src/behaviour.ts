@@ -76,12 +76,13 @@ export const actOut = (paper: SamplePaper, manner: Manner): Step[] => [
   { wait: 5, event: { type: 'submit' } },
 ];
 
-/** Only what decides the mark, for classmates whose sittings nobody can open. */
+/** One event a question, for classmates whose sittings nobody can open. Its thought comes after it, so typical times hold. */
 export function answersOnly(steps: Step[]): Step[] {
   const lastAnswers = new Map(
     steps.filter(({ event }) => event.type === 'answer').map((step) => [step.event.questionIndex, step]),
   );
-  return [...lastAnswers.values(), ...steps.slice(-1)];
+  const kept = [...lastAnswers.values(), ...steps.slice(-1)];
+  return kept.map(({ event }, slot) => ({ event, wait: kept[slot - 1]?.wait ?? 0 }));
 }
 
 export const durationOf = (steps: Step[]): number => steps.reduce((total, { wait }) => total + wait * SECOND, 0);

@@ -22,6 +22,7 @@ export interface PastSitting {
 const FIXED_SKILL: Partial<Record<Outcome, number>> = { poor: 0.35, improved: 0.95 };
 /** Everyone improves by this much over the last fifty days. */
 const GROWTH = 0.16;
+const EARLY_SITTERS = 8;
 
 function planSitting(pupil: Pupil, task: Task, outcome: Outcome, today: string): PastSitting {
   const random = new Random(`${pupil.seed} ${task.id}`);
@@ -49,13 +50,20 @@ export function planHistory({ child, classmates }: SampleClass, tasks: Task[], n
   const own = due
     .filter(({ outcome }) => outcome !== 'not_sat')
     .map((task) => planSitting(child, task, task.outcome, today));
+  // The watched paper's typical times come from classmates who sat it early.
+  const watched = tasks.filter(({ outcome }) => outcome === 'live');
+  const early = classmates
+    .slice(0, EARLY_SITTERS)
+    .flatMap((pupil) =>
+      watched.map((task) => planSitting(pupil, { ...task, dueDate: addDays(today, -1) }, 'on_time', today)),
+    );
   const others = classmates.flatMap((pupil) =>
     due
       .filter((task) => task.type === 'new' && new Random(`${task.id} ${pupil.seed}`).chance(0.93))
       .map((task) => planSitting(pupil, task, task.outcome === 'unmarked' ? 'unmarked' : 'on_time', today))
       .map((sitting) => ({ ...sitting, steps: answersOnly(sitting.steps) })),
   );
-  return [...own, ...others].filter(({ startedAt, steps }) => startedAt + durationOf(steps) < now);
+  return [...own, ...early, ...others].filter(({ startedAt, steps }) => startedAt + durationOf(steps) < now);
 }
 
 export async function markWriting(

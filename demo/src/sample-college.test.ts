@@ -73,11 +73,13 @@ it.each([
   }
 
   const [{ attemptId }] = (await parent.get('/sittings')).sittings;
-  const { questions, idleSeconds, elapsedSeconds } = await parent.get(`/attempts/${attemptId}/live`);
+  const { questions, idleSeconds, elapsedSeconds, outlook } = await parent.get(`/attempts/${attemptId}/live`);
   expect(new Set(questions.map(({ status }) => status)).size).toBe(5);
   expect(questions.some(({ visits }) => visits > 1)).toBe(true);
   expect(idleSeconds).toBeGreaterThan(0);
   expect(elapsedSeconds).toBeLessThan(2400);
+  expect(outlook.status).toBe('on_course');
+  expect(questions.filter(({ typicalSeconds }) => typicalSeconds > 10).length).toBeGreaterThan(questions.length * 0.9);
 
   const student = client(server.url, sample.free.studentLink.split('token=')[1]);
   expect((await student.get('/student/work')).work.filter(({ done }) => !done).length).toBeGreaterThan(3);

@@ -7,10 +7,12 @@ const TOO_EARLY = 0.25;
 /** The child starts with this many average questions at the usual speed to their name, which steadies early guesses. */
 const PRIOR_QUESTIONS = 4;
 /**
- * A warning starts when the likely finish is this far over the allowed time, and stops when it is back within
- * `stop`. Both margins narrow with the share of time that is left, as the guess grows surer.
+ * A warning starts when the likely finish is over the allowed time by `always`, plus an early margin that narrows with
+ * the share of time left, as the guess grows surer. Equal shares are a poorer guide than typical times, so theirs is wider.
  */
-const MARGINS = { start: (left: number) => 0.05 + 0.3 * left, stop: (left: number) => 0.04 * left };
+const START_MARGIN = { always: 0.05, early: 0.26, earlyOnShares: 0.3 };
+/** It stops when the likely finish is back within this, which narrows likewise. */
+const STOP_MARGIN = 0.04;
 const RUSHING_RUN = 5;
 
 type Standing = Pick<Live, 'paper' | 'questions' | 'currentIndex' | 'elapsedSeconds'>;
@@ -44,12 +46,15 @@ function foretell({ paper, questions, currentIndex, elapsedSeconds }: Standing):
   // Speed is `taken / usual`, over the answers that were given real thought.
   let usual = (PRIOR_QUESTIONS * ahead) / questions.length;
   let taken = usual;
+  const early =
+    START_MARGIN[questions.some(({ typicalSeconds }) => typicalSeconds !== null) ? 'early' : 'earlyOnShares'];
   let finish = 0;
   let isShort = false;
   const judge = (stillNeeded: number): void => {
     finish = spent + stillNeeded;
     const left = 1 - spent / allowedSeconds;
-    isShort = left <= 1 - TOO_EARLY && finish > allowedSeconds * (1 + MARGINS[isShort ? 'stop' : 'start'](left));
+    const margin = isShort ? STOP_MARGIN * left : START_MARGIN.always + early * left;
+    isShort = left <= 1 - TOO_EARLY && finish > allowedSeconds * (1 + margin);
   };
 
   judge(ahead);

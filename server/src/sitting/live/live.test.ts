@@ -56,3 +56,11 @@ it("lists each linked child's open papers, and no one else's", async () => {
   await college.sit('done', trial, 'ABCD');
   expect((await parent.get('/sittings')).sittings.map(({ attemptId }) => attemptId)).toEqual(['second', 'first']);
 });
+
+it('keeps a draft that holds no word', async () => {
+  const { college, parent } = await openFamily();
+  await college.writingPaper('story');
+  await college.write('sat', { childId: 'kid', paperId: 'story' }, '— ?! …');
+  expect((await parent.get('/attempts/sat/live')).wordCount).toBe(0);
+  expect((await parent.get('/attempts/sat/report')).questions[0].writtenText).toBe('— ?! …');
+});

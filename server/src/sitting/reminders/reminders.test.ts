@@ -58,3 +58,30 @@ it('is not revived when an abandoned paper is reopened', async () => {
   await college.record('sat', { type: 'active' });
   expect([await waiting(), await statuses(await college.signIn('parent@example.com'))]).toEqual([[], ['not_shown']]);
 });
+
+it('answers a repeated request as it did the first time, even after the paper has ended', async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.begin('sat', trial);
+  const send = (requestId) => parent.send('POST', '/attempts/sat/reminders', { text: 'Keep going!', requestId });
+  const [first, twin] = await Promise.all([send('tap'), send('tap')]);
+  expect([first.status, twin.body, (await send('another')).status]).toEqual([200, first.body, 429]);
+  await college.record('sat', { type: 'submit' });
+  expect((await send('tap')).body).toEqual(first.body);
+  expect((await parent.get('/attempts/sat/live')).reminders).toHaveLength(1);
+});
+
+it('places a reminder where the clock stopped, once the gap that it was sent in is off the clock', async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.begin('sat', trial, college.clock() - 100_000);
+  await college.record('sat', { type: 'active' });
+  college.clock.advance(600_000);
+  await parent.post('/attempts/sat/reminders', { text: 'Keep going!' });
+  const place = async () =>
+    (await (await college.signIn(parent.email)).get('/attempts/sat/live')).reminders[0].atSecond;
+  expect(await place()).toBe(700);
+  college.clock.advance(3_600_000);
+  expect(await place()).toBe(100);
+  await college.record('sat', { type: 'active' });
+  college.clock.advance(900_000);
+  expect(await place()).toBe(100);
+});

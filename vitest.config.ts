@@ -14,7 +14,13 @@ const server = ['server/src/**/*.test.ts'];
 const projects = [
   { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts'], ...shared },
   { name: 'sqlite', include: server, ...shared },
-  { name: 'postgres', include: server, env: { TEST_ENGINE: 'postgres' }, ...shared },
+  {
+    name: 'postgres',
+    include: server,
+    env: { TEST_ENGINE: 'postgres' },
+    setupFiles: 'server/src/testing/each-file.ts',
+    ...shared,
+  },
   { name: 'browser', include: ['e2e/src/**/*.test.ts'], setupFiles: 'e2e/src/harness/each-file.ts', ...shared },
 ];
 

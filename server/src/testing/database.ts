@@ -28,3 +28,32 @@ export async function createDatabase(adminUrl = projectUrl): Promise<ScratchData
     drop: () => runOnPostgres(adminUrl, `drop database ${name} with (force)`),
   };
 }
+
+const spares: ScratchDatabase[] = [];
+
+const EMPTY_IT = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = current_database() and usename = current_user and pid <> pg_backend_pid();
+  drop schema public cascade;
+  create schema public`;
+
+/**
+ * An empty database on this project's engine, which `drop` empties for the next test to borrow. Really dropping one
+ * makes the whole cluster write to disk, and stalls every other worker.
+ */
+export async function borrowDatabase(): Promise<ScratchDatabase> {
+  const database = spares.pop() ?? (await createDatabase());
+  const { url } = database;
+  if (!url) return database;
+  return {
+    url,
+    async drop() {
+      await runOnPostgres(url, EMPTY_IT);
+      spares.push(database);
+    },
+  };
+}
+
+export async function dropSpareDatabases(): Promise<void> {
+  await Promise.all(spares.splice(0).map((database) => database.drop()));
+}

@@ -5,7 +5,7 @@ import { onTestFinished, vi } from 'vitest';
 import { JOBS } from '../features';
 import { loadConfig } from '../platform/config';
 import { openServices, startServer } from '../server';
-import { createDatabase } from './database';
+import { borrowDatabase } from './database';
 import { DIST_DIR, freePort } from './process';
 
 export const COURSE_KEY = 'test-course-key-0123456789abcdef';
@@ -28,7 +28,7 @@ export function testClock(at, running = false) {
 
 /** Settings for an empty server on this project's engine, cleaned up when the test ends. */
 export async function emptyServerEnv() {
-  const database = await createDatabase();
+  const database = await borrowDatabase();
   onTestFinished(database.drop);
   return { PORT: String(await freePort()), DATA_DIR: scratchDir(), DATABASE_URL: database.url, COURSE_KEY };
 }

@@ -1,0 +1,4 @@
+import { afterAll } from 'vitest';
+import { dropSpareDatabases } from './database';
+
+afterAll(dropSpareDatabases);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
+import { makeInstallable } from './installable';
 import { runQuietly } from './quietly.js';
 
 const WEB_APP = 'dist/app';
@@ -72,4 +73,5 @@ rmSync('dist', { recursive: true, force: true });
 await buildServer();
 await buildStudentPage();
 buildWebApp();
+await makeInstallable();
 compressAssets();

@@ -27,7 +27,7 @@ const ground = (radius: number): string => `
 
 const mark = (scale: number, current = amber): string => `<g transform="scale(${scale})">${strip(current)}</g>`;
 
-// Android may crop an adaptive icon to a circle 61% as wide, so that mark is smaller.
+// Android may crop an adaptive icon to a circle 61% as wide, and a maskable one to 80%, so those marks are smaller.
 const PICTURES = [
   { name: 'icon', size: 1024, art: ground(0) + mark(0.58) },
   { name: 'adaptive-icon', size: 1024, art: mark(0.42) },
@@ -35,6 +35,10 @@ const PICTURES = [
   { name: 'notification-icon', size: 96, art: mark(0.84, white) },
   { name: 'splash', size: 512, art: mark(0.7) },
   { name: 'favicon', size: 192, art: ground(26) + mark(0.62) },
+  { name: 'web/icon-192', size: 192, art: ground(26) + mark(0.62) },
+  { name: 'web/icon-512', size: 512, art: ground(26) + mark(0.62) },
+  { name: 'web/maskable-512', size: 512, art: ground(0) + mark(0.52) },
+  { name: 'web/apple-touch-icon', size: 180, art: ground(0) + mark(0.58) },
 ];
 
 const browser = await chromium.launch({ executablePath: process.argv[2] });

@@ -15,7 +15,7 @@ const npm = (cwd: string, ...args: string[]): string =>
 
 const assetsIn = (dist: string): string[] =>
   readdirSync(dist, { recursive: true, encoding: 'utf8' })
-    .filter((file) => /^(app|sit)\/.*\.(js|css|ttf|png|ico)$/.test(file))
+    .filter((file) => /^(app|sit)\/.*\.(js|css|ttf|png|ico|webmanifest)$/.test(file))
     .map((file) => `/${file}`);
 
 try {

@@ -17,7 +17,7 @@ function browser() {
 
 /** A page in a profile of its own, the size of a phone, closed when the test ends. Options are Playwright's. */
 export async function openPage(options = {}) {
-  const context = await (await browser()).newContext({ ...PHONE, ...options });
+  const context = await (await browser()).newContext({ ...PHONE, serviceWorkers: 'block', ...options });
   context.setDefaultTimeout(30_000);
   onTestFinished(() => context.close());
   return context.newPage();

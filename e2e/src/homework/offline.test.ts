@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openApp, openSignedInPage, signIn } from '../harness/browser';
 import { cutOffApi, miaOn, openMiasClass, row, storedOnPhone } from '../harness/homework';
+import { coldStartOffline, untilInstalled, WITH_WORKERS } from '../harness/offline';
 import { button } from '../harness/sitting';
 
 const CACHE = 'tracker.offlineCache';
@@ -39,53 +40,39 @@ async function holdReplies(page, url) {
   };
 }
 
-it('check 12: in airplane mode Homework shows its cached items, and Live needs a connection', async () => {
-  const { college, parent } = await openMiasClass();
-  await college.assign('tonight', 'fractions', '2027-03-10');
-  await college.begin('sitting', miaOn('tonight', 'fractions'));
-  const page = await openApp(college, parent);
-  await expect.poll(storedOnPhone(page)).toContain('assignmentId');
-  // Neither screen has been opened yet; the app fetches their code ahead.
-  const downloads = () =>
-    page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => decodeURI(name)));
-  await expect
-    .poll(async () => (await downloads()).filter((name) => /\/(homework|\[attemptId\])-/.test(name)).length)
-    .toBe(3);
-
-  await page.context().setOffline(true);
-  await page.getByRole('tab', { name: /Homework/ }).click();
-  await row(page, 'Fractions').getByText('In progress').waitFor();
-  await page.getByText(OFFLINE_TODAY).last().waitFor();
-
-  await row(page, 'Fractions').click();
-  await page.getByText('Needs a connection').waitFor();
-  await page.context().setOffline(false);
-  await button(page, 'Send reminder').waitFor();
-});
-
-it('opens homework and a report after a cold start with no network, but never Live', async () => {
+it('check 12: started in airplane mode, Homework shows its cached items, and Live needs a connection', async () => {
   const { college, parent } = await openMiasClass();
   await college.assign('done', 'poems', '2027-03-10');
   await college.assign('open', 'fractions', '2027-03-10');
   await college.sit('finished', miaOn('done', 'poems'), 'AAAAB', college.clock() - HOUR);
   await college.begin('sitting', miaOn('open', 'fractions'));
-  const page = await openApp(college, parent, '/live/sitting');
-  await button(page, 'Send reminder').waitFor();
-  await page.goto(`${college.url}/app/homework`);
-  await row(page, 'Fractions').getByText('0 of 5 answered').waitFor();
-  await row(page, 'Poems').click();
-  await expect.poll(storedOnPhone(page)).toContain('chosenKey');
-  expect(await storedOnPhone(page)()).not.toMatch(/clockZeroAt|currentIndex/);
+  const before = await openApp(college, parent, '/live/sitting', WITH_WORKERS);
+  await button(before, 'Send reminder').waitFor();
+  await before.goto(`${college.url}/app/report/finished`);
+  await expect.poll(storedOnPhone(before)).toContain('chosenKey');
+  expect(await storedOnPhone(before)()).not.toContain('stretches');
+  await before.goto(`${college.url}/app`);
+  await untilInstalled(before);
+  await expect.poll(storedOnPhone(before)).toContain('assignmentId');
 
-  await cutOffApi(page);
-  await page.reload();
-  await page.getByText(OFFLINE_TODAY).waitFor();
-  await page.getByText('80%').first().waitFor();
-
-  await page.goto(`${college.url}/app/homework`);
-  await page.getByText(OFFLINE_TODAY).waitFor();
+  const page = await coldStartOffline(before, `${college.url}/app`);
+  await page.getByRole('tab', { name: /Homework/ }).click();
+  await row(page, 'Fractions').getByText('In progress').waitFor();
+  await page.getByText(OFFLINE_TODAY).last().waitFor();
   await row(page, 'Fractions').click();
   await page.getByText('Needs a connection').waitFor();
+
+  for (const [path, text] of [
+    ['/', OFFLINE_TODAY],
+    ['/homework', 'Fractions'],
+    ['/report/finished', '80%'],
+    ['/live/sitting', 'Needs a connection'],
+  ]) {
+    await page.goto(`${college.url}/app${path}`);
+    await page.getByText(text).first().waitFor();
+  }
+  await page.context().setOffline(false);
+  await button(page, 'Send reminder').waitFor();
 });
 
 it('names the day of an older copy, has turned its task overdue, and catches up on Retry', async () => {

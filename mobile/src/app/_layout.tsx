@@ -16,10 +16,12 @@ import { PlainStack } from '@/components/shell/PlainStack';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { restoreSession, useSession } from '@/hooks/session';
 import { queryClient } from '@/services/queryClient';
+import { followUpgrades } from '@/services/upgrades';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
+followUpgrades();
 
 export default function RootLayout(): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold });

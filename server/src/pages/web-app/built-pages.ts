@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, sep } from 'node:path';
+import { BUILD_TAG } from '@tracker/core/contract/build';
 
 export interface BuiltPage {
   /** As Fastify routes it. */
@@ -24,6 +25,11 @@ export function readBuiltPages(distDir: string): BuiltPage[] {
   return readdirSync(distDir, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.html') && !NOT_A_ROUTE.test(file))
     .map((file) => ({ url: urlOf(file), markup: readFileSync(join(distDir, file), 'utf8') }));
+}
+
+export function appBuildOf(pages: readonly BuiltPage[]): string | undefined {
+  const markup = pages.find(({ url }) => url === '/app')?.markup;
+  return markup?.match(`<meta name="${BUILD_TAG}" content="(\\w+)">`)?.[1];
 }
 
 /** For the content security policy, which then lets these scripts run and no other inline one. */

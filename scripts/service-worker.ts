@@ -1,0 +1,46 @@
+// Bundled once for the app and once for the student page. It answers for a page and its files, and never for the API.
+import { BUILD_TAG } from '@tracker/core/contract/build';
+import { NavigationRoute, NetworkOnly, Serwist, type PrecacheEntry } from 'serwist';
+
+declare const FILES: PrecacheEntry[];
+/** The address under which `FILES` keeps the page. Nobody navigates to it, so no visit is answered from the cache first. */
+declare const KEPT_PAGE: string;
+declare const SCOPE: string;
+
+const SLOW_AFTER_SECONDS = 4;
+
+const worker = new Serwist({
+  precacheEntries: FILES,
+  precacheOptions: {
+    concurrency: 2,
+    // Expo asks for a screen's script, such as `[attemptId]-….js`, both escaped and not.
+    urlManipulation: ({ url }) => [new URL(url.href.replaceAll('[', '%5B').replaceAll(']', '%5D'))],
+  },
+  // Taking over reloads nothing, so a paper that is being sat carries on.
+  skipWaiting: true,
+  clientsClaim: true,
+});
+
+/** A proxy's error page, or the sign-in page of a Wi-Fi network. */
+async function isInTheWay(response: Response): Promise<boolean> {
+  const isPage = response.ok && response.headers.get('content-type')?.includes('html') === true;
+  return response.status >= 500 || (isPage && !(await response.clone().text()).includes(BUILD_TAG));
+}
+
+const networkThenKeptPage = new NetworkOnly({
+  networkTimeoutSeconds: SLOW_AFTER_SECONDS,
+  plugins: [
+    {
+      async fetchDidSucceed({ response }) {
+        if (await isInTheWay(response)) throw new Error('The server did not answer.');
+        return response;
+      },
+      handlerDidError: async ({ request }) => (await worker.matchPrecache(KEPT_PAGE)) ?? fetch(request),
+    },
+  ],
+});
+
+// A scope is only a prefix, and /sit's would take in /site.css.
+const allowlist = [new RegExp(`^${SCOPE}([/?]|$)`)];
+worker.registerRoute(new NavigationRoute(networkThenKeptPage, { allowlist }));
+worker.addEventListeners();

@@ -1,5 +1,6 @@
 import markdownIt, { type Token } from 'markdown-it';
 import { asTyped } from './as-typed';
+import { gaps } from './gaps';
 import { maths } from './maths';
 import { evenTables } from './tables';
 
@@ -9,7 +10,7 @@ export type ImageSources = ReadonlyMap<string, string>;
 const NO_IMAGES: ImageSources = new Map();
 
 // Raw HTML is escaped by default.
-const markdown = markdownIt({ breaks: true }).use(asTyped).use(evenTables).use(maths);
+const markdown = markdownIt({ breaks: true }).use(asTyped).use(evenTables).use(maths).use(gaps);
 
 export const { escapeHtml } = markdown.utils;
 
@@ -22,6 +23,16 @@ markdown.renderer.rules.image = (tokens, position, _options, env) => {
 };
 
 export const renderBlock = (text: string, images = NO_IMAGES): string => markdown.render(text, { images });
+
+export const renderPassage = (text: string, images = NO_IMAGES): string =>
+  markdown.render(text, { images, hasGaps: true });
+
+/** The questions whose gaps `renderPassage` would draw, in order. */
+export const gapsIn = (text: string): number[] =>
+  markdown
+    .parse(text, { hasGaps: true })
+    .flatMap((block) => block.children ?? [])
+    .flatMap(({ type, content }) => (type === 'gap' ? Number(content) : []));
 
 /** For a choice, which is never a list or a heading. */
 export const renderInline = (text: string, images = NO_IMAGES): string => markdown.renderInline(text, { images });

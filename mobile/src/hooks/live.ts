@@ -1,24 +1,19 @@
-import {
-  useMutation,
-  useQuery,
-  type QueryState,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import type { Live } from '@tracker/core/contract/live';
-import type { ReminderBody, ReminderReply } from '@tracker/core/contract/reminders';
+import { useQuery, type QueryState, type UseQueryResult } from '@tanstack/react-query';
+import type { Live, Sitting } from '@tracker/core/contract/live';
 import { isFinished } from '@tracker/core/rules/activity';
-import { advanceLive } from '@tracker/core/rules/live';
+import { advanceLive, type LiveFigures } from '@tracker/core/rules/live';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { SECOND } from '@tracker/core/rules/time';
 
 import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
+import { useFamilyPoll } from '@/services/notices/familyPoll';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { serverNow } from '@/services/serverClock';
 
 import { useServerNow } from './clock';
 import { useOnline, useScreenInView } from './presence';
+import { useSittings } from './sittings';
 
 export type Connection = 'live' | 'reconnecting' | 'offline';
 
@@ -56,20 +51,29 @@ export function useLive(attemptId: string): UseQueryResult<Live> {
   });
 }
 
+/** The figures at the last whole second of the paper's clock before `now`. */
+function tickedTo<Figures extends LiveFigures>(reply: Figures, now: number): Figures {
+  const zeroAt = Date.parse(reply.clockZeroAt);
+  const tick = zeroAt + secondOnClock(zeroAt, now) * SECOND;
+  return tick > Date.parse(reply.serverNow) ? advanceLive(reply, tick) : reply;
+}
+
 /** Ticks a reply forward on the server's clock. Without a connection it stays as the server last gave it. */
 export function useTickingLive(reply: Live, failing: boolean): { live: Live; connection: Connection } {
   const online = useOnline();
   const running = reply.state === 'in_progress';
   const now = useServerNow(useScreenInView() && running && online && !failing ? CLOCK_READ_MS : null);
   const connection = !online ? 'offline' : failing || (running && !isFresh(reply, now)) ? 'reconnecting' : 'live';
-  const zeroAt = Date.parse(reply.clockZeroAt);
-  const tick = zeroAt + secondOnClock(zeroAt, now) * SECOND;
-  const ticking = connection === 'live' && tick > Date.parse(reply.serverNow);
-  return { live: ticking ? advanceLive(reply, tick) : reply, connection };
+  return { live: connection === 'live' ? tickedTo(reply, now) : reply, connection };
 }
 
-export function useSendReminder(attemptId: string): UseMutationResult<ReminderReply, ApiError, ReminderBody> {
-  return useMutation({
-    mutationFn: (body: ReminderBody) => api.post<ReminderReply>(path`/attempts/${attemptId}/reminders`, body),
-  });
+/** The same for one of `useSittings`, whose clock waits while there may be news that has yet to be fetched. */
+export function useTickingSitting(reply: Sitting): { live: Sitting; connection: Connection } {
+  const online = useOnline();
+  const { isError, isStale } = useSittings();
+  const poll = useFamilyPoll(({ status }) => status);
+  const connection = !online ? 'offline' : isError || poll === 'failing' ? 'reconnecting' : 'live';
+  const isCurrent = connection === 'live' && poll === 'current' && !isStale;
+  const now = useServerNow(useScreenInView() && isCurrent ? CLOCK_READ_MS : null);
+  return { live: connection === 'live' ? tickedTo(reply, now) : reply, connection };
 }

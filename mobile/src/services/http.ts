@@ -70,7 +70,8 @@ async function sendSignedIn<Reply>(config: AxiosRequestConfig): Promise<Reply> {
 /** The parent API. Each call gives the reply's body, or throws an `ApiError`. */
 export const api = {
   get: <Reply>(url: string, options?: CallOptions): Promise<Reply> => sendSignedIn({ url, ...options }),
-  post: <Reply>(url: string, data: object = {}): Promise<Reply> => sendSignedIn({ method: 'post', url, data }),
+  post: <Reply>(url: string, data: object = {}, options?: CallOptions): Promise<Reply> =>
+    sendSignedIn({ method: 'post', url, data, ...options }),
   put: <Reply>(url: string, data: object = {}): Promise<Reply> => sendSignedIn({ method: 'put', url, data }),
 };
 

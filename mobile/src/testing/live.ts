@@ -10,7 +10,10 @@ export const view = (second, questionIndex) => ({ second, type: 'question_view',
 export const answer = (second, questionIndex) => ({ second, type: 'answer', questionIndex, chosenKey: 'A' });
 
 /** The live reply that the server's own rules give for these events at `now`. */
-export function liveReply(events, { now = Date.now(), state = 'in_progress', paper = {}, ...fields } = {}) {
+export function liveReply(
+  events,
+  { now = Date.now(), state = 'in_progress', paper = {}, typical = [], ...fields } = {},
+) {
   const whole = { ...PAPER, ...paper };
   const numbered = events.map(({ second, ...event }, slot) => ({
     ...{ seq: slot + 1, at: START + second * 1000, questionIndex: null, chosenKey: null, words: 0, flagged: 0 },
@@ -19,7 +22,8 @@ export function liveReply(events, { now = Date.now(), state = 'in_progress', pap
   const activity = foldEvents(startActivity(START, whole.questionCount), numbered);
   return {
     ...{ revision: events.length, childId: 'mia', startedAt: iso(START), reminders: [], nextReminderAt: null },
-    ...liveFigures(activity, { writingIndexes: [], ...whole }, state, now, []),
+    ...{ contact: 'unknown', heardAt: null },
+    ...liveFigures(activity, { writingIndexes: [], ...whole }, state, now, typical),
     ...fields,
   };
 }

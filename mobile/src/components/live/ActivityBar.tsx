@@ -9,12 +9,18 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 
+import { isLost, unheardSeconds } from './silence';
+import { isOver } from './wording';
+
 export function ActivityBar({ live }: { live: Live }): ReactNode {
   const { activeSeconds, idleSeconds, elapsedSeconds, stretches, reminders, paper } = live;
   const span = Math.max(paper.allowedSeconds, elapsedSeconds);
   const share = (seconds: number): DimensionValue => `${(100 * Math.min(seconds, span)) / span}%`;
   const idleStretches = stretches.filter((stretch) => stretch.kind === 'idle');
-  const over = elapsedSeconds > paper.allowedSeconds;
+  const over = isOver(live);
+  const unheard = unheardSeconds(live);
+  // Beside a lost device, even earlier idling would be read as the reason for the silence.
+  const idle = isLost(live) ? 'quiet' : 'idle';
 
   return (
     <Card className="gap-3">
@@ -25,21 +31,32 @@ export function ActivityBar({ live }: { live: Live }): ReactNode {
             <Total testID="working-total" text={`${clockText(activeSeconds)} working`}>
               <View className="h-3.5 w-3.5 rounded-bar bg-accent-fill" />
             </Total>
-            <Total testID="idle-total" text={`${clockText(idleSeconds)} idle`}>
+            <Total testID="idle-total" text={`${clockText(idleSeconds)} ${idle}`}>
               <IdleStretch className="h-3.5 w-3.5 rounded-bar" />
             </Total>
+            {unheard > 0 && (
+              <Total testID="unheard-total" text={`${clockText(unheard)} unknown`}>
+                <UnheardStretch className="h-3.5 w-3.5" />
+              </Total>
+            )}
           </View>
         }
       />
       <View
         accessible
         role="img"
-        aria-label={`Timeline of the paper, with ${counted(idleStretches.length, 'idle period')} and ${counted(reminders.length, 'reminder')}`}
+        aria-label={`Timeline of the paper, with ${counted(idleStretches.length, `${idle} period`)} and ${counted(reminders.length, 'reminder')}`}
         className="gap-1"
       >
         <View className={reminders.length > 0 ? 'pt-5' : 'pt-0'}>
           <View className="h-6 overflow-hidden rounded-field bg-neutral-tint">
-            <View className="h-full bg-accent-fill" style={{ width: share(elapsedSeconds) }} />
+            <View className="h-full bg-accent-fill" style={{ width: share(elapsedSeconds - unheard) }} />
+            {unheard > 0 && (
+              <UnheardStretch
+                className="absolute h-full"
+                style={{ left: share(elapsedSeconds - unheard), width: share(unheard) }}
+              />
+            )}
             {idleStretches.map(({ from, to }) => (
               <IdleStretch
                 key={from}
@@ -76,7 +93,9 @@ export function ActivityBar({ live }: { live: Live }): ReactNode {
         </View>
       </View>
       <Text variant="caption" color="muted">
-        Idle starts after a minute with no input, or when the test page is hidden. It may well be thinking time.
+        {isLost(live)
+          ? 'Nothing is known of the time since the device was last heard from.'
+          : 'Idle starts after a minute with no input, or when the test page is hidden. It may well be thinking time.'}
       </Text>
     </Card>
   );
@@ -89,6 +108,11 @@ function IdleStretch({ className, style }: Pick<ViewProps, 'className' | 'style'
       <View className="h-1 bg-warning-fill" />
     </View>
   );
+}
+
+/** An empty outline, to be filled in when the device reconnects. */
+function UnheardStretch({ className, style }: Pick<ViewProps, 'className' | 'style'>): ReactNode {
+  return <View className={`rounded-bar border border-dashed border-secondary bg-card ${className}`} style={style} />;
 }
 
 function Total({ text, testID, children }: { text: string; testID: string; children: ReactNode }): ReactNode {

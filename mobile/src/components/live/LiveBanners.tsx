@@ -1,5 +1,5 @@
 import type { Sitting } from '@tracker/core/contract/live';
-import { secondOnClock } from '@tracker/core/rules/paper-clock';
+import { isAllWriting } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,65 +8,71 @@ import { Badge } from '@/components/ui/Badge';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useChild } from '@/hooks/children';
-import { useServerNow } from '@/hooks/clock';
+import { useTickingSitting } from '@/hooks/live';
 import { openLive } from '@/hooks/navigation';
-import { useOnline, useScreenInView } from '@/hooks/presence';
 import { useSittings } from '@/hooks/sittings';
-import { useFamilyPoll } from '@/services/notices/familyPoll';
 
-import { paceLooks } from './pace';
-import { progressText } from './wording';
+import { headlineOf, type Headline } from './headline';
+import { HeadlineText, TimeUsedBar } from './HeroParts';
+import { PaceBadge } from './PaceBadge';
+import { PresenceBadge } from './PresenceBadge';
+import { connectionWords, isLost, silenceLooks, stalledMinutes } from './silence';
+import { isOver, progressText, remainingText, stallText } from './wording';
 
 /** A banner for each paper that any linked child is sitting; nothing when there is none. */
 export function LiveBanners(): ReactNode {
-  const { data, isError } = useSittings();
-  const pollFails = useFamilyPoll(({ status }) => status === 'failing');
-  const connected = useOnline() && !isError && !pollFails;
-  return data?.map((sitting) => <LiveBanner key={sitting.attemptId} sitting={sitting} connected={connected} />);
+  return useSittings().data?.map((sitting) => <LiveBanner key={sitting.attemptId} reply={sitting} />);
 }
 
-function LiveBanner({ sitting, connected }: { sitting: Sitting; connected: boolean }): ReactNode {
-  const { attemptId, childId, paper, pace } = sitting;
-  const name = useChild(childId)?.firstName ?? 'Your child';
-  const now = useServerNow(useScreenInView() && connected ? 250 : null);
-  const elapsed = Math.max(sitting.elapsedSeconds, secondOnClock(Date.parse(sitting.clockZeroAt), now));
+function LiveBanner({ reply }: { reply: Sitting }): ReactNode {
+  const { live, connection } = useTickingSitting(reply);
+  const name = useChild(live.childId)?.firstName ?? 'Your child';
+  const frozen = connection !== 'live';
+  const isWriting = isAllWriting(live.paper);
 
-  const headline = `${name} ${connected ? 'is' : 'was'} sitting a paper`;
-
-  const watch = (): void => {
-    openLive(attemptId);
-  };
+  // Live tells of these two silences above its hero. The banner has only its headline to tell them in.
+  let headline: Headline = headlineOf(live, name);
+  let tile: Parameters<typeof IconTile>[0] = isLost(live) ? silenceLooks.device : { icon: 'live', tone: 'glass' };
+  const stalled = stalledMinutes(live);
+  if (frozen) {
+    const { title, message } = connectionWords[connection];
+    [headline, tile] = [{ title, note: message }, silenceLooks.phone];
+  } else if (stalled !== null) {
+    [headline, tile] = [{ title: stallText(name, stalled) }, silenceLooks.stalled];
+  }
 
   return (
-    <Tappable onPress={watch}>
-      <Hero className="gap-4">
+    <Tappable onPress={() => openLive(live.attemptId)}>
+      <Hero className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconTile icon={connected ? 'live' : 'offline'} tone="glass" size={48} />
+          <IconTile {...tile} size={40} />
           <View className="flex-1">
-            <Text variant="section" color="on-fill">
-              {headline}
+            <Text weight="bold" color="on-fill">
+              {`${name} ${frozen ? 'was' : 'is'} sitting a paper`}
             </Text>
-            <Text color="on-fill-soft" numberOfLines={2}>
-              {paper.title}
+            <Text color="on-fill-soft" numberOfLines={1}>
+              {live.paper.title}
             </Text>
           </View>
         </View>
+        <HeadlineText {...headline} />
         <View className="flex-row flex-wrap gap-2">
-          <Badge tone="glass" label={progressText(sitting)} />
-          <Badge tone="glass" icon={paceLooks[pace].icon} label={paceLooks[pace].label} />
+          {(frozen || !isLost(live)) && <PresenceBadge live={live} frozen={frozen} />}
+          {!isWriting && <Badge tone="glass" label={progressText(live)} />}
+          {!frozen && <PaceBadge live={live} />}
+          {!isWriting && isOver(live) && <Badge tone="glass" icon="timer" label={remainingText(live)} />}
         </View>
-        <ProgressBar label="Time used" value={elapsed / paper.allowedSeconds} color="on-fill" track="glass" />
-        <View className="-mt-1 flex-row flex-wrap items-center justify-between gap-x-4">
+        <TimeUsedBar live={live} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-4">
           <Text color="on-fill-soft" tabular>
-            {clockText(elapsed)} of {clockText(paper.allowedSeconds)}
+            {clockText(live.elapsedSeconds)} of {clockText(live.paper.allowedSeconds)}
           </Text>
           <View className="flex-row items-center gap-1">
             <Text weight="bold" color="on-fill">
-              {connected ? 'Watch live' : 'Reconnecting…'}
+              Watch live
             </Text>
             <Icon name="chevronRight" size={18} color="on-fill" />
           </View>

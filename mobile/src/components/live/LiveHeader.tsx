@@ -5,10 +5,10 @@ import { Badge } from '@/components/ui/Badge';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { subjectLooks } from '@/constants/subjects';
 
-import { remainingText } from './wording';
+import { isOver, remainingText } from './wording';
 
 export function LiveHeader({ live, name, frozen }: { live: Live; name: string; frozen: boolean }): ReactNode {
-  const over = live.elapsedSeconds > live.paper.allowedSeconds;
+  const over = isOver(live);
   return (
     <ScreenHeader
       title={live.paper.title}

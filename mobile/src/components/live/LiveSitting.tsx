@@ -9,11 +9,12 @@ import { useTickingLive } from '@/hooks/live';
 import { ActivityBar } from './ActivityBar';
 import { LiveHeader } from './LiveHeader';
 import { LiveStatus } from './LiveStatus';
-import { PaceHero } from './PaceHero';
+import { OutlookHero } from './OutlookHero';
 import { QuestionStrip } from './QuestionStrip';
 import { ReminderAction } from './ReminderAction';
 import { ReminderLog } from './ReminderLog';
 import { ReportAction } from './ReportAction';
+import { withoutUnheardTime } from './silence';
 import { isSingleWritingTask } from './wording';
 import { WritingProgress } from './WritingProgress';
 
@@ -24,7 +25,8 @@ interface LiveSittingProps {
 }
 
 export function LiveSitting({ attemptId, reply, failing }: LiveSittingProps): ReactNode {
-  const { live, connection } = useTickingLive(reply, failing);
+  const { live: ticked, connection } = useTickingLive(reply, failing);
+  const live = withoutUnheardTime(ticked);
   const name = useChild(live.childId)?.firstName ?? 'Your child';
   const [openedBeforeEnd] = useState(!isFinished(reply.state));
   const frozen = connection !== 'live';
@@ -36,9 +38,9 @@ export function LiveSitting({ attemptId, reply, failing }: LiveSittingProps): Re
       <LiveHeader live={live} name={name} frozen={frozen} />
       <LiveStatus live={live} name={name} connection={connection} />
       <ScreenScroll>
-        <PaceHero live={live} frozen={frozen} />
+        <OutlookHero live={live} name={name} frozen={frozen} />
         {missedReminder && <ReminderLog reminders={live.reminders} />}
-        {live.paper.subject === 'writing' && <WritingProgress live={live} frozen={frozen} />}
+        {live.paper.writingIndexes.length > 0 && <WritingProgress live={live} frozen={frozen} />}
         {!isSingleWritingTask(live.paper) && <QuestionStrip live={live} />}
         <ActivityBar live={live} />
         {!missedReminder && <ReminderLog reminders={live.reminders} />}

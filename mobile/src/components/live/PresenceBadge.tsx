@@ -1,25 +1,23 @@
-import type { Live } from '@tracker/core/contract/live';
 import { clockText } from '@tracker/core/rules/time';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import type { IconName } from '@/constants/icons';
 import { serverNow } from '@/services/serverClock';
 import { timeOfDay } from '@/services/timeOfDay';
 
-import { idleSecondsNow } from './wording';
+import { idleSecondsNow, isLost, silenceLooks, stalledMinutes, type Figures } from './silence';
 
-function presenceOf(live: Live, frozen: boolean): { label: string; icon: IconName } {
+function presenceOf(live: Figures, frozen: boolean): ComponentProps<typeof Badge> {
   if (live.state === 'abandoned') return { label: 'Not submitted', icon: 'pause' };
   if (live.state !== 'in_progress') return { label: 'Submitted', icon: 'check' };
-  // Without a connection nothing is known of the child, so the screen says neither working nor idle.
-  if (frozen) return { label: `As of ${timeOfDay(Date.parse(live.serverNow), serverNow())}`, icon: 'history' };
+  // With either end out of reach nothing is known of the child, so the badge says neither working nor idle.
+  if (frozen) return { label: `As of ${timeOfDay(Date.parse(live.serverNow), serverNow())}`, ...silenceLooks.phone };
+  if (isLost(live)) return { label: 'Device out of contact', ...silenceLooks.device };
   const idle = idleSecondsNow(live);
-  return idle === null
-    ? { label: 'Working', icon: 'writing' }
-    : { label: `Idle for ${clockText(idle)}`, icon: 'hourglass' };
+  if (idle === null) return { label: 'Working', icon: 'writing' };
+  return { label: `Idle for ${clockText(idle)}`, ...silenceLooks[stalledMinutes(live) === null ? 'idle' : 'stalled'] };
 }
 
-export function PresenceBadge({ live, frozen }: { live: Live; frozen: boolean }): ReactNode {
-  return <Badge large tone="glass" testID="presence" {...presenceOf(live, frozen)} />;
+export function PresenceBadge({ live, frozen }: { live: Figures; frozen: boolean }): ReactNode {
+  return <Badge tone="glass" testID="presence" {...presenceOf(live, frozen)} />;
 }

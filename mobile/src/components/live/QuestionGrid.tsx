@@ -12,7 +12,7 @@ const CELL_HEIGHT = 54;
 /** Keeps the ring of a selected cell at the edge from being clipped. */
 const RING_ROOM = 1;
 /** The header, the hero, this card's own head and the pinned button. */
-const HEIGHT_AROUND_GRID = 430;
+const HEIGHT_AROUND_GRID = 470;
 
 interface QuestionGridProps {
   questions: LiveQuestion[];

@@ -1,4 +1,4 @@
-import type { Live } from '@tracker/core/contract/live';
+import type { Live, LivePaper, LiveQuestion } from '@tracker/core/contract/live';
 import { clockText } from '@tracker/core/rules/time';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export function QuestionStrip({ live }: { live: Live }): ReactNode {
           }
         />
         <Text color="secondary" tabular>
-          {described ? sentenceCase(questionFacts(described, live.paper).join(' · ')) : 'None opened yet'}
+          {described ? detailText(described, live.paper) : 'None opened yet'}
         </Text>
       </View>
       <QuestionGrid
@@ -41,9 +41,13 @@ export function QuestionStrip({ live }: { live: Live }): ReactNode {
         focusIndex={live.currentIndex}
         onPress={toggle}
       />
-      <StripLegend paper={live.paper} />
+      <StripLegend paper={live.paper} questions={questions} />
     </Card>
   );
 }
 
-const sentenceCase = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+function detailText(question: LiveQuestion, paper: LivePaper): string {
+  const typical = question.typicalSeconds === null ? [] : [`typical time ${clockText(question.typicalSeconds)}`];
+  const text = [...questionFacts(question, paper), ...typical].join(' · ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

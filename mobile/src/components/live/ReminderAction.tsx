@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 
 import { reminderLooks } from './ReminderLog';
 import { ReminderSheet } from './ReminderSheet';
+import { isLost } from './silence';
 import { reminderWaitSeconds } from './wording';
 
 interface ReminderActionProps {
@@ -44,6 +45,7 @@ export function ReminderAction({ attemptId, live, name, frozen }: ReminderAction
         attemptId={attemptId}
         name={name}
         waitSeconds={waitSeconds}
+        deviceLost={isLost(live)}
         visible={open}
         onClose={() => setOpen(false)}
       />

@@ -3,7 +3,7 @@ import { LIMITS } from '@tracker/core/contract/limits';
 import { reminderBody } from '@tracker/core/contract/reminders';
 import { countCharacters } from '@tracker/core/rules/reminders';
 import { clockText } from '@tracker/core/rules/time';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -13,13 +13,21 @@ import { FormField } from '@/components/ui/FormField';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useSendReminder } from '@/hooks/live';
+import { isInDoubt, useSendReminder } from '@/hooks/liveReminders';
 import { showToast } from '@/hooks/toast';
 import type { ApiError } from '@/services/apiError';
+import { pause } from '@/services/pause';
+
+import { silenceLooks } from './silence';
 
 const presets = ['Keep going!', 'Take a breath. You’ve got this.', 'Stuck? Flag it and move on.'];
 
-function refusalText({ status, retryAfterSeconds, message }: ApiError): string {
+/** The sheet stays this long after Send, so that a second tap cannot land on the button beneath it. */
+const DOUBLE_TAP_MS = 400;
+
+function failureText(error: ApiError): string {
+  const { status, retryAfterSeconds, message } = error;
+  if (isInDoubt(error)) return 'No reply, so we can’t tell if it was sent. If it was, it will show under Reminders.';
   if (status === 429 && retryAfterSeconds)
     return `Please wait ${clockText(retryAfterSeconds)} before sending another reminder.`;
   return status === 409 ? 'The paper has ended, so the reminder wasn’t sent.' : message;
@@ -29,31 +37,49 @@ interface ReminderSheetProps {
   attemptId: string;
   name: string;
   waitSeconds: number;
+  deviceLost: boolean;
   visible: boolean;
   onClose: () => void;
 }
 
 /** The form outlives the sheet, so closing it or a refusal never loses a typed message. */
-export function ReminderSheet({ attemptId, name, waitSeconds, visible, onClose }: ReminderSheetProps): ReactNode {
+export function ReminderSheet({
+  attemptId,
+  name,
+  waitSeconds,
+  deviceLost,
+  visible,
+  onClose,
+}: ReminderSheetProps): ReactNode {
   const send = useSendReminder(attemptId);
-  const { control, handleSubmit, reset, setValue } = useForm({
+  const { control, handleSubmit, reset, setValue, formState } = useForm({
     resolver: zodResolver(reminderBody),
     defaultValues: { text: '' },
   });
   const text = useWatch({ control, name: 'text' });
   const length = countCharacters(text.trim());
 
-  const submit = handleSubmit(async (body) => {
-    if (send.isPending) return;
+  const sendForm = handleSubmit(async (body) => {
+    const tapsOver = pause(DOUBLE_TAP_MS);
     try {
-      await send.mutateAsync(body);
+      await send(body.text);
     } catch (error) {
-      return showToast(refusalText(error as ApiError), 'danger');
+      return showToast(failureText(error as ApiError), 'danger');
     }
+    showToast('Reminder sent');
+    await tapsOver;
     reset();
     onClose();
-    showToast('Reminder sent');
   });
+
+  // Two taps can both come before the button is redrawn as busy.
+  const isSending = useRef(false);
+  const submit = async (): Promise<void> => {
+    if (isSending.current) return;
+    isSending.current = true;
+    await sendForm();
+    isSending.current = false;
+  };
 
   return (
     <Sheet title={`Remind ${name}`} visible={visible} onClose={onClose}>
@@ -86,10 +112,11 @@ export function ReminderSheet({ attemptId, name, waitSeconds, visible, onClose }
           </Text>
         }
       />
-      {waitSeconds > 0 && (
+      {deviceLost && <Callout {...silenceLooks.device} title={`It can’t appear until ${name}’s device reconnects`} />}
+      {waitSeconds > 0 && !formState.isSubmitting && (
         <Callout role="timer" icon="timer" tone="warning" title={`You can send another in ${clockText(waitSeconds)}`} />
       )}
-      <Button label="Send" icon="send" busy={send.isPending} onPress={() => void submit()} />
+      <Button label="Send" icon="send" busy={formState.isSubmitting} onPress={() => void submit()} />
     </Sheet>
   );
 }

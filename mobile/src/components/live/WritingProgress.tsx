@@ -12,13 +12,14 @@ import type { IconName } from '@/constants/icons';
 import { serverNow } from '@/services/serverClock';
 import { timeOfDay } from '@/services/timeOfDay';
 
-import { secondsSinceWork } from './wording';
+import { isLost, secondsSinceWork } from './silence';
 
 /** Drafts arrive every few seconds, so a shorter gap says nothing. */
 const JUST_NOW_SECONDS = 10;
 
 function lastActivityText(live: Live, frozen: boolean): string {
-  if (frozen || live.state !== 'in_progress') return timeOfDay(Date.parse(live.lastWorkAt), serverNow());
+  if (frozen || isLost(live) || live.state !== 'in_progress')
+    return timeOfDay(Date.parse(live.lastWorkAt), serverNow());
   const seconds = secondsSinceWork(live);
   return seconds < JUST_NOW_SECONDS ? 'Just now' : `${clockText(seconds)} ago`;
 }
@@ -34,7 +35,12 @@ export function WritingProgress({ live, frozen }: { live: Live; frozen: boolean 
         value={clockText(Math.abs(left))}
       />
       <Figure icon="writing" tone="success" label="Word count" value={counted(live.wordCount, 'word')} />
-      <Figure icon="history" tone="info" label="Last activity" value={lastActivityText(live, frozen)} />
+      <Figure
+        icon="history"
+        tone="info"
+        label={isLost(live) ? 'Last known activity' : 'Last activity'}
+        value={lastActivityText(live, frozen)}
+      />
     </Card>
   );
 }

@@ -1,38 +1,37 @@
 import type { Live, LivePaper, LiveQuestion } from '@tracker/core/contract/live';
 import { counted } from '@tracker/core/rules/counted';
-import { secondOnClock } from '@tracker/core/rules/paper-clock';
+import { isAllWriting } from '@tracker/core/rules/pace';
 import { clockText, SECOND } from '@tracker/core/rules/time';
 import { isSlow } from '@tracker/core/rules/typical-times';
 
+import { isLost, type Figures } from './silence';
+
 /** One writing task has a word count where other papers have a strip. */
-export const isSingleWritingTask = (paper: LivePaper): boolean =>
-  paper.subject === 'writing' && paper.questionCount === 1;
+export const isSingleWritingTask = (paper: LivePaper): boolean => isAllWriting(paper) && paper.questionCount === 1;
 
 export function progressText({ paper, answered, wordCount }: Pick<Live, 'paper' | 'answered' | 'wordCount'>): string {
-  return isSingleWritingTask(paper) ? counted(wordCount, 'word') : `${answered} of ${paper.questionCount} answered`;
+  return isAllWriting(paper) ? counted(wordCount, 'word') : `${answered} of ${paper.questionCount} answered`;
 }
 
-/** "10 of 30 answered, 2:40 behind". */
-export function paceText(live: Live): string {
-  if (isSingleWritingTask(live.paper)) return `${progressText(live)} so far`;
-  if (live.pace === 'on_pace') return `${progressText(live)}, keeping to time`;
-  return `${progressText(live)}, ${clockText(Math.abs(live.elapsedSeconds - live.expectedSeconds))} ${live.pace}`;
+export const isOver = ({ paper, elapsedSeconds }: Figures): boolean => elapsedSeconds > paper.allowedSeconds;
+
+/** Pace means nothing for writing, after time, or while answers may be waiting on a device that is out of reach. */
+export const hasPace = (live: Figures): boolean =>
+  live.state === 'in_progress' && !isAllWriting(live.paper) && !isOver(live) && !isLost(live);
+
+/** "10 of 30 answered, 2:40 behind". An early gap would only alarm, and one made by rushing is no credit. */
+export function paceText(live: Figures): string {
+  const { pace, outlook, elapsedSeconds, expectedSeconds } = live;
+  const isTelling = hasPace(live) && pace !== 'on_pace' && outlook?.status !== 'too_early' && !outlook?.isRushing;
+  return progressText(live) + (isTelling ? `, ${clockText(Math.abs(elapsedSeconds - expectedSeconds))} ${pace}` : '');
 }
+
+export const stallText = (name: string, minutes: number): string => `No activity from ${name} for ${minutes} minutes`;
 
 /** "24:00 left", or "2:00 over". */
-export function remainingText({ paper, elapsedSeconds }: Live): string {
+export function remainingText({ paper, elapsedSeconds }: Figures): string {
   const left = paper.allowedSeconds - elapsedSeconds;
   return `${clockText(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`;
-}
-
-/** How long the present idle stretch has run; null while the child is working. */
-export function idleSecondsNow({ idleFrom, serverNow, clockZeroAt, elapsedSeconds }: Live): number | null {
-  if (Date.parse(serverNow) < Date.parse(idleFrom)) return null;
-  return elapsedSeconds - secondOnClock(Date.parse(clockZeroAt), Date.parse(idleFrom));
-}
-
-export function secondsSinceWork({ serverNow, lastWorkAt }: Live): number {
-  return secondOnClock(Date.parse(lastWorkAt), Date.parse(serverNow));
 }
 
 export function reminderWaitSeconds({ nextReminderAt, serverNow }: Live): number {

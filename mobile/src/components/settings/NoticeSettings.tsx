@@ -1,5 +1,5 @@
 import type { Prefs } from '@tracker/core/contract/accounts';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -19,6 +19,7 @@ const toggles = [
   { pref: 'stalled', icon: 'pause', label: 'Paper stalled', detail: 'After five minutes with no activity' },
   { pref: 'challengeDeadline', icon: 'clock', label: 'Challenge deadline', detail: 'Saturday 5 pm, Sydney time' },
   { pref: 'challengeReport', icon: 'report', label: 'Challenge report', detail: 'When the challenge is marked' },
+  { pref: 'resultReady', icon: 'star', label: 'Result ready', detail: 'When other writing is marked' },
 ] as const;
 
 const whenClosed = systemNotices.canSchedule
@@ -27,27 +28,35 @@ const whenClosed = systemNotices.canSchedule
     'have opened the app that week.'
   : 'In a browser, notifications arrive only while this page is open.';
 
-export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {
+export function NoticeSettings({ saved, email }: { saved: Prefs; email: string }): ReactNode {
   const [prefs, change] = usePrefs(saved);
+  const switchFor = (pref: keyof Prefs): Partial<ComponentProps<typeof SettingRow>> => ({
+    role: 'switch',
+    'aria-checked': prefs[pref],
+    onPress: () => change({ [pref]: !prefs[pref] }),
+    trailing: <RowSwitch on={prefs[pref]} />,
+  });
   return (
     <View className="gap-3">
       <SectionHead title="Notifications" />
       <PermissionPrompt />
       <SettingGroup>
         {toggles.map(({ pref, ...row }) => (
-          <SettingRow
-            key={pref}
-            {...row}
-            role="switch"
-            aria-checked={prefs[pref]}
-            onPress={() => change({ [pref]: !prefs[pref] })}
-            trailing={<RowSwitch on={prefs[pref]} />}
-          />
+          <SettingRow key={pref} {...row} {...switchFor(pref)} />
         ))}
       </SettingGroup>
       <Text color="secondary" className="px-1">
         {whenClosed}
       </Text>
+      <SettingGroup>
+        <SettingRow
+          icon="mail"
+          tone="info"
+          label="Also by e-mail"
+          detail={`To ${email}, when the app isn’t open. Scores are never sent.`}
+          {...switchFor('byEmail')}
+        />
+      </SettingGroup>
     </View>
   );
 }

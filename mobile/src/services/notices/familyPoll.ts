@@ -5,6 +5,7 @@ import { create } from 'zustand';
 
 import { retryDelay, toApiError } from '../apiError';
 import { api } from '../http';
+import { pause } from '../pause';
 import { readCursor } from './ledger';
 import { systemNotices } from './systemNotices';
 
@@ -26,8 +27,6 @@ export function askForNotices(params: Partial<NoticesQuery>, signal?: AbortSigna
   const held = params.wait ? { timeout: params.wait * SECOND + LATE_BY } : {};
   return api.get<NoticesReply>('/notifications', { params, signal, ...held });
 }
-
-const pause = (milliseconds: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 const listeners = new Set<Listener>();
 let stopPolling: (() => void) | undefined;

@@ -1,6 +1,7 @@
 import { counted } from '@tracker/core/rules/counted';
 import { button, element, showMessage } from './dom';
 import { signOut } from './link';
+import { versionPanel } from './paper/other-versions';
 import type { Sitting } from './saving/sitting';
 
 function wordsFor({ sheet, saveState, answersRefused }: Sitting): [title: string, text: string] {
@@ -24,7 +25,10 @@ export function showHandedIn(sitting: Sitting, signal: AbortSignal): void {
     if (text === shown) return;
     shown = text;
     const back = element('a', { className: 'button', href: '#' }, 'Back to your papers');
-    showMessage(title, text, ...(sitting.sheet.submitted ? [back, button('Sign out', 'secondary', signOut)] : []));
+    const about = 'This one was not handed in. If you wanted it, show your teacher before you leave this page.';
+    const versions = sitting.otherVersions.map((version) => versionPanel(version, about));
+    const actions = [...versions, back, button('Sign out', 'secondary', signOut)];
+    showMessage(title, text, ...(sitting.sheet.submitted ? actions : []));
   };
   sitting.addEventListener('change', update, { signal });
   update();

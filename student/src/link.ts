@@ -1,5 +1,6 @@
 import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { MINUTE } from '@tracker/core/rules/time';
+import { forgetQuestions, forgetSheets } from './copies';
 
 // Computers are shared, so a child's token lives in this tab alone, leaves the address bar at once, and lapses.
 // A child may ask their own computer to remember it; signing out, or another child's link, ends that.
@@ -12,11 +13,16 @@ export const addressPart = (name: 'token' | 'paper'): string | undefined =>
 
 const touch = (): void => sessionStorage.setItem(TOUCHED_AT, String(Date.now()));
 
+function forgetIn(storage: Storage): void {
+  storage.removeItem(TOKEN);
+  forgetSheets(storage);
+}
+
 export const isRemembered = (): boolean => hasToken() && localStorage.getItem(TOKEN) === sessionStorage.getItem(TOKEN);
 
 export function setRemembered(isOn: boolean): void {
+  forgetIn(localStorage);
   if (isOn) localStorage.setItem(TOKEN, sessionStorage.getItem(TOKEN) ?? '');
-  else localStorage.removeItem(TOKEN);
 }
 
 const hasLapsed = (): boolean =>
@@ -24,26 +30,34 @@ const hasLapsed = (): boolean =>
 
 export const hasToken = (): boolean => sessionStorage.getItem(TOKEN) !== null;
 
-export function forgetToken(): void {
-  if (isRemembered()) setRemembered(false);
-  sessionStorage.removeItem(TOKEN);
+export const tokenHomes = (): Storage[] =>
+  isRemembered() ? [sessionStorage, localStorage] : hasToken() ? [sessionStorage] : [];
+
+/** Only the questions' removal needs waiting for. Unsent answers stay, for the child's next visit. */
+export function forgetToken(): Promise<void> {
+  for (const home of tokenHomes()) forgetIn(home);
+  return forgetQuestions();
 }
 
 export function takeToken(): string | null {
   const given = addressPart('token') ?? (hasToken() ? null : localStorage.getItem(TOKEN));
+  if (given && hasToken() && given !== sessionStorage.getItem(TOKEN)) {
+    forgetIn(sessionStorage);
+    void forgetQuestions();
+  }
   if (given) {
     sessionStorage.setItem(TOKEN, given);
     touch();
     if (!isRemembered()) setRemembered(false);
   }
   if (addressPart('token')) history.replaceState(null, '', location.pathname);
-  if (hasLapsed()) forgetToken();
+  if (hasToken() && hasLapsed()) void forgetToken();
   return sessionStorage.getItem(TOKEN);
 }
 
 export function signOut(): void {
-  forgetToken();
-  location.replace(location.pathname);
+  document.body.replaceChildren();
+  void forgetToken().then(() => location.replace(location.pathname));
 }
 
 export function signOutWhenUnattended(): void {

@@ -1,5 +1,13 @@
 import { backOff } from '@tracker/core/rules/back-off';
+import { SECOND } from '@tracker/core/rules/time';
 import { Refused } from './api';
+
+const PATIENCE = 2 * SECOND;
+
+export interface Trying {
+  signal?: AbortSignal;
+  onFailure?: () => void;
+}
 
 const pauses = new Set<() => void>();
 
@@ -25,7 +33,7 @@ export function pause(milliseconds: number, signal?: AbortSignal): Promise<void>
 /** Rejects only when the server refuses, or `signal` aborts. */
 export async function keepTrying<Result>(
   call: () => Promise<Result>,
-  { signal, onFailure }: { signal?: AbortSignal; onFailure?: () => void } = {},
+  { signal, onFailure }: Trying = {},
 ): Promise<Result> {
   for (let failures = 1; ; failures += 1) {
     signal?.throwIfAborted();
@@ -37,4 +45,15 @@ export async function keepTrying<Result>(
     }
     await pause(backOff(failures), signal);
   }
+}
+
+/** The server's reply; or, when that fails or is slow, what the browser kept. A refusal is never covered up. */
+export async function freshOrKept<Data>(
+  fresh: Promise<Data>,
+  kept: () => Promise<Data | undefined> | Data | undefined,
+): Promise<Data> {
+  const reply = fresh.catch((error: unknown) => {
+    if (error instanceof Refused) throw error;
+  });
+  return (await Promise.race([reply, pause(PATIENCE)])) ?? (await kept()) ?? fresh;
 }

@@ -13,6 +13,11 @@ export function questionList(ascending: number[]): string {
   return `question${ascending.length === 1 ? '' : 's'} ${new Intl.ListFormat('en-AU').format(parts)}`;
 }
 
+export function otherVersionText(versions: readonly { questionIndex: number }[]): string {
+  const indexes = [...new Set(versions.map(({ questionIndex }) => questionIndex))].sort((a, b) => a - b);
+  return indexes.length > 0 ? `There is another version of your writing, under ${questionList(indexes)}.` : '';
+}
+
 export function dueText(dueDate: string, today: string): string {
   const days = daysBetween(today, dueDate);
   if (days === 0) return 'Due today';

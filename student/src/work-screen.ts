@@ -4,20 +4,38 @@ import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { Refused, type Api } from './api';
 import { button, element, setText, showScreen } from './dom';
 import { isRemembered, setRemembered, signOut } from './link';
+import { keepTrying } from './retry';
 import { dueText, FOLLOWED } from './words';
 
 const unbroken = (text: string): string => text.replace(' ', '\u00a0');
 
-function workRow(item: WorkItem, today: string, api: Api): HTMLElement {
+type Start = (assignmentId: string, say: (text: string) => void) => Promise<void>;
+
+/** A start whose reply was lost has set the clock running, so it is repeated until the child chooses something else. */
+function starter(api: Api, screen: AbortSignal): Start {
+  let latest = new AbortController();
+  screen.addEventListener('abort', () => latest.abort());
+  return async (assignmentId, say) => {
+    latest.abort();
+    const { signal } = (latest = new AbortController());
+    signal.addEventListener('abort', () => say(''));
+    const onFailure = (): void => say('No connection. This paper will start as soon as it is back.');
+    try {
+      const { attemptId } = await keepTrying(() => api.start(assignmentId), { signal, onFailure });
+      if (!signal.aborted) location.hash = `paper=${attemptId}`;
+    } catch (error) {
+      if (error instanceof Refused) say('This paper is no longer open.');
+    }
+  };
+}
+
+function workRow(item: WorkItem, today: string, start: Start): HTMLElement {
   const { paper, dueDate, attemptId, assignmentId, done } = item;
   const verb = attemptId ? 'Carry on' : done ? 'Sit again' : 'Start';
   const fault = element('p', { className: 'error', role: 'alert' });
-  const action = button(verb, done && !attemptId ? 'secondary' : '', async () => {
-    try {
-      location.hash = `paper=${attemptId ?? (await api.start(assignmentId ?? '')).attemptId}`;
-    } catch (error) {
-      setText(fault, error instanceof Refused ? 'This paper is no longer open.' : 'No connection. Please try again.');
-    }
+  const action = button(verb, done && !attemptId ? 'secondary' : '', () => {
+    if (attemptId) location.hash = `paper=${attemptId}`;
+    else void start(assignmentId ?? '', (text) => setText(fault, text));
   });
   action.ariaLabel = `${verb}: ${paper.title}`;
 
@@ -45,8 +63,10 @@ function rememberBox(): HTMLElement {
   return element('label', { className: 'remember' }, box, 'This is my own computer. Remember me on it.');
 }
 
-export function showWork({ child, today, work }: WorkReply, api: Api): void {
-  const list = (items: WorkItem[]): HTMLElement => element('ul', {}, ...items.map((item) => workRow(item, today, api)));
+export function showWork({ child, today, work }: WorkReply, api: Api, signal: AbortSignal): void {
+  const start = starter(api, signal);
+  const list = (items: WorkItem[]): HTMLElement =>
+    element('ul', {}, ...items.map((item) => workRow(item, today, start)));
   const begun = work.filter(({ attemptId }) => attemptId);
   const toDo = work.filter(({ attemptId, done }) => !attemptId && !done);
   const finished = work.filter(({ attemptId, done }) => !attemptId && done).reverse();

@@ -36,11 +36,15 @@ const sheetAnswer = z.object({
   writtenText: z.string(),
   flagged: z.boolean(),
   answeredAt: instant.nullable().describe('The time that the standing answer was sent with.'),
+  draftTimes: z
+    .array(instant)
+    .describe('Those of every stored draft, so that a page can tell which of its own arrived.'),
 });
 
 const sheetProgress = z.object({
   serverNow: instant,
   clockZeroAt: instant.describe("When the paper's clock read zero, if the child works now."),
+  lastWorkAt: instant,
   lastSeq: z.number(),
 });
 
@@ -48,6 +52,7 @@ export const sheetReply = sheetProgress.extend({
   paper: studentPaper,
   submitted: z.boolean(),
   lastSentAt: instant.nullable().describe('The time that event `lastSeq` was sent with.'),
+  idleFrom: instant.describe('When the child counts as idle, without more work.'),
   currentIndex: z.number().describe('0 until the first question is opened.'),
   answers: z.array(sheetAnswer),
 });

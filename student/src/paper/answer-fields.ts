@@ -30,6 +30,14 @@ export function choiceField(choices: StudentQuestion['choices'], choose: (key: C
   };
 }
 
+/** Another screen's change must not throw the child's caret to the end. */
+function replaceText(box: HTMLTextAreaElement, text: string): void {
+  const { value, selectionStart: caret } = box;
+  const place = text.startsWith(value.slice(0, caret)) ? caret : Math.max(0, caret + text.length - value.length);
+  box.value = text;
+  if (value !== '') box.setSelectionRange(place, place);
+}
+
 export function writingField(write: (text: string) => void): AnswerField {
   const box = element('textarea', {
     id: 'writing',
@@ -44,7 +52,7 @@ export function writingField(write: (text: string) => void): AnswerField {
     node: element('div', {}, element('label', { htmlFor: box.id }, 'Your writing'), box, count),
     show({ writtenText }) {
       // The server keeps a blank draft as none, which must not take away the spaces that a child begins with.
-      if (box.value.trim() !== writtenText.trim()) box.value = writtenText;
+      if (box.value.trim() !== writtenText.trim()) replaceText(box, writtenText);
       const isFull = writtenText.length >= LIMITS.writingCharacters;
       setText(count, counted(countWords(writtenText), 'word') + (isFull ? '. There is no room for more.' : ''));
     },

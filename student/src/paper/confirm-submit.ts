@@ -1,6 +1,7 @@
 import type { SheetAnswer } from '@tracker/core/contract/student';
 import { button, element } from '../dom';
-import { questionList } from '../words';
+import type { Sitting } from '../saving/sitting';
+import { otherVersionText, questionList } from '../words';
 import { isAnswered } from './question-grid';
 
 function blanksText(blanks: number[], count: number): string {
@@ -9,7 +10,8 @@ function blanksText(blanks: number[], count: number): string {
   return blanks.length > 0 ? `You have not answered ${questionList(blanks)}.` : 'You have answered every question.';
 }
 
-export function confirmSubmit(answers: SheetAnswer[], submit: () => void): void {
+export function confirmSubmit(sitting: Sitting): void {
+  const { answers, otherVersions } = sitting;
   const indexesWhere = (test: (answer: SheetAnswer) => boolean): number[] =>
     answers.flatMap((answer, slot) => (test(answer) ? [slot + 1] : []));
   const blanks = indexesWhere((answer) => !isAnswered(answer));
@@ -20,13 +22,14 @@ export function confirmSubmit(answers: SheetAnswer[], submit: () => void): void 
     { className: 'card', ariaLabel: 'Submit your paper?', onclose: () => dialog.remove() },
     element('h2', {}, 'Submit your paper?'),
     element('p', { className: blanks.length > 0 ? 'caution' : '' }, blanksText(blanks, answers.length)),
+    otherVersions.length > 0 && element('p', { className: 'caution' }, otherVersionText(otherVersions)),
     flagged.length > 0 && element('p', {}, `You flagged ${questionList(flagged)}.`),
     element('p', {}, 'You cannot change your answers afterwards.'),
     element(
       'div',
       { className: 'pair' },
       button('Keep working', 'secondary', () => dialog.close()),
-      button('Submit', '', submit),
+      button('Submit', '', () => sitting.record({ type: 'submit' })),
     ),
   );
   document.body.append(dialog);

@@ -1,12 +1,11 @@
 import { clockText, SECOND } from '@tracker/core/rules/time';
-import type { Api } from '../api';
 import { button, element, every, setText, showScreen } from '../dom';
-import type { Heartbeat } from '../saving/heartbeat';
+import type { OpenPaper } from '../papers';
 import type { SaveState, Sitting } from '../saving/sitting';
+import { otherVersionText } from '../words';
 import { confirmSubmit } from './confirm-submit';
 import { questionCard, type QuestionCard } from './question-card';
 import { questionGrid } from './question-grid';
-import { createQuestionLoader } from './question-loader';
 import { reminderStrip } from './reminder-strip';
 import { watchPresence } from './watch-presence';
 
@@ -32,13 +31,13 @@ function timerPill(sitting: Sitting, signal: AbortSignal): HTMLElement {
 }
 
 /** Runs until `signal` aborts. */
-export function showPaper(sitting: Sitting, heartbeat: Heartbeat, api: Api, signal: AbortSignal): void {
+export function showPaper({ sitting, heartbeat, questions }: OpenPaper, signal: AbortSignal): void {
   const { title, questionCount } = sitting.sheet.paper;
-  const loader = createQuestionLoader(api, sitting.attemptId, questionCount, signal);
   let index = sitting.currentIndex || 1;
   let card: QuestionCard | undefined;
+  signal.addEventListener('abort', () => card?.close());
 
-  const askToSubmit = (): void => confirmSubmit(sitting.answers, () => sitting.record({ type: 'submit' }));
+  const askToSubmit = (): void => confirmSubmit(sitting);
   const previous = button('Previous', 'secondary', () => open(index - 1));
   const next = button('Next', '', () => (index < questionCount ? open(index + 1) : askToSubmit()));
   const grid = questionGrid(questionCount, open);
@@ -54,17 +53,23 @@ export function showPaper(sitting: Sitting, heartbeat: Heartbeat, api: Api, sign
     grid.show(sitting.answers, index);
     setText(saved, { saved: 'Saved', saving: 'Saving…' }[saveState as string] ?? 'Not sent yet');
     const refusal = answersRefused > 0 ? 'An answer could not be saved. Please tell your teacher.' : '';
-    setText(warning, SAVE_WARNINGS[saveState] ?? refusal);
+    setText(warning, SAVE_WARNINGS[saveState] ?? (refusal || otherVersionText(sitting.otherVersions)));
   }
 
-  function open(chosen: number): void {
-    index = chosen;
-    card = questionCard(sitting, loader, index);
+  function show(): void {
+    card?.close();
+    card = questionCard(sitting, questions, index);
     stage.replaceChildren(card.node);
     previous.disabled = index === 1;
     setText(next, index < questionCount ? 'Next' : 'Finish');
     for (const scroller of [body, window]) scroller.scrollTo(0, 0);
     card.heading.focus({ preventScroll: true });
+    update();
+  }
+
+  function open(chosen: number): void {
+    index = chosen;
+    show();
     sitting.record({ type: 'question_view', questionIndex: index });
   }
 
@@ -83,7 +88,6 @@ export function showPaper(sitting: Sitting, heartbeat: Heartbeat, api: Api, sign
   );
 
   sitting.addEventListener('change', update, { signal });
-  watchPresence(sitting, () => index, signal);
-  open(index);
-  loader.loadAhead();
+  show();
+  watchPresence(sitting.presence, () => index, signal);
 }

@@ -1,30 +1,43 @@
 import type { StudentQuestion } from '@tracker/core/contract/student';
 import type { Api } from '../api';
-import { keepTrying } from '../retry';
+import type { Copies } from '../copies';
+import { freshOrKept, keepTrying, type Trying } from '../retry';
+import type { Sitting } from '../saving/sitting';
 
-export interface QuestionLoader {
-  /** Keeps trying until the server refuses or the paper's screen closes. */
-  get(index: number, onFailure: () => void): Promise<StudentQuestion>;
-  /** Fetches the rest in turn, so that a dropped connection does not stop the child. */
-  loadAhead(): void;
-}
+/** Fetches every question in turn, and keeps it, so that a dropped connection does not stop the child. */
+export class QuestionLoader {
+  private readonly asked = new Map<number, Promise<StudentQuestion>>();
 
-export function createQuestionLoader(api: Api, attemptId: string, count: number, signal: AbortSignal): QuestionLoader {
-  const asked = new Map<number, Promise<StudentQuestion>>();
+  constructor(
+    private readonly sitting: Sitting,
+    private readonly api: Api,
+    private readonly copies: Copies,
+  ) {
+    // A refusal means that the paper is over. The question on screen is asked for first.
+    setTimeout(() => this.loadAhead().catch(() => undefined));
+  }
 
-  function ask(index: number): Promise<StudentQuestion> {
-    const question = asked.get(index) ?? api.question(attemptId, index);
-    asked.set(index, question);
-    question.catch(() => asked.delete(index));
+  get(index: number, trying: Trying): Promise<StudentQuestion> {
+    const kept = (): Promise<StudentQuestion | undefined> => this.copies.question(this.sitting.attemptId, index);
+    return keepTrying(() => freshOrKept(this.ask(index), kept), trying);
+  }
+
+  private async loadAhead(): Promise<void> {
+    for (let index = 1; index <= this.sitting.sheet.paper.questionCount && !this.sitting.isOver; index += 1) {
+      await keepTrying(() => this.ask(index));
+    }
+  }
+
+  private ask(index: number): Promise<StudentQuestion> {
+    const known = this.asked.get(index);
+    if (known) return known;
+    const { attemptId } = this.sitting;
+    const question = this.api.question(attemptId, index);
+    this.asked.set(index, question);
+    question.then(
+      (loaded) => this.copies.keepQuestion(attemptId, index, loaded),
+      () => this.asked.delete(index),
+    );
     return question;
   }
-
-  async function askInTurn(): Promise<void> {
-    for (let index = 1; index <= count; index += 1) await keepTrying(() => ask(index), { signal });
-  }
-
-  return {
-    get: (index, onFailure) => keepTrying(() => ask(index), { signal, onFailure }),
-    loadAhead: () => void askInTurn().catch(() => undefined),
-  };
 }

@@ -117,3 +117,33 @@
   line-height: 1.6;
   resize: vertical;
 }
+
+.other-version {
+  margin: 16px 0;
+  padding: 16px;
+  border-radius: 16px;
+  background: var(--warning-tint);
+  text-align: left;
+}
+.other-version p {
+  margin: 0;
+  color: var(--warning);
+  font-size: 14px;
+}
+.other-version blockquote {
+  overflow-y: auto;
+  max-height: 38dvh;
+  margin: 12px 0 0;
+  padding: 12px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--card);
+  color: var(--ink);
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+.other-version .pair {
+  flex-wrap: wrap;
+  margin-top: 12px;
+  white-space: nowrap;
+}

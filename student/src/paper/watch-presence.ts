@@ -1,20 +1,26 @@
-import type { Sitting } from '../saving/sitting';
+import type { Presence } from '../saving/presence';
 
-/** `click` and `keyup` come after the answer that they cause, which then needs no `active` before it. */
-const INPUT = ['click', 'keyup', 'wheel', 'touchmove', 'scroll'];
+/** Notices when the child is at the paper and when it is out of sight. Nothing here runs on a timer. */
+export function watchPresence(presence: Presence, currentIndex: () => number, signal: AbortSignal): void {
+  const options = { signal, passive: true, capture: true };
+  const listen = (type: string): void => addEventListener(type, noteInput, options);
+  const listenAfter = (press: string, type: string): void => addEventListener(press, () => listen(type), options);
+  const arrive = (): void => presence.arrive(currentIndex());
+  const leave = (): void => presence.leave();
 
-/** Tells the server when the child is at the paper and when it is out of sight. Nothing here runs on a timer. */
-export function watchPresence(sitting: Sitting, currentIndex: () => number, signal: AbortSignal): void {
-  const leave = (): void => sitting.record({ type: 'idle' });
-  const comeBack = (): void => sitting.record({ type: 'question_view', questionIndex: currentIndex() });
-
-  for (const type of INPUT) {
-    const options = { signal, passive: true, capture: type === 'scroll' };
-    addEventListener(type, ({ isTrusted }) => isTrusted && !document.hidden && setTimeout(noteInput), options);
+  function noteInput({ isTrusted, target }: Event): void {
+    const isLeaving = document.hidden || (target instanceof Element && target.closest('.back'));
+    // After the answer that the input causes, which then needs no `active` before it.
+    if (isTrusted && !isLeaving) setTimeout(() => signal.aborted || presence.noteInput(currentIndex()));
   }
-  function noteInput(): void {
-    if (!signal.aborted) sitting.noteInput();
-  }
-  document.addEventListener('visibilitychange', () => (document.hidden ? leave() : comeBack()), { signal });
+
+  for (const type of ['click', 'wheel', 'touchmove']) listen(type);
+  // The key that opened the paper comes up on it, and the page scrolls itself, so each needs a press here first.
+  listenAfter('keydown', 'keyup');
+  listenAfter('keydown', 'scroll');
+  listenAfter('pointerdown', 'scroll');
+
+  document.addEventListener('visibilitychange', () => (document.hidden ? leave() : arrive()), { signal });
   signal.addEventListener('abort', leave);
+  arrive();
 }

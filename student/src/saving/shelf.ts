@@ -1,3 +1,4 @@
+import type { OtherVersion } from './reconcile';
 import type { Unsent } from './unsent';
 
 /** Where one attempt's unsent events wait out a reload or a closed tab. */
@@ -6,34 +7,50 @@ export interface Shelf {
   take(): Unsent[];
   /** False when the browser has no room. */
   keep(events: readonly Unsent[]): boolean;
+  /** Writing that waits for the child to choose. */
+  versions(): OtherVersion[];
+  keepVersion(version: OtherVersion): void;
+  dropVersion(version: OtherVersion): void;
 }
 
-const keyOf = (...parts: string[]): string => ['sit.unsent', ...parts].join(' ');
+const UNSENT = 'sit.unsent';
+const VERSION = 'sit.version';
+
+const keyOf = (...parts: string[]): string => parts.join(' ');
 const keysUnder = (...parts: string[]): string[] =>
   Object.keys(localStorage).filter((key) => key.startsWith(keyOf(...parts, '')));
 
+function store(key: string, value: object): boolean {
+  try {
+    localStorage.setItem(key, JSON.stringify(value));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export const attemptsOnShelves = (childId: string): string[] => [
-  ...new Set(keysUnder(childId).map((key) => key.split(' ')[2] ?? '')),
+  ...new Set([UNSENT, VERSION].flatMap((kind) => keysUnder(kind, childId)).map((key) => key.split(' ')[2] ?? '')),
 ];
 
 export function openShelf(childId: string, attemptId: string): Shelf {
   // Each page writes under a key of its own, so that two tabs never overwrite each other.
-  const ownKey = keyOf(childId, attemptId, String(Math.random()));
+  const ownKey = keyOf(UNSENT, childId, attemptId, String(Math.random()));
+  const versionKey = ({ at }: OtherVersion): string => keyOf(VERSION, childId, attemptId, at);
   return {
     take() {
-      const keys = keysUnder(childId, attemptId);
+      const keys = keysUnder(UNSENT, childId, attemptId);
       const events = keys.flatMap((key): Unsent[] => JSON.parse(localStorage.getItem(key) ?? '[]'));
       for (const key of keys) localStorage.removeItem(key);
       return keys.length > 1 ? events.sort((a, b) => a.at.localeCompare(b.at)) : events;
     },
     keep(events) {
-      try {
-        if (events.length > 0) localStorage.setItem(ownKey, JSON.stringify(events));
-        else localStorage.removeItem(ownKey);
-        return true;
-      } catch {
-        return false;
-      }
+      if (events.length > 0) return store(ownKey, events);
+      localStorage.removeItem(ownKey);
+      return true;
     },
+    versions: () => keysUnder(VERSION, childId, attemptId).map((key) => JSON.parse(localStorage.getItem(key) ?? '')),
+    keepVersion: (version) => store(versionKey(version), version),
+    dropVersion: (version) => localStorage.removeItem(versionKey(version)),
   };
 }

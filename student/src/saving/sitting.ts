@@ -1,15 +1,28 @@
 import type { Pulse, Sheet, SheetAnswer } from '@tracker/core/contract/student';
+import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { backOff } from '@tracker/core/rules/back-off';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { ServerClock } from '@tracker/core/rules/server-clock';
 import { iso, SECOND } from '@tracker/core/rules/time';
 import { isFinal, Refused, type Api } from '../api';
+import { Presence } from './presence';
+import { afterWork, workTimes } from './progress';
+import { reconcile, type OtherVersion } from './reconcile';
 import type { Shelf } from './shelf';
-import { essentials, nextCall, reconcile, roomLeft, withEvents, withoutOlderDrafts } from './unsent';
+import {
+  answerTo,
+  essentials,
+  indexAfter,
+  nextCall,
+  roomLeft,
+  toBody,
+  withBases,
+  withEvents,
+  withoutOlderDrafts,
+} from './unsent';
 import type { Action, Unsent } from './unsent';
 
 const DRAFT_EVERY = 3 * SECOND;
-const ACTIVE_EVERY = 15 * SECOND;
 const LARGEST_SLIP = 20 * SECOND;
 
 export type SaveState = 'saved' | 'saving' | 'offline' | 'offline_unkept' | 'refused' | 'full';
@@ -18,14 +31,16 @@ export type SaveState = 'saved' | 'saving' | 'offline' | 'offline_unkept' | 'ref
 export class Sitting extends EventTarget {
   /** Changes that the server would not take, such as those made after a submit on another screen. */
   answersRefused = 0;
-  private readonly clock = new ServerClock();
+  sheet: Sheet;
+  otherVersions: OtherVersion[];
+  readonly clock = new ServerClock();
+  readonly presence: Presence = new Presence(this);
   private queue: Unsent[] = [];
   /** The latest keystrokes, waiting for their turn to be sent. */
   private draft: Unsent | undefined;
   private draftTimer: ReturnType<typeof setTimeout> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private lastAt = 0;
-  private lastWorkAt = -Infinity;
   private lastDraftAt = -Infinity;
   private isStale = false;
   /** The last event that a pulse has told of. */
@@ -36,15 +51,20 @@ export class Sitting extends EventTarget {
   private fault: 'offline' | 'refused' | undefined;
   private sending: Promise<void> | undefined;
 
+  /** With `clockOffset`, the sheet is the browser's copy, and nothing is sent until the server's has been read. */
   constructor(
     readonly attemptId: string,
-    public sheet: Sheet,
+    { sheet, clockOffset }: { sheet: Sheet; clockOffset?: number },
     private readonly api: Api,
     private readonly shelf: Shelf,
   ) {
     super();
     this.queue = shelf.take();
-    this.adopt(sheet);
+    this.otherVersions = shelf.versions();
+    this.sheet = sheet;
+    this.clock.offset = clockOffset ?? 0;
+    this.isStale = clockOffset !== undefined;
+    if (!this.isStale) this.adopt(sheet, 0);
     void this.send();
   }
 
@@ -57,7 +77,7 @@ export class Sitting extends EventTarget {
   }
 
   get currentIndex(): number {
-    return this.queue.findLast(({ type }) => type === 'question_view')?.questionIndex ?? this.sheet.currentIndex;
+    return indexAfter(this.unsent, this.sheet);
   }
 
   get isHandedIn(): boolean {
@@ -69,8 +89,14 @@ export class Sitting extends EventTarget {
     return this.sheet.submitted || this.isGone;
   }
 
+  get isAbandoned(): boolean {
+    return this.clock.now() - Date.parse(afterWork(this.sheet, workTimes(this.unsent)).lastWorkAt) >= ABANDONED_AFTER;
+  }
+
   get elapsedSeconds(): number {
-    return secondOnClock(Date.parse(this.sheet.clockZeroAt), this.clock.now());
+    const now = this.clock.now();
+    const { clockZeroAt } = afterWork(this.sheet, [...workTimes(this.unsent), iso(now)]);
+    return secondOnClock(Date.parse(clockZeroAt), now);
   }
 
   get saveState(): SaveState {
@@ -93,26 +119,25 @@ export class Sitting extends EventTarget {
     if (this.draft?.questionIndex !== questionIndex) this.releaseDraft();
     const replaces = this.draft?.replaces;
     this.draft = { ...this.stamp({ type: 'answer', questionIndex, writtenText }), ...(this.draft && { replaces }) };
-    this.draftTimer ??= setTimeout(
-      () => {
-        this.releaseDraft();
-        void this.send();
-      },
-      Math.max(0, this.lastDraftAt + DRAFT_EVERY - performance.now()),
-    );
+    const wait = Math.max(0, this.lastDraftAt + DRAFT_EVERY - performance.now());
+    this.draftTimer ??= setTimeout(() => this.flush(), wait);
     this.changed();
   }
 
-  /** Real input counts as work, but needs no event of its own while others are being sent. */
-  noteInput(): void {
-    if (performance.now() - this.lastWorkAt >= ACTIVE_EVERY) this.record({ type: 'active' });
+  /** Ends an offer of other writing, which replaces what stands if the child chose it. */
+  settle(version: OtherVersion, isChosen: boolean): void {
+    if (isChosen) this.write(version.questionIndex, version.text);
+    this.otherVersions = this.otherVersions.filter((each) => each !== version);
+    this.shelf.dropVersion(version);
+    this.changed();
   }
 
-  notePulse({ serverNow, clockZeroAt, lastSeq }: Pulse): void {
+  notePulse({ serverNow, clockZeroAt, lastWorkAt, lastSeq }: Pulse): void {
     this.clock.note(Date.parse(serverNow));
-    this.sheet = { ...this.sheet, clockZeroAt };
+    if (lastSeq === this.sheet.lastSeq) this.sheet = { ...this.sheet, serverNow, clockZeroAt, lastWorkAt };
     this.heardSeq = lastSeq;
     if (lastSeq > this.sheet.lastSeq || this.fault === 'offline') void this.send();
+    else this.changed();
   }
 
   /** The server no longer knows the link or the attempt. What is unsent stays on the shelf. */
@@ -120,6 +145,12 @@ export class Sitting extends EventTarget {
     this.isGone = true;
     this.fault = 'refused';
     this.changed();
+  }
+
+  /** Sends a waiting draft without waiting for its turn. */
+  flush(): void {
+    this.releaseDraft();
+    void this.send();
   }
 
   /** Settles when all is sent or a try has failed; it then keeps trying by itself. */
@@ -133,10 +164,12 @@ export class Sitting extends EventTarget {
 
   private stamp(action: Action): Unsent {
     const now = this.clock.now();
+    const knownTimes = [this.sheet.lastSentAt, this.queue.at(-1)?.at].map((at) => (at ? Date.parse(at) : 0));
+    const last = Math.max(this.lastAt, ...knownTimes);
     // A reading of the server's clock can slip back a little, and no two events may share a time.
-    this.lastAt = now <= this.lastAt && now > this.lastAt - LARGEST_SLIP ? this.lastAt + 1 : now;
-    if (action.type !== 'idle') this.lastWorkAt = performance.now();
-    const replaces = action.type === 'answer' ? this.answers[(action.questionIndex ?? 0) - 1]?.answeredAt : undefined;
+    this.lastAt = now <= last && now > last - LARGEST_SLIP ? last + 1 : now;
+    this.presence.noteOwn(action);
+    const replaces = action.type === 'answer' ? answerTo(action, this.answers)?.answeredAt : undefined;
     return { ...action, at: iso(this.lastAt), replaces };
   }
 
@@ -150,17 +183,20 @@ export class Sitting extends EventTarget {
   }
 
   private changed(): void {
-    this.isKept = this.shelf.keep(this.unsent);
+    // The screen that follows a hand-in shows them one last time.
+    if (this.sheet.submitted) for (const version of this.otherVersions) this.shelf.dropVersion(version);
+    this.isKept = this.shelf.keep(withBases(this.unsent, this.sheet));
     this.dispatchEvent(new Event('change'));
   }
 
-  private adopt(sheet: Sheet): void {
-    this.releaseDraft();
+  private adopt(sheet: Sheet, knownSeq: number): void {
     this.clock.note(Date.parse(sheet.serverNow));
+    const isFromElsewhere = sheet.lastSeq > knownSeq && !this.queue.some(({ at }) => at === sheet.lastSentAt);
+    const { events, otherVersions } = reconcile(this.queue, sheet);
     this.sheet = sheet;
-    const knownTimes = [sheet.lastSentAt, this.queue.at(-1)?.at].map((at) => (at ? Date.parse(at) : 0));
-    this.lastAt = Math.max(this.lastAt, ...knownTimes);
-    this.queue = reconcile(this.queue, sheet);
+    this.queue = isFromElsewhere ? this.presence.noteOther(sheet, events) : events;
+    this.otherVersions.push(...otherVersions);
+    for (const version of otherVersions) this.shelf.keepVersion(version);
     if (sheet.submitted) this.giveUp(this.queue);
   }
 
@@ -176,16 +212,15 @@ export class Sitting extends EventTarget {
 
   private async deliver(events: Unsent[]): Promise<void> {
     const expected = this.sheet.lastSeq + events.length;
-    const numbered = events.map((event, slot) => ({
-      ...event,
-      replaces: undefined,
-      seq: this.sheet.lastSeq + slot + 1,
-    }));
+    const numbered = events.map((event, slot) => toBody(event, this.sheet.lastSeq + slot + 1));
     const { lastSeq, submitted } = await this.api.sendEvents(this.attemptId, numbered);
-    const currentIndex =
-      events.findLast(({ type }) => type === 'question_view')?.questionIndex ?? this.sheet.currentIndex;
-    const answers = withEvents(this.sheet.answers, events);
-    this.sheet = { ...this.sheet, lastSeq: expected, submitted, currentIndex, answers };
+    this.sheet = {
+      ...afterWork(this.sheet, workTimes(events)),
+      lastSeq: expected,
+      submitted,
+      currentIndex: indexAfter(events, this.sheet),
+      answers: withEvents(this.sheet.answers, events),
+    };
     this.drop(events);
     if (lastSeq !== expected) this.isStale = true;
   }
@@ -207,7 +242,10 @@ export class Sitting extends EventTarget {
   private async catchUp(): Promise<void> {
     this.isStale = true;
     this.heardSeq = 0;
-    this.adopt(await this.api.sheet(this.attemptId));
+    const sheet = await this.api.sheet(this.attemptId);
+    this.releaseDraft();
+    this.queue = withBases(this.queue, this.sheet);
+    this.adopt(sheet, this.sheet.lastSeq);
     this.isStale = false;
     this.changed();
   }

@@ -2,7 +2,10 @@ import type { EventBody } from '@tracker/core/contract/attempts';
 import { LIMITS } from '@tracker/core/contract/limits';
 import type { Sheet, SheetAnswer } from '@tracker/core/contract/student';
 
-export type Action = Omit<EventBody, 'seq' | 'at'>;
+export interface Action extends Omit<EventBody, 'seq' | 'at'> {
+  /** Caused by the paper coming into sight, with no input from the child. */
+  isPassive?: boolean;
+}
 
 /** An event is numbered only as it is sent, because another screen may take the next number first. */
 export interface Unsent extends Action {
@@ -10,13 +13,26 @@ export interface Unsent extends Action {
   at: string;
   /** On an answer: the time of the answer that the child saw, and replaced. */
   replaces?: string | null;
+  /** On a shelved draft: the server's text, as this screen last knew it. */
+  base?: string;
 }
 
 /** Keeps a call under the server's limit on a body, even at six bytes a character. */
 const CHARACTERS_PER_CALL = LIMITS.bodyBytes / 8;
 
-const isDraft = (event: Action): boolean => typeof event.writtenText === 'string';
+export const isDraft = (event: Action): boolean => typeof event.writtenText === 'string';
 const isSubmit = (event: Action): boolean => event.type === 'submit';
+
+export const answerTo = ({ questionIndex }: Action, answers: readonly SheetAnswer[]): SheetAnswer | undefined =>
+  answers[(questionIndex ?? 0) - 1];
+
+export const withBases = (events: readonly Unsent[], { answers }: Sheet): Unsent[] =>
+  events.map((event) =>
+    isDraft(event) ? { ...event, base: event.base ?? answerTo(event, answers)?.writtenText } : event,
+  );
+
+export const indexAfter = (events: readonly Unsent[], sheet: Sheet): number =>
+  events.findLast(({ type }) => type === 'question_view' || type === 'answer')?.questionIndex ?? sheet.currentIndex;
 
 /** The answers as they will stand once these events are stored. */
 export function withEvents(answers: readonly SheetAnswer[], events: readonly Unsent[]): SheetAnswer[] {
@@ -31,47 +47,16 @@ export function withEvents(answers: readonly SheetAnswer[], events: readonly Uns
 }
 
 /** An outdated answer still shows that the child was working. */
-const asWork = ({ at, questionIndex, replaces }: Unsent): Unsent => ({ type: 'active', at, questionIndex, replaces });
+export const asWork = ({ at, questionIndex, replaces }: Unsent): Unsent => ({
+  type: 'active',
+  at,
+  questionIndex,
+  replaces,
+});
 
 /** Drops the text of drafts that `draft` outdates, so that an hour offline does not fill the browser's storage. */
 export const withoutOlderDrafts = (events: readonly Unsent[], draft: Unsent): Unsent[] =>
   events.map((event) => (isDraft(event) && event.questionIndex === draft.questionIndex ? asWork(event) : event));
-
-/** Two screens wrote without seeing each other. Both texts are kept, with their shared opening once. */
-export function joinDrafts(theirs: string, mine: string): string {
-  if (mine.includes(theirs)) return mine;
-  if (theirs.includes(mine)) return theirs;
-  let shared = 0;
-  while (theirs[shared] === mine[shared]) shared += 1;
-  while (shared > 0 && /\S/.test(mine.charAt(shared - 1))) shared -= 1;
-  return `${theirs}\n\n${mine.slice(shared)}`.slice(0, LIMITS.writingCharacters);
-}
-
-/** Another screen's last event could share a millisecond with one of ours, so the answers must agree too. */
-function countArrived(events: readonly Unsent[], { lastSentAt, answers }: Sheet): number {
-  const arrived = events.slice(0, 1 + events.findIndex(({ at }) => at === lastSentAt));
-  const isStored = ({ type, at, questionIndex }: Unsent): boolean =>
-    type === 'answer' ? (answers[(questionIndex ?? 0) - 1]?.answeredAt ?? '') >= at : type !== 'submit';
-  return arrived.every(isStored) ? arrived.length : 0;
-}
-
-/**
- * What is left to send, now that the server's sheet is known. Events that arrived though their reply was lost
- * are dropped. Where another screen answered the same question, the later choice stands and writing is joined.
- */
-export function reconcile(events: readonly Unsent[], sheet: Sheet): Unsent[] {
-  return events.slice(countArrived(events, sheet)).map((event) => {
-    const theirs = sheet.answers[(event.questionIndex ?? 0) - 1];
-    if (event.type !== 'answer' || !theirs?.answeredAt) return event;
-    const { answeredAt } = theirs;
-    const wasSeen = events.some(
-      ({ questionIndex, at, replaces }) => questionIndex === event.questionIndex && [at, replaces].includes(answeredAt),
-    );
-    if (wasSeen) return event;
-    if (!isDraft(event)) return answeredAt > event.at ? asWork(event) : event;
-    return { ...event, replaces: answeredAt, writtenText: joinDrafts(theirs.writtenText, event.writtenText ?? '') };
-  });
-}
 
 /** How many more events may be sent, keeping room under the attempt's limit for a last answer to every question. */
 export const roomLeft = (sheet: Sheet): number =>
@@ -94,4 +79,8 @@ export function nextCall(events: readonly Unsent[], sheet: Sheet): Unsent[] {
   return events
     .slice(0, Math.min(room, LIMITS.eventsPerCall))
     .filter(({ writtenText }) => (characters += writtenText?.length ?? 0) <= CHARACTERS_PER_CALL);
+}
+
+export function toBody({ type, at, questionIndex, chosenKey, writtenText, flagged }: Unsent, seq: number): EventBody {
+  return { seq, type, at, questionIndex, chosenKey, writtenText, flagged };
 }

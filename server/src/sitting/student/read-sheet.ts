@@ -2,13 +2,14 @@ import type { Pulse, Sheet } from '@tracker/core/contract/student';
 import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import type { Db, Row } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
 import { activityOf, readDrafts } from '../attempts/queries';
 import type { OwnAttempt } from './queries';
 
 function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> {
   const { clock, lastSeq, lastWorkAt } = activityOf(attempt);
   const offTheClock = stateAt(attempt, now) === 'abandoned' ? now - lastWorkAt : 0;
-  return { serverNow: iso(now), clockZeroAt: iso(clock.zeroAt + offTheClock), lastSeq };
+  return { serverNow: iso(now), clockZeroAt: iso(clock.zeroAt + offTheClock), lastWorkAt: iso(lastWorkAt), lastSeq };
 }
 
 export const describePulse = (attempt: OwnAttempt, waiting: Row<'reminders'>[], now: number): Pulse => ({
@@ -27,6 +28,11 @@ export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promi
   const standing = await events.select(['questionIndex', 'claimedAt']).where('seq', 'in', standingSeqs).execute();
   const answeredAt = new Map(standing.map(({ questionIndex, claimedAt }) => [questionIndex, claimedAt]));
   const last = await events.select('claimedAt').where('seq', '=', activity.lastSeq).executeTakeFirst();
+  const written = events
+    .select(['questionIndex', 'claimedAt'])
+    .where('type', '=', 'answer')
+    .where('chosenKey', 'is', null);
+  const draftEvents = groupBy(await written.execute(), ({ questionIndex }) => questionIndex);
   const drafts = await readDrafts(db, attempt.id, activity);
 
   return {
@@ -34,12 +40,14 @@ export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promi
     paper: attempt,
     submitted: activity.submittedAt !== null,
     lastSentAt: isoOrNull(last?.claimedAt ?? null),
+    idleFrom: iso(activity.clock.idleFrom),
     currentIndex: activity.clock.currentIndex,
     answers: activity.picks.map((chosenKey, slot) => ({
       chosenKey,
       writtenText: drafts.get(slot + 1) ?? '',
       flagged: activity.flags[slot] === 1,
       answeredAt: isoOrNull(answeredAt.get(slot + 1) ?? null),
+      draftTimes: (draftEvents.get(slot + 1) ?? []).map(({ claimedAt }) => iso(claimedAt)),
     })),
   };
 }

@@ -1,0 +1,98 @@
+import type { WorkReply } from '@tracker/core/contract/student';
+import type { Api } from './api';
+import type { Copies } from './copies';
+import { QuestionLoader } from './paper/question-loader';
+import { freshOrKept, retryNow } from './retry';
+import { Heartbeat } from './saving/heartbeat';
+import { attemptsOnShelves, openShelf } from './saving/shelf';
+import { Sitting } from './saving/sitting';
+
+export interface OpenPaper {
+  sitting: Sitting;
+  heartbeat: Heartbeat;
+  questions: QuestionLoader;
+}
+
+/** One child's papers on this page. They outlast their screens, so that they go on sending. */
+export class Papers {
+  private readonly sittings = new Map<string, Sitting>();
+  private readonly opened = new Map<string, OpenPaper>();
+  private childId: string | undefined;
+
+  constructor(
+    private readonly api: Api,
+    private readonly copies: Copies,
+  ) {}
+
+  /** Those that can be carried on with no network. */
+  get loaded(): { attemptId: string; title: string }[] {
+    const known = [...this.copies.list(), ...this.sittings.values()];
+    return [...new Map(known.map(({ attemptId, sheet }) => [attemptId, sheet]))]
+      .filter(([, { submitted }]) => !submitted)
+      .map(([attemptId, { paper }]) => ({ attemptId, title: paper.title }));
+  }
+
+  async listWork(): Promise<WorkReply> {
+    // What a closed tab left unsent goes first, so that a paper submitted offline is not listed as unfinished.
+    const shelved = attemptsOnShelves(await this.owner());
+    await Promise.allSettled(shelved.map(async (attemptId) => (await this.sitting(attemptId)).send()));
+    return this.fetchWork();
+  }
+
+  async open(attemptId: string): Promise<OpenPaper> {
+    const sitting = await this.sitting(attemptId);
+    const paper = this.opened.get(attemptId) ?? {
+      sitting,
+      heartbeat: new Heartbeat(sitting, this.api),
+      questions: new QuestionLoader(sitting, this.api, this.copies),
+    };
+    this.opened.set(attemptId, paper);
+    return paper;
+  }
+
+  noteNetworkBack(): void {
+    retryNow();
+    for (const sitting of this.sittings.values()) void sitting.send();
+    for (const { heartbeat } of this.opened.values()) heartbeat.callNow();
+  }
+
+  private async fetchWork(): Promise<WorkReply> {
+    const reply = await this.api.work();
+    this.childId = reply.child.id;
+    // Also clears the questions that another child's closed tab left.
+    this.copies.forget((id) => !this.sittings.has(id) && !reply.work.some(({ attemptId }) => attemptId === id));
+    return reply;
+  }
+
+  private async owner(): Promise<string> {
+    return (this.childId ??= this.copies.list()[0]?.childId) ?? (await this.fetchWork()).child.id;
+  }
+
+  private async sitting(attemptId: string): Promise<Sitting> {
+    const known = this.sittings.get(attemptId);
+    if (known) return known;
+    const childId = await this.owner();
+    const start = await freshOrKept(
+      this.api.sheet(attemptId).then((sheet) => ({ sheet })),
+      () => this.copies.list().find((copy) => copy.attemptId === attemptId),
+    );
+    const sitting =
+      this.sittings.get(attemptId) ?? new Sitting(attemptId, start, this.api, openShelf(childId, attemptId));
+    if (!this.sittings.has(attemptId)) this.keepCopied(childId, sitting);
+    this.sittings.set(attemptId, sitting);
+    return sitting;
+  }
+
+  private keepCopied(childId: string, sitting: Sitting): void {
+    const { attemptId } = sitting;
+    let copied: Sitting['sheet'] | undefined;
+    const copy = (): void => {
+      const { sheet, clock, isOver } = sitting;
+      if (isOver) this.copies.forget((id) => id === attemptId);
+      else if (sheet !== copied) this.copies.keep({ childId, attemptId, sheet, clockOffset: clock.offset });
+      copied = sheet;
+    };
+    sitting.addEventListener('change', copy);
+    copy();
+  }
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, instant } from './common';
+import { attemptState, day, instant } from './common';
 import { reportReply } from './report';
 
 const challengeStatus = z.enum(['open', 'due', 'done', 'missed']);
@@ -9,14 +9,17 @@ export const challenge = reportReply
   .extend({
     assignmentId: z.string(),
     questionCount: z.number(),
-    status: challengeStatus,
+    status: challengeStatus.describe('It stays `due` past `dueAt` while it is being sat or is kept open.'),
     weekOf: day.describe("The week's Monday."),
     dueFrom: instant.describe('Saturday 00:00 in Sydney.'),
     remindAt: instant.describe('Saturday 17:00 in Sydney.'),
+    dueAt: instant.describe("The first instant after the week's Sunday."),
+    lapsesAt: instant.nullable().describe('When it becomes part of an earlier term.'),
     closesAt: instant.describe('The last second that is still in time.'),
     closesInSydney: z.object({ day, time: z.string() }).describe("`closesAt` on Sydney's clocks."),
-    late: z.boolean().describe('Submitted after it had closed.'),
+    late: z.boolean().describe('Submitted after its Sunday had ended.'),
     attemptId: z.string().nullable().describe('The first finished attempt, or else the latest open one.'),
+    attemptState: attemptState.nullable(),
   });
 
 const pastChallenge = challenge.omit({
@@ -24,6 +27,9 @@ const pastChallenge = challenge.omit({
   allowedSeconds: true,
   dueFrom: true,
   remindAt: true,
+  dueAt: true,
+  lapsesAt: true,
+  attemptState: true,
   closesAt: true,
   closesInSydney: true,
 });

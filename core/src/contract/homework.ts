@@ -14,6 +14,7 @@ const homeworkItem = z.object({
   opensAt: instant.nullable(),
   closesAt: instant.nullable().describe('The last second that is still in time.'),
   status: homeworkStatus,
+  missed: z.boolean().describe('Unsat, and closed or from an earlier term. It is `overdue`, but not outstanding.'),
   late: z.boolean().describe('Done, but submitted after the due day had ended.'),
   attemptId: z.string().nullable().describe('The first finished attempt, or else the latest open one.'),
   attemptState: attemptState.nullable(),
@@ -38,7 +39,9 @@ export const homeworkQuery = z.object({ before: dayInput.optional() });
 export const homeworkReply = z.object({
   serverNow: instant,
   sydneyOffsets: z.array(utcOffset).describe("Sydney's offset from UTC, for this reply's instants and the year ahead."),
-  days: z.array(homeworkDay).describe('Ascending. Without `before`, every day with outstanding work is among them.'),
+  days: z
+    .array(homeworkDay)
+    .describe('Ascending. Without `before`, it has every day with outstanding or newly missed work.'),
   earlier: z
     .object({ before: day, termLabel: z.string().nullable() })
     .nullable()

@@ -1,16 +1,14 @@
 import type { ChallengeStatus } from '../contract/challenges';
-import { hasClosed } from './opening-hours';
+import { isMissed, statusAt, type TaskFacts } from './homework';
 
-export interface ChallengeFacts {
-  isSubmitted: boolean;
+export interface ChallengeFacts extends TaskFacts {
   /** Saturday 00:00 in Sydney. */
   dueFrom: number;
-  closesAt: number;
 }
 
-/** The phone runs this too, so a cached challenge changes on time with no network. */
-export function challengeStatusAt({ isSubmitted, dueFrom, closesAt }: ChallengeFacts, now: number): ChallengeStatus {
-  if (isSubmitted) return 'done';
-  if (hasClosed({ opensAt: null, closesAt }, now)) return 'missed';
-  return now >= dueFrom ? 'due' : 'open';
+/** A challenge is a task, so homework's rules say when it is done or missed. The phone runs this too. */
+export function challengeStatusAt(challenge: ChallengeFacts, now: number): ChallengeStatus {
+  if (statusAt(challenge, now) === 'done') return 'done';
+  if (isMissed(challenge, now)) return 'missed';
+  return now >= challenge.dueFrom ? 'due' : 'open';
 }

@@ -76,7 +76,9 @@ it('shows each matching task once, under its own day, and never folds outstandin
     expect(shown.every(({ date, tasks }) => tasks.length > 0 && tasks.every((task) => task.date === date))).toBe(true);
     expect(past.every(({ tasks }) => tasks.every((task) => task.status === 'done' || isMissed(task)))).toBe(true);
     expect(overdue.every(({ tasks }) => tasks.some(({ status }) => status === 'overdue'))).toBe(true);
-    expect(upcoming.every(({ tasks }) => tasks.every(({ status }) => status !== 'overdue'))).toBe(true);
+    expect(upcoming.every(({ tasks }) => tasks.every((task) => task.status !== 'overdue' || isMissed(task)))).toBe(
+      true,
+    );
   });
   fc.assert(property, { seed: 2027, numRuns: 300 });
 });

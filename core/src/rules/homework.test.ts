@@ -2,8 +2,19 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { attemptState } from '../contract/common';
 import { addDays } from './days';
-import { attemptThatCounts, isOutstanding, lapseDayOf, lastLapsedDay, statusAt, wasSetDuring } from './homework';
+import {
+  attemptThatCounts,
+  isLate,
+  isMissed,
+  isNewlyMissed,
+  isOutstanding,
+  lapseDayOf,
+  lastLapsedDay,
+  statusAt,
+  wasSetDuring,
+} from './homework';
 import { endOfSydneyDay } from './sydney';
+import { DAY } from './time';
 
 const SEEDED = { seed: 2027 };
 const moment = fc.integer({ min: 0, max: 20 }).map((step) => step * 500);
@@ -60,6 +71,29 @@ it('counts as outstanding what is being sat or could be, and never what is done'
     expect(isOutstanding(task, now)).toBe(expected);
   });
   fc.assert(property, { ...SEEDED, numRuns: 500 });
+});
+
+it('calls missed only what is overdue and neither outstanding nor being sat', () => {
+  const property = fc.property(facts, moment, (task, now) => {
+    if (!isMissed(task, now)) return;
+    expect([statusAt(task, now), isOutstanding(task, now)]).toEqual(['overdue', false]);
+    expect([null, 'abandoned']).toContain(task.attemptState);
+  });
+  fc.assert(property, { ...SEEDED, numRuns: 500 });
+});
+
+it.each([{ closesAt: -1000 }, { lapsesAt: 0 }])('calls work newly missed for a week after %j', (edge) => {
+  const moments = [-1, 0, 7 * DAY - 1, 7 * DAY];
+  const task = { ...unsat('2027-03-15'), ...edge };
+  expect(moments.map((now) => isNewlyMissed(task, now))).toEqual([false, true, true, false]);
+});
+
+it('calls work late from the first instant after its due day', () => {
+  expect([null, 9, 10].map((submittedAt) => isLate({ dueAt: 10, attempt: { submittedAt } }))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
 
 const attempts = fc

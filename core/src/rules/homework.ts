@@ -2,8 +2,9 @@ import type { AttemptState } from '../contract/common';
 import type { HomeworkStatus } from '../contract/homework';
 import { isFinished } from './activity';
 import type { Spell } from './board-membership';
-import { hasClosed, hasOpened, type AssignmentWindow } from './opening-hours';
+import { hasOpened, type AssignmentWindow } from './opening-hours';
 import type { TermDays } from './terms';
+import { DAY, SECOND } from './time';
 
 // The server and the phone both run these, so a cached task changes on time with no network.
 
@@ -16,18 +17,36 @@ export interface TaskFacts extends AssignmentWindow {
   attemptState: AttemptState | null;
 }
 
-export function statusAt({ attemptState, dueAt }: TaskFacts, now: number): HomeworkStatus {
-  if (attemptState !== null && isFinished(attemptState)) return 'done';
-  if (now >= dueAt) return 'overdue';
-  return attemptState === 'in_progress' ? 'in_progress' : 'to_do';
+/** For this long, a headline names work that was missed. */
+export const NEWLY_MISSED_FOR = 7 * DAY;
+
+const isDone = ({ attemptState }: TaskFacts): boolean => attemptState !== null && isFinished(attemptState);
+
+/** When unsat work closes or becomes part of an earlier term. Work that is done, or being sat, is never missed. */
+function missedFrom(task: TaskFacts): number {
+  if (task.attemptState === 'in_progress' || isDone(task)) return Infinity;
+  return Math.min((task.closesAt ?? Infinity) + SECOND, task.lapsesAt ?? Infinity);
+}
+
+export const isMissed = (task: TaskFacts, now: number): boolean => now >= missedFrom(task);
+
+export const isNewlyMissed = (task: TaskFacts, now: number): boolean =>
+  isMissed(task, now) && !isMissed(task, now - NEWLY_MISSED_FOR);
+
+/** Missed work is overdue, even where it closed before its due day ended. */
+export function statusAt(task: TaskFacts, now: number): HomeworkStatus {
+  if (isDone(task)) return 'done';
+  if (now >= task.dueAt || isMissed(task, now)) return 'overdue';
+  return task.attemptState === 'in_progress' ? 'in_progress' : 'to_do';
 }
 
 /** Work that the child is doing, or could and should start now. */
-export function isOutstanding(task: TaskFacts, now: number): boolean {
-  if (task.attemptState === 'in_progress') return true;
-  if (statusAt(task, now) === 'done') return false;
-  return hasOpened(task, now) && !hasClosed(task, now) && (task.lapsesAt === null || now < task.lapsesAt);
-}
+export const isOutstanding = (task: TaskFacts, now: number): boolean =>
+  task.attemptState === 'in_progress' || (!isDone(task) && hasOpened(task, now) && !isMissed(task, now));
+
+/** Handed in after the due day had ended, for homework and the challenge alike. */
+export const isLate = ({ dueAt, attempt }: { dueAt: number; attempt?: Pick<TaskAttempt, 'submittedAt'> }): boolean =>
+  (attempt?.submittedAt ?? -Infinity) >= dueAt;
 
 export interface TaskAttempt {
   id: string;

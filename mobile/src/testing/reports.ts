@@ -23,5 +23,6 @@ export const sampleChallenge = {
   ...{ assignmentId: 'week', title: 'Sample challenge', subject: 'thinking', questionCount: 10, allowedSeconds: 900 },
   ...{ status: 'open', weekOf: '2027-03-08', dueFrom: '2027-03-12T13:00:00Z', closesAt: '2027-03-14T12:59:59Z' },
   ...{ closesInSydney: { day: '2027-03-14', time: '23:59' }, late: false, attemptId: null },
+  ...{ dueAt: '2027-03-14T13:00:00Z', lapsesAt: null, attemptState: null },
   ...{ score: null, maxScore: 10, percent: null, passed: null },
 };

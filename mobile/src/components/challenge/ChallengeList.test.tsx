@@ -7,7 +7,15 @@ import { sampleChallenge } from '@/testing/reports';
 import { ChallengeList } from './ChallengeList';
 import { statusNow, timeLeftText } from './wording';
 
-const done = { ...sampleChallenge, status: 'done', attemptId: 'sat', score: 8, percent: 80, passed: true };
+const done = {
+  ...sampleChallenge,
+  status: 'done',
+  attemptId: 'sat',
+  attemptState: 'marked',
+  score: 8,
+  percent: 80,
+  passed: true,
+};
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import type { Challenge, ChallengeStatus } from '@tracker/core/contract/challenges';
 import type { Tone } from '@tracker/core/design/tokens';
-import { challengeStatusAt } from '@tracker/core/rules/challenge';
+import { challengeStatusAt, type ChallengeFacts } from '@tracker/core/rules/challenge';
 import { counted } from '@tracker/core/rules/counted';
 import { DAY, HOUR, MINUTE } from '@tracker/core/rules/time';
 import dayjs from 'dayjs';
@@ -14,11 +14,17 @@ export const statusLooks: Record<ChallengeStatus, { label: string; icon: IconNam
   missed: { label: 'Missed', icon: 'minus', tone: 'neutral' },
 };
 
-export const statusNow = ({ status, dueFrom, closesAt }: Challenge, now: number): ChallengeStatus =>
-  challengeStatusAt(
-    { isSubmitted: status === 'done', dueFrom: Date.parse(dueFrom), closesAt: Date.parse(closesAt) },
-    now,
-  );
+const factsOf = ({ attemptState, dueFrom, dueAt, closesAt, lapsesAt }: Challenge): ChallengeFacts => ({
+  attemptState,
+  opensAt: null,
+  dueFrom: Date.parse(dueFrom),
+  dueAt: Date.parse(dueAt),
+  closesAt: Date.parse(closesAt),
+  lapsesAt: lapsesAt === null ? null : Date.parse(lapsesAt),
+});
+
+export const statusNow = (challenge: Challenge, now: number): ChallengeStatus =>
+  challengeStatusAt(factsOf(challenge), now);
 
 /** "4 days 7 hours left", then "7 hours 59 min left", and never less than a minute. */
 export function timeLeftText({ closesAt }: Challenge, now: number): string {

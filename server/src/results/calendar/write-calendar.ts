@@ -5,7 +5,7 @@ import ical, { ICalEventTransparency } from 'ical-generator';
 import type { Db } from '../../platform/db/tables';
 import { oneLine } from '../../platform/one-line';
 import { digest } from '../../platform/secrets';
-import { listTasks } from '../homework/list-tasks';
+import { listTasks } from '../../sitting/work/list-tasks';
 
 /** Each task as a whole-day event, which stays on its Sydney due day in any time zone. It says nothing of how work went. */
 export async function writeCalendar(

@@ -2,33 +2,36 @@ import type { Challenge, ChallengesReply, PastChallenge } from '@tracker/core/co
 import { challengeWeek } from '@tracker/core/rules/assignment-window';
 import { challengeStatusAt } from '@tracker/core/rules/challenge';
 import { mondayOf } from '@tracker/core/rules/days';
+import { isLate } from '@tracker/core/rules/homework';
 import { resultOf } from '@tracker/core/rules/marking';
-import { hasClosed, hasOpened } from '@tracker/core/rules/opening-hours';
+import { hasOpened } from '@tracker/core/rules/opening-hours';
 import { sydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
-import { iso, SECOND } from '@tracker/core/rules/time';
+import type { TermDays } from '@tracker/core/rules/terms';
+import { iso, isoOrNull, SECOND } from '@tracker/core/rules/time';
 import { wallClock } from '@tracker/core/rules/wall-clock';
+import { listTerms } from '../../catalogue/college/queries';
 import type { Db } from '../../platform/db/tables';
-import { listTasks, type Task } from '../homework/list-tasks';
+import { listTasks, type Task } from '../../sitting/work/list-tasks';
+import { factsOf, lapsesAtOf } from '../../sitting/work/task-facts';
 
 const closingOf = (task: Task): number => task.closesAt ?? challengeWeek(task.dueDate).closesAt;
 
-function outcomeOf(task: Task, now: number): PastChallenge {
+function outcomeOf(task: Task, terms: TermDays[], now: number): PastChallenge {
   const { assignmentId, title, subject, dueDate, maxScore, passPercent, attempt } = task;
-  const submittedAt = attempt?.submittedAt ?? null;
   const { dueFrom } = challengeWeek(dueDate);
   return {
     assignmentId,
     title,
     subject,
-    status: challengeStatusAt({ isSubmitted: submittedAt !== null, dueFrom, closesAt: closingOf(task) }, now),
+    status: challengeStatusAt({ ...factsOf(task, terms), dueFrom }, now),
     weekOf: mondayOf(dueDate),
-    late: submittedAt !== null && hasClosed(task, submittedAt),
+    late: isLate(task),
     attemptId: attempt?.id ?? null,
     ...resultOf({ score: attempt?.score ?? null, maxScore, passPercent }),
   };
 }
 
-function timingOf(task: Task): Omit<Challenge, keyof PastChallenge> {
+function timingOf(task: Task, terms: TermDays[]): Omit<Challenge, keyof PastChallenge> {
   const { dueFrom, remindAt } = challengeWeek(task.dueDate);
   const closesAt = closingOf(task);
   return {
@@ -36,6 +39,9 @@ function timingOf(task: Task): Omit<Challenge, keyof PastChallenge> {
     allowedSeconds: task.allowedSeconds,
     dueFrom: iso(dueFrom),
     remindAt: iso(remindAt),
+    dueAt: iso(task.dueAt),
+    lapsesAt: isoOrNull(lapsesAtOf(terms, task.dueDate)),
+    attemptState: task.attempt?.state ?? null,
     closesAt: iso(closesAt),
     closesInSydney: wallClock(sydneyOffsets([closesAt]), closesAt),
   };
@@ -55,12 +61,15 @@ export async function listChallenges(
   const current: Challenge[] = [];
   const past: PastChallenge[] = [];
   const recent = withPast ? undefined : { day: thisWeek, instant: now - SECOND };
-  for (const task of await listTasks(db, childId, now, { kind: 'challenge', current: recent })) {
+  const tasks = await listTasks(db, childId, now, { kind: 'challenge', current: recent });
+  // Terms bear only on work that is not yet in.
+  const terms = tasks.every(({ attempt }) => attempt?.submittedAt) ? [] : await listTerms(db);
+  for (const task of tasks) {
     if (!hasOpened(task, now)) continue;
-    const outcome = outcomeOf(task, now);
+    const outcome = outcomeOf(task, terms, now);
     // A course may set its own closing time, before or after the week's end.
     const isCurrent = outcome.status === 'done' ? outcome.weekOf >= thisWeek : outcome.status !== 'missed';
-    if (isCurrent) current.push({ ...outcome, ...timingOf(task) });
+    if (isCurrent) current.push({ ...outcome, ...timingOf(task, terms) });
     else past.push(outcome);
   }
   return { serverNow: iso(now), current: current.sort(nextToDoFirst), past: past.reverse() };

@@ -1,11 +1,11 @@
 import type { HomeworkReply } from '@tracker/core/contract/homework';
 import { addDays } from '@tracker/core/rules/days';
-import { isOutstanding, lapseDayOf, termSlotOf } from '@tracker/core/rules/homework';
+import { isNewlyMissed, isOutstanding, lapseDayOf, termSlotOf } from '@tracker/core/rules/homework';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import type { Task } from './list-tasks';
-import { factsOf } from './task-facts';
+import type { Task } from '../../sitting/work/list-tasks';
+import { factsOf } from '../../sitting/work/task-facts';
 
 /** A page of past work ends with its term, or with the day that brings it to this many tasks. */
 export const PAST_TASKS_PER_PAGE = 150;
@@ -17,8 +17,8 @@ export interface Page {
 }
 
 /**
- * The first page is this term's work and all that is to come, with any older day that holds outstanding work.
- * With `before`, `tasks` are those due before it, and the page is the latest term among them.
+ * The first page is this term's work and all that is to come, with any older day that holds outstanding or
+ * newly missed work. With `before`, `tasks` are those due before it, and the page is the latest term among them.
  */
 export function choosePage(tasks: Task[], terms: Row<'terms'>[], now: number, before?: string): Page {
   const today = sydneyDay(now);
@@ -29,6 +29,10 @@ export function choosePage(tasks: Task[], terms: Row<'terms'>[], now: number, be
     const lapseDay = lapseDayOf(terms, date);
     return lapseDay === null || today < lapseDay;
   };
+  const isInHeadline = (task: Task): boolean => {
+    const facts = factsOf(task, terms);
+    return isOutstanding(facts, now) || isNewlyMissed(facts, now);
+  };
 
   const days: Page['days'] = [];
   let earlier: Page['earlier'] = null;
@@ -38,7 +42,7 @@ export function choosePage(tasks: Task[], terms: Row<'terms'>[], now: number, be
     if (!earlier && room > 0 && isInTerm(date)) {
       days.push(day);
       if (before !== undefined || date < today) room -= due.length;
-    } else if (before === undefined && due.some((task) => isOutstanding(factsOf(task, terms), now))) {
+    } else if (before === undefined && due.some(isInHeadline)) {
       days.push(day);
     } else {
       earlier ??= { before: addDays(date, 1), termLabel: terms[termSlotOf(terms, date)]?.label ?? null };

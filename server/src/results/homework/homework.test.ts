@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE } from '@tracker/core/rules/time';
 import { describe, expect, test } from 'vitest';
+import { listTasks } from '../../sitting/work/list-tasks';
 import { collegeOf, openCollege } from '../../testing/college';
 import { startTestServer } from '../../testing/server';
 import { PAST_TASKS_PER_PAGE } from './choose-page';
-import { listTasks } from './list-tasks';
 
 /** Wednesday 10 March 2027 at 4 pm in Sydney, unless `college` says otherwise. */
 async function openHomework(college?) {
@@ -230,7 +230,11 @@ describe('outstanding work and earlier terms', () => {
     await college.assign('closed', 'fractions', '2027-03-08', { closesAt: '2027-03-09T00:00:00Z' });
     await college.assign('unopened', 'fractions', '2027-03-12', { opensAt: '2027-03-10T05:01:00Z' });
     await college.assign('late', 'fractions', '2027-03-08');
-    expect(await items()).toMatchObject({ closed: { status: 'overdue' }, unopened: { status: 'to_do' } });
+    expect(await items()).toMatchObject({
+      closed: { status: 'overdue', missed: true },
+      late: { status: 'overdue', missed: false },
+      unopened: { status: 'to_do', missed: false },
+    });
     expect(await outstanding()).toBe(1);
     college.clock.advance(MINUTE);
     expect(await outstanding()).toBe(2);
@@ -245,6 +249,11 @@ describe('outstanding work and earlier terms', () => {
     expect(await outstanding()).toBe(2);
 
     college.clock.advance(1000);
+    expect(await outstanding()).toBe(1);
+    await moveTo(college.clock() + 7 * DAY - 1);
+    expect((await items())['term-1']).toMatchObject({ status: 'overdue', missed: true });
+
+    college.clock.advance(1);
     const first = await page();
     expect(datesOf(first)).toEqual(['2027-04-28']);
     expect(first.earlier).toEqual({ before: '2027-04-10', termLabel: 'Term 1 2027' });
@@ -281,7 +290,7 @@ describe('outstanding work and earlier terms', () => {
     await college.course.put('/course/courses/selective', { name: 'Selective', track: 'selective' });
     await college.course.put('/course/classes/6a', { name: '6A', courseId: 'selective' });
     const { page, outstanding } = await openHomework(college);
-    const closed = { closesAt: '2027-03-09T00:00:00Z' };
+    const closed = { closesAt: '2027-03-02T00:00:00Z' };
     await college.assign('forgotten', 'fractions', '2026-01-05');
     await college.assign('old', 'fractions', '2026-06-01', closed);
     for (let n = 0; n <= PAST_TASKS_PER_PAGE; n++) await college.assign(`n${n}`, 'fractions', '2027-03-01', closed);

@@ -5,8 +5,8 @@ import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { TermDays } from '@tracker/core/rules/terms';
 import { listTerms } from '../../catalogue/college/queries';
 import type { Db } from '../../platform/db/tables';
-import { listTasks } from './list-tasks';
-import { factsOf } from './task-facts';
+import { listTasks } from '../../sitting/work/list-tasks';
+import { factsOf } from '../../sitting/work/task-facts';
 
 /** No outstanding work is due before this day, so older terms need not be read. Undefined when any day may hold some. */
 export async function outstandingFrom(

@@ -2,7 +2,7 @@ import { resultOf } from '@tracker/core/rules/marking';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import type { Task } from './list-tasks';
+import type { Task } from '../../sitting/work/list-tasks';
 
 /** For each revision task, the percent of the child's latest marked sitting of its paper before the task's own. */
 export async function readPreviousPercents(db: Db, childId: string, tasks: Task[]): Promise<Map<Task, number | null>> {

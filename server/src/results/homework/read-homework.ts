@@ -1,16 +1,16 @@
 import type { HomeworkItem, HomeworkReply } from '@tracker/core/contract/homework';
 import { addDays } from '@tracker/core/rules/days';
-import { statusAt } from '@tracker/core/rules/homework';
+import { isLate, isMissed, NEWLY_MISSED_FOR, statusAt } from '@tracker/core/rules/homework';
 import { resultOf } from '@tracker/core/rules/marking';
 import { endOfSydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
 import { DAY, iso, isoOrNull } from '@tracker/core/rules/time';
 import { listTerms } from '../../catalogue/college/queries';
 import type { Db, Row } from '../../platform/db/tables';
+import { listTasks, type Task } from '../../sitting/work/list-tasks';
+import { factsOf, lapsesAtOf } from '../../sitting/work/task-facts';
 import { choosePage, type Page } from './choose-page';
-import { listTasks, type Task } from './list-tasks';
 import { outstandingFrom } from './outstanding';
 import { readPreviousPercents } from './previous-results';
-import { factsOf, lapsesAtOf } from './task-facts';
 
 const titles = new Intl.Collator('en-AU', { numeric: true });
 const inDayOrder = (a: Task, b: Task): number =>
@@ -20,7 +20,7 @@ const inDayOrder = (a: Task, b: Task): number =>
 const DAYS_OF_OVERLAP = 21;
 
 async function readFirstPage(db: Db, childId: string, terms: Row<'terms'>[], now: number): Promise<Page> {
-  const from = await outstandingFrom(db, childId, terms, now);
+  const from = await outstandingFrom(db, childId, terms, now - NEWLY_MISSED_FOR);
   const dueFrom = from && addDays(from, -DAYS_OF_OVERLAP);
   const recent = await listTasks(db, childId, now, { dueFrom });
   const page = choosePage(recent, terms, now);
@@ -39,6 +39,7 @@ export async function readHomework(db: Db, childId: string, now: number, before?
 
   const describe = (task: Task): HomeworkItem => {
     const { assignmentId, title, subject, kind, type, questionCount, allowedSeconds, attempt } = task;
+    const facts = factsOf(task, terms);
     return {
       assignmentId,
       title,
@@ -49,8 +50,9 @@ export async function readHomework(db: Db, childId: string, now: number, before?
       allowedSeconds,
       opensAt: isoOrNull(task.opensAt),
       closesAt: isoOrNull(task.closesAt),
-      status: statusAt(factsOf(task, terms), now),
-      late: (attempt?.submittedAt ?? 0) >= task.dueAt,
+      status: statusAt(facts, now),
+      missed: isMissed(facts, now),
+      late: isLate(task),
       attemptId: attempt?.id ?? null,
       attemptState: attempt?.state ?? null,
       ...resultOf({ score: attempt?.score ?? null, maxScore: task.maxScore, passPercent: task.passPercent }),

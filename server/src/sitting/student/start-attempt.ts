@@ -1,26 +1,30 @@
 import { randomUUID } from 'node:crypto';
+import { isOpen } from '@tracker/core/rules/opening-hours';
 import { iso } from '@tracker/core/rules/time';
 import type { Write } from '../../platform/db/store';
 import { notFound } from '../../platform/http/refusal';
 import { saveAttempt } from '../attempts/save-attempt';
-import { listOpenAssignments } from './queries';
+import { listTasks } from '../work/list-tasks';
 
-/** Returns the assignment's unfinished attempt, starting one if there is none, so a double click starts one paper. */
+/** Returns the task's unfinished attempt, starting one if there is none, so a double click starts one paper. */
 export async function startAttempt(write: Write, childId: string, assignmentId: string): Promise<string> {
   const { db, now } = write;
+  const set = await db.selectFrom('assignments').select('paperId').where('id', '=', assignmentId).executeTakeFirst();
+  const tasks = set ? await listTasks(db, childId, now, set) : [];
+  const task = tasks.find(({ assignmentIds }) => assignmentIds.includes(assignmentId));
   const unfinished = await db
     .selectFrom('attempts')
     .select('id')
     .where('childId', '=', childId)
-    .where('assignmentId', '=', assignmentId)
+    .where('assignmentId', 'in', task?.assignmentIds ?? [assignmentId])
     .where('submittedAt', 'is', null)
     .orderBy('lastWorkAt', 'desc')
     .executeTakeFirst();
   if (unfinished) return unfinished.id;
 
-  const assignment = (await listOpenAssignments(db, childId, now)).find(({ id }) => id === assignmentId);
-  if (!assignment) throw notFound('such work open now');
+  if (!task || !isOpen(task, now)) throw notFound('such work open now');
   const id = randomUUID();
-  await saveAttempt(write, id, { childId, paperId: assignment.paperId, assignmentId, startedAt: iso(now) }, now);
+  const body = { childId, paperId: task.paperId, assignmentId: task.assignmentId, startedAt: iso(now) };
+  await saveAttempt(write, id, body, now);
   return id;
 }

@@ -1,3 +1,5 @@
+import { assignmentTimes } from '@tracker/core/rules/assignment-window';
+import { mondayOf } from '@tracker/core/rules/days';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { selectField } from '../../../platform/html/fields';
 import { formState } from '../../../platform/html/form';
@@ -10,16 +12,23 @@ import { dayText, KINDS, WORK_TYPES } from '../parts/words';
 export const homeworkListPage: Routes = (app, { store: { db }, clock }) =>
   addPage(app, '/desk/homework', async ({ query }) => {
     const isPast = query.due === 'past';
+    const today = sydneyDay(clock());
     const found = db
       .selectFrom('assignments')
-      .where('dueDate', isPast ? '<' : '>=', sydneyDay(clock()))
+      .innerJoin('papers', 'papers.id', 'assignments.paperId')
+      .where((eb) => {
+        // A challenge is due on Sunday, whichever day of its week the course API stored.
+        const isAhead = eb('dueDate', '>=', today).or(
+          eb('kind', '=', 'challenge').and('dueDate', '>=', mondayOf(today)),
+        );
+        return isPast ? eb.not(isAhead) : isAhead;
+      })
       .$if(Boolean(query.class), (all) => all.where('classId', '=', query.class ?? ''));
     const { total } = await found.select(({ fn }) => fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
     const { offset, pager } = paged(total, query);
     const items = await found
-      .innerJoin('papers', 'papers.id', 'assignments.paperId')
       .innerJoin('classes', 'classes.id', 'assignments.classId')
-      .select(['assignments.id', 'dueDate', 'type', 'title', 'kind', 'classes.name'])
+      .select(['assignments.id', 'dueDate', 'opensAt', 'closesAt', 'type', 'title', 'kind', 'classes.name'])
       .orderBy('dueDate', isPast ? 'desc' : 'asc')
       .orderBy('classes.name')
       .orderBy('assignments.id')
@@ -31,7 +40,7 @@ export const homeworkListPage: Routes = (app, { store: { db }, clock }) =>
     const list = table(items, {
       Paper: ({ id, title }) => link(`/desk/homework/${id}`, title),
       Class: ({ name }) => name,
-      Due: ({ dueDate }) => dayText(dueDate),
+      Due: (item) => dayText(assignmentTimes(item).dueDate),
       Kind: ({ kind }) => KINDS[kind],
       'Set as': ({ type }) => badge(WORK_TYPES[type], type === 'new' ? 'info' : 'warning'),
     });

@@ -1,0 +1,119 @@
+import type { PaperKind } from '@tracker/core/contract/common';
+import { stateAt } from '@tracker/core/rules/activity';
+import { assignmentTimes } from '@tracker/core/rules/assignment-window';
+import { mondayOf } from '@tracker/core/rules/days';
+import type { TaskAttempt } from '@tracker/core/rules/homework';
+import { tasksOf, type SetWork, type TaskOf } from '@tracker/core/rules/homework-tasks';
+import type { SelectQueryBuilder } from 'kysely';
+import { selectInChunks } from '../../platform/db/chunks';
+import type { Db, Row, Tables } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+
+const PAPER_COLUMNS = [
+  'title',
+  'subject',
+  'kind',
+  'questionCount',
+  'allowedSeconds',
+  'maxScore',
+  'passPercent',
+] as const;
+
+/** One piece of a child's work. `resultOf` reads its attempt's score. */
+export type Task = TaskOf<
+  SetWork & Pick<Row<'papers'>, (typeof PAPER_COLUMNS)[number]>,
+  TaskAttempt & { score: number | null }
+>;
+
+export interface Narrowing {
+  kind?: PaperKind;
+  paperId?: string;
+  /** Both days are included. */
+  dueFrom?: string;
+  dueTo?: string;
+  /** Only work that is due from this day on, is being sat, or that the course has kept open past this instant. */
+  current?: { day: string; instant: number };
+  /** Only work with no finished attempt. */
+  unfinished?: boolean;
+}
+
+type WorkQuery = SelectQueryBuilder<Tables, 'assignments' | 'papers', object>;
+
+const allWork = (db: Db): WorkQuery =>
+  db.selectFrom('assignments').innerJoin('papers', 'papers.id', 'assignments.paperId');
+
+/** Spares reading a child's whole history. It may let more through than `isWanted`, but never less. */
+function narrowed(db: Db, childId: string, narrowing: Narrowing): WorkQuery {
+  const { kind, paperId, dueFrom, dueTo, current, unfinished } = narrowing;
+  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
+  let query = allWork(db);
+  if (kind) query = query.where('kind', '=', kind);
+  if (paperId) query = query.where('papers.id', '=', paperId);
+  // A challenge may be stored under any day of the week that ends on its due day.
+  if (dueFrom) query = query.where('dueDate', '>=', mondayOf(dueFrom));
+  if (dueTo) query = query.where('dueDate', '<=', dueTo);
+  if (current) {
+    query = query.where((eb) =>
+      eb('dueDate', '>=', mondayOf(current.day))
+        .or('closesAt', '>', current.instant)
+        .or('assignments.id', 'in', attempted.where('submittedAt', 'is', null)),
+    );
+  }
+  if (!unfinished) return query;
+  const finished = attempted.where('assignmentId', 'is not', null).where('submittedAt', 'is not', null);
+  return query.where('assignments.id', 'not in', finished);
+}
+
+/** A twin may lie outside the narrowing, so each of the child's papers within it is read in full. */
+function withTwins(db: Db, childId: string, classIds: string[], wanted: WorkQuery): WorkQuery {
+  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
+  const papers = wanted.select('paperId');
+  return allWork(db).where(
+    'assignments.paperId',
+    'in',
+    papers.where('classId', 'in', classIds).union(papers.where('assignments.id', 'in', attempted)),
+  );
+}
+
+function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, current, unfinished }: Narrowing): boolean {
+  if (dueDate < (dueFrom ?? dueDate) || dueDate > (dueTo ?? dueDate)) return false;
+  if (attempt?.state === 'in_progress') return true;
+  if (unfinished && attempt) return false;
+  return !current || dueDate >= current.day || (closesAt ?? 0) > current.instant;
+}
+
+/** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
+export async function listTasks(db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> {
+  const spells = await db
+    .selectFrom('memberships')
+    .select(['classId', 'joinedAt', 'leftAt'])
+    .where('childId', '=', childId)
+    .execute();
+  const classIds = [...new Set(spells.map(({ classId }) => classId))];
+  const presentIds = spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : []));
+
+  const wanted = narrowed(db, childId, narrowing);
+  const work = classIds.length > 1 ? withTwins(db, childId, classIds, wanted) : wanted;
+  const assignments = work.select([
+    ...(['assignments.id as assignmentId', 'paperId', 'classId', 'type', 'dueDate'] as const),
+    ...(['opensAt', 'closesAt', 'createdAt', ...PAPER_COLUMNS] as const),
+  ]);
+  const [ofClasses, attempts] = await Promise.all([
+    selectInChunks(presentIds, (ids) => assignments.where('classId', 'in', ids).execute()),
+    work
+      .innerJoin('attempts', 'attempts.assignmentId', 'assignments.id')
+      .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score'])
+      .where('childId', '=', childId)
+      .execute(),
+  ]);
+
+  for (const attempt of attempts) attempt.state = stateAt(attempt, now);
+  const attemptsAt = groupBy(attempts, ({ assignmentId }) => assignmentId ?? '');
+  const ofClassesIds = new Set(ofClasses.map(({ assignmentId }) => assignmentId));
+  const ofOtherClasses = await selectInChunks(
+    [...attemptsAt.keys()].filter((id) => !ofClassesIds.has(id)),
+    (ids) => assignments.where('assignments.id', 'in', ids).execute(),
+  );
+  const set = [...ofClasses, ...ofOtherClasses].map((row) => Object.assign(row, assignmentTimes(row)));
+  return tasksOf(spells, set, attemptsAt).filter((task) => isWanted(task, narrowing));
+}

@@ -11,8 +11,12 @@ const trend = z.enum(['up', 'down', 'flat']);
 
 const progressAttempt = attemptSummary.extend({
   ...reportReply.pick({ activeSeconds: true, idleSeconds: true, allowedSeconds: true }).shape,
-  termId: z.string().nullable().describe('Null for work submitted in the holidays.'),
+  termId: z.string().nullable().describe('Null for work that ended in the holidays.'),
 });
+
+const abandonedAttempt = reportReply
+  .pick({ attemptId: true, title: true, subject: true, endedOn: true })
+  .extend({ termId: progressAttempt.shape.termId });
 
 export const progressReply = z.object({
   terms: z
@@ -25,9 +29,11 @@ export const progressReply = z.object({
   passRate: z.number().nullable().describe('A percent; null with nothing marked.'),
   trend: trend.nullable().describe('Null with fewer than six marked attempts.'),
   attempts: z.array(progressAttempt).describe('In order of submission, with those that await marking.'),
+  abandoned: z.array(abandonedAttempt).describe('Never submitted, and counted in no figure. Oldest first.'),
 });
 
 export type ProgressQuery = z.infer<typeof progressQuery>;
 export type Trend = z.infer<typeof trend>;
 export type ProgressAttempt = z.infer<typeof progressAttempt>;
+export type AbandonedAttempt = z.infer<typeof abandonedAttempt>;
 export type Progress = z.infer<typeof progressReply>;

@@ -1,4 +1,4 @@
-import type { Progress, ProgressAttempt, ProgressQuery, Trend } from '../contract/progress';
+import type { AbandonedAttempt, Progress, ProgressAttempt, ProgressQuery, Trend } from '../contract/progress';
 import { divideHalfUp, percentInTenths, type Result } from './marking';
 
 /** The trend compares this many of the latest results with as many before them. */
@@ -31,12 +31,24 @@ export function progressFigures(results: readonly Pick<Result, 'percent' | 'pass
   };
 }
 
-export function filterAttempts(
-  attempts: readonly ProgressAttempt[],
+export type ListedAttempt = ProgressAttempt | AbandonedAttempt;
+
+export function filterAttempts<Attempt extends ListedAttempt>(
+  attempts: readonly Attempt[],
   { subject, term }: ProgressQuery,
-): ProgressAttempt[] {
+): Attempt[] {
   return attempts.filter((attempt) => (!subject || attempt.subject === subject) && (!term || attempt.termId === term));
 }
+
+export const endedOn = (attempt: ListedAttempt): string =>
+  'submittedOn' in attempt ? attempt.submittedOn : attempt.endedOn;
+
+/** Newest first, from two lists that are oldest first. Within a day, the abandoned come last. */
+export const fullAttemptList = (
+  submitted: readonly ProgressAttempt[],
+  abandoned: readonly AbandonedAttempt[],
+): ListedAttempt[] =>
+  [...abandoned, ...submitted].reverse().sort((a, b) => Date.parse(endedOn(b)) - Date.parse(endedOn(a)));
 
 export type TimeSpent = Pick<ProgressAttempt, 'activeSeconds' | 'idleSeconds' | 'allowedSeconds'>;
 

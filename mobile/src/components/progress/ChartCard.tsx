@@ -17,19 +17,24 @@ const PLOT_HEIGHT = 144;
 type Shared = keyof BarChartPropsType & keyof LineChartPropsType;
 export type Axes = { width: number } & Pick<BarChartPropsType & LineChartPropsType, Exclude<Shared, 'data'>>;
 
-interface ChartCardProps {
+export interface Charted {
+  /** Oldest first; the first and last days label the axis. */
+  attempts: readonly ProgressAttempt[];
+  /** For when nothing else on the screen says which year it is. */
+  withYear: boolean;
+}
+
+interface ChartCardProps extends Charted {
   title: string;
   caption: string;
   /** What a screen reader says in place of the picture. */
   description: string;
-  /** Oldest first; the first and last days label the axis. */
-  attempts: readonly ProgressAttempt[];
   draw: (axes: Axes) => ReactNode;
   /** `LegendKey`s. */
   children?: ReactNode;
 }
 
-export function ChartCard({ title, caption, description, attempts, draw, children }: ChartCardProps): ReactNode {
+export function ChartCard({ title, caption, description, draw, children, ...charted }: ChartCardProps): ReactNode {
   const palette = usePalette();
   const [cardWidth, setCardWidth] = useState(0);
   const axes: Axes = {
@@ -61,8 +66,9 @@ export function ChartCard({ title, caption, description, attempts, draw, childre
         onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
       >
         <Decoration>
-          <View className="h-[168px] overflow-hidden">{cardWidth > 0 && draw(axes)}</View>
-          <DayLabels attempts={attempts} />
+          {/* A browser shrinks the chart's picture to its axes, which would cut a point that lies on one. */}
+          <View className="h-[168px] overflow-hidden web:[&_svg]:overflow-visible">{cardWidth > 0 && draw(axes)}</View>
+          <DayLabels {...charted} />
         </Decoration>
       </View>
       {children && <View className="flex-row flex-wrap gap-x-4 gap-y-1 pt-1">{children}</View>}
@@ -70,9 +76,9 @@ export function ChartCard({ title, caption, description, attempts, draw, childre
   );
 }
 
-function DayLabels({ attempts }: Pick<ChartCardProps, 'attempts'>): ReactNode {
+function DayLabels({ attempts, withYear }: Charted): ReactNode {
   const days = [...new Set([attempts[0], attempts.at(-1)].map((attempt) => attempt?.submittedOn))];
-  const format = dayjs(days[0]).isSame(days.at(-1), 'year') ? 'D MMM' : 'D MMM YYYY';
+  const format = withYear ? 'D MMM YYYY' : 'D MMM';
   return (
     <View
       className={`flex-row ${days.length > 1 ? 'justify-between' : 'justify-center'}`}

@@ -1,9 +1,8 @@
-import type { Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/contract/progress';
-import { filterAttempts, progressFigures } from '@tracker/core/rules/progress';
+import type { Progress, ProgressQuery } from '@tracker/core/contract/progress';
+import { filterAttempts, fullAttemptList, progressFigures } from '@tracker/core/rules/progress';
 import { useState, type ReactNode } from 'react';
 
 import { QueryState } from '@/components/query/QueryState';
-import { AttemptRow } from '@/components/report/AttemptRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
@@ -13,6 +12,8 @@ import type { LinkedChild } from '@/hooks/children';
 import { useProgress } from '@/hooks/progress';
 import { usePullToRefresh, type PullToRefresh } from '@/hooks/refresh';
 
+import type { Charted } from './ChartCard';
+import { HistoryRow } from './HistoryRow';
 import { ProgressFilters } from './ProgressFilters';
 import { ProgressHero } from './ProgressHero';
 import { ScoreChart } from './ScoreChart';
@@ -24,7 +25,7 @@ export function ChildProgress({ child }: { child: LinkedChild }): ReactNode {
   return (
     <QueryState query={query}>
       {(progress) =>
-        progress.attempts.length > 0 ? (
+        progress.attempts.length + progress.abandoned.length > 0 ? (
           <Filtered progress={progress} refresh={refresh} />
         ) : (
           <ScreenScroll refresh={refresh}>
@@ -44,18 +45,20 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
   const [chosen, choose] = useState<ProgressQuery>({});
   const filter = { term: progress.currentTermId ?? undefined, ...chosen };
   const attempts = filterAttempts(progress.attempts, filter);
+  const abandoned = filterAttempts(progress.abandoned, filter);
+  const withYear = !filter.term;
   return (
     <>
       <ProgressFilters terms={progress.terms} filter={filter} onChange={(change) => choose({ ...chosen, ...change })} />
-      {attempts.length > 0 ? (
+      {attempts.length + abandoned.length > 0 ? (
         <ScreenList
           key={`${filter.subject} ${filter.term}`}
-          data={[...attempts].reverse()}
+          data={fullAttemptList(attempts, abandoned)}
           keyExtractor={(attempt) => attempt.attemptId}
-          header={<Overview attempts={attempts} />}
+          header={<Overview attempts={attempts} withYear={withYear} abandonedCount={abandoned.length} />}
           refresh={refresh}
         >
-          {(attempt) => <AttemptRow attempt={attempt} />}
+          {(attempt) => <HistoryRow attempt={attempt} withYear={withYear} />}
         </ScreenList>
       ) : (
         <ScreenScroll refresh={refresh}>
@@ -71,14 +74,23 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
   );
 }
 
-function Overview({ attempts }: { attempts: ProgressAttempt[] }): ReactNode {
+function Overview({ abandonedCount, ...charted }: Charted & { abandonedCount: number }): ReactNode {
+  const { attempts } = charted;
   const figures = progressFigures(attempts);
   return (
     <>
       <ProgressHero {...figures} />
-      {figures.markedCount > 0 && <ScoreChart attempts={attempts} />}
-      <TimeChart attempts={attempts} />
-      <SectionHead title="Attempts" trailing={<Text color="secondary">{attempts.length} in all</Text>} />
+      {figures.markedCount > 0 && <ScoreChart {...charted} />}
+      {attempts.length > 0 && <TimeChart {...charted} />}
+      <SectionHead
+        title="Attempts"
+        trailing={<Text color="secondary">{attempts.length + abandonedCount} in all</Text>}
+      />
+      {abandonedCount > 0 && (
+        <Text variant="caption" color="secondary" className="-mt-3">
+          Papers that were not finished count in no figure.
+        </Text>
+      )}
     </>
   );
 }

@@ -13,11 +13,11 @@ const attempt = (percent, position) => ({
 // The charts start timers of their own, which would outlive a test.
 beforeEach(() => jest.useFakeTimers());
 
-function showProgress(attempts) {
+function showProgress(attempts, abandoned = []) {
   const terms = [{ id: 't1', label: 'Term 1', startsOn: '2027-02-03', endsOn: '2027-04-09' }];
   answerCalls({
     'GET /children': { children: [sampleChild] },
-    'GET /children/mia/progress': { terms, currentTermId: 't1', attempts },
+    'GET /children/mia/progress': { terms, currentTermId: 't1', attempts, abandoned },
   });
   renderPart(<Progress />);
 }
@@ -59,4 +59,17 @@ it('fits 200 attempts to the width, with a running average and grouped bars', as
   expect(line.initialSpacing + 199 * line.spacing).toBeLessThan(line.width);
   expect(bars).toEqual(Array(24).fill([50, 25]));
   expect(screen.getByRole('img', { name: /200 scores.*Lowest 0%, highest 99.5%/ })).toBeVisible();
+});
+
+it('lists an abandoned paper in its place without counting it, and gives years under All terms', async () => {
+  const left = { attemptId: 'left', title: 'Left paper', subject: 'maths', endedOn: '2027-03-02', termId: 't1' };
+  showProgress([attempt(80, 0)], [left]);
+  expect(await screen.findByTestId('Average')).toHaveTextContent(/80%1 marked/);
+  const days = () => screen.getAllByText(/^Maths · /).map(({ children }) => children.at(-1));
+  expect(days()).toEqual(['Tue 2 Mar', 'Mon 1 Mar']);
+  expect(screen.getByText('Not finished')).toBeVisible();
+
+  fireEvent.press(screen.getByRole('button', { name: /^Term/ }));
+  fireEvent.press(screen.getByRole('radio', { name: /All terms/ }));
+  expect(days()).toEqual(['2 Mar 2027', '1 Mar 2027']);
 });

@@ -1,11 +1,10 @@
-import type { ProgressAttempt } from '@tracker/core/contract/progress';
 import { runningAverage } from '@tracker/core/rules/progress';
 import type { ReactNode } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { usePalette } from '@/hooks/palette';
 
-import { ChartCard, LegendKey, type Axes } from './ChartCard';
+import { ChartCard, LegendKey, type Axes, type Charted } from './ChartCard';
 
 /** Past this many the points would touch, so the line fades behind its own running average. */
 const MOST_POINTS = 24;
@@ -22,7 +21,7 @@ function describe(percents: number[]): string {
 
 const toPoints = (values: number[]): { value: number }[] => values.map((value) => ({ value }));
 
-export function ScoreChart({ attempts }: { attempts: ProgressAttempt[] }): ReactNode {
+export function ScoreChart({ attempts, withYear }: Charted): ReactNode {
   const palette = usePalette();
   const marked = attempts.filter(({ percent }) => percent !== null);
   const percents = marked.map(({ percent }) => percent ?? 0);
@@ -54,6 +53,7 @@ export function ScoreChart({ attempts }: { attempts: ProgressAttempt[] }): React
       caption="Percent for each marked attempt"
       description={describe(percents)}
       attempts={marked}
+      withYear={withYear}
       draw={draw}
     >
       {crowded && (

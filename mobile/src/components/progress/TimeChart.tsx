@@ -1,4 +1,3 @@
-import type { ProgressAttempt } from '@tracker/core/contract/progress';
 import { inRuns, totalTime, type TimeSpent } from '@tracker/core/rules/progress';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/palette';
 
-import { ChartCard, LegendKey, type Axes } from './ChartCard';
+import { ChartCard, LegendKey, type Axes, type Charted } from './ChartCard';
 
 const MOST_BARS = 24;
 const WIDEST_BAR = 28;
@@ -22,7 +21,7 @@ function sharesOf({ activeSeconds, idleSeconds, allowedSeconds }: TimeSpent): { 
   return { active, idle: Math.min(AXIS_LIMIT - active, (100 * idleSeconds) / allowedSeconds) };
 }
 
-export function TimeChart({ attempts }: { attempts: ProgressAttempt[] }): ReactNode {
+export function TimeChart({ attempts, withYear }: Charted): ReactNode {
   const palette = usePalette();
   const bars = inRuns(attempts, MOST_BARS).map((run) => sharesOf(totalTime(run)));
   const tallest = Math.max(100, ...bars.map(({ active, idle }) => active + idle));
@@ -69,6 +68,7 @@ export function TimeChart({ attempts }: { attempts: ProgressAttempt[] }): ReactN
       caption={`Allowed time used${perBar > 1 ? `, up to ${perBar} attempts a bar` : ' in each attempt'}`}
       description={`Active and idle time against allowed time. ${overCount} of ${attempts.length} ran over.`}
       attempts={attempts}
+      withYear={withYear}
       draw={draw}
     >
       <LegendKey swatch="h-3 w-3 rounded-bar bg-accent-fill" label={`Active ${mean('activeSeconds')}`} />

@@ -90,3 +90,16 @@ it('names a bad filter, and hides another family’s child', async () => {
   const foreign = await parent.send('GET', '/children/other/progress');
   expect([foreign.status, foreign.text]).toEqual([404, (await parent.send('GET', '/children/none/progress')).text]);
 });
+
+it('lists abandoned papers apart, under the same filters, and counts them in nothing', async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.sit('done', trial, 'ABCD', college.clock() - DAY);
+  await college.begin('left', trial, college.clock() - 2 * DAY);
+  await college.begin('open', trial);
+  const progress = await parent.get(`${PROGRESS}?term=t1`);
+  expect(progress).toMatchObject({ average: 100, markedCount: 1, attempts: [{ attemptId: 'done' }] });
+  expect(progress.abandoned).toEqual([
+    { attemptId: 'left', title: 'Paper trial', subject: 'maths', endedOn: '2027-03-08', termId: 't1' },
+  ]);
+  expect((await parent.get(`${PROGRESS}?subject=reading`)).abandoned).toEqual([]);
+});

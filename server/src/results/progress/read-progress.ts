@@ -1,4 +1,5 @@
-import type { Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/contract/progress';
+import type { AbandonedAttempt, Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/contract/progress';
+import { stateAt } from '@tracker/core/rules/activity';
 import { filterAttempts, progressFigures } from '@tracker/core/rules/progress';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { termToOpenOn } from '@tracker/core/rules/terms';
@@ -7,7 +8,12 @@ import type { Db, Row } from '../../platform/db/tables';
 import { notFound } from '../../platform/http/refusal';
 import { summaryOf } from '../reports/attempt-summaries';
 
-async function listSubmitted(db: Db, childId: string, terms: readonly Row<'terms'>[]): Promise<ProgressAttempt[]> {
+type Terms = readonly Row<'terms'>[];
+
+const termIdOn = (terms: Terms, day: string): string | null =>
+  terms.find(({ startsOn, endsOn }) => startsOn <= day && day <= endsOn)?.id ?? null;
+
+async function listSubmitted(db: Db, childId: string, terms: Terms): Promise<ProgressAttempt[]> {
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
@@ -21,11 +27,29 @@ async function listSubmitted(db: Db, childId: string, terms: readonly Row<'terms
     .execute();
   return rows.map((row) => {
     const summary = summaryOf(row);
-    const term = terms.find(({ startsOn, endsOn }) => startsOn <= summary.submittedOn && summary.submittedOn <= endsOn);
+    const termId = termIdOn(terms, summary.submittedOn);
     const { activeSeconds, idleSeconds, allowedSeconds } = row;
     // Adding fields after a spread is slow in V8, and was the largest cost of this call.
-    return Object.assign(summary, { activeSeconds, idleSeconds, allowedSeconds, termId: term?.id ?? null });
+    return Object.assign(summary, { activeSeconds, idleSeconds, allowedSeconds, termId });
   });
+}
+
+async function listAbandoned(db: Db, childId: string, terms: Terms, now: number): Promise<AbandonedAttempt[]> {
+  const rows = await db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .select(['attempts.id', 'state', 'lastWorkAt', 'title', 'subject'])
+    .where('childId', '=', childId)
+    .where('submittedAt', 'is', null)
+    .orderBy('lastWorkAt')
+    .orderBy('attempts.id')
+    .execute();
+  return rows
+    .filter((row) => stateAt(row, now) === 'abandoned')
+    .map(({ id, title, subject, lastWorkAt }) => {
+      const endedOn = sydneyDay(lastWorkAt);
+      return { attemptId: id, title, subject, endedOn, termId: termIdOn(terms, endedOn) };
+    });
 }
 
 export async function readProgress(db: Db, childId: string, filter: ProgressQuery, now: number): Promise<Progress> {
@@ -39,5 +63,6 @@ export async function readProgress(db: Db, childId: string, filter: ProgressQuer
     currentTermId: termToOpenOn(begun, today)?.id ?? null,
     ...progressFigures(attempts),
     attempts,
+    abandoned: filterAttempts(await listAbandoned(db, childId, terms, now), filter),
   };
 }

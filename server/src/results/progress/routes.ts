@@ -9,7 +9,7 @@ export const progressRoutes: ParentRoutes = (app, { store, access, clock }) => {
     {
       config: { caller: 'parent' },
       schema: {
-        summary: "A child's submitted attempts, with their average, pass rate and trend",
+        summary: "A child's submitted attempts, with their average, pass rate and trend, and those abandoned",
         params: idParams,
         querystring: progressQuery,
         response: { 200: progressReply },

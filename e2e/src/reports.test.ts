@@ -79,8 +79,20 @@ it('reads the questions of an opened report after a restart with no server, unti
   await expect.poll(() => cacheOf(page)).not.toContain('Sample explanation');
 
   await college.record('again', { type: 'submit' });
-  await button(page, 'Check again').click();
   await frameOf(page).getByText('Sample explanation 2').waitFor();
+});
+
+it('follows a corrected key, and never shows the old one offline where the child was wrong either way', async () => {
+  const { college, page } = await openReport();
+  await expect.poll(() => cacheOf(page)).toContain('Sample explanation 6');
+  await college.paper('trial', 'BBCDCA');
+  await page.getByText('66.7%').waitFor();
+  await expect.poll(() => cacheOf(page)).not.toContain('"correctKey":"E"');
+  await expect.poll(() => cacheOf(page)).toContain('Sample explanation 5');
+
+  await page.context().setOffline(true);
+  await button(page, /Question 5/).click();
+  await frameOf(page).getByRole('listitem').filter({ hasText: 'Sample choice CCorrect answer' }).waitFor();
 });
 
 it('shows a way home from a link to a missing report or question', async () => {

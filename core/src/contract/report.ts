@@ -19,6 +19,10 @@ export const reportQuestion = z.object({
   flagged: z.boolean(),
   feedbackHtml: z.string().nullable(),
   feedback: z.array(paragraph).nullable().describe('The same feedback, for drawing without HTML.'),
+  stamp: z
+    .string()
+    .nullable()
+    .describe('Changes with the words, key, explanation or mark. Null while the question cannot be opened.'),
 });
 
 export const reportReply = z.object({

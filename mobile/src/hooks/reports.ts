@@ -1,29 +1,44 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { Question } from '@tracker/core/contract/question';
-import type { Report } from '@tracker/core/contract/report';
-import { SECOND } from '@tracker/core/rules/time';
+import type { Report, ReportQuestion } from '@tracker/core/contract/report';
 import { useEffect } from 'react';
 
 import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 
-import { useOnline, useScreenInView } from './presence';
+import { useOnline } from './presence';
 import { questionsOfPaper } from './sittings';
 
-const MARKING_POLL_MS = 30 * SECOND;
-/** Bounds what opening one report can cost in mobile data. */
-const PREFETCHED_CHARACTERS = 4_000_000;
+/** Bounds what fetching questions ahead can cost in mobile data, for one report or one child. */
+export const DOWNLOADED_CHARACTERS = 4_000_000;
 
-export function useReport(attemptId: string): UseQueryResult<Report> {
-  const inView = useScreenInView();
-  return useQuery({
-    queryKey: queryKeys.report(attemptId),
-    queryFn: ({ signal }) => api.get<Report>(path`/attempts/${attemptId}/report`, { signal }),
-    refetchInterval: ({ state }) => (inView && state.data?.state === 'marking' ? MARKING_POLL_MS : false),
-    ...keptOffline,
-  });
+/** The cached question, if it is as its report now describes it. */
+export function keptQuestion(attemptId: string, { id, stamp }: Pick<ReportQuestion, 'id' | 'stamp'>): Question | null {
+  const kept = queryClient.getQueryData<Question>(queryKeys.question(attemptId, id));
+  return stamp !== null && kept?.stamp === stamp ? kept : null;
 }
+
+/** At once, since the network may go before their replacements have been fetched. */
+function dropOutdatedQuestions({ attemptId, questions }: Report): void {
+  for (const question of questions) {
+    const queryKey = queryKeys.question(attemptId, question.id);
+    const isOutdated = queryClient.getQueryData(queryKey) !== undefined && !keptQuestion(attemptId, question);
+    if (isOutdated) void queryClient.resetQueries({ queryKey });
+  }
+}
+
+export const reportQuery = (attemptId: string): UseQueryOptions<Report> => ({
+  queryKey: queryKeys.report(attemptId),
+  queryFn: async ({ signal }) => {
+    const report = await api.get<Report>(path`/attempts/${attemptId}/report`, { signal });
+    dropOutdatedQuestions(report);
+    return report;
+  },
+  ...keptOffline,
+});
+
+export const useReport = (attemptId: string): UseQueryResult<Report> => useQuery(reportQuery(attemptId));
 
 /** Empties the cached questions in place. Resetting them would ask again, and be refused again, for ever. */
 function forgetQuestions(attemptId: string): void {
@@ -34,33 +49,29 @@ function forgetQuestions(attemptId: string): void {
   }
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the inferred type ties the key to its data
-const questionQuery = (attemptId: string, questionId: string) =>
-  queryOptions({
-    queryKey: queryKeys.question(attemptId, questionId),
-    queryFn: ({ signal }) =>
-      api
-        .get<Question>(path`/questions/${questionId}`, { signal, params: { attempt: attemptId } })
-        .catch((error: ApiError) => {
-          if (error.code === 'retake') forgetQuestions(attemptId);
-          throw error;
-        }),
-    ...keptOffline,
-    meta: { ...keptOffline.meta, spare: true },
-  });
+export const questionQuery = (attemptId: string, questionId: string): UseQueryOptions<Question> => ({
+  queryKey: queryKeys.question(attemptId, questionId),
+  queryFn: ({ signal }) =>
+    api
+      .get<Question>(path`/questions/${questionId}`, { signal, params: { attempt: attemptId } })
+      .catch((error: ApiError) => {
+        if (error.code === 'retake') forgetQuestions(attemptId);
+        throw error;
+      }),
+  ...keptOffline,
+  meta: { ...keptOffline.meta, spare: true },
+});
 
 export function useQuestion(attemptId: string, questionId: string): UseQueryResult<Question> {
   return useQuery(questionQuery(attemptId, questionId));
 }
 
 async function prefetchQuestions({ attemptId, questions }: Report, signal: AbortSignal): Promise<void> {
-  let room = PREFETCHED_CHARACTERS;
-  for (const { id, score, feedbackHtml } of questions) {
+  let room = DOWNLOADED_CHARACTERS;
+  for (const question of questions.filter(({ stamp }) => stamp !== null)) {
     if (signal.aborted || room <= 0) return;
-    const query = questionQuery(attemptId, id);
-    const kept = queryClient.getQueryData(query.queryKey);
-    const isCurrent = kept?.score === score && kept.feedbackHtml === feedbackHtml;
-    room -= JSON.stringify(isCurrent ? kept : await queryClient.fetchQuery(query)).length;
+    const kept = keptQuestion(attemptId, question);
+    room -= JSON.stringify(kept ?? (await queryClient.fetchQuery(questionQuery(attemptId, question.id)))).length;
   }
 }
 
@@ -68,7 +79,7 @@ async function prefetchQuestions({ attemptId, questions }: Report, signal: Abort
 export function usePrefetchedQuestions(report: Report): void {
   const online = useOnline();
   useEffect(() => {
-    if (!online || report.submittedAt === null) return;
+    if (!online) return;
     const leaving = new AbortController();
     // A question that failed here says why when it is opened.
     prefetchQuestions(report, leaving.signal).catch(() => undefined);

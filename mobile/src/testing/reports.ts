@@ -1,11 +1,12 @@
 export const sampleAnswer = (index, fields?) => ({
   ...{ id: `trial.${index}`, index, isWriting: false, chosenKey: 'A', writtenText: null, correct: true },
-  ...{ score: 1, marks: 1, secondsSpent: 70, flagged: false, feedbackHtml: null, feedback: null, ...fields },
+  ...{ score: 1, marks: 1, secondsSpent: 70, flagged: false, feedbackHtml: null, feedback: null },
+  ...{ stamp: `stamp-${index}`, ...fields },
 });
 
 export const sampleReport = {
   ...{ attemptId: 'sat', childId: 'mia', paperId: 'trial', title: 'Sample trial', subject: 'maths', kind: 'trial' },
-  ...{ state: 'marked', submittedAt: '2027-03-10T05:00:00Z', endedOn: '2027-03-10' },
+  ...{ state: 'marked', startedAt: '2027-03-10T04:57:40Z', submittedAt: '2027-03-10T05:00:00Z', endedOn: '2027-03-10' },
   ...{ score: 1, maxScore: 2, percent: 50, passed: true, passPercent: 50 },
   ...{ activeSeconds: 100, idleSeconds: 40, allowedSeconds: 120 },
   questions: [sampleAnswer(1), sampleAnswer(2, { correct: false, score: 0, flagged: true })],

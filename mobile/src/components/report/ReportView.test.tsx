@@ -64,7 +64,7 @@ it('shows writing while it awaits marking, and then its mark and feedback', asyn
 });
 
 it('shows an abandoned paper’s picks, and neither opens nor fetches its questions', async () => {
-  const questions = [sampleAnswer(1, { correct: null, score: null })];
+  const questions = [sampleAnswer(1, { correct: null, score: null, stamp: null })];
   const calls = show({ ...sampleReport, ...UNSCORED, state: 'abandoned', submittedAt: null, questions });
   await screen.findByText('Chose A');
   expect(screen.getByText('Not finished')).toBeOnTheScreen();

@@ -74,3 +74,20 @@ it('closes during that child’s retake, and opens again after it', async () => 
   await college.record('left', { type: 'submit' });
   expect((await parent.get(path)).correctKey).toBe('A');
 });
+
+it('stamps a question in its report, so that a correction shows though the mark stays, but never while it is closed', async () => {
+  const { college, parent, trial } = await openFamily('ABC');
+  const stampsOf = async (id) => (await parent.get(`/attempts/${id}/report`)).questions.map(({ stamp }) => stamp);
+  await college.sit('sat', trial, 'EEE');
+  await college.begin('left', trial, college.clock() - 2 * HOUR);
+  const before = await stampsOf('sat');
+  expect((await parent.get('/questions/trial.1?attempt=sat')).stamp).toBe(before[0]);
+
+  const [first, second, third] = choiceQuestions('DBC');
+  await college.paper('trial', '', { questions: [first, { ...second, explanationMd: 'Clearer' }, third] });
+  expect((await stampsOf('sat')).map((stamp, slot) => stamp === before[slot])).toEqual([false, false, true]);
+
+  expect(await stampsOf('left')).toEqual([null, null, null]);
+  await college.begin('again', trial);
+  expect(await stampsOf('sat')).toEqual([null, null, null]);
+});

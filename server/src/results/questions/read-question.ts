@@ -1,21 +1,11 @@
 import type { Question } from '@tracker/core/contract/question';
-import { stateAt } from '@tracker/core/rules/activity';
 import { choicesOf } from '../../catalogue/papers/queries';
 import { renderQuestion } from '../../catalogue/papers/render-question';
 import type { LinkedAttempt } from '../../people/access';
 import type { Db } from '../../platform/db/tables';
 import { conflict, notFound } from '../../platform/http/refusal';
 import { readAnswers } from '../reports/read-answers';
-
-async function isSittingAgain(db: Db, { childId, paperId }: LinkedAttempt, now: number): Promise<boolean> {
-  const attempts = await db
-    .selectFrom('attempts')
-    .select(['state', 'lastWorkAt'])
-    .where('paperId', '=', paperId)
-    .where('childId', '=', childId)
-    .execute();
-  return attempts.some((attempt) => stateAt(attempt, now) === 'in_progress');
-}
+import { isSittingAgain } from '../reports/sitting-again';
 
 /** The reply holds the key, so it is given only while the child cannot use it. */
 export async function readQuestion(db: Db, attempt: LinkedAttempt, id: string, now: number): Promise<Question> {

@@ -1,17 +1,19 @@
 import type { ReportQuestion } from '@tracker/core/contract/report';
 import { fromHundredths, scoreQuestion } from '@tracker/core/rules/marking';
-import type { QuestionKeyRow } from '../../catalogue/papers/queries';
 import type { LinkedAttempt } from '../../people/access';
-import type { Db } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { renderBlock } from '../../platform/rich-text/markdown';
 import { toParagraphs } from '../../platform/rich-text/paragraphs';
+import { digest } from '../../platform/secrets';
 import { activityOf, readDrafts } from '../../sitting/attempts/queries';
+
+const STAMP_LENGTH = 12;
 
 /** Reads an attempt's work, and returns what tells how any one of its questions went. */
 export async function readAnswers(
   db: Db,
   attempt: LinkedAttempt,
-): Promise<(question: QuestionKeyRow) => ReportQuestion> {
+): Promise<(question: Row<'questions'>) => ReportQuestion> {
   const activity = activityOf(attempt);
   const [drafts, writingMarks] = await Promise.all([
     readDrafts(db, attempt.id, activity),
@@ -25,7 +27,7 @@ export async function readAnswers(
     const mark = isWriting ? writingMarks.find(({ questionIndex }) => questionIndex === question.index) : undefined;
     // An abandoned paper can be reopened, so its report must not say which answers are right.
     const score = attempt.submittedAt === null ? null : scoreQuestion(question, chosenKey, mark?.score);
-    return {
+    const answer = {
       id: question.id,
       index: question.index,
       isWriting,
@@ -39,5 +41,6 @@ export async function readAnswers(
       feedbackHtml: mark ? renderBlock(mark.feedbackMd) : null,
       feedback: mark ? toParagraphs(mark.feedbackMd) : null,
     };
+    return Object.assign(answer, { stamp: digest(JSON.stringify([question, answer])).slice(0, STAMP_LENGTH) });
   };
 }

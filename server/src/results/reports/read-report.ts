@@ -4,17 +4,21 @@ import { resultOf } from '@tracker/core/rules/marking';
 import { timesOf } from '@tracker/core/rules/paper-clock';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
-import { listQuestionKeys } from '../../catalogue/papers/queries';
 import type { LinkedAttempt } from '../../people/access';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
 import { activityOf } from '../../sitting/attempts/queries';
 import { readAnswers } from './read-answers';
+import { isSittingAgain } from './sitting-again';
 
 export async function readReport(db: Db, attempt: LinkedAttempt, now: number): Promise<Report> {
   const state = stateAt(attempt, now);
   if (state === 'in_progress') throw conflict('in_progress', 'This paper is still being sat');
-  const [keys, answerTo] = await Promise.all([listQuestionKeys(db, attempt.paperId), readAnswers(db, attempt)]);
+  const [questions, answerTo, isClosed] = await Promise.all([
+    db.selectFrom('questions').selectAll().where('paperId', '=', attempt.paperId).orderBy('index').execute(),
+    readAnswers(db, attempt),
+    attempt.submittedAt === null || isSittingAgain(db, attempt, now),
+  ]);
   const { childId, paperId, title, subject, kind, passPercent, allowedSeconds } = attempt;
   return {
     ...{ attemptId: attempt.id, childId, paperId, title, subject, kind, state, passPercent, allowedSeconds },
@@ -23,6 +27,7 @@ export async function readReport(db: Db, attempt: LinkedAttempt, now: number): P
     submittedAt: isoOrNull(attempt.submittedAt),
     endedOn: sydneyDay(attempt.submittedAt ?? attempt.lastWorkAt),
     ...timesOf(activityOf(attempt).clock),
-    questions: keys.map(answerTo),
+    // A stamp is a hash, from which someone who has the question's words could work out its key.
+    questions: questions.map(answerTo).map((answer) => (isClosed ? { ...answer, stamp: null } : answer)),
   };
 }

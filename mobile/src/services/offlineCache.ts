@@ -1,49 +1,98 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
-import { DAY } from '@tracker/core/rules/time';
-import Constants from 'expo-constants';
+import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
 
 import { isWithdrawn, type ApiError } from './apiError';
+import { makeFit, type StoredQuery } from './offlineCacheShapes';
 import { queryClient } from './queryClient';
 
 const KEY = 'tracker.offlineCache';
 /** At three bytes a character at worst, this stays under the 2 MB that Android can read back. */
 export const MAX_CACHE_CHARACTERS = 600_000;
 const MAX_AGE = 90 * DAY;
+/** Or a term's reports would leave no room for the latest one's questions. */
+const SPARE_AFTER = 7 * DAY;
+/** How long a reply that there is no room to store stays in memory. */
+const UNSTORED_FOR = 5 * MINUTE;
+/** Questions arrive in runs, and each save rewrites the whole cache. */
+const SPARE_SAVED_AFTER = SECOND;
 
 let stopSaving: (() => void) | undefined;
 
 const isKept = ({ meta, state }: Query): boolean =>
   meta?.offline === true && state.data !== undefined && !isWithdrawn(state.error as ApiError | null);
 
+type Entry = Pick<StoredQuery, 'queryKey' | 'queryHash' | 'state' | 'meta'>;
+
+const isSpare = ({ meta, state }: Entry): boolean =>
+  meta?.spare === true || Date.now() - state.dataUpdatedAt > SPARE_AFTER;
+
+const sizeOf = ({ queryKey, queryHash, state, meta }: Entry): number =>
+  JSON.stringify({ queryKey, queryHash, state, meta, dehydratedAt: Date.now() }).length;
+
+/** The characters that this cached reply takes when it is stored. */
+export function storedSize(queryKey: QueryKey): number {
+  const query = queryClient.getQueryCache().get(hashKey(queryKey));
+  return query ? sizeOf(query) : 0;
+}
+
+/** The characters that are left for spare replies. */
+export const spareRoom = (): number =>
+  queryClient
+    .getQueryCache()
+    .findAll({ predicate: (query) => isKept(query) && !isSpare(query) })
+    .reduce((room, query) => room - sizeOf(query), MAX_CACHE_CHARACTERS);
+
+/** Memory is held to the same bound as storage, apart from what is on a screen or was lately fetched. */
+function release({ queryHash, state }: Entry): void {
+  const query = queryClient.getQueryCache().get(queryHash);
+  const isInUse = !query || query.getObserversCount() > 0 || query.state.fetchStatus !== 'idle';
+  if (!isInUse && Date.now() - state.dataUpdatedAt > UNSTORED_FOR) queryClient.getQueryCache().remove(query);
+}
+
 /** Keeps the freshest replies that fit, without the marks of a fetch that failed or was under way. */
 function serialize(client: PersistedClient): string {
-  let room = MAX_CACHE_CHARACTERS;
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
-  const queries = client.clientState.queries
+  const ranked = client.clientState.queries
     .map((query) => ({ ...query, state: { ...query.state, ...settled } }))
-    .sort((a, b) => Number(!!a.meta?.spare) - Number(!!b.meta?.spare) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
-      const size = JSON.stringify(query).length;
-      if (size > room) return false;
-      room -= size;
-      return true;
-    });
+    .sort((a, b) => Number(isSpare(a)) - Number(isSpare(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const queries: StoredQuery[] = [];
+  let room = MAX_CACHE_CHARACTERS;
+  for (const query of ranked) {
+    const size = sizeOf(query);
+    if (size > room) {
+      release(query);
+      continue;
+    }
+    queries.push(query);
+    room -= size;
+  }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-/** Restores this parent's cache, and saves it from then on. Anyone else's, or an older version's, is dropped. */
+/** Drops only the replies that this version cannot show, and then has them read ahead again. */
+function deserialize(text: string): PersistedClient {
+  const { timestamp, buster, clientState } = JSON.parse(text) as PersistedClient;
+  const fitting = clientState.queries.filter(makeFit);
+  const isWhole = fitting.length === clientState.queries.length;
+  const queries = fitting.filter(({ queryKey }) => isWhole || queryKey[2] !== 'readAhead');
+  // The first release put its version before the parent's id.
+  return { timestamp, buster: buster.replace(/^.*\//, ''), clientState: { queries, mutations: [] } };
+}
+
+/** Restores this parent's cache, and saves it from then on. Anyone else's is dropped. */
 export async function openOfflineCache(parentId: string): Promise<void> {
   let open = true;
   const persister = createAsyncStoragePersister({
     key: KEY,
     serialize,
+    deserialize,
     throttleTime: 250,
     // Reads and throttled writes can finish after a sign-out.
     storage: {
@@ -52,16 +101,24 @@ export async function openOfflineCache(parentId: string): Promise<void> {
       removeItem: (key) => AsyncStorage.removeItem(key),
     },
   });
-  const options = { queryClient, persister, buster: `${Constants.expoConfig?.version}/${parentId}` };
+  const options = { queryClient, persister, buster: parentId };
+
+  let waiting: ReturnType<typeof setTimeout> | undefined;
+  const save = (): void => {
+    clearTimeout(waiting);
+    waiting = undefined;
+    void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  };
 
   // The library's own subscription would rewrite the cache on every live poll.
   const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
     const changed = type === 'removed' || (type === 'updated' && query.state.fetchStatus === 'idle');
-    if (changed && query.meta?.offline) {
-      void persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery: isKept } });
-    }
+    if (!changed || !query.meta?.offline) return;
+    if (type === 'updated' && query.meta.spare && isKept(query)) waiting ??= setTimeout(save, SPARE_SAVED_AFTER);
+    else save();
   });
   stopSaving = () => {
+    clearTimeout(waiting);
     open = false;
     unsubscribe();
   };

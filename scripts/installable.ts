@@ -21,6 +21,7 @@ interface Site {
 
 /** Lets the first screen have the network to itself. */
 const REGISTER_AFTER_MS = 1_000;
+const FONTS = '*.{ttf,otf,woff2}';
 const ICONS = [
   { src: '/app/icons/icon-192.png', sizes: '192x192', type: 'image/png' },
   { src: '/app/icons/icon-512.png', sizes: '512x512', type: 'image/png' },
@@ -110,7 +111,7 @@ export async function makeInstallable(): Promise<void> {
       name: 'Test Tracker',
       display: 'standalone',
       // Not the router's own pictures, which are for headers that the app never draws.
-      hashedFiles: ['_expo/static/**/*.{js,css}', 'assets/**/*.ttf', 'assets/assets/**'],
+      hashedFiles: ['_expo/static/**/*.{js,css}', `assets/**/${FONTS}`, 'assets/assets/**'],
       otherFiles: {},
     },
     {
@@ -118,7 +119,7 @@ export async function makeInstallable(): Promise<void> {
       name: 'Your papers',
       // An iPhone gives a standalone page storage of its own, which the child's link could never reach.
       display: 'minimal-ui',
-      hashedFiles: ['assets/*.ttf'],
+      hashedFiles: [`assets/${FONTS}`],
       otherFiles: {
         '/site.css': STYLESHEET,
         ...Object.fromEntries(['/sit/assets/main.js', '/sit/assets/page.css'].map(built)),

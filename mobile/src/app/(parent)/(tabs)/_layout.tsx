@@ -6,10 +6,12 @@ import { TabBar } from '@/components/shell/TabBar';
 import { InsideTabs } from '@/components/ui/Screen';
 import { useHomeworkReadAhead } from '@/hooks/homework';
 import { usePalette } from '@/hooks/palette';
+import { useReadAhead } from '@/hooks/readAhead';
 
 export default function TabsLayout(): ReactNode {
   const palette = usePalette();
   useHomeworkReadAhead();
+  useReadAhead();
   return (
     <InsideTabs value>
       <Tabs

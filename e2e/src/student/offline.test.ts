@@ -1,6 +1,7 @@
 import { MINUTE } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openPage } from '../harness/browser';
+import { untilInstalled, WITH_WORKERS } from '../harness/offline';
 import { choose, openQuestion, pickWork, submitPaper, untilSaved, writingBox } from '../harness/student';
 import { heading, openClassroom, setHidden } from './set-up';
 
@@ -44,13 +45,14 @@ it('gets past a lost reply to Start and a dropped sheet by itself, and back into
 });
 
 it('returns to the paper, its answers and its clock after a reload with no network', async () => {
-  const { page, picks } = await openClassroom();
+  const { page, picks } = await openClassroom(WITH_WORKERS);
+  await untilInstalled(page);
   await page.clock.setSystemTime(Date.now() - 90 * MINUTE);
   const id = await pickWork(page, 'Paper trial');
   await choose(page, 'A');
   await untilSaved(page);
   await untilKept(page, 1, 4);
-  await cutOff(page);
+  await page.context().setOffline(true);
   await openQuestion(page, 2);
   await choose(page, 'B');
   await page.reload();
@@ -60,7 +62,7 @@ it('returns to the paper, its answers and its clock after a reload with no netwo
   expect(await page.getByRole('timer').innerText()).toMatch(/^(40:00|39:\d\d) left$/);
   await openQuestion(page, 4);
   await choose(page, 'D');
-  await reconnect(page);
+  await page.context().setOffline(false);
   await submitPaper(page);
   expect(await picks(id)).toEqual(['A', 'B', null, 'D']);
   await untilKept(page, 0, 0);

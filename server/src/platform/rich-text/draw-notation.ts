@@ -9,6 +9,7 @@ const NOTATIONS: Partial<Record<string, string>> = {
   updiagonalstrike: `background:${stroke('top left')}`,
   downdiagonalstrike: `background:${stroke('top right')}`,
   'updiagonalstrike downdiagonalstrike': `background:${stroke('top left')},${stroke('top right')}`,
+  circle: `padding:0.25em;border:${LINE};border-radius:50%`,
   horizontalstrike: `background:${stroke('top')}`,
 };
 const BOX = `padding:0.15em;border:${LINE}`;

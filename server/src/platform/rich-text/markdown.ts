@@ -1,8 +1,10 @@
 import markdownIt, { type Token } from 'markdown-it';
 import { asTyped } from './as-typed';
+import { stretchesOf } from './columns';
 import { gaps } from './gaps';
 import { maths } from './maths';
 import { evenTables } from './tables';
+import { WIDE_BLOCK, wideInline } from './wide';
 
 /** Where each uploaded image can be drawn from, by its id. */
 export type ImageSources = ReadonlyMap<string, string>;
@@ -10,7 +12,7 @@ export type ImageSources = ReadonlyMap<string, string>;
 const NO_IMAGES: ImageSources = new Map();
 
 // Raw HTML is escaped by default.
-const markdown = markdownIt({ breaks: true }).use(asTyped).use(evenTables).use(maths).use(gaps);
+const markdown = markdownIt().use(asTyped).use(evenTables).use(maths).use(gaps);
 
 export const { escapeHtml } = markdown.utils;
 
@@ -21,6 +23,9 @@ markdown.renderer.rules.image = (tokens, position, _options, env) => {
   const description = escapeHtml(token?.content ?? '');
   return source ? `<img src="${escapeHtml(source)}" alt="${description}">` : `[image: ${description}]`;
 };
+
+markdown.renderer.rules.fence = (tokens, position) =>
+  `${WIDE_BLOCK}<pre><code>${escapeHtml(tokens[position]?.content ?? '')}</code></pre></div>\n`;
 
 export const renderBlock = (text: string, images = NO_IMAGES): string => markdown.render(text, { images });
 
@@ -35,7 +40,12 @@ export const gapsIn = (text: string): number[] =>
     .flatMap(({ type, content }) => (type === 'gap' ? Number(content) : []));
 
 /** For a choice, which is never a list or a heading. */
-export const renderInline = (text: string, images = NO_IMAGES): string => markdown.renderInline(text, { images });
+export function renderInline(text: string, images = NO_IMAGES): string {
+  const html = markdown.renderInline(text, { images });
+  return stretchesOf(text).some(({ isColumns }) => isColumns)
+    ? wideInline(`<span class="columns">${html}</span>`)
+    : html;
+}
 
 export const parseBlock = (text: string): Token[] => markdown.parse(text, {});
 

@@ -1,9 +1,13 @@
 import type { Paragraph } from '@tracker/core/contract/report';
 import type { Token } from 'markdown-it';
+import { formulaText } from './formula-text';
 import { parseBlock } from './markdown';
+import { typedFormula } from './maths';
 
-function textOf({ type, content }: Token): string {
-  if (type === 'softbreak' || type === 'hardbreak') return '\n';
+function textOf(token: Token): string {
+  const { type, content } = token;
+  if (type === 'softbreak') return '\n';
+  if (type === 'maths') return formulaText(content) ?? typedFormula(token);
   return type === 'image' ? `[image: ${content}]` : content;
 }
 
@@ -18,7 +22,7 @@ function runsOf(tokens: readonly Token[], isHeading: boolean): Paragraph['runs']
 
 /**
  * Markdown as paragraphs of plain runs, for a screen that draws it without a frame. Lists and emphasis are kept;
- * a formula is its TeX, and a table's row is one line.
+ * a formula is in plain characters, and a table's row is one line.
  */
 export function toParagraphs(text: string): Paragraph[] {
   const paragraphs: Paragraph[] = [];

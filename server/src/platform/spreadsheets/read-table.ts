@@ -1,6 +1,8 @@
 import { invalid, tooLarge, type Refusal } from '../http/refusal';
+import { cautionsOf } from './cautions';
 import type { RowFault } from './faults';
 import { findHeader, headingKey, placeColumns, type Columns } from './header';
+import { withoutHeadings } from './merges';
 import { readText } from './read-text';
 import { readWorkbook } from './read-workbook';
 import type { Cell, Sheet, SheetRow } from './sheet';
@@ -30,7 +32,7 @@ const LIST = new Intl.ListFormat('en-AU');
 const tooManyRows = ({ maxRows, unit }: TableShape<string>): Refusal =>
   tooLarge(`A file may hold at most ${maxRows.toLocaleString('en-AU')} ${unit}.`);
 
-async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<{ sheets: Sheet[]; cautions: string[] }> {
+async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<Sheet[]> {
   const signature = bytes.subarray(0, 4);
   if (signature.equals(OLD_OFFICE)) {
     throw invalid('This is an old .xls file, or it has a password. Save it as .xlsx with no password.');
@@ -44,10 +46,10 @@ async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<{ s
       if (count > 2 * shape.maxRows) throw tooManyRows(shape);
     },
   );
-  return { sheets: [{ name: '', rows }], cautions: [] };
+  return [{ name: '', rows }];
 }
 
-function chooseSheet(sheets: readonly Sheet[], columns: Columns<string>): { header: SheetRow; below: SheetRow[] } {
+function chooseSheet(sheets: readonly Sheet[], columns: Columns<string>): { sheet: Sheet; header: SheetRow } {
   const matches = sheets.map((sheet) => ({ sheet, ...findHeader(sheet.rows, columns) }));
   const whole = matches.filter(({ missing }) => missing.length === 0);
   if (whole.length > 1) {
@@ -61,19 +63,26 @@ function chooseSheet(sheets: readonly Sheet[], columns: Columns<string>): { head
       best?.row ? `Row ${best.row.number} has no heading for ${missing}.` : `No row has the headings ${missing}.`,
     );
   }
-  const header = best.row;
-  return { header, below: best.sheet.rows.filter(({ number }) => number > header.number) };
+  return { sheet: best.sheet, header: best.row };
+}
+
+/** Text of several lines keeps its first line's indent, which may line it up with the rest. */
+function trimmed(text: string): string {
+  const words = text.trim();
+  if (!words.includes('\n')) return words;
+  const lead = text.slice(0, text.length - text.trimStart().length);
+  return lead.slice(lead.lastIndexOf('\n') + 1) + words;
 }
 
 /** Without outer spaces, the invisible marks that pasting brings, or the `="…"` by which exports keep zeros. */
 function tidy(cell: Cell = ''): Cell {
   if (typeof cell !== 'string') return cell;
   if (cell.includes('\uFFFD')) return { fault: 'has a letter that was lost when the file was saved. Type it again' };
-  return cell
+  const visible = cell
     .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
     .replace(/\r\n?/g, '\n')
-    .replaceAll('\u00A0', ' ')
-    .trim()
+    .replaceAll('\u00A0', ' ');
+  return trimmed(visible)
     .replace(/^="([^"]*)"$/, '$1')
     .normalize('NFC');
 }
@@ -81,10 +90,11 @@ function tidy(cell: Cell = ''): Cell {
 /** Reads a CSV file or a workbook, wherever its header stands and in whatever order. */
 export async function readTable<Name extends string>(bytes: Buffer, shape: TableShape<Name>): Promise<Table<Name>> {
   const { columns, maxRows, unit } = shape;
-  const { sheets, cautions } = await readSheets(bytes, shape);
-  const { header, below } = chooseSheet(sheets, columns);
+  const sheets = await readSheets(bytes, shape);
+  const { sheet, header } = chooseSheet(sheets, columns);
+  const below = sheet.rows.filter(({ number }) => number > header.number).map((row) => withoutHeadings(row, header));
   const places = placeColumns(header, columns);
-  const isText = sheets[0]?.name === '';
+  const isText = sheet.name === '';
   const isFilled = (cell: Cell | undefined): boolean => tidy(cell) !== '';
   const headings = header.cells.map(headingKey);
   const repeatsHeader = ({ cells }: SheetRow): boolean =>
@@ -108,5 +118,10 @@ export async function readTable<Name extends string>(bytes: Buffer, shape: Table
   const ignoredHeadings = header.cells
     .map((cell, place) => (places.some(([, used]) => used === place) ? '' : tidy(cell)))
     .filter((cell): cell is string => typeof cell === 'string' && cell !== '');
+  const cautions = cautionsOf(
+    sheet,
+    header,
+    places.map(([, place]) => place),
+  );
   return { rows, faults, ignoredHeadings, cautions };
 }

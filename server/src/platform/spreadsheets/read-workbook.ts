@@ -3,13 +3,20 @@ import { LIMITS } from '@tracker/core/contract/limits';
 import { unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
 import { invalid, Refusal, tooLarge } from '../http/refusal';
+import { columnName, placeOf } from './address';
+import { spreadMerges } from './merges';
 import { COLUMNS_READ, type Cell, type Sheet, type SheetRow } from './sheet';
+import { hasStyledRun, markRuns, readRuns } from './text-runs';
 
 type Workbook = Awaited<ReturnType<typeof convertBinary>>;
 type Worksheet = Workbook['sheets'][number];
 
 /** Excel's own precision, which hides the noise in 0.1 + 0.2. */
 const DIGITS = 15;
+const LEAST_CELL_BYTES = 8;
+
+const holdsTooMuch = (): Refusal =>
+  tooLarge('This workbook holds too much to open. Save the one sheet as "CSV UTF-8" and upload that.');
 
 /** Each part is cut to the size that it declares, so that a small file cannot unpack to gigabytes. */
 function repack(bytes: Buffer): Buffer {
@@ -17,13 +24,12 @@ function repack(bytes: Buffer): Buffer {
   const parts = unzipSync(bytes, {
     filter({ originalSize }) {
       total += originalSize;
-      if (total > LIMITS.unpackedWorkbookBytes) {
-        throw tooLarge('This workbook holds too much to open. Save the one sheet as "CSV UTF-8" and upload that.');
-      }
+      if (total > LIMITS.unpackedWorkbookBytes) throw holdsTooMuch();
       return true;
     },
   });
-  return Buffer.from(zipSync(parts, { level: 0 }));
+  const marked = Object.entries(parts).map(([name, part]) => [name, markRuns(name, part)] as const);
+  return Buffer.from(zipSync(Object.fromEntries(marked), { level: 0 }));
 }
 
 /** As Excel shows it, so that 00042, 25%, $2.50 and 3/4 do not become 42, 0.25, 2.5 and 0.75. */
@@ -41,37 +47,47 @@ function shown({ v: value, f: formula, t: type }: Worksheet['cells'][string], pa
   return format(pattern, value, { throws: false }).replace(/\s+/g, ' ');
 }
 
-function rowsOf({ cells }: Worksheet, { styles = [] }: Workbook): SheetRow[] {
-  const rows = new Map<number, SheetRow>();
-  for (const [address, cell] of Object.entries(cells)) {
-    const letters = address.replace(/\d+/, '');
-    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
-    const number = Number(address.slice(letters.length));
-    if (column > COLUMNS_READ) continue;
-    const row = rows.get(number) ?? { number, cells: [] };
-    row.cells[column - 1] = shown(cell, styles[cell.s ?? 0]?.numberFormat);
-    rows.set(number, row);
-  }
-  return [...rows.values()].sort((a, b) => a.number - b.number);
+/** Shared text and merges let a small file repeat a long cell without end, so what is read is counted. */
+function textAllowance(): (cell: Cell) => void {
+  let left: number = LIMITS.unpackedWorkbookBytes;
+  return (cell) => {
+    left -= LEAST_CELL_BYTES + (typeof cell === 'string' ? cell.length : 0);
+    if (left < 0) throw holdsTooMuch();
+  };
 }
 
-/** The visible sheets, and what the workbook holds that plain text cannot carry. */
-export async function readWorkbook(bytes: Buffer): Promise<{ sheets: Sheet[]; cautions: string[] }> {
+function sheetOf(worksheet: Worksheet, { styles = [] }: Workbook, spend: (cell: Cell) => void): Sheet {
+  const { name, cells, merges = [], drawings = [] } = worksheet;
+  const byNumber = new Map<number, SheetRow>();
+  const styledCells: string[] = [];
+  for (const [address, cell] of Object.entries(cells)) {
+    const { row: number, column } = placeOf(address);
+    if (column >= COLUMNS_READ) continue;
+    const style = styles[cell.s ?? 0];
+    const marked = shown(cell, style?.numberFormat);
+    spend(marked);
+    if (typeof marked === 'string' && hasStyledRun(marked)) styledCells.push(address);
+    const row = byNumber.get(number) ?? { number, cells: [] };
+    row.cells[column] = typeof marked === 'string' ? readRuns(marked, style?.fontFamily, address) : marked;
+    byNumber.set(number, row);
+  }
+  const rows = [...byNumber.values()].sort((a, b) => a.number - b.number);
+  spreadMerges(rows, merges, spend);
+  const pictureCells = drawings.map(({ anchor }) =>
+    'from' in anchor ? `${columnName(anchor.from.col)}${anchor.from.row + 1}` : 'A1',
+  );
+  return { name, rows, styledCells, pictureCells };
+}
+
+/** The visible sheets. */
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     // Loaded on first use, as most servers never need its memory.
     const xlsx = await import('@borgar/xlsx-convert');
-    const workbook = await xlsx.convertBinary(repack(bytes), 'upload.xlsx');
-    const visible = workbook.sheets.filter(({ hidden }) => !hidden);
-    const cautions = [
-      workbook.unsupported?.includes('cell-rtf') &&
-        'Formatting inside a cell, such as bold or a raised 2, is not read. Check that nothing depends on it.',
-      visible.some(({ drawings }) => drawings?.length) &&
-        'Pictures and equations pasted into the sheet are not read. Upload each as an image file.',
-    ];
-    return {
-      sheets: visible.map((sheet) => ({ name: sheet.name, rows: rowsOf(sheet, workbook) })),
-      cautions: cautions.filter((caution) => typeof caution === 'string'),
-    };
+    // Its own skipping of merged cells tries every cell against every merge.
+    const workbook = await xlsx.convertBinary(repack(bytes), 'upload.xlsx', { skipMerged: false });
+    const spend = textAllowance();
+    return workbook.sheets.filter(({ hidden }) => !hidden).map((sheet) => sheetOf(sheet, workbook, spend));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid('This file is damaged, or is not an Excel workbook. Save it again as .xlsx or as CSV.');

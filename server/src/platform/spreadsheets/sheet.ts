@@ -8,11 +8,16 @@ export interface SheetRow {
   cells: (Cell | undefined)[];
   /** Why the row's cells may not be in their columns. */
   fault?: string;
+  /** By column, the row from which a merge brought the cell. */
+  mergedFrom?: number[];
 }
 
 export interface Sheet {
   name: string;
   rows: SheetRow[];
+  /** What a workbook's cells hold that plain text cannot carry, by their addresses. */
+  styledCells?: string[];
+  pictureCells?: string[];
 }
 
 /** Keeps a stray cell at the far edge, or a line of separators, from making a row that wide. */

@@ -47,7 +47,7 @@ export function capped<Schema extends z.ZodType>(
 
 export const subject = z.enum(['reading', 'maths', 'thinking', 'writing']);
 export const track = z.enum(['oc', 'selective']);
-export const yearLevel = z.literal([4, 6]);
+export const yearLevel = z.literal([3, 4, 5, 6]);
 export const paperKind = z.enum(['trial', 'homework', 'challenge']);
 export const assignmentType = z.enum(['new', 'revision']);
 export const choiceKey = z.enum(['A', 'B', 'C', 'D', 'E']);

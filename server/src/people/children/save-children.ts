@@ -15,7 +15,7 @@ type Spells = Map<string, Row<'memberships'>[]>;
 /** Where only the year is given, the track follows it, unless the child already has that year. */
 export function trackOf(yearLevel: YearLevel, stored: Pick<Child, 'yearLevel' | 'track'> | undefined): Track {
   if (stored?.yearLevel === yearLevel) return stored.track;
-  return yearLevel === 4 ? 'oc' : 'selective';
+  return yearLevel <= 4 ? 'oc' : 'selective';
 }
 
 /** Every faulty child of one save, by position; the message is the first one's. */

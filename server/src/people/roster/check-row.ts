@@ -1,4 +1,4 @@
-import { id as idRule, type YearLevel } from '@tracker/core/contract/common';
+import { id as idRule, yearLevel as yearRule, type YearLevel } from '@tracker/core/contract/common';
 import { childBody } from '@tracker/core/contract/course';
 import { nicknameKey } from '@tracker/core/rules/nickname';
 import type { ZodType } from 'zod';
@@ -16,14 +16,20 @@ export interface CheckedRow {
   inClass: Row<'classes'>;
 }
 
-const YEAR = /^(?:year|yr|y|grade)?[\s.-]*0?(?:(4|four)|(6|six))(?:th|[.,]0+)?$/i;
+const YEAR = /^(?:year|yr|y|grade)?[\s.-]*0?(\d|three|four|five|six)(?:rd|th|[.,]0+)?$/i;
+const YEAR_WORDS: Partial<Record<string, number>> = { three: 3, four: 4, five: 5, six: 6 };
 const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?e\+\d+$/i;
 
-const oneLine = (cell: string): string => cell.replace(/\s+/g, ' ');
+const oneLine = (cell: string): string => cell.replace(/\s+/g, ' ').trim();
 const causeOf = (heading: string, rule: ZodType, cell: string): string | undefined => {
   const message = rule.safeParse(cell).error?.issues[0]?.message;
   return message && `${heading} ${message}`;
 };
+
+function yearIn(cell: string): YearLevel | undefined {
+  const typed = YEAR.exec(cell)?.[1]?.toLowerCase() ?? '';
+  return yearRule.safeParse(YEAR_WORDS[typed] ?? Number(typed)).data;
+}
 
 function idCause(id: string): string | undefined {
   if (!/[^.]/.test(id)) return 'Student ID must not be empty';
@@ -61,16 +67,16 @@ export function rowChecker(classes: readonly Row<'classes'>[]): (cells: RosterRo
     const id = cells.id.replace(/^'/, '');
     const firstName = oneLine(cells.firstName);
     const nickname = oneLine(cells.nickname);
-    const year = YEAR.exec(cells.year);
+    const yearLevel = yearIn(cells.year);
     const inClass = findClass(cells.className);
     const causes = [
       idCause(id),
       firstNameCause(firstName),
-      year ? undefined : `Year must be 4 or 6${cells.year && `, not ${quoted(cells.year)}`}`,
+      yearLevel ? undefined : `Year must be from 3 to 6${cells.year && `, not ${quoted(cells.year)}`}`,
       typeof inClass === 'string' ? inClass : undefined,
       causeOf('Nickname', childBody.shape.nickname, nickname),
     ].filter((cause) => cause !== undefined);
-    if (causes.length > 0 || typeof inClass === 'string') return causes;
-    return { row: cells.row, id, firstName, nickname, yearLevel: year?.[1] ? 4 : 6, inClass };
+    if (causes.length > 0 || !yearLevel || typeof inClass === 'string') return causes;
+    return { row: cells.row, id, firstName, nickname, yearLevel, inClass };
   };
 }

@@ -1,12 +1,12 @@
 import type { Child } from '@tracker/core/contract/children';
 import { childBody } from '@tracker/core/contract/course';
-import { nicknameKey } from '@tracker/core/rules/nickname';
 import type { Write } from '../../platform/db/store';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { FileRefusal, type RowFault } from '../../platform/spreadsheets/faults';
 import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
 import { rowChecker, type CheckedRow } from './check-row';
+import { lookalikeFaults } from './lookalikes';
 import type { Roster } from './read-roster';
 
 type Classes = Row<'classes'>[];
@@ -60,11 +60,6 @@ function clashWith(earlier: readonly CheckedRow[], row: CheckedRow): string | un
   return undefined;
 }
 
-/** Excel drops an id's leading zeros when it opens a CSV file, which would enrol every child a second time. */
-function lookalikeKey({ id, firstName }: Pick<Child, 'id' | 'firstName'>): string {
-  return `${id.toLowerCase().replace(/^0+|\.0$/g, '')} ${nicknameKey(firstName)}`;
-}
-
 function soundRows(roster: Roster, classes: Classes, faults: RowFault[]): CheckedRow[] {
   const check = rowChecker(classes);
   const seen = new Map<string, CheckedRow[]>();
@@ -111,18 +106,12 @@ export async function importRoster(write: Write, roster: Roster): Promise<Roster
   const rows = soundRows(roster, classes, faults);
   const rowsByChild = groupBy(rows, ({ id }) => id);
   const absent = [...enrolled.values()].filter(({ id }) => !rowsByChild.has(id));
-  const lookalikes = new Map(absent.map((child) => [lookalikeKey(child), child.id]));
+  faults.push(...lookalikeFaults(rows, enrolled));
 
   const enrolments = rows.flatMap((first) => {
     const own = rowsByChild.get(first.id) ?? [];
     if (own[0] !== first) return [];
     const { row, id } = first;
-    const twin = lookalikes.size > 0 && !enrolled.has(id) && lookalikes.get(lookalikeKey(first));
-    if (twin)
-      faults.push({
-        row,
-        cause: `Student ID ${id} looks like ${twin}, who has the same first name. Type it as ${twin}`,
-      });
     const enrolment = enrolmentOf(first, own, enrolled.get(id));
     const tooMany = enrolment.classIds.length > 1 && childBody.shape.classIds.safeParse(enrolment.classIds).error;
     if (tooMany) faults.push({ row, cause: `a child's rows ${tooMany.issues[0]?.message}` });

@@ -84,7 +84,7 @@ it('a bad file is refused whole, with each faulty row and its cause', async () =
     ['99,Sample,6,6A,', 'looks like 0099'],
     ['2,,6,6A,', 'First name must not be empty'],
     ['3,Th?o,6,6A,', 'in place of a letter'],
-    ['4,Sample,5,6A,', 'Year must be 4 or 6, not "5"'],
+    ['4,Sample,7,6A,', 'Year must be from 3 to 6, not "7"'],
     ['5,Sample,6,6Z,', 'no class "6Z"'],
     ['6,Sample,6,Saturday,', 'more than one class is named "Saturday"'],
     ['7,Sample,6,6A,Super Sample', "must not hold the child's first name"],
@@ -98,6 +98,26 @@ it('a bad file is refused whole, with each faulty row and its cause', async () =
   );
   expect(reply.text).not.toContain('Zzsurname');
   expect(await rowsOf(college, 'children')).toHaveLength(1);
+});
+
+it('takes Years 3 to 6, of which 3 and 4 prepare for Opportunity Class', async () => {
+  const college = await openCollege();
+  await upload(college, `${HEADER}\n3,Sample,3rd,6A,\n4,Sample,Y4,6A,\n5,Sample,Year Five,6A,\n6,Sample,6.0,6A,`);
+  const stored = (await rowsOf(college, 'children')).map(({ id, yearLevel, track }) => `${id} ${yearLevel} ${track}`);
+  expect(stored.sort()).toEqual(['3 3 oc', '4 4 oc', '5 5 selective', '6 6 selective']);
+});
+
+it('refuses ids that look alike within one file, unless the names differ or both are enrolled', async () => {
+  const college = await openCollege();
+  for (const id of ['08', '8', '009']) await college.child(id);
+  const file = (...children) => [HEADER, ...children.map((child) => `${child},6,6A,`)].join('\n');
+  const refused = await upload(college, file('0031,Ash', '31,Ash', 'k2,Oak', 'K2,Oak', '9,Sample', '009,Sample'));
+  expect(refused.body.error.message.split('\n').slice(1)).toEqual([
+    expect.stringMatching(/^Row 3: .*31 looks like 0031 in row 2/),
+    expect.stringMatching(/^Row 5: .*K2 looks like k2 in row 4/),
+    expect.stringMatching(/^Row 6: .*9 looks like 009 in row 7/),
+  ]);
+  expect((await upload(college, file('0031,Ash', '31,Oak', '08,Sample', '8,Sample'))).status).toBe(200);
 });
 
 it('a file that cannot be a roster is refused with the reason', async () => {

@@ -1,4 +1,4 @@
-import { id as idRule } from '@tracker/core/contract/common';
+import { id as idRule, yearLevel } from '@tracker/core/contract/common';
 import { childBody } from '@tracker/core/contract/course';
 import { saveChildren, trackOf } from '../../../people/children/save-children';
 import { findById } from '../../../platform/db/find';
@@ -10,9 +10,9 @@ import type { Routes } from '../../../platform/http/routes';
 import { NO_CLASS } from '../college/classes';
 import { classOptions, listClasses } from '../college/queries';
 import { addForm, formCard } from '../parts/form';
-import { optionsOf } from '../parts/words';
 import { loadClassesOf } from './queries';
 
+const YEARS = [...yearLevel.values].map((year) => ({ value: String(year), label: `Year ${year}` }));
 const typedChild = childBody.omit({ track: true }).extend({ id: idRule.regex(/[^.]/, 'must not be empty') });
 
 export const childFormPages: Routes = (app, { store }) =>
@@ -36,7 +36,7 @@ export const childFormPages: Routes = (app, { store }) =>
               !stored && field({ name: 'id', label: 'Student ID', hint: 'The one in your own roster.' }, form),
               html`<div class="pair">
                 ${field({ name: 'firstName', label: 'First name', hint: 'No surname.' }, form)}
-                ${selectField({ name: 'yearLevel', label: 'Year' }, optionsOf({ 4: 'Year 4', 6: 'Year 6' }), form)}
+                ${selectField({ name: 'yearLevel', label: 'Year' }, YEARS, form)}
               </div>`,
               field(
                 {

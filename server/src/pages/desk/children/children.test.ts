@@ -27,10 +27,20 @@ it("previews a roster's moves without saving it or echoing a surname, then saves
 
 it("lists a faulty roster's rows, and names a file that is too large", async () => {
   const desk = await openDesk(await openCollege());
-  const faulty = await desk.post('/desk/roster', { file: roster('1,Sample,,5,6A', '2,Sample,,6,6Z') });
-  expect(faulty.text).toMatch(/2 Year must be 4 or 6, not "5" 3 There is no class "6Z"/);
+  const faulty = await desk.post('/desk/roster', { file: roster('1,Sample,,7,6A', '2,Sample,,6,6Z') });
+  expect(faulty.text).toMatch(/2 Year must be from 3 to 6, not "7" 3 There is no class "6Z"/);
   const large = await desk.post('/desk/roster', { file: roster('1,Sample,,6,6A', ' '.repeat(5 * 2 ** 20)) });
   expect(large.faultBeside('file')).toBe('roster.csv is larger than 5 MB.');
+});
+
+it('asks whether the first names hold surnames, but not for one name of two words', async () => {
+  const desk = await openDesk(await openCollege());
+  const preview = async (...names) =>
+    (await desk.post('/desk/roster', { file: roster(...names.map((name, slot) => `${slot},"${name}",,5,6A`)) })).text;
+  expect(await preview('Ash', 'Oak', 'Sample, Elm')).toMatch(/hold surnames\? Row 4 has "Sample, Elm"\./);
+  expect(await preview('Ash', 'Oak', 'Elm SAMPLE')).toContain('hold surnames?');
+  expect(await preview('Ash Sample', 'Oak Sample', 'Elm')).toContain('with 1 more row like it');
+  expect(await preview('Ash', 'Oak', 'Mary Jane')).not.toContain('surnames?');
 });
 
 it('shows a long list a page at a time', async () => {

@@ -1,7 +1,10 @@
+import { counted } from '@tracker/core/rules/counted';
 import type { RosterChange, RosterOutcome } from '../../../people/roster/import-roster';
 import type { RosterColumn } from '../../../people/roster/read-roster';
+import { rowsWithSurnames } from '../../../people/roster/surnames';
 import { groupBy } from '../../../platform/group-by';
 import { html, type Content } from '../../../platform/html/html';
+import { quoted } from '../../../platform/spreadsheets/faults';
 import type { Table } from '../../../platform/spreadsheets/read-table';
 import { previewButtons } from '../parts/form';
 import type { View } from '../parts/layout';
@@ -36,6 +39,18 @@ const group = <Item>(heading: string, items: Item[], columns: Record<string, (it
     items.length > ROWS_SHOWN && html`<p class="muted">And ${number(items.length - ROWS_SHOWN)} more.</p>`,
   );
 
+function surnameQuestion({ rows }: Table<RosterColumn>): Content {
+  const [first, ...others] = rowsWithSurnames(rows);
+  if (!first) return undefined;
+  const alike = others.length > 0 ? `, with ${counted(others.length, 'more row')} like it` : '';
+  return callout(
+    html`<strong>Does the First name column hold surnames?</strong> Row ${first.row} has
+      ${quoted(first.firstName)}${alike}. All that is in this column will be stored. If it does, cancel, and give the
+      first names a column of their own.`,
+    'warning',
+  );
+}
+
 export function rosterPreview(roster: Table<RosterColumn>, { changes, unlisted }: RosterOutcome): View {
   const byKind = groupBy(changes, (change) =>
     !change.before ? 'added' : differences(change).length ? 'changed' : 'same',
@@ -52,6 +67,7 @@ export function rosterPreview(roster: Table<RosterColumn>, { changes, unlisted }
     lead: 'Nothing is saved yet.',
     actions: previewButtons(`Save ${childCount(changes.length)}`, '/desk/roster', { rows: roster.rows }),
     body: [
+      surnameQuestion(roster),
       html`<div class="tiles">
         ${tile(added.length, 'new')} ${tile(changed.length, 'changed')}
         ${tile(byKind.get('same')?.length ?? 0, 'unchanged')}

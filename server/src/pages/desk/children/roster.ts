@@ -48,8 +48,8 @@ export const rosterPages: Routes = (app, { store }) => {
                 ${card(
                   'What the file needs',
                   html`<p>
-                      Columns headed <strong>Student ID</strong>, <strong>First name</strong>, <strong>Year</strong> (4
-                      or 6) and <strong>Class</strong>, in any order. <strong>Nickname</strong> is optional. Surnames
+                      Columns headed <strong>Student ID</strong>, <strong>First name</strong>, <strong>Year</strong> (3
+                      to 6) and <strong>Class</strong>, in any order. <strong>Nickname</strong> is optional. Surnames
                       and all other columns are dropped. A child in two classes has two rows.
                     </p>
                     <p>Your ${link('/desk/classes', 'classes')}: ${classes.map(({ name }) => name).join(', ')}.</p>`,

@@ -4,7 +4,10 @@ import { nicknameKey } from '@tracker/core/rules/nickname';
 import { sydneyDay, sydneyTimeText } from '@tracker/core/rules/sydney';
 import type { Option } from '../../../platform/html/fields';
 
-export const TRACKS: Record<Track, string> = { oc: 'Opportunity Class (Year 4)', selective: 'Selective (Year 6)' };
+export const TRACKS: Record<Track, string> = {
+  oc: 'Opportunity Class (Years 3 and 4)',
+  selective: 'Selective (Years 5 and 6)',
+};
 export const KINDS: Record<PaperKind, string> = {
   trial: 'Trial test',
   homework: 'Homework',

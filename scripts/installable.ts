@@ -46,7 +46,7 @@ async function keptFiles({ scope, hashedFiles, otherFiles }: Site): Promise<Prec
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
   return [
-    ...manifestEntries.map(({ url }) => kept(encodeURI(`${scope}/${url}`), readFileSync(join('dist', scope, url)))),
+    ...manifestEntries.map(({ url }) => kept(`${scope}/${url}`, readFileSync(join('dist', scope, url)))),
     ...Object.entries(otherFiles).map(([url, content]) => kept(versioned(url, content), content)),
   ].sort((a, b) => a.url.localeCompare(b.url, 'en'));
 }

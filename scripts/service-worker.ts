@@ -11,11 +11,7 @@ const SLOW_AFTER_SECONDS = 4;
 
 const worker = new Serwist({
   precacheEntries: FILES,
-  precacheOptions: {
-    concurrency: 2,
-    // Expo asks for a screen's script, such as `[attemptId]-….js`, both escaped and not.
-    urlManipulation: ({ url }) => [new URL(url.href.replaceAll('[', '%5B').replaceAll(']', '%5D'))],
-  },
+  precacheOptions: { concurrency: 2 },
   // Taking over reloads nothing, so a paper that is being sat carries on.
   skipWaiting: true,
   clientsClaim: true,

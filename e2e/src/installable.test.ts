@@ -17,14 +17,18 @@ async function openInstalledApp() {
   const { college, parent } = await openMiasClass();
   await college.assign('tonight', 'fractions', '2027-03-10');
   const gateway = await openGateway(college);
+  const asked = [];
+  gateway.answer = ({ url }) => void asked.push(decodeURI(url));
   const page = await openApp({ ...college, url: gateway.url }, parent, '/homework', WITH_WORKERS);
   await untilInstalled(page);
   await expect.poll(storedOnPhone(page)).toContain('Fractions');
-  return { gateway, page };
+  return { gateway, page, asked };
 }
 
 it('installs, keeps only its own files, and opens past whatever is in the server’s way', async () => {
-  const { gateway, page } = await openInstalledApp();
+  const { gateway, page, asked } = await openInstalledApp();
+  const scripts = asked.filter((url) => url.endsWith('.js'));
+  expect(scripts).toEqual([...new Set(scripts)]);
   const { data, errors } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
   expect(errors).toEqual([]);
   for (const { src } of JSON.parse(data).icons) {
@@ -55,9 +59,11 @@ it('becomes the new app after an upgrade, even where the network is too slow for
 
   await page.goto(`${gateway.url}/health`);
   const untilFirst = upgradeTo('1');
-  gateway.answer = (asked) => asked.url === '/app/homework' && !(gateway.answer = undefined);
+  let held;
+  gateway.answer = ({ url }, response) => url === '/app/homework' && !held && (held = response);
   const kept = await page.goto(`${gateway.url}/app/homework`, { waitUntil: 'commit' });
   expect(await kept.text()).toContain(old);
+  held.end();
   await untilFirst();
   await row(page, 'Fractions').waitFor();
 

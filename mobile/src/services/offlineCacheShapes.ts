@@ -49,6 +49,7 @@ const LATER_FIELDS: Partial<Record<string, (owner: Fields) => unknown>> = {
   contact: () => 'unknown',
   missed: () => false,
   dueAt: ({ closesAt }) => iso(Date.parse(String(closesAt)) + SECOND),
+  changesAt: ({ serverNow }) => serverNow,
   lapsesAt: () => null,
   attemptState: challengeAttemptState,
   abandoned: () => [],

@@ -1,6 +1,7 @@
-import { MINUTE, SECOND } from '@tracker/core/rules/time';
+import { HOUR, MINUTE, SECOND } from '@tracker/core/rules/time';
 import { collegeRoutes } from './catalogue/college/routes';
 import { imageRoutes } from './catalogue/images/routes';
+import { removeUnusedImages } from './catalogue/images/unused-images';
 import { deskRoutes } from './pages/desk/routes';
 import { siteRoutes } from './pages/site/routes';
 import { webAppRoutes } from './pages/web-app/routes';
@@ -27,6 +28,7 @@ import { sweepQuietAttempts } from './sitting/attempts/quiet-attempts';
 import { attemptRoutes } from './sitting/attempts/routes';
 import { liveRoutes } from './sitting/live/routes';
 import { reminderRoutes } from './sitting/reminders/routes';
+import { wholePaperRoutes } from './sitting/student/paper-routes';
 import { studentRoutes } from './sitting/student/routes';
 
 export const FEATURES: ParentRoutes[] = [
@@ -52,6 +54,7 @@ export const FEATURES: ParentRoutes[] = [
   studentRoutes,
   todayRoutes,
   webAppRoutes,
+  wholePaperRoutes,
 ];
 
 /** Each is safe to repeat, to miss, and to run on several servers at once. */
@@ -60,5 +63,6 @@ export const JOBS = {
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
   noticeMail: { run: mailNotices, pause: SECOND / 2 },
+  unusedImages: { run: removeUnusedImages, pause: HOUR },
   expiredRows: { run: deleteExpiredRows, pause: 10 * MINUTE },
 } satisfies Record<string, Job>;

@@ -50,7 +50,8 @@ export const track = z.enum(['oc', 'selective']);
 export const yearLevel = z.literal([3, 4, 5, 6]);
 export const paperKind = z.enum(['trial', 'homework', 'challenge']);
 export const assignmentType = z.enum(['new', 'revision']);
-export const choiceKey = z.enum(['A', 'B', 'C', 'D', 'E']);
+export const choiceKey = z.enum(['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H']);
+export const questionKind = z.enum(['choice', 'writing']);
 export const attemptState = z.enum(['in_progress', 'submitted', 'marking', 'marked', 'abandoned']);
 
 /** How long the server may hold a poll that has no news. */
@@ -65,5 +66,6 @@ export type YearLevel = z.infer<typeof yearLevel>;
 export type PaperKind = z.infer<typeof paperKind>;
 export type AssignmentType = z.infer<typeof assignmentType>;
 export type ChoiceKey = z.infer<typeof choiceKey>;
+export type QuestionKind = z.infer<typeof questionKind>;
 export type AttemptState = z.infer<typeof attemptState>;
 export type ErrorReply = z.infer<typeof errorReply>;

@@ -1,6 +1,8 @@
 /** Stated limits, apart from the schemas so that a page can read them without loading zod. */
 export const LIMITS = {
   questionsPerPaper: 200,
+  passagesPerPaper: 50,
+  passagesPerQuestion: 8,
   eventsPerCall: 1_000,
   eventsPerAttempt: 20_000,
   writingCharacters: 50_000,

@@ -23,6 +23,9 @@ const livePaper = z.object({
   questionCount: z.number(),
   allowedSeconds: z.number(),
   writingIndexes: z.array(z.number()).describe('The questions that are writing.'),
+  sections: z
+    .array(z.object({ title: z.string().nullable(), from: z.number(), to: z.number() }))
+    .describe('The runs of questions that share passages, and those between them; empty for a paper with no passage.'),
 });
 
 const liveQuestion = z.object({

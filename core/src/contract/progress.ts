@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { day, id, subject } from './common';
-import { attemptSummary, reportReply } from './report';
+import { attemptSummary, reportReply, topicMarks } from './report';
 
 export const progressQuery = z.object({
   subject: subject.optional(),
@@ -28,6 +28,9 @@ export const progressReply = z.object({
   average: z.number().nullable().describe('A percent; null with nothing marked.'),
   passRate: z.number().nullable().describe('A percent; null with nothing marked.'),
   trend: trend.nullable().describe('Null with fewer than six marked attempts.'),
+  topics: z
+    .array(topicMarks.extend({ subject, termId: z.string().nullable() }))
+    .describe('Summed over the marked attempts of each subject and term.'),
   attempts: z.array(progressAttempt).describe('In order of submission, with those that await marking.'),
   abandoned: z.array(abandonedAttempt).describe('Never submitted, and counted in no figure. Oldest first.'),
 });

@@ -10,9 +10,14 @@ export const reportQuestion = z.object({
   id: z.string(),
   index: z.number(),
   isWriting: z.boolean(),
+  voided: z.boolean().describe('Left out of the score and of the maximum.'),
+  topic: z.string().nullable(),
   chosenKey: choiceKey.nullable(),
   writtenText: z.string().nullable(),
-  correct: z.boolean().nullable().describe('Null for writing, and on a paper that was never submitted.'),
+  correct: z
+    .boolean()
+    .nullable()
+    .describe('Null for writing, for a voided question, and on a paper that was never submitted.'),
   score: z.number().nullable(),
   marks: z.number(),
   secondsSpent: z.number(),
@@ -23,6 +28,13 @@ export const reportQuestion = z.object({
     .string()
     .nullable()
     .describe('Changes with the words, key, explanation or mark. Null while the question cannot be opened.'),
+});
+
+export const topicMarks = z.object({
+  topic: z.string(),
+  score: z.number(),
+  maxScore: z.number(),
+  questionCount: z.number(),
 });
 
 export const reportReply = z.object({
@@ -45,6 +57,7 @@ export const reportReply = z.object({
   idleSeconds: z.number(),
   allowedSeconds: z.number(),
   questions: z.array(reportQuestion),
+  topics: z.array(topicMarks).describe("In the paper's order; empty until it is marked."),
 });
 
 /** A submitted attempt, as a row of a list. */
@@ -55,4 +68,5 @@ export const attemptSummary = reportReply
 export type Paragraph = z.infer<typeof paragraph>;
 export type AttemptSummary = z.infer<typeof attemptSummary>;
 export type ReportQuestion = z.infer<typeof reportQuestion>;
+export type TopicMarks = z.infer<typeof topicMarks>;
 export type Report = z.infer<typeof reportReply>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assignmentType, choiceKey, day, id, instant, paperKind, subject, waitSeconds } from './common';
 import { LIMITS } from './limits';
+import { passage, shownQuestion } from './question';
 import { waitingRemindersReply } from './reminders';
 
 // Nothing here holds a key, an explanation or a mark, and a reply keeps only the fields that its schema names.
@@ -76,6 +77,14 @@ export const studentQuestionReply = z.object({
   choices: z.array(z.object({ key: choiceKey, html: z.string() })).describe('Empty for writing.'),
 });
 
+export const wholePaperReply = z.object({
+  passages: z.array(passage),
+  questions: z
+    .array(shownQuestion.extend({ passageIds: z.array(z.string()) }))
+    .describe("An image's `src` is an address on this server, to be fetched with the student's token."),
+});
+
+export type WholePaper = z.infer<typeof wholePaperReply>;
 export type StudentPaper = z.infer<typeof studentPaper>;
 export type WorkItem = z.infer<typeof workItem>;
 export type WorkReply = z.infer<typeof workReply>;

@@ -24,9 +24,10 @@ it('passes on the rounded percent', () => {
 
 it('counts a blank as wrong, and waits for every piece of writing', () => {
   const questions = [
-    { correctKey: 'A', marks: 200 },
-    { correctKey: 'B', marks: 100 },
-    { correctKey: null, marks: 2000 },
+    { kind: 'choice', rightKeys: ['C', 'A'], marks: 200 },
+    { kind: 'choice', rightKeys: ['B'], marks: 100 },
+    { kind: 'writing', rightKeys: [], marks: 2000 },
+    { kind: 'writing', rightKeys: [], marks: 500, voided: true },
   ];
   expect(scorePaper(questions, ['A', null, null], new Map())).toBeNull();
   expect(scorePaper(questions, ['A', null, null], new Map([[3, 1250]]))).toBe(1450);

@@ -105,6 +105,6 @@ it.runIf(onPostgres)('answers 503 while PostgreSQL restarts, then recovers, held
   expect((await parent.get('/attempts/sat/live')).currentIndex).toBe(2);
   const woken = vi.fn();
   college.server.services.store.changes.watch(['child/kid'], woken);
-  const announce = () => runOnPostgres(DATABASE_URL, `notify attempt_changed, 'another-server sat'`);
+  const announce = () => runOnPostgres(DATABASE_URL, `notify changed, 'another-server child/kid'`);
   await expect.poll(() => announce().then(() => woken.mock.calls.length)).toBeGreaterThan(0);
 });

@@ -1,5 +1,6 @@
 import type { Child } from '@tracker/core/contract/children';
 import { sql } from 'kysely';
+import { ownVersion } from '../catalogue/papers/queries';
 import { batched } from '../platform/db/batched';
 import type { Db, Row } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
@@ -10,7 +11,8 @@ export type LinkedAttempt = Omit<
   Row<'attempts'>,
   'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'
 > &
-  Omit<Row<'papers'>, 'id' | 'courseId'> & {
+  Omit<Row<'papers'>, 'id' | 'courseId' | 'version'> &
+  Pick<Row<'paperVersions'>, 'layout'> & {
     /** The snapshot of the child's first submission of this paper, if they have made one. */
     firstActivity: string | null;
   };
@@ -30,11 +32,12 @@ export interface ParentServices extends Services {
 /** Routes through which a parent reaches a child's records. */
 export type ParentRoutes = Routes<ParentServices>;
 
-/** What a `LinkedAttempt` holds, from attempts joined to papers. */
+/** What a `LinkedAttempt` holds, from attempts joined to papers and their versions. */
 export const ATTEMPT_COLUMNS = [
   'attempts.id',
   'attempts.childId',
-  'paperId',
+  'attempts.paperId',
+  'attempts.version',
   'state',
   'startedAt',
   'lastWorkAt',
@@ -51,7 +54,7 @@ export const ATTEMPT_COLUMNS = [
   'passPercent',
   'questionCount',
   'maxScore',
-  'choiceKeys',
+  'layout',
   'timings',
   sql<string | null>`(select activity from attempts as sat
     where sat."paperId" = attempts."paperId" and sat."childId" = attempts."childId" and sat."isFirst" = 1)`.as(
@@ -64,6 +67,7 @@ export function createAccess(db: Db): Access {
     const rows = await db
       .selectFrom('attempts')
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
+      .innerJoin('paperVersions', ownVersion)
       .innerJoin('links', 'links.childId', 'attempts.childId')
       .select([...ATTEMPT_COLUMNS, 'links.parentId'])
       .where('attempts.id', 'in', [...new Set(asks.map((ask) => ask.attemptId))])

@@ -15,7 +15,7 @@ const PUPILS = [
 
 /**
  * A class of five, on a Saturday evening. Each child has sat a trial (`<id>-trial`), had last week's challenge marked
- * (`<id>-story`), stalled in a paper (`<id>-open`) and not begun this week's, so every kind of notice has been raised.
+ * (`<id>-story`) and a holiday essay too, stalled in a paper (`<id>-open`) and not begun this week's, so every kind of notice has been raised.
  * The parent is linked to `kid` alone. `zzyzx-class` is a class that `kid` was never in.
  */
 export async function openClassOfFive(options?) {
@@ -25,6 +25,7 @@ export async function openClassOfFive(options?) {
   for (const { id, firstName, nickname } of PUPILS) await college.child(id, { firstName, nickname });
   await college.paper('trial', KEY);
   await college.paper('open', KEY);
+  await college.writingPaper('essay');
   await college.writingPaper('story', { kind: 'challenge' });
   await college.writingPaper('poem', { kind: 'challenge' });
   await college.assign('trial', 'trial', '2027-03-15');
@@ -38,6 +39,13 @@ export async function openClassOfFive(options?) {
     await college.sit(`${childId}-trial`, sitting('trial'), scoring(marks));
     await college.write(`${childId}-story`, sitting('story'), `By ${firstName}.`, Date.parse('2027-03-05T05:00:00Z'));
     await college.mark(`${childId}-story`, 10, `Well done, ${firstName}.`);
+    await college.write(
+      `${childId}-essay`,
+      { childId, paperId: 'essay' },
+      `By ${firstName}.`,
+      Date.parse('2027-01-05T05:00:00Z'),
+    );
+    await college.mark(`${childId}-essay`, 10);
     await college.begin(`${childId}-open`, { childId, paperId: 'open' });
   }
   await otherParent.post('/attempts/zzyzx-1-open/reminders', { text: 'Go on, Zzyzxa!' });

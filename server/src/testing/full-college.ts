@@ -1,4 +1,4 @@
-import { openFamily } from './college';
+import { choiceQuestions, openFamily } from './college';
 
 export const PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVQI12NoAAAAggCB3UNq9AAAAABJRU5ErkJggg==',
@@ -9,6 +9,9 @@ export const PNG = Buffer.from(
 export async function openFullCollege(options?) {
   const { college, parent, trial } = await openFamily('ABCD', options);
   await college.course.put('/course/images/dot.png', PNG, { 'content-type': 'image/png' });
+  await college.paper('trial', '', {
+    questions: choiceQuestions('ABCD').map((question) => ({ ...question, topic: 'Sample topic' })),
+  });
   await college.assign('set', 'trial', '2027-03-15');
   await college.sit('done', { ...trial, assignmentId: 'set' }, 'ABCA');
   await college.writingPaper('writing');

@@ -1,5 +1,6 @@
 import type { AssignmentBody } from '@tracker/core/contract/course';
 import { findById } from '../../platform/db/find';
+import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 import { conflict } from '../../platform/http/refusal';
@@ -24,6 +25,8 @@ export async function saveAssignment(write: Write, id: string, body: AssignmentB
     throw conflict('assignment_attempted', 'cannot change once the assignment has an attempt').about('paperId');
   }
   const window = { opensAt: instantOrNull(body.opensAt), closesAt: instantOrNull(body.closesAt) };
+  const stored = await db.selectFrom('assignments').selectAll().where('id', '=', id).executeTakeFirst();
+  if (isUnchanged(stored, { ...body, ...window })) return;
   // Before and after, since it may be moving to another class.
   await restampWork(write, 'id', id);
   await upsert(db, 'assignments', [{ id, ...body, ...window, createdAt: now }], {

@@ -2,7 +2,8 @@ import { empty, idParams } from '@tracker/core/contract/common';
 import { LIMITS } from '@tracker/core/contract/limits';
 import { acceptFiles, fileBody } from '../../platform/http/file-body';
 import type { Routes } from '../../platform/http/routes';
-import { IMAGE_TYPES, saveImage } from './save-image';
+import { IMAGE_TYPES, prepareImage } from './prepare-image';
+import { saveImage } from './save-image';
 
 export const imageRoutes: Routes = (app, { store }) => {
   acceptFiles(app);
@@ -13,7 +14,7 @@ export const imageRoutes: Routes = (app, { store }) => {
       config: { caller: 'course' },
       schema: {
         summary: 'Upload an image, which Markdown then shows with `![description](id)`',
-        description: `One question may show ${LIMITS.imageBytesPerQuestion / 2 ** 20} MB of images, counting every showing.`,
+        description: `It is turned upright, shrunk and stripped of metadata. One question may show ${LIMITS.imageBytesPerQuestion / 2 ** 20} MB of images, counting every showing.`,
         consumes: IMAGE_TYPES,
         params: idParams,
         body: fileBody,
@@ -21,7 +22,8 @@ export const imageRoutes: Routes = (app, { store }) => {
       },
     },
     async ({ params, body }) => {
-      await store.write((write) => saveImage(write, params.id, body));
+      const image = await prepareImage(body, params.id);
+      await store.write((write) => saveImage(write, params.id, image));
       return {};
     },
   );

@@ -1,28 +1,31 @@
-import imageType from 'image-type';
+import { hash, randomUUID } from 'node:crypto';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
-import { invalid } from '../../platform/http/refusal';
-import { choicesOf } from '../papers/queries';
-import { checkImageLimit } from './queries';
+import { restampWork } from '../college/restamp-work';
+import { readPaperText } from '../papers/queries';
+import { listMentions } from './mentions';
+import type { PreparedImage } from './prepare-image';
+import { checkImageLimits } from './queries';
 
-/** What every phone and browser draws. SVG is left out because it can hold scripts. */
-export const IMAGE_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'image/webp'];
-const TEXT_COLUMNS = ['stemMd', 'choices', 'explanationMd'] as const;
-
-/** The type is read from the bytes, not from the upload's claim. */
-export async function saveImage({ db }: Write, id: string, bytes: Buffer, name = id): Promise<void> {
-  const mediaType = (await imageType(bytes))?.mime;
-  if (!mediaType || !IMAGE_TYPES.includes(mediaType)) throw invalid(`"${name}" is not a PNG, JPEG, GIF or WebP image`);
-  await upsert(db, 'images', [{ id, mediaType, bytes }]);
+export async function saveImage(write: Write, id: string, image: PreparedImage): Promise<void> {
+  const { db } = write;
+  const stamp = hash('sha256', image.bytes, 'hex').slice(0, 12);
+  const stored = await db.selectFrom('images').select('stamp').where('id', '=', id).executeTakeFirst();
+  await upsert(db, 'images', [{ id, ...image, stamp, unusedSince: null }]);
+  if (stored?.stamp === stamp) return;
 
   // Questions may be saved before their images, and an image may be replaced by a larger one.
-  const mentions = await db
-    .selectFrom('questions')
-    .select(['paperId', 'index', 'stemMd', 'choices', 'explanationMd'])
-    .where(({ or, eb }) => or(TEXT_COLUMNS.map((column) => eb(column, 'like', `%![%${id}%`))))
-    .execute();
-  for (const question of mentions) {
-    const name = `Question ${question.index} of paper "${question.paperId}"`;
-    await checkImageLimit(db, { ...question, choices: choicesOf(question) }, name);
+  const mentions = await listMentions(db, id);
+  for (const { paperId, version } of new Map(
+    mentions.map((each) => [`${each.paperId} ${each.version}`, each]),
+  ).values()) {
+    await checkImageLimits(db, await readPaperText(db, { paperId, version }), ` of paper "${paperId}"`);
+    await db
+      .updateTable('paperVersions')
+      .set({ stamp: randomUUID() })
+      .where('paperId', '=', paperId)
+      .where('version', '=', version)
+      .execute();
+    await restampWork(write, 'paperId', paperId);
   }
 }

@@ -1,54 +1,123 @@
-import type { PaperBody } from '@tracker/core/contract/course';
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { PaperBody, QuestionBody } from '@tracker/core/contract/course';
 import { toHundredths } from '@tracker/core/rules/marking';
 import { findById } from '../../platform/db/find';
+import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
-import type { Row } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { conflict } from '../../platform/http/refusal';
-import { restampWork } from '../college/restamp-work';
-import { checkImageLimit } from '../images/queries';
-import { listQuestionKeys } from './queries';
+import { checkImageLimits } from '../images/queries';
+import { editsOf } from './edits';
+import { passageFaults, refusalOfFault, sectionsOf } from './passages';
+import { bodyOf, listPassages, listSatVersions, selectQuestions, type PaperText, type VersionOf } from './queries';
+import { keyColumns, settlePaper, updateLine } from './store-key';
 
-function questionRows(paperId: string, questions: PaperBody['questions']): Row<'questions'>[] {
-  return questions.map((question, slot) => ({
-    ...question,
-    id: `${paperId}.${slot + 1}`,
-    paperId,
-    index: slot + 1,
-    choices: JSON.stringify(question.choices),
-    marks: toHundredths(question.marks),
-  }));
+type Question = Row<'questions'>;
+
+export interface EditOptions {
+  /** Questions whose stem has changed so much that earlier attempts keep the old key. */
+  unlinkedIndexes?: readonly number[];
 }
 
-/** Marks are outdated by a changed key or mark, and by a move to another course's boards. `savePaper` mends them. */
+const markingOf = (question: QuestionBody): Parameters<typeof updateLine>[2] & Pick<Question, 'marks' | 'topic'> => ({
+  ...keyColumns(question),
+  marks: toHundredths(question.marks),
+  topic: question.topic || null,
+});
+
+const differsIn = (columns: readonly (keyof Question)[], a: Question, b: Question | undefined): boolean =>
+  columns.some((column) => a[column] !== b?.[column]);
+const MARKED_BY = ['correctKey', 'alsoCorrect', 'voided', 'marks', 'topic'] as const;
+
+/** The indexes of the writing tasks on which some script has a mark. */
+export async function listMarkedTasks(db: Db, paperId: string): Promise<number[]> {
+  const rows = await db
+    .selectFrom('attempts')
+    .innerJoin('writingMarks', 'writingMarks.attemptId', 'attempts.id')
+    .select('questionIndex')
+    .distinct()
+    .where('paperId', '=', paperId)
+    .execute();
+  return rows.map(({ questionIndex }) => questionIndex);
+}
+
+async function writeVersion({ db }: Write, of: VersionOf, text: PaperText, rows: Question[]): Promise<void> {
+  const writingIndexes = rows.flatMap(({ kind, index }) => (kind === 'writing' ? index : []));
+  await upsert(db, 'paperVersions', [
+    {
+      ...of,
+      stamp: randomUUID(),
+      choiceKeys: text.questions.map(({ choices }) => choices.map(({ key }) => key).join('')).join(','),
+      layout: JSON.stringify({ writingIndexes, sections: sectionsOf(text) }),
+      passages: JSON.stringify(text.passages),
+    },
+  ]);
+  await db.deleteFrom('questions').where('paperId', '=', of.paperId).where('version', '=', of.version).execute();
+  await db.insertInto('questions').values(rows).execute();
+}
+
+/**
+ * An attempt keeps the words that it was started with, so new words on a version that has been sat make a new version.
+ * A question whose choices are unchanged stays in its line, and earlier versions take its key. Marks are outdated by
+ * such a key, and by a move to another course's boards; `savePaper` mends them.
+ */
 export async function storePaper(
   write: Write,
-  id: string,
-  { questions, ...paper }: PaperBody,
+  paperId: string,
+  { questions, passages = [], ...details }: PaperBody,
+  { unlinkedIndexes = [] }: EditOptions = {},
 ): Promise<{ outdatesMarks: boolean }> {
   const { db } = write;
-  await findById(db, 'courses', paper.courseId);
-  const before = await listQuestionKeys(db, id);
-  const stored = await db.selectFrom('papers').select('courseId').where('id', '=', id).executeTakeFirst();
-  const attempts = db.selectFrom('attempts').where('paperId', '=', id);
-  if (before.length !== questions.length && (await attempts.select('id').limit(1).executeTakeFirst())) {
+  const text = { passages, questions };
+  await findById(db, 'courses', details.courseId);
+  const [fault] = passageFaults(text);
+  if (fault) throw refusalOfFault(fault);
+  await checkImageLimits(db, text);
+
+  const stored = await db.selectFrom('papers').selectAll().where('id', '=', paperId).executeTakeFirst();
+  const current = { paperId, version: stored?.version ?? 1 };
+  const before = await selectQuestions(db, current).selectAll().execute();
+  const satVersions = await listSatVersions(db, paperId);
+  if (before.length !== questions.length && satVersions.length > 0) {
     throw conflict('paper_attempted', `must stay at ${before.length} now that the paper has an attempt`).about(
       'questions',
     );
   }
 
-  for (const [slot, question] of questions.entries()) await checkImageLimit(db, question, `Question ${slot + 1}`);
+  const oldPassages = await listPassages(db, current);
+  const edits = editsOf({ passages: oldPassages, questions: before.map(bodyOf) }, text);
+  const markedTasks = await listMarkedTasks(db, paperId);
+  const staysInLine = questions.map(({ marks }, slot) => {
+    // A script marked 14.5 of 20 must not become 10 of 10.
+    const outgrowsItsMarks = markedTasks.includes(slot + 1) && before[slot]?.marks !== toHundredths(marks);
+    return (
+      !outgrowsItsMarks && (edits[slot] === 'none' || (edits[slot] === 'stem' && !unlinkedIndexes.includes(slot + 1)))
+    );
+  });
+  const isReworded = edits.some((edit) => edit !== 'none') || staysInLine.includes(false);
+  const version = current.version + Number(isReworded && satVersions.at(-1)?.version === current.version);
+  const rows = questions.map((question, slot): Question => ({
+    ...{ id: `${paperId}.${slot + 1}`, paperId, version, index: slot + 1, stemMd: question.stemMd },
+    line: (staysInLine[slot] && before[slot]?.line) || version,
+    kind: question.choices.length > 0 ? 'choice' : 'writing',
+    choices: JSON.stringify(question.choices),
+    passageIds: JSON.stringify(question.passageIds ?? []),
+    ...markingOf(question),
+  }));
 
-  const rows = questionRows(id, questions);
-  const maxScore = rows.reduce((total, row) => total + row.marks, 0);
-  const choiceKeys = questions.map(({ choices }) => choices.map(({ key }) => key).join('')).join(',');
-  await upsert(db, 'papers', [{ id, ...paper, questionCount: rows.length, maxScore, choiceKeys }]);
-  await db.deleteFrom('questions').where('paperId', '=', id).execute();
-  await db.insertInto('questions').values(rows).execute();
-  await restampWork(write, 'paperId', id);
-
-  const sameKey = before.every(
-    (old, slot) => old.correctKey === rows[slot]?.correctKey && old.marks === rows[slot].marks,
+  const isSameText = isDeepStrictEqual([oldPassages, before], [passages, rows]);
+  if (isSameText && isUnchanged(stored, details)) return { outdatesMarks: false };
+  await upsert(db, 'papers', [{ id: paperId, ...details, version, questionCount: rows.length, maxScore: 0 }]);
+  await writeVersion(write, { paperId, version }, text, rows);
+  const corrected = rows.filter(
+    (row, slot) => staysInLine[slot] && differsIn([...MARKED_BY, 'explanationMd'], row, before[slot]),
   );
-  return { outdatesMarks: !sameKey || stored?.courseId !== paper.courseId };
+  for (const row of corrected) await updateLine(write, row, markingOf(bodyOf(row)));
+  await settlePaper(write, paperId);
+
+  const isRekeyed = corrected.some((row) => differsIn(MARKED_BY, row, before[row.index - 1]));
+  // An attempt that was marked before versions were kept has no maximum of its own until it is marked again.
+  return { outdatesMarks: isRekeyed || version !== current.version || stored?.courseId !== details.courseId };
 }

@@ -17,7 +17,7 @@ import { TABLE_KEYS } from './table-keys';
 const RELEASED = join(import.meta.dirname, 'released/format-1.sqlite');
 const recorded = JSON.parse(readFileSync(join(import.meta.dirname, 'released/format-1.json'), 'utf8'));
 
-/** What later migrations change on purpose; all else must come through as it was. Format 2 counts words afresh. */
+/** What later migrations change on purpose; all else must come through as it was. Format 2 counts words afresh, and 3 moves a column. */
 function withLaterChanges(tables) {
   const recount = (attemptId, seq, words) => {
     const attempt = tables.attempts[attemptId];
@@ -27,6 +27,7 @@ function withLaterChanges(tables) {
   recount('drafting', 2, 5);
   recount('story', 1, 7);
   recount('dashes', 1, 0);
+  for (const paper of Object.values(tables.papers)) delete paper.choiceKeys;
   return tables;
 }
 recorded.replies['/children/kid/today'].live.find(({ attemptId }) => attemptId === 'drafting').wordCount = 5;
@@ -36,7 +37,8 @@ async function dump(db) {
   const tables = {};
   for (const [table, key] of Object.entries(TABLE_KEYS).filter(([name]) => names.includes(name))) {
     const rows = await db.selectFrom(table).selectAll().execute();
-    tables[table] = Object.fromEntries(rows.map((row) => [key.map((column) => row[column]).join(' '), row]));
+    // Where a later format has added a version to a key, the first release's rows are version 1.
+    tables[table] = Object.fromEntries(rows.map((row) => [key.map((column) => row[column] ?? 1).join(' '), row]));
   }
   return tables;
 }

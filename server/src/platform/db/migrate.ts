@@ -4,9 +4,10 @@ import type { Engine } from './engine';
 import { changesOn, type Migration } from './migration';
 import { initial } from './migrations/0001-initial';
 import { liveOutlook } from './migrations/0002-live-outlook';
+import { paperVersions } from './migrations/0003-paper-versions';
 import type { Db } from './tables';
 
-export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';')), liveOutlook];
+export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';')), liveOutlook, paperVersions];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 

@@ -4,6 +4,7 @@ import type {
   AttemptState,
   ChoiceKey,
   PaperKind,
+  QuestionKind,
   Subject,
   Track,
   YearLevel,
@@ -50,23 +51,55 @@ export interface Tables {
     passPercent: number;
     questionCount: number;
     maxScore: number;
-    /** Each question's letters, joined by commas ("ABCD,ABC,"), so that intake checks an answer from one row. */
-    choiceKeys: string;
+    /** The one that a new attempt is given. `maxScore` is this version's. */
+    version: number;
     /** JSON: the running `Timings` of its first sittings. */
     timings?: string;
   };
+  /** A paper's words. Once a version has an attempt its words never change, and an edit makes the next. */
+  paperVersions: {
+    paperId: string;
+    version: number;
+    /** Changes whenever its rendering would. */
+    stamp: string;
+    /** Each question's letters, joined by commas ("ABCD,ABC,"), so that intake checks an answer from one row. */
+    choiceKeys: string;
+    /** JSON: the `writingIndexes` and `sections` that Live shows. */
+    layout: string;
+    /** JSON: `{ id, title, textMd }[]`. */
+    passages: string;
+  };
   questions: {
+    /** The same in every version. */
     id: string;
     paperId: string;
+    version: number;
     index: number;
+    /** The version in which its key began. The rows of one index and line share key, marks, topic and explanation. */
+    line: number;
+    kind: QuestionKind;
     stemMd: string;
     /** JSON: `{ key, textMd }[]`. */
     choices: string;
+    /** JSON: `string[]`. */
+    passageIds: string;
     correctKey: ChoiceKey | null;
+    /** Letters, run together. */
+    alsoCorrect: string;
+    voided: Flag;
     explanationMd: string;
     marks: number;
+    topic: string | null;
   };
-  images: { id: string; mediaType: string; bytes: Buffer };
+  images: {
+    id: string;
+    mediaType: string;
+    bytes: Buffer;
+    /** Follows the bytes, so that an address can be cached for good. */
+    stamp: string;
+    /** When a sweep first found that no paper shows it. */
+    unusedSince: number | null;
+  };
   assignments: {
     id: string;
     paperId: string;
@@ -82,6 +115,8 @@ export interface Tables {
     childId: string;
     paperId: string;
     assignmentId: string | null;
+    /** Of the paper, as it was when the attempt was made. */
+    version: number;
     /** Read it through `stateAt`. */
     state: AttemptState;
     startedAt: number;
@@ -91,6 +126,8 @@ export interface Tables {
     submittedAt: number | null;
     /** Null until the state is `marked`. */
     score: number | null;
+    /** That version's maximum when it was last marked. Null stands for the paper's own. */
+    outOf?: number | null;
     /** As submitted, and 0 until then. They repeat the snapshot so that a child's history is read from one index. */
     activeSeconds: number;
     idleSeconds: number;
@@ -125,6 +162,8 @@ export interface Tables {
     writtenText: string | null;
   };
   writingMarks: { attemptId: string; questionIndex: number; score: number; feedbackMd: string };
+  /** `topics` is JSON: the `TopicMarks` of a marked attempt whose paper has any. */
+  topicMarks: { attemptId: string; childId: string; topics: string };
   parents: {
     id: string;
     email: string;

@@ -27,7 +27,7 @@ function outcomeOf(task: Task, terms: TermDays[], now: number): PastChallenge {
     weekOf: mondayOf(dueDate),
     late: isLate(task),
     attemptId: attempt?.id ?? null,
-    ...resultOf({ score: attempt?.score ?? null, maxScore, passPercent }),
+    ...resultOf({ score: attempt?.score ?? null, outOf: attempt?.outOf, maxScore, passPercent }),
   };
 }
 

@@ -10,7 +10,7 @@ export async function readPreviousPercents(db: Db, childId: string, tasks: Task[
   const marked = await selectInChunks([...new Set(revisions.map(({ paperId }) => paperId))], (paperIds) =>
     db
       .selectFrom('attempts')
-      .select(['paperId', 'submittedAt', 'score'])
+      .select(['paperId', 'submittedAt', 'score', 'outOf'])
       .where('childId', '=', childId)
       .where('paperId', 'in', paperIds)
       .where('score', 'is not', null)
@@ -23,7 +23,7 @@ export async function readPreviousPercents(db: Db, childId: string, tasks: Task[
     revisions.map((task) => {
       const ownSubmission = task.attempt?.submittedAt ?? Infinity;
       const previous = sittingsOf.get(task.paperId)?.find(({ submittedAt }) => (submittedAt ?? 0) < ownSubmission);
-      return [task, resultOf({ ...task, score: previous?.score ?? null }).percent];
+      return [task, resultOf({ ...task, score: previous?.score ?? null, outOf: previous?.outOf }).percent];
     }),
   );
 }

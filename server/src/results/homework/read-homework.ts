@@ -55,7 +55,12 @@ export async function readHomework(db: Db, childId: string, now: number, before?
       late: isLate(task),
       attemptId: attempt?.id ?? null,
       attemptState: attempt?.state ?? null,
-      ...resultOf({ score: attempt?.score ?? null, maxScore: task.maxScore, passPercent: task.passPercent }),
+      ...resultOf({
+        score: attempt?.score ?? null,
+        outOf: attempt?.outOf,
+        maxScore: task.maxScore,
+        passPercent: task.passPercent,
+      }),
       previousPercent: previousPercents.get(task) ?? null,
     };
   };

@@ -14,9 +14,10 @@ export function breakdownOf(submissions: readonly Submission[]): Breakdown {
   return {
     subjects: subjects.options.map((subject) => {
       const counted = submissions.filter((each) => each.subject === subject && statusOf(each) === 'counted');
-      const sum = (field: 'score' | 'maxScore'): number =>
-        fromHundredths(counted.reduce((total, submission) => total + (submission[field] ?? 0), 0));
-      return { subject, score: sum('score'), maxScore: sum('maxScore'), paperCount: counted.length };
+      const sum = (marksOf: (submission: Submission) => number): number =>
+        fromHundredths(counted.reduce((total, submission) => total + marksOf(submission), 0));
+      const [score, maxScore] = [sum((each) => each.score ?? 0), sum((each) => each.outOf ?? each.maxScore)];
+      return { subject, score, maxScore, paperCount: counted.length };
     }),
     papers: submissions.map((submission) => ({ ...summaryOf(submission), status: statusOf(submission) })),
   };

@@ -1,8 +1,10 @@
 import type { AbandonedAttempt, Progress, ProgressAttempt, ProgressQuery } from '@tracker/core/contract/progress';
+import type { TopicMarks } from '@tracker/core/contract/report';
 import { stateAt } from '@tracker/core/rules/activity';
 import { filterAttempts, progressFigures } from '@tracker/core/rules/progress';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { termToOpenOn } from '@tracker/core/rules/terms';
+import { sumTopics } from '@tracker/core/rules/topics';
 import { listTerms } from '../../catalogue/college/queries';
 import type { Db, Row } from '../../platform/db/tables';
 import { notFound } from '../../platform/http/refusal';
@@ -17,7 +19,7 @@ async function listSubmitted(db: Db, childId: string, terms: Terms): Promise<Pro
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'score', 'submittedAt', 'activeSeconds', 'idleSeconds'])
+    .select(['attempts.id', 'score', 'outOf', 'submittedAt', 'activeSeconds', 'idleSeconds'])
     .select(['title', 'subject', 'maxScore', 'passPercent', 'allowedSeconds'])
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
@@ -52,6 +54,24 @@ async function listAbandoned(db: Db, childId: string, terms: Terms, now: number)
     });
 }
 
+async function sumTopicsOf(db: Db, childId: string, attempts: readonly ProgressAttempt[]): Promise<Progress['topics']> {
+  const rows = await db
+    .selectFrom('topicMarks')
+    .select(['attemptId', 'topics'])
+    .where('childId', '=', childId)
+    .execute();
+  const byAttempt = new Map(
+    rows.map(({ attemptId, topics }): [string, TopicMarks[]] => [attemptId, JSON.parse(topics)]),
+  );
+  return sumTopics(
+    attempts.flatMap(
+      ({ attemptId, subject, termId }) =>
+        byAttempt.get(attemptId)?.map((marks) => ({ subject, termId, ...marks })) ?? [],
+    ),
+    ({ subject, termId }) => `${subject} ${termId}`,
+  );
+}
+
 export async function readProgress(db: Db, childId: string, filter: ProgressQuery, now: number): Promise<Progress> {
   const terms = await listTerms(db);
   if (filter.term && !terms.some(({ id }) => id === filter.term)) throw notFound('such term');
@@ -63,6 +83,7 @@ export async function readProgress(db: Db, childId: string, filter: ProgressQuer
     currentTermId: termToOpenOn(begun, today)?.id ?? null,
     ...progressFigures(attempts),
     attempts,
+    topics: await sumTopicsOf(db, childId, attempts),
     abandoned: filterAttempts(await listAbandoned(db, childId, terms, now), filter),
   };
 }

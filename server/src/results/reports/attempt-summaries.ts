@@ -4,7 +4,7 @@ import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 
-export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score'> &
+export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score' | 'outOf'> &
   Pick<Row<'papers'>, 'title' | 'subject' | 'maxScore' | 'passPercent'> & { submittedAt: number };
 
 export function summaryOf(row: SummaryRow): AttemptSummary {
@@ -20,7 +20,7 @@ export const selectSubmitted = (
   db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'score', 'submittedAt', 'title', 'subject', 'maxScore', 'passPercent'])
+    .select(['attempts.id', 'score', 'outOf', 'submittedAt', 'title', 'subject', 'maxScore', 'passPercent'])
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
     .$narrowType<{ submittedAt: number }>()

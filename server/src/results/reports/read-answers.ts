@@ -1,5 +1,6 @@
 import type { ReportQuestion } from '@tracker/core/contract/report';
 import { fromHundredths, scoreQuestion } from '@tracker/core/rules/marking';
+import { keyOf } from '../../catalogue/papers/queries';
 import type { LinkedAttempt } from '../../people/access';
 import type { Db, Row } from '../../platform/db/tables';
 import { renderBlock } from '../../platform/rich-text/markdown';
@@ -22,15 +23,18 @@ export async function readAnswers(
 
   return (question) => {
     const slot = question.index - 1;
-    const isWriting = question.correctKey === null;
+    const key = keyOf(question);
+    const isWriting = key.kind === 'writing';
     const chosenKey = activity.picks[slot] ?? null;
     const mark = isWriting ? writingMarks.find(({ questionIndex }) => questionIndex === question.index) : undefined;
     // An abandoned paper can be reopened, so its report must not say which answers are right.
-    const score = attempt.submittedAt === null ? null : scoreQuestion(question, chosenKey, mark?.score);
+    const score = attempt.submittedAt === null || key.voided ? null : scoreQuestion(key, chosenKey, mark?.score);
     const answer = {
       id: question.id,
       index: question.index,
       isWriting,
+      voided: key.voided,
+      topic: key.topic,
       chosenKey,
       writtenText: drafts.get(question.index) ?? null,
       correct: isWriting || score === null ? null : score > 0,

@@ -1,9 +1,10 @@
 import type { Report } from '@tracker/core/contract/report';
 import { stateAt } from '@tracker/core/rules/activity';
-import { resultOf } from '@tracker/core/rules/marking';
+import { maxScoreOf, resultOf } from '@tracker/core/rules/marking';
 import { timesOf } from '@tracker/core/rules/paper-clock';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { keyOf, selectQuestions } from '../../catalogue/papers/queries';
 import type { LinkedAttempt } from '../../people/access';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
@@ -14,15 +15,17 @@ import { isSittingAgain } from './sitting-again';
 export async function readReport(db: Db, attempt: LinkedAttempt, now: number): Promise<Report> {
   const state = stateAt(attempt, now);
   if (state === 'in_progress') throw conflict('in_progress', 'This paper is still being sat');
-  const [questions, answerTo, isClosed] = await Promise.all([
-    db.selectFrom('questions').selectAll().where('paperId', '=', attempt.paperId).orderBy('index').execute(),
+  const [questions, topics, answerTo, isClosed] = await Promise.all([
+    selectQuestions(db, attempt).selectAll().execute(),
+    db.selectFrom('topicMarks').select('topics').where('attemptId', '=', attempt.id).executeTakeFirst(),
     readAnswers(db, attempt),
     attempt.submittedAt === null || isSittingAgain(db, attempt, now),
   ]);
   const { childId, paperId, title, subject, kind, passPercent, allowedSeconds } = attempt;
   return {
     ...{ attemptId: attempt.id, childId, paperId, title, subject, kind, state, passPercent, allowedSeconds },
-    ...resultOf(attempt),
+    ...resultOf({ ...attempt, outOf: maxScoreOf(questions.map(keyOf)) }),
+    topics: JSON.parse(topics?.topics ?? '[]'),
     startedAt: iso(attempt.startedAt),
     submittedAt: isoOrNull(attempt.submittedAt),
     endedOn: sydneyDay(attempt.submittedAt ?? attempt.lastWorkAt),

@@ -1,6 +1,7 @@
 import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
 import { LIMITS } from '@tracker/core/contract/limits';
 import { foldEvents, startActivity } from '@tracker/core/rules/activity';
+import { ownVersion } from '../../catalogue/papers/queries';
 import { batched } from '../../platform/db/batched';
 import { chunks } from '../../platform/db/chunks';
 import type { Store, Write } from '../../platform/db/store';
@@ -32,6 +33,7 @@ async function loadTargets(db: Db, deliveries: readonly Delivery[]): Promise<Map
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .innerJoin('paperVersions', ownVersion)
     .selectAll('attempts')
     .select(['kind', 'choiceKeys'])
     .where('attempts.id', 'in', [...new Set(deliveries.map(({ attemptId }) => attemptId))])

@@ -65,7 +65,17 @@ export async function saveAttempt(
 
   const claimedStartAt = Date.parse(body.startedAt);
   const startedAt = Math.min(claimedStartAt, now);
-  const attempt = { ...UNTOUCHED, id, childId, paperId, assignmentId, startedAt, claimedStartAt, heardAt };
+  const attempt = {
+    ...UNTOUCHED,
+    id,
+    childId,
+    paperId,
+    assignmentId,
+    startedAt,
+    claimedStartAt,
+    heardAt,
+    version: paper.version,
+  };
   await saveActivity(write, [{ attempt, paper, activity: startActivity(startedAt, paper.questionCount) }]);
   if (now - startedAt < ABANDONED_AFTER)
     await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id }]);

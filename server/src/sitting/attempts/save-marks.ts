@@ -12,11 +12,11 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
   const { db } = write;
   const attempt = await findById(db, 'attempts', attemptId);
   if (attempt.submittedAt === null) throw conflict('not_submitted', 'This attempt has not been submitted');
-  const questions = await listQuestionKeys(db, attempt.paperId);
+  const questions = await listQuestionKeys(db, attempt);
   const seen = new Set<number>();
   const rows = marks.map(({ questionIndex, score, feedbackMd }) => {
     const question = questions[questionIndex - 1];
-    if (question?.correctKey !== null)
+    if (question?.kind !== 'writing')
       throw invalid(`${questionIndex} is not a writing question`).about('questionIndex');
     if (seen.has(questionIndex)) throw invalid(`${questionIndex} is marked twice`).about('questionIndex');
     if (toHundredths(score) > question.marks) {

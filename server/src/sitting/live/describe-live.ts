@@ -9,9 +9,9 @@ import type { Row } from '../../platform/db/tables';
 import { activityOf } from '../attempts/queries';
 import { typicalTimesFor } from '../attempts/timings';
 
-function livePaper({ title, subject, questionCount, allowedSeconds, choiceKeys }: LinkedAttempt): LivePaper {
-  const writingIndexes = choiceKeys.split(',').flatMap((keys, slot) => (keys ? [] : slot + 1));
-  return { title, subject, questionCount, allowedSeconds, writingIndexes };
+function livePaper({ title, subject, questionCount, allowedSeconds, layout }: LinkedAttempt): LivePaper {
+  const { writingIndexes, sections } = JSON.parse(layout);
+  return { title, subject, questionCount, allowedSeconds, writingIndexes, sections };
 }
 
 /** What Live and Today's banner share. */

@@ -1,5 +1,6 @@
 import type { Sitting } from '@tracker/core/contract/live';
 import { stateAt } from '@tracker/core/rules/activity';
+import { ownVersion } from '../../catalogue/papers/queries';
 import { ATTEMPT_COLUMNS } from '../../people/access';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
@@ -12,6 +13,7 @@ export async function listSittings(db: Db, childIds: string[], now: number): Pro
     db
       .selectFrom('attempts')
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
+      .innerJoin('paperVersions', ownVersion)
       .select([...ATTEMPT_COLUMNS, 'assignmentId'])
       .where('childId', 'in', ids)
       .where('submittedAt', 'is', null)

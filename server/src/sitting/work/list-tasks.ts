@@ -22,7 +22,7 @@ const PAPER_COLUMNS = [
 /** One piece of a child's work. `resultOf` reads its attempt's score. */
 export type Task = TaskOf<
   SetWork & Pick<Row<'papers'>, (typeof PAPER_COLUMNS)[number]>,
-  TaskAttempt & { score: number | null }
+  TaskAttempt & Pick<Row<'attempts'>, 'score' | 'outOf'>
 >;
 
 export interface Narrowing {
@@ -102,7 +102,7 @@ export async function listTasks(db: Db, childId: string, now: number, narrowing:
     selectInChunks(presentIds, (ids) => assignments.where('classId', 'in', ids).execute()),
     work
       .innerJoin('attempts', 'attempts.assignmentId', 'assignments.id')
-      .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score'])
+      .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
       .where('childId', '=', childId)
       .execute(),
   ]);

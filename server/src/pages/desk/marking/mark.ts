@@ -2,6 +2,7 @@ import { marksBody, writingMark, type MarksBody } from '@tracker/core/contract/a
 import type { QuestionBody } from '@tracker/core/contract/course';
 import { fromHundredths } from '@tracker/core/rules/marking';
 import { z, type ZodType } from 'zod';
+import { readPaperText } from '../../../catalogue/papers/queries';
 import { findById } from '../../../platform/db/find';
 import { field, textField } from '../../../platform/html/fields';
 import { parseTyped, typedNumber, typedText, type FormState, type Typed } from '../../../platform/html/form';
@@ -10,7 +11,6 @@ import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
 import { saveMarks } from '../../../sitting/attempts/save-marks';
-import { readPaper } from '../papers/queries';
 import { richText } from '../papers/question-card';
 import { addForm, formCard } from '../parts/form';
 import { instantText } from '../parts/words';
@@ -56,7 +56,8 @@ export const markPage: Routes = (app, { store }) => {
     urls: [`${QUEUE}/:id`],
     async load({ params: { id = '' } }) {
       const attempt = await findById(db, 'attempts', id);
-      const { title, questions } = await readPaper(db, attempt.paperId);
+      const { title } = await findById(db, 'papers', attempt.paperId);
+      const { questions } = await readPaperText(db, attempt);
       const drafts = await readDrafts(db, id, activityOf(attempt));
       const tasks = questions
         .map((question, slot) => ({ ...question, index: slot + 1, writing: drafts.get(slot + 1) ?? '' }))

@@ -30,7 +30,17 @@ export const queuePage: Routes = (app, { store: { db } }) =>
     const items = await found
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
       .innerJoin('children', 'children.id', 'attempts.childId')
-      .select(['attempts.id', 'childId', 'firstName', 'title', 'submittedAt', 'score', 'maxScore', 'passPercent'])
+      .select([
+        'attempts.id',
+        'childId',
+        'firstName',
+        'title',
+        'submittedAt',
+        'score',
+        'outOf',
+        'maxScore',
+        'passPercent',
+      ])
       .orderBy('submittedAt', showsMarked ? 'desc' : 'asc')
       .orderBy('attempts.id')
       .limit(ROWS_PER_PAGE)

@@ -1,6 +1,6 @@
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
-import { IMAGE_TYPES } from '../../../catalogue/images/save-image';
+import { IMAGE_TYPES } from '../../../catalogue/images/prepare-image';
 import type { Row } from '../../../platform/db/tables';
 import { field, fileField, selectField } from '../../../platform/html/fields';
 import { CHOOSE, parseTyped, typedNumber, type FormState, type Typed } from '../../../platform/html/form';

@@ -2,9 +2,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import QRCode from 'qrcode';
 import { expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { listQuestions } from '../../../catalogue/papers/queries';
 import { choiceQuestions, openCollege, openFamily, WRITING_TASK } from '../../../testing/college';
 import { openDesk, rowsOf } from '../../../testing/desk';
+import { readPaper } from './queries';
 
 const DETAILS = {
   title: 'Sample paper',
@@ -18,7 +18,8 @@ const HEADER = 'Question,Image,A,B,C,Answer,Explanation,Marks';
 
 const sheet = (...rows) => new File([[HEADER, ...rows].join('\r\n')], 'paper.csv');
 const picture = async (name, text = name) => new File([await QRCode.toBuffer(text)], name);
-const questionsAt = (college, path) => listQuestions(college.server.services.store.db, path.split('/').at(-1));
+const questionsAt = async (college, path) =>
+  (await readPaper(college.server.services.store.db, path.split('/').at(-1))).questions;
 
 it('previews a paper with its images and maths, and saves it only when told', async () => {
   const college = await openCollege();

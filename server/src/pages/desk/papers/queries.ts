@@ -1,10 +1,10 @@
 import type { PaperBody } from '@tracker/core/contract/course';
-import { listQuestions } from '../../../catalogue/papers/queries';
+import { readPaperText } from '../../../catalogue/papers/queries';
 import { findById } from '../../../platform/db/find';
 import type { Db, Row } from '../../../platform/db/tables';
 import { inOrder } from '../parts/words';
 
-export type ListedPaper = Omit<Row<'papers'>, 'choiceKeys'> & { courseName: string };
+export type ListedPaper = Row<'papers'> & { courseName: string };
 
 export async function listPapers(db: Db): Promise<ListedPaper[]> {
   const papers = await db
@@ -18,8 +18,16 @@ export async function listPapers(db: Db): Promise<ListedPaper[]> {
 
 /** A stored paper in the form that saves it. */
 export async function readPaper(db: Db, id: string): Promise<PaperBody> {
-  const { courseId, title, subject, kind, allowedSeconds, passPercent } = await findById(db, 'papers', id);
-  return { courseId, title, subject, kind, allowedSeconds, passPercent, questions: await listQuestions(db, id) };
+  const { courseId, title, subject, kind, allowedSeconds, passPercent, version } = await findById(db, 'papers', id);
+  return {
+    courseId,
+    title,
+    subject,
+    kind,
+    allowedSeconds,
+    passPercent,
+    ...(await readPaperText(db, { paperId: id, version })),
+  };
 }
 
 export async function countAttempts(db: Db, of: 'paperId' | 'childId', id: string): Promise<number> {

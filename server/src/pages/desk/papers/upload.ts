@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
+import { prepareImage, type PreparedImage } from '../../../catalogue/images/prepare-image';
 import { saveImage } from '../../../catalogue/images/save-image';
 import { readQuestions } from '../../../catalogue/papers/read-questions';
 import { SheetImages } from '../../../catalogue/papers/sheet-images';
@@ -62,9 +63,12 @@ async function preview(store: Store, typed: Typed, stored: Stored | undefined): 
   const { questions, cautions } = file
     ? await blameField('file', readQuestions(file.bytes, images))
     : { questions: stored?.questions ?? [], cautions: [] };
-  const paper = { ...details, questions };
+  const paper = { ...details, questions, passages: file ? [] : stored?.passages };
+  const prepared = new Map<string, PreparedImage>();
+  for (const [id, { name, bytes }] of images.used)
+    prepared.set(id, await blameField('images', prepareImage(bytes, name)));
   const saveImages = async (write: Write): Promise<void> => {
-    for (const [id, { name, bytes }] of images.used) await blameField('images', saveImage(write, id, bytes, name));
+    for (const [id, image] of prepared) await blameField('images', saveImage(write, id, image));
   };
   await rehearse(store, (write) => saveImages(write).then(() => save(write, paper, stored)));
   // Stored now so that the preview can show them. An id follows the bytes, so no paper changes until the save.

@@ -54,6 +54,14 @@ const LATER_FIELDS: Partial<Record<string, (owner: Fields) => unknown>> = {
   attemptState: challengeAttemptState,
   abandoned: () => [],
   stamp: () => null,
+  sections: () => [],
+  topics: () => [],
+  topic: () => null,
+  voided: () => false,
+  kind: ({ isWriting }) => (isWriting ? 'writing' : 'choice'),
+  fillsGap: () => false,
+  passages: () => [],
+  alsoCorrect: () => [],
 };
 
 const storedQuery = z.object({

@@ -23,7 +23,7 @@ export function liveReply(
   return {
     ...{ revision: events.length, childId: 'mia', startedAt: iso(START), reminders: [], nextReminderAt: null },
     ...{ contact: 'unknown', heardAt: null },
-    ...liveFigures(activity, { writingIndexes: [], ...whole }, state, now, typical),
+    ...liveFigures(activity, { writingIndexes: [], sections: [], ...whole }, state, now, typical),
     ...fields,
   };
 }

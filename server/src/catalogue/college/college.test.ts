@@ -13,7 +13,7 @@ const REFUSED = [
   ['classes/6b', { name: '6B', courseId: 'missing' }, 404, 'course "missing"'],
   ['classes/a%20b', { name: '6B', courseId: 'selective' }, 400, 'id: must be'],
   ['children/new', { ...CHILD, classIds: ['6a', 'missing'] }, 404, 'class "missing"'],
-  ['children/new', { ...CHILD, yearLevel: 5 }, 400, 'yearLevel'],
+  ['children/new', { ...CHILD, yearLevel: 7 }, 400, 'yearLevel'],
   ['children/new', { ...CHILD, firstName: 'Nul\0' }, 400, 'NUL'],
   ['papers/new', { ...PAPER, questions: [] }, 400, 'questions'],
   ['papers/new', { ...PAPER, questions: [{ ...QUESTION, correctKey: null }] }, 400, 'questions.0.correctKey'],

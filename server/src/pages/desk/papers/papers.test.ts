@@ -1,5 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import QRCode from 'qrcode';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { choiceQuestions, openCollege, openFamily, WRITING_TASK } from '../../../testing/college';
@@ -37,7 +38,10 @@ it('previews a paper with its images and maths, and saves it only when told', as
   expect(preview.markup).toContain('<mfrac>');
   const sources = [...preview.markup.matchAll(/<img src="([^"]+)"/g)].map(([, source]) => source);
   expect(sources).toHaveLength(2);
-  expect((await desk.get(sources[1])).bytes).toEqual(await QRCode.toBuffer('shape.png'));
+  const pixelsOf = (png) => sharp(png).raw().toBuffer();
+  expect(
+    (await pixelsOf((await desk.get(sources[1])).bytes)).equals(await pixelsOf(await QRCode.toBuffer('shape.png'))),
+  ).toBe(true);
   expect(await rowsOf(college, 'papers')).toEqual([]);
 
   const path = await desk.submit('/desk/add-paper', preview.hidden);
@@ -123,6 +127,10 @@ it('downloads a paper with no formula in it, and takes that file and the templat
 
 it('marks a paper again when its key is corrected, on its page or by a new file', async () => {
   const { college, parent, trial } = await openFamily('AB');
+  const choices = [...'xyz'].map((textMd, slot) => ({ key: 'ABC'[slot], textMd }));
+  await college.paper('trial', '', {
+    questions: [...'AB'].map((correctKey) => ({ stemMd: 'Q', choices, correctKey, explanationMd: '', marks: 1 })),
+  });
   await college.sit('sat', trial, 'AC');
   const score = async () => (await parent.get('/attempts/sat/report')).score;
   const desk = await openDesk(college);

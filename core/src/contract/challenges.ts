@@ -36,6 +36,7 @@ const pastChallenge = challenge.omit({
 
 export const challengesReply = z.object({
   serverNow: instant,
+  changesAt: instant.describe('When time alone next changes which challenges are current: ask again then.'),
   current: z.array(challenge).describe("This week's: those still to do, soonest first, and then those done."),
   past: z.array(pastChallenge).describe('Latest first.'),
 });

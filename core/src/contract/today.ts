@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { challenge } from './challenges';
+import { challenge, challengesReply } from './challenges';
 import { instant } from './common';
 import { sitting } from './live';
 import { attemptSummary } from './report';
@@ -25,6 +25,7 @@ const openPaper = sitting.pick({
 
 export const todayReply = z.object({
   serverNow: instant,
+  changesAt: challengesReply.shape.changesAt,
   live: z.array(openPaper),
   challenge: challenge.nullable().describe("This week's, which is never `missed`. Of several, the next to be done."),
   otherChallenges: z.number().describe('How many more there are this week.'),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { assignmentType, subject } from '../contract/common';
 import { addDays } from './days';
-import { agendaAt, arrange, dayStateOf, isMissed, loadOf, matches, NO_FILTER } from './homework-agenda';
+import { agendaAt, arrange, dayStateOf, duesOf, loadOf, matches, NO_FILTER } from './homework-agenda';
 import { endOfSydneyDay, sydneyDay } from './sydney';
 import { HOUR, iso } from './time';
 
@@ -20,7 +20,8 @@ const day = (date, ...items) => ({
     ...{ opensAt: null, closesAt: null, attemptState: null, percent: null, ...fields },
   })),
 });
-const tasksOf = (date, ...items) => agendaAt([day(date, ...items)], NOW)[0].tasks;
+const agendaOf = (days, now) => agendaAt([{ childId: 'kid', days }], now);
+const tasksOf = (date, ...items) => agendaOf([day(date, ...items)], NOW)[0].tasks;
 const idsOf = (days) => days.flatMap(({ tasks }) => tasks.map(({ assignmentId }) => assignmentId));
 
 it('pins overdue days, then lists today onward, and folds finished and missed work, latest first', () => {
@@ -32,7 +33,7 @@ it('pins overdue days, then lists today onward, and folds finished and missed wo
     day('2027-03-05', { ...OPEN, ...CLOSED }),
     { ...day('2026-12-01', {}), lapsesAt: '2027-02-02T13:00:00Z' },
   ];
-  const { overdue, upcoming, past } = arrange(agendaAt(days, NOW), '2027-03-10', NO_FILTER);
+  const { overdue, upcoming, past } = arrange(agendaOf(days, NOW), '2027-03-10', NO_FILTER);
   expect([overdue, upcoming, past].map(idsOf)).toEqual([
     ['2027-03-05/0', '2027-03-08/0', '2027-03-08/1'],
     ['2027-03-10/0', '2027-03-12/0'],
@@ -40,8 +41,24 @@ it('pins overdue days, then lists today onward, and folds finished and missed wo
   ]);
 });
 
+it('leads a past day with its late work, and pins newly missed work under the overdue days', () => {
+  const justClosed = { closesAt: '2027-03-08T12:59:59Z' };
+  const days = [day('2027-03-08', DONE, justClosed), day('2027-03-09', DONE, justClosed, DONE, {})];
+  const { overdue, missed, past } = arrange(agendaOf(days, NOW), '2027-03-10', NO_FILTER);
+  expect([overdue, missed, past].map(idsOf)).toEqual([
+    ['2027-03-09/3', '2027-03-09/1', '2027-03-09/0', '2027-03-09/2'],
+    ['2027-03-08/1', '2027-03-08/0'],
+    [],
+  ]);
+});
+
+it("puts siblings' work under one day, even where they share an assignment", () => {
+  const pages = ['mia', 'leo', 'mia'].map((childId) => ({ childId, days: [day('2027-03-12', {})] }));
+  expect(agendaAt(pages, NOW)).toMatchObject([{ tasks: [{ childId: 'mia' }, { childId: 'leo' }] }]);
+});
+
 it('keeps a place for a day that is asked for, and the first copy of a repeated one', () => {
-  const agenda = agendaAt([day('2027-03-12', DONE), day('2027-03-12', {}, {})], NOW);
+  const agenda = agendaOf([day('2027-03-12', DONE), day('2027-03-12', {}, {})], NOW);
   expect(arrange(agenda, '2027-03-10', NO_FILTER, ['2027-03-10']).upcoming).toMatchObject([
     { date: '2027-03-10', tasks: [] },
     { date: '2027-03-12', tasks: [{ status: 'done' }] },
@@ -65,20 +82,20 @@ it('shows each matching task once, under its own day, and never folds outstandin
   });
   const property = fc.property(week, filters, fc.integer({ min: -100, max: 100 }), (items, filter, hours) => {
     const now = NOW + hours * HOUR;
-    const agenda = agendaAt(
+    const agenda = agendaOf(
       items.map((due, slot) => day(addDays('2027-03-07', slot), ...due)),
       now,
     );
-    const { overdue, upcoming, past } = arrange(agenda, sydneyDay(now), filter);
-    const shown = [...overdue, ...upcoming, ...past];
+    const { overdue, missed, upcoming, past } = arrange(agenda, sydneyDay(now), filter);
+    const shown = [...overdue, ...missed, ...upcoming, ...past];
     const wanted = agenda.map(({ tasks }) => ({ tasks: tasks.filter((task) => matches(task, filter)) }));
     expect(idsOf(shown).sort()).toEqual(idsOf(wanted).sort());
     expect(shown.every(({ date, tasks }) => tasks.length > 0 && tasks.every((task) => task.date === date))).toBe(true);
-    expect(past.every(({ tasks }) => tasks.every((task) => task.status === 'done' || isMissed(task)))).toBe(true);
-    expect(overdue.every(({ tasks }) => tasks.some(({ status }) => status === 'overdue'))).toBe(true);
-    expect(upcoming.every(({ tasks }) => tasks.every((task) => task.status !== 'overdue' || isMissed(task)))).toBe(
-      true,
-    );
+    expect(past.every(({ tasks }) => tasks.every((task) => !task.outstanding && !task.newlyMissed))).toBe(true);
+    const dues = duesOf(agenda, sydneyDay(now));
+    expect([...dues.overdue, ...dues.today, ...dues.tomorrow, ...dues.later]).toEqual(dues.outstanding);
+    expect(overdue.every(({ tasks }) => tasks[0].standing === 'overdue')).toBe(true);
+    expect(upcoming.every(({ tasks }) => tasks.every((task) => task.status !== 'overdue' || task.missed))).toBe(true);
   });
   fc.assert(property, { seed: 2027, numRuns: 300 });
 });
@@ -96,10 +113,11 @@ it('marks a day by the most pressing of its tasks', () => {
     ['2027-03-10'],
     ['2027-03-10', DONE],
     ['2027-03-10', DONE, {}],
+    ['2027-03-10', DONE, { opensAt: iso(NOW + HOUR) }],
     ['2027-03-10', {}, OPEN],
     ['2027-03-09', DONE, CLOSED],
     ['2027-03-09', CLOSED, OPEN],
   ];
   const states = days.map((due) => dayStateOf(tasksOf(...due)));
-  expect(states).toEqual(['free', 'done', 'to_do', 'in_progress', 'missed', 'overdue']);
+  expect(states).toEqual(['free', 'done', 'to_do', 'unopened', 'in_progress', 'missed', 'overdue']);
 });

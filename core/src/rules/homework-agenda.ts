@@ -1,13 +1,20 @@
 import type { AssignmentType, Subject } from '../contract/common';
-import type { HomeworkDay, HomeworkItem } from '../contract/homework';
-import { isOutstanding, statusAt, type TaskFacts } from './homework';
+import type { HomeworkDay, HomeworkItem, HomeworkStatus } from '../contract/homework';
+import { addDays } from './days';
+import { isMissed, isNewlyMissed, isOutstanding, statusAt, type TaskFacts } from './homework';
 import { divideHalfUp } from './marking';
 import { hasClosed, hasOpened } from './opening-hours';
 
+/** The one word for a task on every screen. */
+export type Standing = HomeworkStatus | 'missed' | 'unopened';
+
 /** An item as it stands now, however old the reply that it came in. */
 export interface AgendaTask extends HomeworkItem {
+  childId: string;
   date: string;
+  standing: Standing;
   outstanding: boolean;
+  newlyMissed: boolean;
   availability: 'unopened' | 'open' | 'closed';
 }
 
@@ -18,7 +25,7 @@ export interface AgendaDay {
 
 const instantOf = (text: string | null): number | null => (text === null ? null : Date.parse(text));
 
-function taskAt(item: HomeworkItem, day: HomeworkDay, now: number): AgendaTask {
+function taskAt(childId: string, item: HomeworkItem, day: HomeworkDay, now: number): AgendaTask {
   const facts: TaskFacts = {
     attemptState: item.attemptState,
     opensAt: instantOf(item.opensAt),
@@ -26,25 +33,67 @@ function taskAt(item: HomeworkItem, day: HomeworkDay, now: number): AgendaTask {
     dueAt: Date.parse(day.dueAt),
     lapsesAt: instantOf(day.lapsesAt),
   };
+  const [status, missed, opened] = [statusAt(facts, now), isMissed(facts, now), hasOpened(facts, now)];
+  const isUnstarted = status !== 'done' && item.attemptState !== 'in_progress';
   return {
     ...item,
+    childId,
     date: day.date,
-    status: statusAt(facts, now),
+    status,
+    missed,
+    standing: missed ? 'missed' : isUnstarted && !opened ? 'unopened' : status,
     outstanding: isOutstanding(facts, now),
-    availability: hasClosed(facts, now) ? 'closed' : hasOpened(facts, now) ? 'open' : 'unopened',
+    newlyMissed: isNewlyMissed(facts, now),
+    availability: hasClosed(facts, now) ? 'closed' : opened ? 'open' : 'unopened',
   };
 }
 
-/** Ascending. Where pages repeat a day, its first copy stands. */
-export function agendaAt(days: readonly HomeworkDay[], now: number): AgendaDay[] {
-  const byDate = new Map([...days].reverse().map((day) => [day.date, day]));
-  return [...byDate.values()]
-    .sort((a, b) => (a.date < b.date ? -1 : 1))
-    .map((day) => ({ date: day.date, tasks: day.items.map((item) => taskAt(item, day, now)) }));
+/** One page of one child's homework. */
+export interface AgendaPage {
+  childId: string;
+  days: readonly HomeworkDay[];
 }
 
-/** Still overdue, but closed or from an earlier term. */
-export const isMissed = (task: AgendaTask): boolean => task.status === 'overdue' && !task.outstanding;
+/** Ascending, with a day's tasks in the order of their pages. Where a child's pages repeat a day, its first copy stands. */
+export function agendaAt(pages: readonly AgendaPage[], now: number): AgendaDay[] {
+  const tasksOn = new Map<string, AgendaTask[]>();
+  for (const { childId, days } of pages) {
+    for (const day of days) {
+      const tasks = tasksOn.get(day.date) ?? [];
+      if (tasks.some((task) => task.childId === childId)) continue;
+      tasksOn.set(day.date, [...tasks, ...day.items.map((item) => taskAt(childId, item, day, now))]);
+    }
+  }
+  return [...tasksOn].map(([date, tasks]) => ({ date, tasks })).sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** What every count is the length of, soonest due first. */
+export interface Dues {
+  outstanding: AgendaTask[];
+  /** This and the next three divide `outstanding` between them. */
+  overdue: AgendaTask[];
+  today: AgendaTask[];
+  tomorrow: AgendaTask[];
+  later: AgendaTask[];
+  newlyMissed: AgendaTask[];
+  /** Due by tomorrow, but not outstanding until it opens. */
+  opensSoon: AgendaTask[];
+}
+
+export function duesOf(agenda: readonly AgendaDay[], today: string): Dues {
+  const tasks = agenda.flatMap((day) => day.tasks);
+  const outstanding = tasks.filter((task) => task.outstanding);
+  const tomorrow = addDays(today, 1);
+  return {
+    outstanding,
+    overdue: outstanding.filter(({ date }) => date < today),
+    today: outstanding.filter(({ date }) => date === today),
+    tomorrow: outstanding.filter(({ date }) => date === tomorrow),
+    later: outstanding.filter(({ date }) => date > tomorrow),
+    newlyMissed: tasks.filter((task) => task.newlyMissed),
+    opensSoon: tasks.filter(({ date, standing }) => standing === 'unopened' && date <= tomorrow),
+  };
+}
 
 export interface HomeworkFilter {
   type: AssignmentType | null;
@@ -58,13 +107,18 @@ export const matches = (task: AgendaTask, { type, subject, notDone }: HomeworkFi
   (!type || task.type === type) && (!subject || task.subject === subject) && !(notDone && task.status === 'done');
 
 export interface Arrangement {
-  /** Past days that hold outstanding work, oldest first, without their missed work. */
+  /** Past days that hold outstanding work, oldest first. That work leads, and what was missed long ago is left out. */
   overdue: AgendaDay[];
+  /** The other past days that the headline names, for their newly missed work; likewise. */
+  missed: AgendaDay[];
   /** Today and after, soonest first. */
   upcoming: AgendaDay[];
   /** What is folded away, latest first. */
   past: AgendaDay[];
 }
+
+const urgencyOf = (task: AgendaTask): number => (task.outstanding ? 2 : Number(task.newlyMissed));
+const isLongMissed = (task: AgendaTask): boolean => task.missed && !task.newlyMissed;
 
 /** Puts each matching task in exactly one place. A day left with none is dropped, unless it is among `kept`. */
 export function arrange(
@@ -74,18 +128,19 @@ export function arrange(
   kept: readonly string[] = [],
 ): Arrangement {
   const tasksOn = new Map(agenda.map(({ date, tasks }) => [date, tasks.filter((task) => matches(task, filter))]));
-  const { overdue, upcoming, past }: Arrangement = { overdue: [], upcoming: [], past: [] };
+  const { overdue, missed, upcoming, past }: Arrangement = { overdue: [], missed: [], upcoming: [], past: [] };
   for (const date of [...new Set([...tasksOn.keys(), ...kept])].sort()) {
     const tasks = tasksOn.get(date) ?? [];
     if (tasks.length === 0 && !kept.includes(date)) continue;
     if (date >= today) upcoming.push({ date, tasks });
-    else if (!tasks.some((task) => task.outstanding)) past.push({ date, tasks });
+    else if (tasks.every((task) => urgencyOf(task) === 0)) past.push({ date, tasks });
     else {
-      overdue.push({ date, tasks: tasks.filter((task) => !isMissed(task)) });
-      if (tasks.some(isMissed)) past.push({ date, tasks: tasks.filter(isMissed) });
+      const pinned = tasks.filter((task) => !isLongMissed(task)).sort((a, b) => urgencyOf(b) - urgencyOf(a));
+      (tasks.some((task) => task.outstanding) ? overdue : missed).push({ date, tasks: pinned });
+      if (tasks.some(isLongMissed)) past.push({ date, tasks: tasks.filter(isLongMissed) });
     }
   }
-  return { overdue, upcoming, past: past.reverse() };
+  return { overdue, missed, upcoming, past: past.reverse() };
 }
 
 export interface Load {
@@ -99,7 +154,7 @@ export interface Load {
 
 export function loadOf(tasks: readonly AgendaTask[], secondsUsed: (task: AgendaTask) => number = () => 0): Load {
   const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-  const ahead = tasks.filter((task) => task.outstanding || (task.status === 'to_do' && task.availability !== 'closed'));
+  const ahead = tasks.filter((task) => task.outstanding || task.standing === 'unopened');
   const tenths = tasks.flatMap(({ percent }) => (percent === null ? [] : [Math.round(percent * 10)]));
   return {
     done: tasks.filter(({ status }) => status === 'done').length,
@@ -109,11 +164,10 @@ export function loadOf(tasks: readonly AgendaTask[], secondsUsed: (task: AgendaT
   };
 }
 
-export type DayState = 'free' | 'overdue' | 'in_progress' | 'to_do' | 'missed' | 'done';
+export type DayState = Standing | 'free';
 
 /** The most pressing thing about a day. */
 export function dayStateOf(tasks: readonly AgendaTask[]): DayState {
-  const states = new Set<DayState>(tasks.map((task) => (isMissed(task) ? 'missed' : task.status)));
-  const pressingFirst = ['overdue', 'in_progress', 'to_do', 'missed', 'done'] as const;
-  return pressingFirst.find((state) => states.has(state)) ?? 'free';
+  const pressingFirst = ['overdue', 'in_progress', 'to_do', 'unopened', 'missed', 'done'] as const;
+  return pressingFirst.find((state) => tasks.some(({ standing }) => standing === state)) ?? 'free';
 }

@@ -18,13 +18,13 @@ export async function openMiasClass(options?) {
 
 export const row = (page, title) => page.getByTestId('task').filter({ hasText: title });
 
-/** The list from top to bottom: each head's title, and each row's title and chip. Recycling shuffles the DOM's order. */
+/** The list from top to bottom: each head's title or child's name, and each row's title and chip. Recycling shuffles the DOM's order. */
 export const outline = (page) => () =>
-  page.locator('[data-testid=head], [data-testid=task]').evaluateAll((cells) =>
+  page.locator('[data-testid=head], [data-testid=child-head], [data-testid=task]').evaluateAll((cells) =>
     cells
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((cell) => {
-        const title = cell.innerText.split('\n').find((line) => /[A-Z]/.test(line));
+        const title = cell.innerText.split('\n').find((line) => /[A-Z]./.test(line));
         const chip = /New work|Revision/.exec(cell.innerText);
         return chip ? `${title} (${chip})` : title;
       }),

@@ -97,7 +97,7 @@ it.each([
   await expect.poll(depthOf(page.getByTestId('stuck-head').filter({ hasText: 'Saturday 20 March' }))).toBe(0);
 });
 
-it('shows each child’s outstanding count in the picker, and only their own work', async () => {
+it('shows each child’s outstanding count in the picker, their own work alone, or the family’s together', async () => {
   const { college, parent } = await openMiasClass();
   await college.course.put('/course/classes/4a', { name: '4A', courseId: 'selective' });
   await college.child('leo', { firstName: 'Leo', yearLevel: 4, track: 'oc', classIds: ['4a'] });
@@ -110,4 +110,31 @@ it('shows each child’s outstanding count in the picker, and only their own wor
   await page.getByRole('radio', { name: /Leo/ }).click();
   await page.getByText('No homework set.').waitFor();
   expect(await row(page, 'Poems').count()).toBe(0);
+
+  await page.getByRole('radio', { name: 'All children' }).click();
+  await college.assign('his', 'puzzles', '2027-03-10', { classId: '4a' });
+  await expect
+    .poll(outline(page))
+    .toEqual(['Today · Wed 10 Mar', 'Mia', 'Poems (New work)', 'Leo', 'Puzzles (New work)']);
+  await page.getByRole('tab', { name: 'Homework, 2 to do' }).waitFor();
+  expect(await axeFaults(page)).toEqual([]);
+});
+
+it('keeps a sibling’s banner from “Nothing yet”, and has Today’s card follow the work and lead to it', async () => {
+  const { college, parent } = await openMiasClass();
+  await college.child('leo', { firstName: 'Leo', classIds: [] });
+  await college.link(parent, 'leo');
+  const page = await openApp(college, parent);
+  await page.getByText(/^Nothing yet/).waitFor();
+  await college.begin('his', { childId: 'leo', paperId: 'poems' });
+  await page.getByText('Leo is sitting a paper').waitFor();
+  await page.getByText('No papers for Mia yet').waitFor();
+
+  await college.assign('late', 'poems', '2027-03-09');
+  await college.assign('next', 'puzzles', '2027-03-11');
+  const card = button(page, /2\sto\sdo 1 Overdue 0 Today 1 Tomorrow/);
+  await card.waitFor();
+  expect(await axeFaults(page)).toEqual([]);
+  await card.click();
+  await row(page, 'Poems').getByText('Overdue').waitFor();
 });

@@ -33,10 +33,12 @@ it.each(cases)(
     await expect.poll(outline(page)).toEqual([`Today · ${sundayName}`, fractions, `Tomorrow · ${mondayName}`, poems]);
     await row(page, 'Fractions').getByText('To do').waitFor();
     await row(page, 'Poems').getByText('Opens tomorrow').waitFor();
+    await page.getByRole('tab', { name: 'Homework, 1 to do' }).waitFor();
 
     await moveTo(Date.parse(midnight) + MINUTE);
     await expect.poll(outline(page)).toEqual([`Overdue · ${sundayName}`, fractions, `Today · ${mondayName}`, poems]);
     await row(page, 'Fractions').getByText('Overdue').waitFor();
     expect(await row(page, 'Poems').innerText()).not.toContain('Opens');
+    await page.getByRole('tab', { name: 'Homework, 2 to do' }).waitFor();
   },
 );

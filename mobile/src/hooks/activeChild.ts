@@ -14,6 +14,11 @@ export const useActiveChildStore = create<ActiveChildState>()(
   }),
 );
 
+/** Whether Homework shows all of the children together. It is not stored, so the app always opens on one. */
+export const useTogether = create<boolean>(() => false);
+export const showTogether = (together: boolean): void => useTogether.setState(together, true);
+
 export function selectChild(childId: string): void {
   useActiveChildStore.setState({ childId });
+  showTogether(false);
 }

@@ -1,13 +1,13 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ChildrenReply, LinkBody, LinkReply } from '@tracker/core/contract/children';
-import { MINUTE, SECOND } from '@tracker/core/rules/time';
+import { SECOND } from '@tracker/core/rules/time';
 import { create } from 'zustand';
 
 import type { ApiError } from '@/services/apiError';
 import { api } from '@/services/http';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 
-import { selectChild, useActiveChildStore } from './activeChild';
+import { selectChild, useActiveChildStore, useTogether } from './activeChild';
 
 export type LinkedChild = ChildrenReply['children'][number];
 
@@ -31,7 +31,6 @@ export function useChildren(): UseQueryResult<LinkedChild[]> {
     },
     staleTime: 5 * SECOND,
     refetchOnWindowFocus: 'always',
-    refetchInterval: MINUTE,
     ...keptOffline,
   });
 }
@@ -45,6 +44,14 @@ export function useActiveChild(): LinkedChild | undefined {
   const children = useChildren().data;
   const pickedId = useActiveChildStore((state) => state.childId);
   return children?.find((child) => child.id === pickedId) ?? children?.[0];
+}
+
+/** Whose work the Homework tab lists. */
+export function useHomeworkChildren(): LinkedChild[] {
+  const children = useChildren().data ?? [];
+  const active = useActiveChild();
+  const together = useTogether();
+  return children.filter((child) => together || child.id === active?.id);
 }
 
 export function useLinkChild(): UseMutationResult<LinkReply, ApiError, LinkBody> {

@@ -1,6 +1,5 @@
-import type { Challenge, ChallengeStatus } from '@tracker/core/contract/challenges';
+import type { Challenge } from '@tracker/core/contract/challenges';
 import { counted } from '@tracker/core/rules/counted';
-import { SECOND } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,18 +7,9 @@ import { Badge } from '@/components/ui/Badge';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
-import { useServerNow } from '@/hooks/clock';
-import { useScreenInView } from '@/hooks/presence';
+import { useServerMinute } from '@/hooks/clock';
 
-import { closingText, statusLooks, statusNow, timeLeftText } from './wording';
-
-function standingOf(challenge: Challenge, status: ChallengeStatus, now: number): [string, string] {
-  const { score, maxScore, percent, passed } = challenge;
-  if (status === 'missed') return ['Not submitted', `Closed ${closingText(challenge)}`];
-  if (status !== 'done') return [timeLeftText(challenge, now), `Closes ${closingText(challenge)}`];
-  if (score === null) return ['Awaiting marking', 'Submitted. Feedback comes with the mark.'];
-  return [`${percent}%`, `Score ${score} of ${maxScore} · ${passed ? 'Pass' : 'Fail'}`];
-}
+import { figureOf, statusLooks, statusNow } from './wording';
 
 interface ChallengeCardProps {
   challenge: Challenge;
@@ -30,9 +20,9 @@ interface ChallengeCardProps {
 
 export function ChallengeCard({ challenge, eyebrow, children }: ChallengeCardProps): ReactNode {
   const { title, subject, questionCount, allowedSeconds } = challenge;
-  const now = useServerNow(useScreenInView() && challenge.status !== 'done' ? SECOND : null);
+  const now = useServerMinute();
   const status = statusNow(challenge, now);
-  const [figure, detail] = standingOf(challenge, status, now);
+  const [figure, detail] = figureOf(challenge, now);
   return (
     <FeatureCard eyebrow={eyebrow} trailing={<Badge {...statusLooks[status]} />}>
       <View className="gap-1">

@@ -5,7 +5,7 @@ import { answerCalls, renderPart } from '@/testing/render';
 import { sampleChallenge } from '@/testing/reports';
 
 import { ChallengeList } from './ChallengeList';
-import { statusNow, timeLeftText } from './wording';
+import { figureOf, statusNow } from './wording';
 
 const done = {
   ...sampleChallenge,
@@ -53,7 +53,27 @@ it.each([
   ['2027-03-13T11:30:00Z', 'due', '1 day 1 hour left'],
   ['2027-03-14T11:30:00Z', 'due', '1 hour 30 min left'],
   ['2027-03-14T12:59:59Z', 'due', '1 min left'],
+  ['2027-03-14T13:00:00Z', 'missed', 'Not submitted'],
 ])('keeps a cached challenge up to date: at %s it is %s with %s', (instant, status, left) => {
   const now = Date.parse(instant);
-  expect([statusNow(sampleChallenge, now), timeLeftText(sampleChallenge, now)]).toEqual([status, left]);
+  expect([statusNow(sampleChallenge, now), figureOf(sampleChallenge, now)[0]]).toEqual([status, left]);
+});
+
+const keptOpen = { closesAt: '2027-03-16T12:59:59Z', closesInSydney: { day: '2027-03-16', time: '23:59' } };
+
+it.each([
+  [keptOpen, '2027-03-14T12:00:00Z', ['due', '1 hour left', 'Due Sun 14 Mar, 11:59 pm (Sydney)']],
+  [
+    keptOpen,
+    '2027-03-14T13:00:00Z',
+    ['overdue', '2 days left', 'Was due Sun 14 Mar\nCloses Tue 16 Mar, 11:59 pm (Sydney)'],
+  ],
+  [
+    { attemptState: 'in_progress' },
+    '2027-03-14T13:00:00Z',
+    ['overdue', 'In progress', expect.stringContaining('can still')],
+  ],
+])('is due on its Sunday, and not missed while it can come in: %j at %s', (fields, instant, expected) => {
+  const [challenge, now] = [{ ...sampleChallenge, ...fields }, Date.parse(instant)];
+  expect([statusNow(challenge, now), ...figureOf(challenge, now)]).toEqual(expected);
 });

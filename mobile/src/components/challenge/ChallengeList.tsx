@@ -1,6 +1,4 @@
 import type { Challenge, PastChallenge } from '@tracker/core/contract/challenges';
-import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueryState } from '@/components/query/QueryState';
@@ -13,24 +11,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHead } from '@/components/ui/SectionHead';
-import { openReport } from '@/hooks/navigation';
+import { useServerMinute } from '@/hooks/clock';
+import { openLive, openReport } from '@/hooks/navigation';
 import { usePullToRefresh } from '@/hooks/refresh';
 import { useChallenges } from '@/hooks/today';
 
 import { ChallengeCard } from './ChallengeCard';
+import { noChallengeText, statusLooks, weekOfText, weekText } from './wording';
 
-export const NO_CHALLENGE = 'No challenge this week';
 const WHEN_NEXT = 'When the course sets one, it opens on Monday.';
 
 export function ChallengeList({ childId }: { childId: string }): ReactNode {
   const query = useChallenges(childId);
   const refresh = usePullToRefresh(query.refetch);
+  const now = useServerMinute();
   return (
     <QueryState query={query}>
-      {({ current, past }) =>
+      {({ current, past, changesAt }) =>
         current.length + past.length === 0 ? (
           <ScreenScroll refresh={refresh}>
-            <EmptyState icon="challenge" title={NO_CHALLENGE} message={WHEN_NEXT} />
+            <EmptyState icon="challenge" title={noChallengeText(changesAt, now)} message={WHEN_NEXT} />
           </ScreenScroll>
         ) : (
           <ScreenList
@@ -39,9 +39,11 @@ export function ChallengeList({ childId }: { childId: string }): ReactNode {
             refresh={refresh}
             header={
               <>
-                {current.length === 0 && <Callout icon="challenge" title={NO_CHALLENGE} message={WHEN_NEXT} />}
+                {current.length === 0 && (
+                  <Callout icon="challenge" title={noChallengeText(changesAt, now)} message={WHEN_NEXT} />
+                )}
                 {current.map((challenge) => (
-                  <ChallengeCard key={challenge.assignmentId} challenge={challenge} eyebrow="This week">
+                  <ChallengeCard key={challenge.assignmentId} challenge={challenge} eyebrow={weekText(challenge, now)}>
                     <AttemptButton challenge={challenge} />
                   </ChallengeCard>
                 ))}
@@ -61,8 +63,7 @@ function AttemptButton({ challenge: { attemptId, status } }: { challenge: Challe
   if (attemptId === null) return null;
   if (status === 'done')
     return <Button variant="tint" icon="report" label="View report" onPress={() => openReport(attemptId)} />;
-  const watch = (): void => router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
-  return <Button variant="tint" icon="live" label="Watch live" onPress={watch} />;
+  return <Button variant="tint" icon="live" label="Watch live" onPress={() => openLive(attemptId)} />;
 }
 
 function PastWeek({ challenge }: { challenge: PastChallenge }): ReactNode {
@@ -71,10 +72,10 @@ function PastWeek({ challenge }: { challenge: PastChallenge }): ReactNode {
   return (
     <PaperRow
       paper={challenge}
-      when={`Week of ${dayjs(weekOf).format('D MMM')}${late ? ' · Late' : ''}`}
+      when={`${weekOfText(weekOf)}${late ? ' · Late' : ''}`}
       onPress={isDone ? () => openReport(attemptId) : undefined}
     >
-      {isDone ? <ScoreTag result={challenge} /> : <Badge tone="neutral" label="Missed" />}
+      {isDone ? <ScoreTag result={challenge} /> : <Badge {...statusLooks.missed} />}
     </PaperRow>
   );
 }

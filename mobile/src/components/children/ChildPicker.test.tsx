@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useActiveChildStore } from '@/hooks/activeChild';
 import { openChildPicker } from '@/hooks/children';
+import { done, homeworkReply, task } from '@/testing/homework';
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
 
 import { ChildPicker } from './ChildPicker';
@@ -13,9 +14,10 @@ function enterCode(code) {
   fireEvent.press(screen.getByRole('button', { name: 'Link child' }));
 }
 
-it('shows each child’s outstanding work, and switches child', async () => {
+it('counts each child’s outstanding work from their list, and switches child', async () => {
   answerCalls({
-    'GET /children': { children: [sampleChild, { ...sampleChild, id: 'leo', firstName: 'Leo', outstanding: 3 }] },
+    'GET /children': { children: [sampleChild, { ...sampleChild, id: 'leo', firstName: 'Leo', outstanding: 9 }] },
+    'GET /children/leo/homework': homeworkReply({ '2099-03-10': [task('A'), task('B'), task('C'), done('D')] }),
   });
   renderPart(<ChildPicker />);
   fireEvent.press(await screen.findByText('3 to do'));

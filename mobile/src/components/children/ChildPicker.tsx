@@ -6,7 +6,8 @@ import { Callout } from '@/components/ui/Callout';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { selectChild } from '@/hooks/activeChild';
-import { closeChildPicker, useActiveChild, useChildPicker, useChildren } from '@/hooks/children';
+import { closeChildPicker, useActiveChild, useChildPicker, useChildren, type LinkedChild } from '@/hooks/children';
+import { useHomeworkSummary } from '@/hooks/homework';
 
 import { ChildAvatar } from './ChildAvatar';
 import { LinkCodeForm } from './LinkCodeForm';
@@ -36,7 +37,7 @@ export function ChildPicker(): ReactNode {
               detail={`Year ${child.yearLevel} · ${trackLabels[child.track]}`}
               selected={child.id === active.id}
               leading={<ChildAvatar firstName={child.firstName} />}
-              tag={child.outstanding > 0 && <Badge tone="warning" label={`${child.outstanding} to do`} />}
+              tag={<ToDoCount child={child} />}
               onPress={() => {
                 selectChild(child.id);
                 closeChildPicker();
@@ -48,4 +49,9 @@ export function ChildPicker(): ReactNode {
       <LinkCodeForm />
     </Sheet>
   );
+}
+
+function ToDoCount({ child }: { child: LinkedChild }): ReactNode {
+  const count = useHomeworkSummary([child]).dues.outstanding.length;
+  return count > 0 && <Badge tone="warning" label={`${count} to do`} />;
 }

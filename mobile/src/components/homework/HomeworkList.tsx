@@ -3,13 +3,14 @@ import { NO_FILTER, type AgendaTask } from '@tracker/core/rules/homework-agenda'
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, RefreshControl, useWindowDimensions, View } from 'react-native';
 
+import type { LinkedChild } from '@/hooks/children';
 import type { Agenda } from '@/hooks/homework';
 import { openLive, openReport } from '@/hooks/navigation';
 import { usePalette } from '@/hooks/palette';
 import type { PullToRefresh } from '@/hooks/refresh';
 
-import { DayHead, PastHead } from './DayHead';
-import { arrangeFor, isHead, listEntries, type Entry } from './entries';
+import { ChildHead, DayHead, PastHead } from './DayHead';
+import { arrangeFor, isHead, listEntries, taskKey, type Entry } from './entries';
 import { HomeworkFilters } from './HomeworkFilters';
 import { EarlierButton, FoldButton, NothingDue } from './ListNotes';
 import { TaskRow } from './TaskRow';
@@ -22,7 +23,14 @@ const DRAW_DISTANCE = 600;
 /** Work that turns overdue is added at the top, where holding the old position would hide it. */
 const HOLD_POSITION = { disabled: true };
 
-export function HomeworkList({ agenda, refresh }: { agenda: Agenda; refresh: PullToRefresh }): ReactNode {
+interface HomeworkListProps {
+  agenda: Agenda;
+  /** Whose work it holds. */
+  owners: LinkedChild[];
+  refresh: PullToRefresh;
+}
+
+export function HomeworkList({ agenda, owners, refresh }: HomeworkListProps): ReactNode {
   const { sydney, earlier } = agenda;
   const palette = usePalette();
   const { height, fontScale } = useWindowDimensions();
@@ -34,8 +42,8 @@ export function HomeworkList({ agenda, refresh }: { agenda: Agenda; refresh: Pul
   const [detailedId, setDetailedId] = useState<string | null>(null);
 
   const choices = { filter, unfolded, picked: jump?.date ?? null };
-  const entries = listEntries(agenda, choices);
-  const detailed = agenda.days.flatMap(({ tasks }) => tasks).find(({ assignmentId }) => assignmentId === detailedId);
+  const entries = listEntries(agenda, owners, choices);
+  const detailed = agenda.days.flatMap(({ tasks }) => tasks).find((task) => taskKey(task) === detailedId);
 
   const scrollToDay = useEffectEvent((date: string, animated: boolean) => {
     const index = entries.findIndex((entry) => entry.kind === 'day' && entry.day.date === date);
@@ -46,13 +54,14 @@ export function HomeworkList({ agenda, refresh }: { agenda: Agenda; refresh: Pul
   }, [jump]);
 
   const pick = (date: string): void => {
-    const { overdue } = arrangeFor(agenda, choices);
-    if (date < sydney.today && overdue.every((day) => day.date !== date)) setUnfolded(true);
+    const { overdue, missed } = arrangeFor(agenda, choices);
+    if (date < sydney.today && [...overdue, ...missed].every((day) => day.date !== date)) setUnfolded(true);
     setJump({ date });
   };
 
-  const open = ({ assignmentId, attemptId, status }: AgendaTask): void => {
-    setDetailedId(attemptId === null ? assignmentId : null);
+  const open = (task: AgendaTask): void => {
+    const { attemptId, status } = task;
+    setDetailedId(attemptId === null ? taskKey(task) : null);
     if (attemptId !== null) (status === 'done' ? openReport : openLive)(attemptId);
   };
 
@@ -66,8 +75,10 @@ export function HomeworkList({ agenda, refresh }: { agenda: Agenda; refresh: Pul
     switch (item.kind) {
       case 'day': {
         const picked = item.day.date === choices.picked;
-        return <DayHead day={item.day} overdue={item.overdue} today={sydney.today} picked={picked} stuck={stuck} />;
+        return <DayHead day={item.day} place={item.place} today={sydney.today} picked={picked} stuck={stuck} />;
       }
+      case 'child':
+        return <ChildHead firstName={item.firstName} />;
       case 'task':
         return <TaskRow task={item.task} startsGroup={item.startsGroup} sydney={sydney} onPress={open} />;
       case 'nothing':
@@ -105,7 +116,15 @@ export function HomeworkList({ agenda, refresh }: { agenda: Agenda; refresh: Pul
         ListFooterComponent={<View className="h-4" />}
         refreshControl={<RefreshControl {...refresh} tintColor={palette.accent} colors={[palette.primary]} />}
       />
-      {detailed && <TaskSheet task={detailed} sydney={sydney} onOpen={open} onClose={() => setDetailedId(null)} />}
+      {detailed && (
+        <TaskSheet
+          task={detailed}
+          childName={owners.length > 1 ? owners.find(({ id }) => id === detailed.childId)?.firstName : undefined}
+          sydney={sydney}
+          onOpen={open}
+          onClose={() => setDetailedId(null)}
+        />
+      )}
     </>
   );
 }

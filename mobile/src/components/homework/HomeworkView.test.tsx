@@ -1,13 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { endOfSydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
-import { iso, MINUTE } from '@tracker/core/rules/time';
+import { MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import Homework from '@/app/(parent)/(tabs)/homework';
+import { TabBar } from '@/components/shell/TabBar';
 import { selectChild } from '@/hooks/activeChild';
 import { queryClient, queryKeys } from '@/services/queryClient';
+import { done, homeworkReply as reply, task } from '@/testing/homework';
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
 
 // Nothing is laid out in a test, so the list is told that it is tall enough to draw every row.
@@ -24,25 +25,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 /** Wednesday 10 March, 4 pm in Sydney. */
 const NOW = '2027-03-10T05:00:00Z';
 const HOMEWORK = 'GET /children/mia/homework';
-
-const task = (title, fields = {}) => ({
-  ...{ assignmentId: title, title, subject: 'maths', kind: 'homework', type: 'new', questionCount: 20 },
-  ...{ allowedSeconds: 2400, opensAt: null, closesAt: null, status: 'to_do', late: false, attemptId: null },
-  ...{ attemptState: null, score: null, maxScore: 20, percent: null, passed: null, previousPercent: null, ...fields },
-});
-const done = (title, fields = {}) =>
-  task(title, { attemptId: 'sat', attemptState: 'marked', score: 16, percent: 80, passed: true, ...fields });
-const reply = (itemsByDate, earlier = null) => ({
-  serverNow: iso(Date.now()),
-  sydneyOffsets: sydneyOffsets([Date.now()]),
-  days: Object.entries(itemsByDate).map(([date, items]) => ({
-    date,
-    dueAt: iso(endOfSydneyDay(date)),
-    lapsesAt: null,
-    items,
-  })),
-  earlier,
-});
 
 const pass = (milliseconds = 100) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join('|'));
@@ -67,7 +49,12 @@ async function show(homework, { at = NOW, ...otherReplies } = {}) {
     [HOMEWORK]: typeof homework === 'function' ? homework : () => reply(homework),
     ...otherReplies,
   });
-  renderPart(<Homework />);
+  renderPart(
+    <>
+      <Homework />
+      <TabBar state={{ routes: [], index: 0 }} insets={{ bottom: 0 }} />
+    </>,
+  );
   for (let step = 0; step < 3; step += 1) await pass();
   return calls;
 }
@@ -122,7 +109,8 @@ it('says on each row what applies to it', async () => {
   expect(rowOf('Redone')).toMatch(/Maths\| · \|20 questions · 40 min\|80\|%.*Revision\|60% → 80%\|Late\|Done/);
   expect(rowOf('Essay')).toMatch(/Awaiting marking\|New work\|Done/);
   expect(rowOf('Again')).toMatch(/Revision\|Last time 60%\|To do/);
-  expect(rowOf('Shut')).toContain('Closed');
+  expect(rowOf('Shut')).toMatch(/New work\|Missed/);
+  expect(rowOf('Soon')).toContain('Not open yet');
   expect(['Soon', 'Next', 'Later', 'Distant'].map((title) => rowOf(title).split('|').at(-3))).toEqual([
     'Opens at 5:30 pm',
     'Opens tomorrow',
@@ -136,7 +124,7 @@ it('leads to Report, to Live even when overdue, or to the details', async () => 
     '2027-03-09': [task('Begun', { attemptId: 'open', attemptState: 'in_progress' })],
     '2027-03-10': [done('Finished'), task('Unsat', { closesAt: '2027-03-14T12:59:59Z' })],
   });
-  const paper = { subject: 'maths', questionCount: 20 };
+  const paper = { subject: 'maths', questionCount: 20, writingIndexes: [] };
   queryClient.setQueryData(queryKeys.sittings, [{ attemptId: 'open', paper, answered: 7, elapsedSeconds: 600 }]);
   await pass();
   expect(rowOf('Begun')).toMatch(/7 of 20 answered.*Overdue/);
@@ -170,13 +158,21 @@ it('filters by type, subject and what is not done, without changing a day’s lo
   expect(titles()).toEqual(['A', 'B', 'C']);
 });
 
-it('folds finished and closed work away until it is asked for, here from the week strip', async () => {
+it('names missed work for a week, by the one word', async () => {
+  await show({ '2027-03-08': [task('Shut', { closesAt: '2027-03-08T12:59:59Z' })] }, { at: '2027-03-09T00:00:00Z' });
+  for (const text of ['1 missed', 'Missed · Mon 8 Mar']) expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mon 8 March: missed')).toBeOnTheScreen();
+  await press(/Shut/);
+  expect(screen.queryByText(/Overdue|Up to date/)).toBeNull();
+});
+
+it('folds finished and long-missed work away until it is asked for, here from the week strip', async () => {
   await show({
-    '2027-03-08': [task('Shut', { closesAt: '2027-03-09T00:00:00Z' })],
+    '2027-03-01': [task('Shut', { closesAt: '2027-03-02T00:00:00Z' })],
     '2027-03-09': [done('Finished')],
   });
   expect(titles()).toEqual([]);
-  expect(screen.getByLabelText('Mon 8 March: missed')).toBeOnTheScreen();
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
   await press('Tue 9 March: done');
   expect(titles()).toEqual(['Finished', 'Shut']);
   await press('Hide 2 past days');
@@ -225,12 +221,49 @@ it('never shows one child’s slow reply under the other', async () => {
   expect(titles()).toEqual(['Leo’s']);
 });
 
-it('asks again for the badge’s count only when the list disagrees with it', async () => {
-  const days = { '2027-03-10': [done('Finished')] };
-  const calls = await show(days);
-  const countings = () => calls.filter(({ route }) => route === 'GET /children').length;
-  expect(countings()).toBe(1);
-  days['2027-03-11'] = [task('Just set')];
-  await pass(31_000);
-  expect([titles(), countings()]).toEqual([['Finished', 'Just set'], 2]);
+it('counts the badge from the list, offline across midnight too', async () => {
+  await show({ '2027-03-14': [task('Closing', { closesAt: '2027-03-14T12:59:59Z' })] }, { at: '2027-03-14T12:59:00Z' });
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByRole('tab', { name: 'Homework, 1 to do' })).toBeOnTheScreen();
+  await pass(MINUTE + 1000);
+  expect(screen.getByRole('tab', { name: 'Homework' })).toBeOnTheScreen();
+  expect(screen.getByText('1 missed')).toBeOnTheScreen();
+});
+
+it('shows the children together, each row under a name, until one is picked', async () => {
+  const leos = ({ params: { before } }) =>
+    before
+      ? reply({ '2026-12-01': [done('Summer')] })
+      : reply(
+          { '2027-03-10': [task('Shared')], '2027-03-11': [task('His')] },
+          { before: '2026-12-02', termLabel: null },
+        );
+  await show({ '2027-03-10': [task('Shared')] }, { 'GET /children/leo/homework': leos });
+  expect(titles()).toEqual(['Shared']);
+  await press('All children', 'radio');
+  await pass();
+  expect(titles()).toEqual(['His', 'Shared', 'Shared']);
+  expect(
+    screen
+      .getAllByRole('heading', { name: /^(Mia|Leo)$/ })
+      .map(textOf)
+      .sort(),
+  ).toEqual(['Leo', 'Leo', 'Mia']);
+  expect(screen.getByText('2 due today')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Homework, 3 to do' })).toBeOnTheScreen();
+  await press('Load earlier work');
+  await pass();
+  expect(titles()).toContain('Summer');
+
+  act(() => selectChild('leo'));
+  await pass();
+  expect(titles()).toEqual(['His', 'Shared']);
+});
+
+it('shows no part of the family’s work while one child’s cannot be read', async () => {
+  await show({ '2027-03-10': [done('Hers')] });
+  await press('All children', 'radio');
+  await pass();
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  expect(screen.queryByText('Up to date')).toBeNull();
 });

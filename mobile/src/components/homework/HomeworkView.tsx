@@ -1,12 +1,14 @@
-import type { HomeworkReply } from '@tracker/core/contract/homework';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { QueryState } from '@/components/query/QueryState';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Pill, PillRow } from '@/components/ui/Pill';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
-import type { LinkedChild } from '@/hooks/children';
-import { useAgenda, useHomework } from '@/hooks/homework';
+import { showTogether } from '@/hooks/activeChild';
+import { useChildren, useHomeworkChildren, type LinkedChild } from '@/hooks/children';
+import { hasWork, useAgenda, useHomework, type ChildPage } from '@/hooks/homework';
 import { usePullToRefresh, type PullToRefresh } from '@/hooks/refresh';
 
 import { HomeworkList } from './HomeworkList';
@@ -20,30 +22,52 @@ const skeleton = (
 );
 
 export function HomeworkView({ child }: { child: LinkedChild }): ReactNode {
-  const query = useHomework(child.id);
-  const refresh = usePullToRefresh(query.refetch);
+  const hasSiblings = (useChildren().data?.length ?? 0) > 1;
+  const owners = useHomeworkChildren();
+  const together = owners.length > 1;
   return (
-    <QueryState query={query} skeleton={skeleton}>
-      {(reply) => <LoadedHomework child={child} reply={reply} refresh={refresh} />}
-    </QueryState>
+    <>
+      {hasSiblings && (
+        <View className="pb-2">
+          <PillRow label="Whose homework">
+            <Pill label={`Only ${child.firstName}`} selected={!together} onPress={() => showTogether(false)} />
+            <Pill label="All children" icon="group" selected={together} onPress={() => showTogether(true)} />
+          </PillRow>
+        </View>
+      )}
+      <HomeworkOf key={owners.map(({ id }) => id).join()} owners={owners} />
+    </>
+  );
+}
+
+function HomeworkOf({ owners }: { owners: LinkedChild[] }): ReactNode {
+  const { query, pages, refetch } = useHomework(owners);
+  const refresh = usePullToRefresh(refetch);
+  return (
+    query && (
+      <QueryState query={query} skeleton={skeleton}>
+        {() => pages && <LoadedHomework owners={owners} pages={pages} refresh={refresh} />}
+      </QueryState>
+    )
   );
 }
 
 interface LoadedHomeworkProps {
-  child: LinkedChild;
-  reply: HomeworkReply;
+  owners: LinkedChild[];
+  pages: ChildPage[];
   refresh: PullToRefresh;
 }
 
-function LoadedHomework({ child, reply, refresh }: LoadedHomeworkProps): ReactNode {
-  const agenda = useAgenda(child.id, reply);
-  if (agenda.days.length > 0 || agenda.earlier) return <HomeworkList agenda={agenda} refresh={refresh} />;
+function LoadedHomework({ owners, pages, refresh }: LoadedHomeworkProps): ReactNode {
+  const agenda = useAgenda(pages);
+  if (pages.some(hasWork)) return <HomeworkList agenda={agenda} owners={owners} refresh={refresh} />;
+  const whom = owners.length > 1 ? 'your children' : owners[0]?.firstName;
   return (
     <ScreenScroll refresh={refresh}>
       <EmptyState
         icon="homework"
         title={NO_HOMEWORK}
-        message={`Work that the course sets for ${child.firstName} will appear here under the day it’s due.`}
+        message={`Work that the course sets for ${whom} will appear here under the day it’s due.`}
       />
     </ScreenScroll>
   );

@@ -49,7 +49,7 @@ export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): R
           )}
           <View className="ml-auto flex-row gap-2">
             {task.late && <Badge tone="warning" label="Late" />}
-            <Badge {...stateLooks[task.status]} />
+            <Badge {...stateLooks[task.standing]} />
           </View>
         </View>
       </Tappable>

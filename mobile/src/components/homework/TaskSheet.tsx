@@ -1,5 +1,5 @@
 import { counted } from '@tracker/core/rules/counted';
-import { isMissed, type AgendaTask } from '@tracker/core/rules/homework-agenda';
+import type { AgendaTask } from '@tracker/core/rules/homework-agenda';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ function advice(task: AgendaTask): string {
   if (task.attemptId !== null) return 'This has just been started.';
   if (task.availability === 'closed') return 'This closed before it was done. Ask the course if it can be reopened.';
   if (task.availability === 'unopened') return 'This can’t be started until it opens.';
-  if (isMissed(task)) return 'This is from an earlier term, so it no longer counts as outstanding.';
+  if (task.missed) return 'This is from an earlier term, so it no longer counts as outstanding.';
   if (task.status === 'overdue') return 'This can still be done, and will show as late.';
   return 'Once it’s started, you can watch it live from here.';
 }
@@ -39,17 +39,20 @@ function factsOf(task: AgendaTask, { today, at }: SydneyTime): [name: string, va
 
 interface TaskSheetProps {
   task: AgendaTask;
+  /** Given where several children's work is listed. */
+  childName?: string;
   sydney: SydneyTime;
   /** Offered if the child starts the task while the sheet is up. */
   onOpen: (task: AgendaTask) => void;
   onClose: () => void;
 }
 
-export function TaskSheet({ task, sydney, onOpen, onClose }: TaskSheetProps): ReactNode {
+export function TaskSheet({ task, childName, sydney, onOpen, onClose }: TaskSheetProps): ReactNode {
   return (
     <Sheet title={task.title} visible onClose={onClose}>
       <View className="flex-row flex-wrap gap-2">
-        <Badge {...stateLooks[task.status]} />
+        {childName !== undefined && <Badge tone="neutral" icon="child" label={childName} />}
+        <Badge {...stateLooks[task.standing]} />
         <Badge {...typeLooks[task.type]} />
         {task.kind === 'challenge' && <Badge tone="warning" icon="challenge" label="Weekly challenge" />}
       </View>

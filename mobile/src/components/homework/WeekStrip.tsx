@@ -17,7 +17,7 @@ interface WeekStripProps {
   onPick: (date: string) => void;
 }
 
-export function WeekStrip({ agenda: { days, sydney, earlier }, picked, onPick }: WeekStripProps): ReactNode {
+export function WeekStrip({ agenda: { days, dues, sydney, earlier }, picked, onPick }: WeekStripProps): ReactNode {
   const { today } = sydney;
   // Null follows the present week, through Sunday's midnight too.
   const [chosenMonday, setChosenMonday] = useState<string | null>(null);
@@ -40,7 +40,7 @@ export function WeekStrip({ agenda: { days, sydney, earlier }, picked, onPick }:
       <View className="flex-row items-center pl-4">
         <Tappable onPress={returnToToday} className="flex-1 justify-center py-1">
           <Text variant="label" weight="bold" maxFontSizeMultiplier={1.5}>
-            {isThisWeek ? headline(days, today) : weekRange(monday, today)}
+            {isThisWeek ? headline(dues) : weekRange(monday, today)}
           </Text>
           <Text variant="caption" color={isThisWeek ? 'secondary' : 'accent'} maxFontSizeMultiplier={1.5}>
             {isThisWeek ? `This week, ${weekRange(monday, today)}` : 'Back to today'}

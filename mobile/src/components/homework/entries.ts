@@ -6,11 +6,13 @@ import {
   type HomeworkFilter,
 } from '@tracker/core/rules/homework-agenda';
 
+import type { LinkedChild } from '@/hooks/children';
 import type { Agenda } from '@/hooks/homework';
 
 /** One cell of the list. A day's head carries all of the day's tasks, so that a filter never changes its load. */
 export type Entry = { key: string } & (
-  | { kind: 'day'; day: AgendaDay; overdue: boolean }
+  | { kind: 'day'; day: AgendaDay; place: keyof Arrangement }
+  | { kind: 'child'; firstName: string }
   | { kind: 'task'; task: AgendaTask; startsGroup: boolean }
   | { kind: 'nothing'; filtered: boolean }
   | { kind: 'past'; tasks: AgendaTask[] }
@@ -31,7 +33,29 @@ export function arrangeFor({ days, sydney: { today } }: Agenda, { filter, picked
   return arrange(days, today, filter, [today, picked ?? today]);
 }
 
-export function listEntries(agenda: Agenda, choices: ListChoices): Entry[] {
+/** Siblings in one class share their assignments. */
+export const taskKey = ({ childId, assignmentId }: AgendaTask): string => `task ${childId} ${assignmentId}`;
+
+const rowsOf = (tasks: AgendaTask[]): Entry[] =>
+  tasks.map((task, slot) => ({
+    kind: 'task',
+    key: `${taskKey(task)} ${task.date}`,
+    task,
+    startsGroup: slot > 0 && tasks[slot - 1]?.type !== task.type,
+  }));
+
+/** The children come in the order of their first tasks, so whoever is late leads. */
+const rowsByChild = (tasks: AgendaTask[], children: LinkedChild[], sectionKey: string): Entry[] =>
+  [...new Set(tasks.map(({ childId }) => childId))].flatMap((id) => [
+    {
+      kind: 'child',
+      key: `${sectionKey} ${id}`,
+      firstName: children.find((child) => child.id === id)?.firstName ?? '',
+    },
+    ...rowsOf(tasks.filter(({ childId }) => childId === id)),
+  ]);
+
+export function listEntries(agenda: Agenda, children: LinkedChild[], choices: ListChoices): Entry[] {
   const wholeDays = new Map(agenda.days.map((day) => [day.date, day]));
   const section = ({ date, tasks }: AgendaDay, place: keyof Arrangement): Entry[] => {
     const whole = wholeDays.get(date);
@@ -39,21 +63,16 @@ export function listEntries(agenda: Agenda, choices: ListChoices): Entry[] {
       kind: 'day',
       key: `${place} ${date}`,
       day: whole ?? { date, tasks },
-      overdue: place === 'overdue',
+      place,
     };
     if (tasks.length === 0) return [head, { kind: 'nothing', key: `nothing ${date}`, filtered: whole !== undefined }];
-    return [
-      head,
-      ...tasks.map((task, slot): Entry => {
-        const startsGroup = slot > 0 && tasks[slot - 1]?.type !== task.type;
-        return { kind: 'task', key: `task ${date} ${task.assignmentId}`, task, startsGroup };
-      }),
-    ];
+    return [head, ...(children.length > 1 ? rowsByChild(tasks, children, head.key) : rowsOf(tasks))];
   };
 
-  const { overdue, upcoming, past } = arrangeFor(agenda, choices);
+  const { overdue, missed, upcoming, past } = arrangeFor(agenda, choices);
   const entries = [
     ...overdue.flatMap((day) => section(day, 'overdue')),
+    ...missed.flatMap((day) => section(day, 'missed')),
     ...upcoming.flatMap((day) => section(day, 'upcoming')),
   ];
   if (past.length > 0 || agenda.earlier) {

@@ -1,6 +1,6 @@
 import type { AssignmentType } from '@tracker/core/contract/common';
 import type { Tone } from '@tracker/core/design/tokens';
-import type { DayState } from '@tracker/core/rules/homework-agenda';
+import type { Standing } from '@tracker/core/rules/homework-agenda';
 
 import type { IconName } from '@/constants/icons';
 
@@ -15,9 +15,10 @@ export const typeLooks: Record<AssignmentType, Look> = {
   revision: { label: 'Revision', icon: 'revision', tone: 'info' },
 };
 
-/** For a task's status and for a day's state. */
-export const stateLooks: Record<Exclude<DayState, 'free'>, Look> = {
+/** For a task's standing and for a day's state. */
+export const stateLooks: Record<Standing, Look> = {
   to_do: { label: 'To do', icon: 'circle', tone: 'neutral' },
+  unopened: { label: 'Not open yet', icon: 'lock', tone: 'neutral' },
   in_progress: { label: 'In progress', icon: 'live', tone: 'warning' },
   done: { label: 'Done', icon: 'check', tone: 'success' },
   overdue: { label: 'Overdue', icon: 'error', tone: 'danger' },

@@ -1,6 +1,6 @@
 import { counted } from '@tracker/core/rules/counted';
 import { addDays, daysBetween } from '@tracker/core/rules/days';
-import type { AgendaDay, AgendaTask, Load } from '@tracker/core/rules/homework-agenda';
+import type { AgendaTask, Dues, Load } from '@tracker/core/rules/homework-agenda';
 import type { WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
@@ -55,31 +55,29 @@ export function loadText({ done, total, minutesLeft, average }: Load): string {
   return average === null || done < 2 ? count : `${count}, average ${average}%`;
 }
 
+/** Able to wrap only after a dot. */
+const dotted = (parts: string[]): string => parts.map((part) => part.replaceAll(' ', '\u00A0')).join('\u00A0· ');
+
+/** "2 overdue · 1 missed", leaving out whatever there is none of. */
+export const countsText = (counts: Record<string, AgendaTask[]>): string =>
+  dotted(Object.entries(counts).flatMap(([words, { length }]) => (length > 0 ? [`${length} ${words}`] : [])));
+
 /** What a parent came to learn, in one line. */
-export function headline(days: readonly AgendaDay[], today: string): string {
-  const outstanding = days.flatMap(({ tasks }) => tasks.filter((task) => task.outstanding));
-  const count = (wanted: (date: string) => boolean): number => outstanding.filter(({ date }) => wanted(date)).length;
-  const [overdue, tonight] = [count((date) => date < today), count((date) => date === today)];
-  const pressing = [overdue > 0 && `${overdue} overdue`, tonight > 0 && `${tonight} due today`].filter(Boolean);
-  if (pressing.length > 0) return pressing.join(' · ');
-  if (outstanding.length > 0) return `Up to date · ${outstanding.length} coming up`;
-  return days.length > 0 ? 'Up to date' : NO_HOMEWORK;
+export function headline({ outstanding, overdue, today, newlyMissed: missed }: Dues): string {
+  if (overdue.length + today.length > 0) return countsText({ overdue, 'due today': today, missed });
+  return countsText({ missed, 'coming up': outstanding }) || 'Up to date';
 }
 
-/** "20 questions · 25 min", able to wrap only after the dot. */
-export function taskSize(task: AgendaTask): string {
-  const parts = [counted(task.questionCount, 'question'), allowedText(task)];
-  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join('\u00A0· ');
-}
+/** "20 questions · 25 min". */
+export const taskSize = (task: AgendaTask): string =>
+  dotted([counted(task.questionCount, 'question'), allowedText(task)]);
 
 /** What a row adds to its status, where it applies. */
 export function taskNotes(task: AgendaTask, { today, at }: SydneyTime): string[] {
-  const { kind, attemptId, availability, opensAt, percent, previousPercent } = task;
-  const unsat = attemptId === null;
+  const { kind, standing, opensAt, percent, previousPercent } = task;
   return [
     kind === 'challenge' && 'Weekly challenge',
-    unsat && availability === 'unopened' && opensAt !== null && opensText(at(opensAt), today),
-    unsat && availability === 'closed' && 'Closed',
+    standing === 'unopened' && opensAt !== null && opensText(at(opensAt), today),
     previousPercent !== null &&
       (percent === null ? `Last time ${previousPercent}%` : `${previousPercent}% → ${percent}%`),
   ].filter((note) => note !== false);

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useActiveChild } from '@/hooks/children';
+import { useHomeworkChildren } from '@/hooks/children';
+import { useHomeworkSummary } from '@/hooks/homework';
 
 const tabs = [
   { route: 'index', label: 'Today', icon: 'today' },
@@ -15,7 +16,7 @@ const tabs = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const outstanding = useActiveChild()?.outstanding ?? 0;
+  const outstanding = useHomeworkSummary(useHomeworkChildren()).dues.outstanding.length;
   return (
     <View className="border-t border-outline bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-[640px] flex-row self-center">

@@ -1,15 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 
-import { answerCalls, renderPart } from '@/testing/render';
+import { done, homeworkReply, task } from '@/testing/homework';
+import { answerCalls, renderPart, sampleChild } from '@/testing/render';
 import { sampleChallenge, sampleReport } from '@/testing/reports';
 
 import { TodayView } from './TodayView';
 
-function show(fields) {
-  const nothing = { serverNow: '2027-03-13T05:00:00Z', live: [], challenge: null, otherChallenges: 0, reports: [] };
-  answerCalls({ 'GET /children/mia/today': { ...nothing, ...fields } });
-  renderPart(<TodayView childId="mia" />);
+/** Saturday 13 March, 4 pm in Sydney. */
+const NOW = '2027-03-13T05:00:00Z';
+const NOTHING = { changesAt: '2027-03-14T13:00:00Z', live: [], challenge: null, otherChallenges: 0, reports: [] };
+
+function show(fields, homework = {}, at = NOW) {
+  jest.useFakeTimers({ now: new Date(at) });
+  answerCalls({
+    'GET /children/mia/today': () => ({ ...NOTHING, serverNow: new Date().toISOString(), ...fields }),
+    'GET /children/mia/homework': () => homeworkReply(homework),
+  });
+  renderPart(<TodayView child={sampleChild} />);
 }
 
 it('says that there is nothing yet', async () => {
@@ -32,4 +41,41 @@ it('lists the latest reports, and keeps past challenges within reach', async () 
   for (const text of ['Maths · Wed 10 Mar', '1/2 · Pass', 'No challenge this week'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText(/Nothing yet/)).toBeNull();
+});
+
+it('says what is overdue or due soon in one card, which leads to Homework', async () => {
+  show(
+    {},
+    {
+      '2027-03-11': [task('Shut', { closesAt: '2027-03-11T12:59:59Z' }), task('Late sums')],
+      '2027-03-13': [done('Finished'), task('Poems'), task('Puzzles')],
+      '2027-03-14': [task('Locked', { opensAt: '2027-03-13T13:00:00Z' })],
+      '2027-03-20': [task('Distant')],
+    },
+  );
+  const card = await screen.findByRole('button', { name: /4 to do · 1 missed/ });
+  expect(card).toHaveTextContent(
+    /1Overdue2Today0Tomorrow.*Late sums.*Poems.*Puzzles.*and 1 more.*Not open yet: 1 paper/,
+  );
+  fireEvent.press(card);
+  expect(router.navigate).toHaveBeenCalledWith('/homework');
+  expect(screen.queryByText(/Nothing yet/)).toBeNull();
+});
+
+it('tells of a first paper from its own reply when the banners cannot be fetched', async () => {
+  show({ live: [{ attemptId: 'open', childId: 'mia', paper: { title: 'Trial 1' } }] });
+  fireEvent.press(await screen.findByText('Mia was sitting a paper'));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'open' } });
+  expect(screen.queryByText(/Nothing yet/)).toBeNull();
+});
+
+it('asks for the new week’s challenge when Monday comes, and not before', async () => {
+  const fields = { challenge: sampleChallenge };
+  show(fields, {}, '2027-03-14T12:57:00Z');
+  await screen.findByText('Sample challenge');
+  Object.assign(fields, { challenge: { ...sampleChallenge, title: 'Next' }, changesAt: '2027-03-21T13:00:00Z' });
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE));
+  expect(screen.queryByText('Next')).toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE + 1000));
+  expect(await screen.findByText('Next')).toBeOnTheScreen();
 });

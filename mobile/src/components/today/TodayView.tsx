@@ -4,82 +4,115 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChallengeCard } from '@/components/challenge/ChallengeCard';
-import { NO_CHALLENGE } from '@/components/challenge/ChallengeList';
+import { noChallengeText, weekOfText } from '@/components/challenge/wording';
 import { LiveBanners } from '@/components/live/LiveBanners';
 import { QueryState } from '@/components/query/QueryState';
 import { AttemptRow } from '@/components/report/AttemptRow';
-import { Card } from '@/components/ui/Card';
+import { EmailOffer } from '@/components/settings/EmailOffer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import type { LinkedChild } from '@/hooks/children';
+import { useServerMinute } from '@/hooks/clock';
+import { hasWork, useHomeworkSummary, type HomeworkSummary } from '@/hooks/homework';
+import { openLive } from '@/hooks/navigation';
 import { usePullToRefresh } from '@/hooks/refresh';
+import { useSittings } from '@/hooks/sittings';
 import { useToday } from '@/hooks/today';
+
+import { DueCard } from './DueCard';
+import { LinkCard } from './LinkCard';
 
 export const NOTHING_YET = 'Nothing yet – papers your child starts appear here.';
 
 const openChallenge = (): void => router.push('/challenge');
 
-export function TodayView({ childId }: { childId: string }): ReactNode {
-  const query = useToday(childId);
-  const refresh = usePullToRefresh(query.refetch);
+export function TodayView({ child }: { child: LinkedChild }): ReactNode {
+  const query = useToday(child.id);
+  const homework = useHomeworkSummary([child]);
+  const refresh = usePullToRefresh(() => Promise.all([query.refetch(), homework.refetch()]));
   return (
     <QueryState query={query}>
       {(today) => (
         <ScreenScroll refresh={refresh}>
-          <LiveBanners />
-          {today.challenge ? <ThisWeek today={today} /> : today.reports.length > 0 && <NoChallenge />}
-          {today.reports.length > 0 && (
-            <View className="gap-2">
-              <View className="pb-1">
-                <SectionHead title="Latest reports" />
-              </View>
-              {today.reports.map((attempt) => (
-                <AttemptRow key={attempt.attemptId} attempt={attempt} />
-              ))}
-            </View>
-          )}
-          {today.reports.length + today.live.length === 0 && <EmptyState icon="report" title={NOTHING_YET} />}
+          <Cards child={child} today={today} homework={homework} />
         </ScreenScroll>
       )}
     </QueryState>
   );
 }
 
-function ThisWeek({ today: { challenge, otherChallenges } }: { today: TodayReply }): ReactNode {
+interface CardsProps {
+  child: LinkedChild;
+  today: TodayReply;
+  homework: HomeworkSummary;
+}
+
+function Cards({ child: { id, firstName }, today, homework }: CardsProps): ReactNode {
+  const sittings = useSittings().data;
+  const open = sittings ?? today.live;
+  const hasHistory = today.reports.length > 0 || homework.pages?.some(hasWork);
+  const isEmpty = hasHistory === false && !today.challenge && open.every(({ childId }) => childId !== id);
   return (
-    challenge && (
-      <Tappable onPress={openChallenge}>
-        <ChallengeCard challenge={challenge} eyebrow="Weekly challenge">
-          <View className="flex-row items-center justify-end gap-1">
-            <Text weight="bold" color="on-fill">
-              {otherChallenges > 0 ? `${otherChallenges} more this week` : 'See all weeks'}
-            </Text>
-            <Icon name="chevronRight" size={18} color="on-fill" />
+    <>
+      <LiveBanners />
+      {/* The banners are never kept offline, but Today's own reply is. */}
+      {!sittings &&
+        today.live.map(({ attemptId, paper }) => (
+          <LinkCard
+            key={attemptId}
+            icon="history"
+            tone="accent"
+            title={`${firstName} was sitting a paper`}
+            detail={`${paper.title}, as of the last update`}
+            onPress={() => openLive(attemptId)}
+          />
+        ))}
+      <DueCard homework={homework} />
+      {(today.challenge || hasHistory) && <ThisWeek today={today} />}
+      <EmailOffer />
+      {today.reports.length > 0 && (
+        <View className="gap-2">
+          <View className="pb-1">
+            <SectionHead title="Latest reports" />
           </View>
-        </ChallengeCard>
-      </Tappable>
-    )
+          {today.reports.map((attempt) => (
+            <AttemptRow key={attempt.attemptId} attempt={attempt} />
+          ))}
+        </View>
+      )}
+      {/* Under a sibling's banner, the usual words would seem to deny it. */}
+      {isEmpty && <EmptyState icon="report" title={open.length > 0 ? `No papers for ${firstName} yet` : NOTHING_YET} />}
+    </>
   );
 }
 
-/** Keeps past weeks within reach. */
-function NoChallenge(): ReactNode {
+function ThisWeek({ today: { challenge, otherChallenges, changesAt } }: { today: TodayReply }): ReactNode {
+  const now = useServerMinute();
+  if (!challenge) {
+    // Past weeks stay within reach.
+    const detail = noChallengeText(changesAt, now);
+    return (
+      <LinkCard icon="challenge" tone="neutral" title="Weekly challenge" detail={detail} onPress={openChallenge} />
+    );
+  }
+  const isPast = now >= Date.parse(challenge.dueAt);
   return (
     <Tappable onPress={openChallenge}>
-      <Card className="flex-row items-center gap-3">
-        <IconTile icon="challenge" tone="neutral" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label">Weekly challenge</Text>
-          <Text variant="caption" color="secondary">
-            {NO_CHALLENGE}
+      <ChallengeCard
+        challenge={challenge}
+        eyebrow={isPast ? `Challenge · ${weekOfText(challenge.weekOf)}` : 'Weekly challenge'}
+      >
+        <View className="flex-row items-center justify-end gap-1">
+          <Text weight="bold" color="on-fill">
+            {otherChallenges > 0 && now < Date.parse(changesAt) ? `${otherChallenges} more this week` : 'See all weeks'}
           </Text>
+          <Icon name="chevronRight" size={18} color="on-fill" />
         </View>
-        <Icon name="chevronRight" size={18} color="control" />
-      </Card>
+      </ChallengeCard>
     </Tappable>
   );
 }

@@ -76,6 +76,13 @@ describe('a challenge', () => {
     ]);
   });
 
+  it('says when the clock will next change the list', async () => {
+    const { college, readAt } = await openWeek();
+    await college.assign('week', 'weekly', '2027-03-31', { opensAt: '2027-03-30T00:00:00Z' });
+    expect((await readAt(MONDAY, 'today')).changesAt).toBe('2027-03-30T00:00:00.000Z');
+    expect((await readAt(SATURDAY_17, 'challenges')).changesAt).toBe('2027-04-04T14:00:00.000Z');
+  });
+
   it('kept open past its Sunday is due in both places, and late when it comes in', async () => {
     const { college, readAt } = await openWeek();
     await college.assign('week', 'weekly', '2027-03-31', { closesAt: '2027-04-06T13:59:59Z' });

@@ -72,5 +72,7 @@ export async function listChallenges(
     if (isCurrent) current.push({ ...outcome, ...timingOf(task, terms) });
     else past.push(outcome);
   }
-  return { serverNow: iso(now), current: current.sort(nextToDoFirst), past: past.reverse() };
+  const edges = tasks.flatMap((task) => [task.opensAt ?? now, closingOf(task) + SECOND]).filter((edge) => edge > now);
+  const changesAt = iso(Math.min(challengeWeek(thisWeek).closesAt + SECOND, ...edges));
+  return { serverNow: iso(now), changesAt, current: current.sort(nextToDoFirst), past: past.reverse() };
 }

@@ -9,7 +9,7 @@ export default function Today(): ReactNode {
   return (
     <Screen>
       <TabHeader title="Today" />
-      <WithActiveChild emptyTitle={NOTHING_YET}>{(child) => <TodayView childId={child.id} />}</WithActiveChild>
+      <WithActiveChild emptyTitle={NOTHING_YET}>{(child) => <TodayView child={child} />}</WithActiveChild>
     </Screen>
   );
 }

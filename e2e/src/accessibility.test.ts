@@ -110,8 +110,15 @@ const SIGNED_IN = {
     await page.context().setOffline(true);
     await see('Offline – last updated');
   },
-  async '/homework'({ open, sheet }) {
-    await open('/homework', 'Sample trial');
+  async '/homework'({ college, page, open, see, sheet }) {
+    await college.assign('shut', 'weekly', '2027-03-05');
+    await college.assign('locked', 'trial', '2027-03-10', { opensAt: '2027-03-10T09:00:00Z' });
+    await college.link(await college.signIn('parent@example.com'), 'b');
+    await open('/homework', 'Missed · Sun 7 Mar');
+    await page.getByRole('radio', { name: 'All children' }).click();
+    await page.getByTestId('child-head').first().waitFor();
+    await see('Missed · Sun 7 Mar');
+    await page.getByRole('radio', { name: 'Only Mia' }).click();
     await sheet(/^Subject:/);
     await sheet(/Sample trial/);
   },

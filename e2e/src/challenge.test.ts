@@ -18,7 +18,7 @@ it('check 9: an unsubmitted challenge is reminded of at 17:00 on Saturday, and i
   await page.getByText('Mia’s weekly challenge closes on Sunday').click();
   await page.waitForURL('**/challenge');
   await page.getByText('Closes Sun 14 Mar, 11:59 pm (Sydney)').last().waitFor();
-  await page.getByText('Missed').waitFor();
+  await page.getByText('Missed', { exact: true }).waitFor();
   expect(await axeFaults(page)).toEqual([]);
 
   await college.write('sat', { childId: 'kid', paperId: 'essay', assignmentId: 'week' }, 'A sample story.');

@@ -1,100 +1,96 @@
 import { choiceKey } from '@tracker/core/contract/common';
 import { questionBody, type QuestionBody } from '@tracker/core/contract/course';
-import { invalid, Refusal } from '../../platform/http/refusal';
-import { FileRefusal, quoted, type RowFault } from '../../platform/spreadsheets/faults';
-import { readTable, type TableRow } from '../../platform/spreadsheets/read-table';
-import { PAPER_SHEET, type PaperColumn } from './paper-sheet';
+import { invalid } from '../../platform/http/refusal';
+import { quoted, type RowFaults } from '../../platform/spreadsheets/faults';
+import { isAsDownloaded, questionCells, type PaperColumn, type PaperRow } from './paper-sheet';
+import { readAnswer } from './read-answer';
+import type { SheetPassages } from './read-passages';
 import type { SheetImages } from './sheet-images';
 
-type Cells = TableRow<PaperColumn>;
-
-const LETTER = /^(?:option |choice )?\(?([a-e])[).]?$/i;
-const TOTAL = /^(grand )?totals?( marks)?:?$/i;
 /** What Excel writes to a CSV file after taking 1/2 or 3-4 for a day. */
 const EXCEL_DAY = /^\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)$/;
-const HEADINGS: Record<string, string> = { stemMd: 'Question', choices: 'Choices', explanationMd: 'Explanation' };
+const YES = /^(yes|y|true|1|x|void(ed)?|[✓✔])$/i;
+const NO = /^(no|n|false|0|-|)$/i;
+const HEADINGS: Record<string, string> = {
+  stemMd: 'Question',
+  choices: 'Choices',
+  explanationMd: 'Explanation',
+  passageIds: 'Passage name',
+};
 
-const marksIn = (cell: string): number => Number(cell.normalize('NFKC').replace(/(,00?)? ?(marks?)?$/i, ''));
-
-function causesIn(cells: Cells): string[] {
-  const filled = choiceKey.options.filter((key) => cells[key]);
-  const gap = choiceKey.options.slice(0, filled.length).find((key) => !cells[key]);
-  const answer = LETTER.exec(cells.answer)?.[1]?.toUpperCase();
-  const marks = marksIn(cells.marks);
-  const isWriting = filled.length === 0;
-  return [
-    !cells.stem && !cells.image && 'Question must not be empty',
-    /^\d+[.)]?$/.test(cells.stem) && !cells.image && 'Question holds only a number. That column is for its words',
-    gap && `choice ${gap} is empty, but a later one is not`,
-    ...filled.map(
-      (key) =>
-        EXCEL_DAY.test(cells[key]) &&
-        `choice ${key} is ${cells[key]}, which Excel makes of a fraction. Use the template`,
-    ),
-    isWriting && cells.answer && 'there is an Answer but no choices in columns A to E. For writing, leave Answer empty',
-    isWriting && !cells.answer && !cells.marks && 'with no choices this is a writing task, which needs its Marks',
-    !isWriting &&
-      !filled.some((key) => key === answer) &&
-      `Answer must be one of the letters ${filled.join(', ')}${cells.answer && `, not ${quoted(cells.answer)}`}`,
-    cells.marks &&
-      !questionBody.shape.marks.safeParse(marks).success &&
-      `Marks must be a whole number from 1 to 1,000, not ${quoted(cells.marks)}`,
-  ].flatMap((cause) => cause || []);
-}
-
-function questionOf(cells: Cells, images: SheetImages): QuestionBody | string[] {
-  const causes = causesIn(cells);
-  const resolve = (find: () => string): string => {
-    try {
-      return find();
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      causes.push(error.message);
-      return '';
-    }
-  };
-  const picture = cells.image && resolve(() => images.named(cells.image, 'Picture for this question'));
-  const parsed = questionBody.safeParse({
-    stemMd: `${resolve(() => images.within(cells.stem))}\n\n${picture}`.trim(),
-    choices: choiceKey.options
-      .filter((key) => cells[key])
-      .map((key) => ({ key, textMd: resolve(() => images.choice(cells[key], key)) })),
-    correctKey: LETTER.exec(cells.answer)?.[1]?.toUpperCase() ?? null,
-    explanationMd: resolve(() => images.within(cells.explanation)),
-    marks: cells.marks ? marksIn(cells.marks) : 1,
-  });
-  if (causes.length > 0) return causes;
-  return parsed.data ?? parsed.error.issues.map(({ path, message }) => `${HEADINGS[String(path[0])]} ${message}`);
-}
-
-export interface QuestionsRead {
-  questions: QuestionBody[];
-  /** What was in the upload and is not in the questions. */
+/** What the rows of one sheet share while they are read. */
+export interface SheetReading {
+  images: SheetImages;
+  passages: SheetPassages;
+  faults: RowFaults;
   cautions: string[];
 }
 
-/** A paper's questions in the order of their rows. One faulty row refuses the whole file. */
-export async function readQuestions(bytes: Buffer, images: SheetImages): Promise<QuestionsRead> {
-  const table = await readTable(bytes, PAPER_SHEET);
-  const questions: QuestionBody[] = [];
-  const faults: RowFault[] = [...table.faults];
-  for (const cells of table.rows) {
-    // A sum under the Marks column would otherwise pass for a writing task.
-    if (TOTAL.test(cells.stem) && !cells.A && !cells.answer) continue;
-    const question = questionOf(cells, images);
-    if (Array.isArray(question)) faults.push(...question.map((cause) => ({ row: cells.row, cause })));
-    else questions.push(question);
-  }
-  if (faults.length > 0) throw new FileRefusal(faults);
-  if (questions.length === 0) throw invalid('There are no questions in this file.');
-  const leftOut = (lead: string, names: string[]): string[] =>
-    names.length > 0 ? [`${lead}: ${names.map(quoted).join(', ')}.`] : [];
-  return {
-    questions,
-    cautions: [
-      ...table.cautions,
-      ...leftOut('Columns that are not read', table.ignoredHeadings),
-      ...leftOut('Images that no question names', images.unusedNames),
-    ],
+function stemIn({ stem, image, passageName }: PaperRow, images: SheetImages): string {
+  if (!stem && !image && !passageName) throw invalid('Question must not be empty');
+  if (/^\d+[.)]?$/.test(stem) && !image) throw invalid('Question holds only a number. That column is for its words');
+  return images.illustrated(stem, image, 'Picture for this question');
+}
+
+function choicesIn(row: PaperRow, { images, faults }: SheetReading): QuestionBody['choices'] {
+  const filled = choiceKey.options.filter((key) => row[key]);
+  const gap = choiceKey.options.slice(0, filled.length).find((key) => !row[key]);
+  if (gap) faults.add(row.row, `choice ${gap} is empty, but a later one is not`);
+  if (filled.length === 1) faults.add(row.row, 'Choices must be two or more, or none for writing');
+  return filled.map((key) => {
+    if (EXCEL_DAY.test(row[key]))
+      faults.add(row.row, `choice ${key} is ${row[key]}, which Excel makes of a fraction. Use the template`);
+    return { key, textMd: faults.attempt(row.row, () => images.choice(row[key], key)) ?? '' };
+  });
+}
+
+function keyIn(row: PaperRow, isWriting: boolean): Pick<QuestionBody, 'correctKey' | 'alsoCorrect'> {
+  if (isWriting && row.answer)
+    throw invalid('there is an Answer but no choices in columns A to H. For writing, leave Answer empty');
+  if (isWriting && !row.marks) throw invalid('with no choices this is a writing task, which needs its Marks');
+  const [correctKey = null, ...alsoCorrect] = isWriting ? [] : readAnswer(row.answer, row);
+  return { correctKey, ...(alsoCorrect.length > 0 && { alsoCorrect: alsoCorrect.sort() }) };
+}
+
+function marksIn({ marks }: PaperRow): number {
+  const number = marks ? Number(marks.normalize('NFKC').replace(/(,00?)? ?(marks?)?$/i, '')) : 1;
+  if (questionBody.shape.marks.safeParse(number).success) return number;
+  throw invalid(`Marks must be a whole number from 1 to 1,000, not ${quoted(marks)}`);
+}
+
+/** An office may keep notes of its own under these headings, so what does not fit is only pointed out. */
+function labelsIn({ row, topic, voided }: PaperRow, cautions: string[]): Pick<QuestionBody, 'topic' | 'voided'> {
+  const { error } = questionBody.shape.topic.safeParse(topic);
+  if (error) cautions.push(`Row ${row}: Topic is not read, as it ${error.issues[0]?.message}.`);
+  if (!YES.test(voided) && !NO.test(voided))
+    cautions.push(`Row ${row}: the question is not voided, as Voided says ${quoted(voided)} and not Yes.`);
+  return { ...(topic && !error && { topic }), ...(YES.test(voided) && { voided: true }) };
+}
+
+/** Nothing if the row has a fault. `stored` is the question in its place in the paper that is being edited. */
+export function readQuestion(row: PaperRow, reading: SheetReading, stored?: QuestionBody): QuestionBody | undefined {
+  const { images, passages, faults, cautions } = reading;
+  const attempt = <Value>(read: () => Value): Value | undefined => faults.attempt(row.row, read);
+  const kept = (...columns: PaperColumn[]): QuestionBody | undefined =>
+    stored && isAsDownloaded(row, questionCells(stored), ...columns) ? stored : undefined;
+
+  const stemMd = kept('stem', 'image')?.stemMd ?? attempt(() => stemIn(row, images));
+  const choices = kept(...choiceKey.options)?.choices ?? choicesIn(row, reading);
+  const keyed = kept(...choiceKey.options, 'answer', 'marks');
+  const passageIds = attempt(() => passages.idsNamed(row.passageName));
+  const question = {
+    stemMd,
+    choices,
+    ...(keyed
+      ? { correctKey: keyed.correctKey, alsoCorrect: keyed.alsoCorrect }
+      : attempt(() => keyIn(row, choices.length === 0))),
+    explanationMd: kept('explanation')?.explanationMd ?? attempt(() => images.within(row.explanation)),
+    marks: attempt(() => marksIn(row)),
+    ...(passageIds?.length && { passageIds }),
+    ...labelsIn(row, cautions),
   };
+  if (faults.has(row.row)) return undefined;
+  const { data, error } = questionBody.safeParse(question);
+  for (const { path, message } of error?.issues ?? []) faults.add(row.row, `${HEADINGS[String(path[0])]} ${message}`);
+  return data;
 }

@@ -56,6 +56,11 @@ export class SheetImages {
     return resolved;
   }
 
+  /** A row's words, with the picture that its Image cell names under them. */
+  illustrated(text: string, name: string, description: string): string {
+    return [this.within(text), name && this.named(name, description)].filter(Boolean).join('\n\n');
+  }
+
   /** A choice that is only a file's name is that picture. */
   choice(text: string, key: string): string {
     return FILE_NAME.test(text) ? this.named(text, `Picture ${key}`) : this.within(text);

@@ -24,6 +24,38 @@ export class FileRefusal extends Refusal {
   }
 }
 
+/** Gathers a file's faults, so that all of them are told at once. */
+export class RowFaults {
+  private readonly faults: RowFault[];
+
+  constructor(found: readonly RowFault[] = []) {
+    this.faults = [...found];
+  }
+
+  add(row: number, cause: string): void {
+    this.faults.push({ row, cause });
+  }
+
+  has(row: number): boolean {
+    return this.faults.some((fault) => fault.row === row);
+  }
+
+  /** What `read` gives. If it refuses, that is a fault of the row. */
+  attempt<Value>(row: number, read: () => Value): Value | undefined {
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      this.add(row, error.message);
+      return undefined;
+    }
+  }
+
+  refuseIfAny(): void {
+    if (this.faults.length > 0) throw new FileRefusal(this.faults);
+  }
+}
+
 const QUOTED_CHARACTERS = 40;
 
 export const quoted = (cell: string): string =>

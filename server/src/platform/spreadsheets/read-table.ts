@@ -14,6 +14,8 @@ export interface Table<Name extends string> {
   rows: TableRow<Name>[];
   /** Rows that could not be read, which are not in `rows`. */
   faults: RowFault[];
+  headerRow: number;
+  columnsFound: Name[];
   ignoredHeadings: string[];
   cautions: string[];
 }
@@ -21,6 +23,8 @@ export interface Table<Name extends string> {
 export interface TableShape<Name extends string> {
   columns: Columns<Name>;
   maxRows: number;
+  /** How many more rows may hold something else. The caller then counts its own. */
+  otherRows?: number;
   /** What each row is, in the plural. */
   unit: string;
 }
@@ -29,7 +33,7 @@ const ZIP = Buffer.from('PK\x03\x04');
 const OLD_OFFICE = Buffer.from([0xd0, 0xcf, 0x11, 0xe0]);
 const LIST = new Intl.ListFormat('en-AU');
 
-const tooManyRows = ({ maxRows, unit }: TableShape<string>): Refusal =>
+export const tooManyRows = ({ maxRows, unit }: TableShape<string>): Refusal =>
   tooLarge(`A file may hold at most ${maxRows.toLocaleString('en-AU')} ${unit}.`);
 
 async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<Sheet[]> {
@@ -40,7 +44,7 @@ async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<She
   if (signature.equals(ZIP)) return readWorkbook(bytes);
   const rows = readText(
     bytes,
-    (top) => -findHeader(top, shape.columns).missing.length,
+    (top) => -findHeader(top, shape.columns).distance,
     (count) => {
       // Stops early, with room for titles and repeated headers. The exact count is checked later.
       if (count > 2 * shape.maxRows) throw tooManyRows(shape);
@@ -51,12 +55,12 @@ async function readSheets(bytes: Buffer, shape: TableShape<string>): Promise<She
 
 function chooseSheet(sheets: readonly Sheet[], columns: Columns<string>): { sheet: Sheet; header: SheetRow } {
   const matches = sheets.map((sheet) => ({ sheet, ...findHeader(sheet.rows, columns) }));
-  const whole = matches.filter(({ missing }) => missing.length === 0);
+  const [best] = matches.toSorted((a, b) => a.distance - b.distance);
+  const whole = matches.filter(({ missing, distance }) => missing.length === 0 && distance === best?.distance);
   if (whole.length > 1) {
     const names = LIST.format(whole.map(({ sheet }) => `"${sheet.name}"`));
     throw invalid(`The sheets ${names} all have these columns. Hide or delete all but the one to upload.`);
   }
-  const [best] = matches.toSorted((a, b) => a.missing.length - b.missing.length);
   if (!best?.row || best.missing.length > 0) {
     const missing = LIST.format((best ?? findHeader([], columns)).missing);
     throw invalid(
@@ -75,7 +79,7 @@ function trimmed(text: string): string {
 }
 
 /** Without outer spaces, the invisible marks that pasting brings, or the `="…"` by which exports keep zeros. */
-function tidy(cell: Cell = ''): Cell {
+export function tidy(cell: Cell = ''): Cell {
   if (typeof cell !== 'string') return cell;
   if (cell.includes('\uFFFD')) return { fault: 'has a letter that was lost when the file was saved. Type it again' };
   const visible = cell
@@ -89,7 +93,7 @@ function tidy(cell: Cell = ''): Cell {
 
 /** Reads a CSV file or a workbook, wherever its header stands and in whatever order. */
 export async function readTable<Name extends string>(bytes: Buffer, shape: TableShape<Name>): Promise<Table<Name>> {
-  const { columns, maxRows, unit } = shape;
+  const { columns, maxRows, otherRows = 0, unit } = shape;
   const sheets = await readSheets(bytes, shape);
   const { sheet, header } = chooseSheet(sheets, columns);
   const below = sheet.rows.filter(({ number }) => number > header.number).map((row) => withoutHeadings(row, header));
@@ -101,12 +105,18 @@ export async function readTable<Name extends string>(bytes: Buffer, shape: Table
     places.every(([, place]) => place === undefined || headingKey(cells[place]) === headings[place]);
   const filled = below.filter((row) => row.cells.some(isFilled) && !repeatsHeader(row));
   if (filled.length === 0) throw invalid(`There are no ${unit} under the headings in row ${header.number}.`);
-  if (filled.length > maxRows) throw tooManyRows(shape);
+  if (filled.length > maxRows + otherRows) throw tooManyRows(shape);
 
   const rows: TableRow<Name>[] = [];
   const faults: RowFault[] = [];
+  const unread: string[] = [];
   for (const { number: row, cells, fault } of filled) {
-    const wanted = places.map(([name, place]) => [name, tidy(place === undefined ? '' : cells[place])] as const);
+    const wanted = places.map(([name, place]) => {
+      const cell = tidy(place === undefined ? '' : cells[place]);
+      if (typeof cell === 'string' || !columns[name].lenient) return [name, cell] as const;
+      unread.push(`Row ${row}: ${columns[name].heading} is not read, as it ${cell.fault}.`);
+      return [name, ''] as const;
+    });
     const overflows = isText && cells.slice(header.cells.length).some(isFilled);
     const causes = [
       fault ?? (overflows && 'there are more cells than headings. Put quotation marks around text that holds a comma'),
@@ -123,5 +133,6 @@ export async function readTable<Name extends string>(bytes: Buffer, shape: Table
     header,
     places.map(([, place]) => place),
   );
-  return { rows, faults, ignoredHeadings, cautions };
+  const columnsFound = places.flatMap(([name, place]) => (place === undefined ? [] : [name]));
+  return { rows, faults, headerRow: header.number, columnsFound, ignoredHeadings, cautions: [...cautions, ...unread] };
 }

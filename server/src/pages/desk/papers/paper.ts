@@ -1,4 +1,4 @@
-import { SAMPLE_QUESTIONS, writePaperSheet } from '../../../catalogue/papers/paper-sheet';
+import { writePaperSheet, writePaperTemplate } from '../../../catalogue/papers/write-sheet';
 import { findById } from '../../../platform/db/find';
 import { askedOf } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
@@ -37,13 +37,11 @@ export const paperPages: Routes = (app, { store }) => {
   });
 
   app.get(`${LIST}/:id/sheet`, DESK, async (request, reply) => {
-    const { title, questions } = await readPaper(db, askedOf(request).params.id ?? '');
-    return sendWorkbook(reply, title, await writePaperSheet(questions));
+    const paper = await readPaper(db, askedOf(request).params.id ?? '');
+    return sendWorkbook(reply, paper.title, await writePaperSheet(paper));
   });
 
-  app.get(PAPER_TEMPLATE, DESK, async (_request, reply) =>
-    sendWorkbook(reply, 'paper', await writePaperSheet(SAMPLE_QUESTIONS)),
-  );
+  app.get(PAPER_TEMPLATE, DESK, async (_request, reply) => sendWorkbook(reply, 'paper', await writePaperTemplate()));
 
   app.get('/desk/images/:id', DESK, async (request, reply) => {
     const { mediaType, bytes } = await findById(db, 'images', askedOf(request).params.id ?? '');

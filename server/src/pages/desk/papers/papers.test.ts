@@ -108,7 +108,7 @@ it('refuses a faulty paper whole, with every row, and keeps the details', async 
   expect([await rowsOf(college, 'papers'), await rowsOf(college, 'images')]).toEqual([[], []]);
 });
 
-it('downloads a paper with no formula in it, and takes that file and the template back unchanged', async () => {
+it('downloads a paper with no formula in it, takes that file back unchanged, and refuses the samples of the template', async () => {
   const college = await openCollege();
   await college.course.put('/course/images/figure', await QRCode.toBuffer('figure'));
   const [question] = choiceQuestions('A');
@@ -122,7 +122,8 @@ it('downloads a paper with no formula in it, and takes that file and the templat
   expect(await questionsAt(college, copy)).toEqual(questions);
 
   const file = new File([(await desk.get('/desk/add-paper/template')).bytes], 'paper.xlsx');
-  expect((await desk.post('/desk/add-paper', { ...DETAILS, title: 'Template', file })).text).toContain('2 questions');
+  const template = await desk.post('/desk/add-paper', { ...DETAILS, title: 'Template', file });
+  expect(template.text.match(/\d+(?= This row still holds the template)/g)).toEqual(['2', '3', '6', '7', '8']);
 });
 
 it('marks a paper again when its key is corrected, on its page or by a new file', async () => {

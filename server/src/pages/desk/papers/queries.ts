@@ -1,5 +1,5 @@
 import type { PaperBody } from '@tracker/core/contract/course';
-import { readPaperText } from '../../../catalogue/papers/queries';
+import { readPaperText, type PaperText } from '../../../catalogue/papers/queries';
 import { findById } from '../../../platform/db/find';
 import type { Db, Row } from '../../../platform/db/tables';
 import { inOrder } from '../parts/words';
@@ -17,7 +17,7 @@ export async function listPapers(db: Db): Promise<ListedPaper[]> {
 }
 
 /** A stored paper in the form that saves it. */
-export async function readPaper(db: Db, id: string): Promise<PaperBody> {
+export async function readPaper(db: Db, id: string): Promise<PaperBody & PaperText> {
   const { courseId, title, subject, kind, allowedSeconds, passPercent, version } = await findById(db, 'papers', id);
   return {
     courseId,

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { paperBody, type PaperBody } from '@tracker/core/contract/course';
 import { prepareImage, type PreparedImage } from '../../../catalogue/images/prepare-image';
 import { saveImage } from '../../../catalogue/images/save-image';
-import { readQuestions } from '../../../catalogue/papers/read-questions';
+import type { PaperText } from '../../../catalogue/papers/queries';
+import { readPaperSheet } from '../../../catalogue/papers/read-sheet';
 import { SheetImages } from '../../../catalogue/papers/sheet-images';
 import { rehearse } from '../../../platform/db/rehearse';
 import type { Store, Write } from '../../../platform/db/store';
@@ -24,7 +25,7 @@ import { PAPER_TEMPLATE } from './paper';
 import { countAttempts, listPapers, readPaper } from './queries';
 import { paperFacts, questionCard } from './question-card';
 
-type Stored = PaperBody & { id: string; attempts: number };
+type Stored = PaperBody & PaperText & { id: string; attempts: number };
 
 async function save(write: Write, paper: PaperBody, stored: Stored | undefined): Promise<string> {
   const taken = (await listPapers(write.db))
@@ -60,10 +61,10 @@ async function preview(store: Store, typed: Typed, stored: Stored | undefined): 
   const storedIds = await store.db.selectFrom('images').select('id').execute();
   const images = new SheetImages(filesIn(typed, 'images'), new Set(storedIds.map(({ id }) => id)));
   if (!file && (!stored || images.unusedNames.length > 0)) throw noFileChosen();
-  const { questions, cautions } = file
-    ? await blameField('file', readQuestions(file.bytes, images))
-    : { questions: stored?.questions ?? [], cautions: [] };
-  const paper = { ...details, questions, passages: file ? [] : stored?.passages };
+  const { questions, passages, cautions } = file
+    ? await blameField('file', readPaperSheet(file.bytes, images, stored))
+    : { questions: stored?.questions ?? [], passages: stored?.passages ?? [], cautions: [] };
+  const paper = { ...details, questions, passages };
   const prepared = new Map<string, PreparedImage>();
   for (const [id, { name, bytes }] of images.used)
     prepared.set(id, await blameField('images', prepareImage(bytes, name)));

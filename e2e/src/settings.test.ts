@@ -2,7 +2,14 @@ import { expect, it } from 'vitest';
 import { openApp, signIn } from './harness/browser';
 import { beginSitting, button, openMiasFamily } from './harness/sitting';
 
-const TOGGLES = ['Paper started', 'Paper stalled', 'Challenge deadline', 'Challenge report'];
+const TOGGLES = [
+  'Paper started',
+  'Paper stalled',
+  'Challenge deadline',
+  'Challenge report',
+  'Result ready',
+  'Also by e-mail',
+];
 const toggle = (page, name, checked?) => page.getByRole('switch', { name, checked });
 
 async function openSettings() {
@@ -16,9 +23,9 @@ async function openSettings() {
 it('saves each toggle, and the server then raises no such notice', async () => {
   const { college, parent, page, prefs } = await openSettings();
   for (const name of TOGGLES) await toggle(page, name).click();
-  await expect.poll(prefs).toEqual([false, false, false, false]);
+  await expect.poll(prefs).toEqual([false, false, false, false, false, true]);
   await toggle(page, 'Challenge deadline').click();
-  await expect.poll(prefs).toEqual([false, false, true, false]);
+  await expect.poll(prefs).toEqual([false, false, true, false, false, true]);
 
   await page.reload();
   await toggle(page, 'Challenge deadline', true).waitFor();
@@ -33,7 +40,7 @@ it('takes back a toggle that could not be saved, and says so', async () => {
   await toggle(page, 'Paper stalled').click();
   await page.getByText(/Not saved/).waitFor();
   await toggle(page, 'Paper stalled', true).waitFor();
-  expect(await prefs()).toEqual([true, true, true, true]);
+  expect(await prefs()).toEqual([true, true, true, true, true, false]);
 });
 
 it('says when notifications are refused, and what a closed page cannot do', async () => {

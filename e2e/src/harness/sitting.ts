@@ -28,5 +28,5 @@ export async function secondsIn(page, testId) {
   return minutes * 60 + Number(seconds);
 }
 
-/** Clears the started banner, which lies over a screen's header for its first seconds. */
+/** Clears the started banner, which moves the screen down for its first seconds. */
 export const dismissBanner = (page) => button(page, 'Dismiss').click();

@@ -47,6 +47,23 @@ it('freezes and reconnects while the server is down, then catches up', async () 
   expect(await page.getByText('Reconnecting…').count()).toBe(0);
 });
 
+it('opens Live by itself when its very first request failed', async () => {
+  const { college, parent } = await openMiasFamily();
+  await beginSitting(college, 2);
+  const page = await openApp(college, parent);
+  // The screen's own script is then at hand, as it is on a phone.
+  await button(page, /Watch live/).click();
+  await button(page, 'Send reminder').waitFor();
+  await button(page, 'Back').click();
+  await button(page, /Watch live/).waitFor();
+
+  await college.server.stop();
+  await page.getByText('This phone can’t reach the server just now.').click();
+  await page.getByText('Needs a connection').waitFor();
+  await college.server.start();
+  await button(page, /^Question 3: .*current/).waitFor({ timeout: 10_000 });
+});
+
 it('takes a poll that hangs for the connection’s silence, not the child’s', async () => {
   const { page } = await watchSitting();
   await page.route(LIVE_POLL, () => {});

@@ -31,11 +31,11 @@ it('check 3: a started paper raises a notice that opens Live, which follows the 
   await openQuestion(student, 2);
   await flagQuestion(student);
   await openQuestion(student, 5);
-  await button(app, /^Question 5: .*current/).waitFor();
+  await button(app, /^Question 5: \d:\d\d, current/).waitFor({ timeout: 3000 });
   await button(app, /^Question 1: \S+, answered/).waitFor();
   await button(app, /^Question 2: .*flagged/).waitFor();
   const seconds = await secondsIn(app, 'question-detail');
-  await expect.poll(() => secondsIn(app, 'question-detail')).toBeGreaterThan(seconds);
+  await expect.poll(() => secondsIn(app, 'question-detail'), { timeout: 3000 }).toBeGreaterThan(seconds);
 
   await submitPaper(student);
   await app.waitForURL(`**/app/report/${attemptId}`);
@@ -63,21 +63,22 @@ it('check 6: a reminder shows on the student’s screen, and a second within two
   expect(await app.getByTestId('reminder-marker').count()).toBe(1);
 });
 
-it('shows a banner for each child who is sitting a paper, and opens the right one', async () => {
+it('shows a banner for each child who is sitting a paper, and opens a sibling’s without switching the tabs', async () => {
   const { college, parent } = await openMiasFamily();
   await college.child('leo', { firstName: 'Leo' });
   await college.link(parent, 'leo');
-  await parent.put('/prefs', { paperStarted: false, stalled: true, challengeDeadline: true, challengeReport: true });
+  await parent.put('/prefs', { paperStarted: false });
   const app = await openApp(college, parent);
   for (const childId of ['mia', 'leo']) await college.begin(childId, { childId, paperId: 'trial' });
 
   await app.getByText('Mia is sitting a paper').waitFor();
-  await app.getByText('Leo is sitting a paper').click();
-  await app.getByText('Leo · Maths').waitFor();
+  await button(app, /Choose a child: Leo/).waitFor();
+  await app.getByText('Mia is sitting a paper').click();
+  await app.getByText('Mia · Maths').waitFor();
 
-  await college.record('mia', { type: 'submit' });
+  await college.record('leo', { type: 'submit' });
   await button(app, 'Back').click();
   await button(app, /Choose a child: Leo/).waitFor();
-  await app.getByText('Mia is sitting a paper').waitFor({ state: 'detached' });
-  expect(await app.getByText('Leo is sitting a paper').count()).toBe(1);
+  await app.getByText('Leo is sitting a paper').waitFor({ state: 'detached' });
+  expect(await app.getByText('Mia is sitting a paper').count()).toBe(1);
 });

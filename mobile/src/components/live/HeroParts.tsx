@@ -11,7 +11,7 @@ import { isOver } from './wording';
 export function HeadlineText({ title, note }: Headline): ReactNode {
   return (
     <View testID="outlook" className="gap-0.5">
-      <Text variant="lead" color="on-fill" tabular={/\d:\d\d/.test(title)} maxFontSizeMultiplier={1.5}>
+      <Text variant="lead" color="on-fill" tabular maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       {note !== undefined && <Text color="on-fill-soft">{note}</Text>}

@@ -1,7 +1,7 @@
 import type { Sitting } from '@tracker/core/contract/live';
 import { isAllWriting } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useChild } from '@/hooks/children';
-import { useTickingSitting } from '@/hooks/live';
+import { useTickingSitting, type Connection } from '@/hooks/live';
 import { openLive } from '@/hooks/navigation';
 import { useSittings } from '@/hooks/sittings';
 
@@ -27,22 +27,32 @@ export function LiveBanners(): ReactNode {
   return useSittings().data?.map((sitting) => <LiveBanner key={sitting.attemptId} reply={sitting} />);
 }
 
+interface Lead {
+  headline: Headline;
+  tile: ComponentProps<typeof IconTile>;
+}
+
+/** Live tells of this phone's silence and of a stall above its hero. The banner has only its headline for them. */
+function leadOf(live: Sitting, name: string, connection: Connection): Lead {
+  if (connection !== 'live') {
+    const { title, message } = connectionWords[connection];
+    return { headline: { title, note: message }, tile: silenceLooks.phone };
+  }
+  const stalled = stalledMinutes(live);
+  if (stalled !== null) return { headline: { title: stallText(name, stalled) }, tile: silenceLooks.stalled };
+  return {
+    headline: headlineOf(live, name),
+    tile: isLost(live) ? silenceLooks.device : { icon: 'live', tone: 'glass' },
+  };
+}
+
 function LiveBanner({ reply }: { reply: Sitting }): ReactNode {
   const { live, connection } = useTickingSitting(reply);
   const name = useChild(live.childId)?.firstName ?? 'Your child';
   const frozen = connection !== 'live';
   const isWriting = isAllWriting(live.paper);
-
-  // Live tells of these two silences above its hero. The banner has only its headline to tell them in.
-  let headline: Headline = headlineOf(live, name);
-  let tile: Parameters<typeof IconTile>[0] = isLost(live) ? silenceLooks.device : { icon: 'live', tone: 'glass' };
-  const stalled = stalledMinutes(live);
-  if (frozen) {
-    const { title, message } = connectionWords[connection];
-    [headline, tile] = [{ title, note: message }, silenceLooks.phone];
-  } else if (stalled !== null) {
-    [headline, tile] = [{ title: stallText(name, stalled) }, silenceLooks.stalled];
-  }
+  const { headline, tile } = leadOf(live, name, connection);
+  const isPresenceTold = !frozen && (isLost(live) || stalledMinutes(live) !== null);
 
   return (
     <Tappable onPress={() => openLive(live.attemptId)}>
@@ -59,17 +69,25 @@ function LiveBanner({ reply }: { reply: Sitting }): ReactNode {
           </View>
         </View>
         <HeadlineText {...headline} />
-        <View className="flex-row flex-wrap gap-2">
-          {(frozen || !isLost(live)) && <PresenceBadge live={live} frozen={frozen} />}
-          {!isWriting && <Badge tone="glass" label={progressText(live)} />}
-          {!frozen && <PaceBadge live={live} />}
-          {!isWriting && isOver(live) && <Badge tone="glass" icon="timer" label={remainingText(live)} />}
-        </View>
+        {!isPresenceTold && (
+          <View className="flex-row flex-wrap gap-2">
+            <PresenceBadge live={live} frozen={frozen} />
+            {!frozen && <PaceBadge live={live} />}
+            {!isWriting && isOver(live) && <Badge tone="glass" icon="timer" label={remainingText(live)} />}
+          </View>
+        )}
         <TimeUsedBar live={live} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-          <Text color="on-fill-soft" tabular>
-            {clockText(live.elapsedSeconds)} of {clockText(live.paper.allowedSeconds)}
-          </Text>
+          <View>
+            {!isWriting && (
+              <Text weight="semibold" color="on-fill" tabular>
+                {progressText(live)}
+              </Text>
+            )}
+            <Text color="on-fill-soft" tabular>
+              {clockText(live.elapsedSeconds)} of {clockText(live.paper.allowedSeconds)}
+            </Text>
+          </View>
           <View className="flex-row items-center gap-1">
             <Text weight="bold" color="on-fill">
               Watch live

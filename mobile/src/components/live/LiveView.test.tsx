@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { iso } from '@tracker/core/rules/time';
+import { AxiosError } from 'axios';
 import { router } from 'expo-router';
 
 import { answer, liveReply, START, view } from '@/testing/live';
@@ -129,6 +130,45 @@ describe('a reminder', () => {
     await send('👍🏽'.repeat(80));
     expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
     expect(server.calls.filter(({ route }) => route === SEND).map(({ body }) => body.text)).toEqual(['👍🏽'.repeat(80)]);
+  });
+
+  const sent = (server) => server.calls.filter(({ route }) => route === SEND).map(({ body }) => body);
+  const lost = () => Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK'));
+
+  it('is sent once by a very fast double tap', async () => {
+    const server = await watch(30, () => liveReply([]), { [SEND]: {} });
+    fireEvent.press(screen.getByText('Send reminder'));
+    fireEvent.press(screen.getByText('Keep going!'));
+    const button = screen.getByText('Send');
+    act(() => [1, 2].forEach(() => fireEvent.press(button)));
+    await pass(500);
+    expect(sent(server)).toHaveLength(1);
+    expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Your message')).toBeNull();
+  });
+
+  it('admits that it cannot tell when no reply comes, and keeps one id until one does', async () => {
+    const reply = jest.fn(lost);
+    const server = await watch(30, () => liveReply([]), { [SEND]: reply });
+    await send('Nearly there');
+    await pass(2500);
+    expect(screen.getByText(/can’t tell if it was sent/)).toBeOnTheScreen();
+    reply.mockResolvedValue({});
+    await send('Nearly there');
+    await pass(500);
+    await send('Nearly there');
+    const ids = sent(server).map(({ requestId }) => requestId);
+    expect(ids.map((id) => id === ids[0])).toEqual([true, true, true, true, false]);
+  });
+
+  it('counts as sent when every reply is lost but the log shows it', async () => {
+    const server = await watch(30, () => liveReply([]), { [SEND]: lost });
+    await pass(1000);
+    await send('Nearly there');
+    server.reply = () =>
+      liveReply([], { reminders: [{ id: 'r', text: 'Nearly there', atSecond: 31, status: 'shown' }] });
+    await pass(2500);
+    expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
   });
 
   it('keeps the message when it is refused, and says how long to wait', async () => {

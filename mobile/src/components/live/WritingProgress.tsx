@@ -25,15 +25,8 @@ function lastActivityText(live: Live, frozen: boolean): string {
 }
 
 export function WritingProgress({ live, frozen }: { live: Live; frozen: boolean }): ReactNode {
-  const left = live.paper.allowedSeconds - live.elapsedSeconds;
   return (
     <Card className="gap-4">
-      <Figure
-        icon="timer"
-        tone={left < 0 ? 'danger' : 'accent'}
-        label={left < 0 ? 'Time over' : live.state === 'in_progress' ? 'Time left' : 'Time unused'}
-        value={clockText(Math.abs(left))}
-      />
       <Figure icon="writing" tone="success" label="Word count" value={counted(live.wordCount, 'word')} />
       <Figure
         icon="history"

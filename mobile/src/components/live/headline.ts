@@ -27,13 +27,13 @@ export function headlineOf(live: Figures, name: string): Headline {
   }
   if (isAllWriting(paper) || !outlook) return { title: `${remainingText(live)}, ${progressText(live)} so far` };
 
-  const toDo = questions.filter((question) => !isDone(paper, question)).length;
   if (isOver(live)) {
+    const blank = paper.questionCount - live.answered;
     return {
-      title:
-        toDo > 0 ? `Time is up, with ${counted(toDo, 'question')} to go` : 'Time is up, with every question answered',
+      title: `Time is up, with ${blank > 0 ? `${counted(blank, 'question')} unanswered` : 'every question answered'}`,
     };
   }
+  const toDo = questions.filter((question) => !isDone(paper, question)).length;
   if (outlook.isRushing) {
     const isShort = outlook.status === 'short_of_time' && toDo > 0;
     const note = isShort ? forecastText(outlook, paper.allowedSeconds) : 'Five or more in a row took very little time';

@@ -9,7 +9,7 @@ import { answerCalls, renderPart, sampleMe } from '@/testing/render';
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 it('saves quick changes in turn, keeping one made on another phone', async () => {
-  let { prefs } = sampleMe;
+  let prefs = { ...sampleMe.prefs, resultReady: true, byEmail: false };
   answerCalls({
     'GET /me': () => ({ ...sampleMe, prefs }),
     'PUT /prefs': ({ body }) => (prefs = { ...prefs, ...body }),
@@ -19,9 +19,18 @@ it('saves quick changes in turn, keeping one made on another phone', async () =>
   prefs = { ...prefs, challengeReport: false };
   await press(/Paper started/, 'switch');
   await press(/Paper stalled/, 'switch');
-  await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2));
+  await press(/Result ready/, 'switch');
+  await press(/Also by e-mail/, 'switch');
+  await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3));
   await waitFor(() =>
-    expect(prefs).toEqual({ paperStarted: false, stalled: false, challengeDeadline: true, challengeReport: false }),
+    expect(prefs).toEqual({
+      paperStarted: false,
+      stalled: false,
+      challengeDeadline: true,
+      challengeReport: false,
+      resultReady: false,
+      byEmail: true,
+    }),
   );
 });
 

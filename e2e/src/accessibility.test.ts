@@ -1,4 +1,4 @@
-import { DAY } from '@tracker/core/rules/time';
+import { DAY, MINUTE } from '@tracker/core/rules/time';
 import { readBuiltPages } from '@tracker/server/pages/web-app/built-pages';
 import { answerEvents, choiceQuestions } from '@tracker/server/testing/college';
 import { uploadImage } from '@tracker/server/testing/images';
@@ -145,6 +145,11 @@ const SIGNED_IN = {
     await sheet('Send reminder');
     await page.context().setOffline(true);
     await see('Needs a connection');
+    await page.context().setOffline(false);
+    await (await college.student('mia')).get('/student/attempts/writing/pulse');
+    college.clock.advance(6 * MINUTE);
+    await open('/live/writing', 'Device out of contact');
+    await open('/', 'No activity from Mia');
   },
   async '/report/:attemptId'({ open }) {
     await open('/report/sat-3', 'Question 1');

@@ -24,7 +24,7 @@ export default function Settings(): ReactNode {
       <QueryState query={query}>
         {(me) => (
           <ScreenScroll>
-            <NoticeSettings saved={me.prefs} email={me.email} />
+            <NoticeSettings saved={me.prefs} />
             <View className="gap-3 pt-2">
               <SectionHead title="Account" />
               <SettingGroup>

@@ -28,7 +28,7 @@ const whenClosed = systemNotices.canSchedule
     'have opened the app that week.'
   : 'In a browser, notifications arrive only while this page is open.';
 
-export function NoticeSettings({ saved, email }: { saved: Prefs; email: string }): ReactNode {
+export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {
   const [prefs, change] = usePrefs(saved);
   const switchFor = (pref: keyof Prefs): Partial<ComponentProps<typeof SettingRow>> => ({
     role: 'switch',
@@ -53,7 +53,7 @@ export function NoticeSettings({ saved, email }: { saved: Prefs; email: string }
           icon="mail"
           tone="info"
           label="Also by e-mail"
-          detail={`To ${email}, when the app isn’t open. Scores are never sent.`}
+          detail="When the app isn’t open. Scores are never sent."
           {...switchFor('byEmail')}
         />
       </SettingGroup>

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { MATHS_FONT_URL } from '@tracker/core/design/question-css';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
 import { makeInstallable } from './installable';
@@ -10,6 +11,7 @@ import { runQuietly } from './quietly.js';
 const WEB_APP = 'dist/app';
 const WEB_APP_STAMP = 'mobile/dist/sources.sha256';
 const WEB_APP_SOURCES = ['core/src', 'mobile/src', 'mobile/assets'];
+const MATHS_FONT = 'node_modules/@fontsource/noto-sans-math/files/noto-sans-math-latin-400-normal.woff2';
 
 const filesIn = (folder: string, recursive = true): string[] =>
   readdirSync(folder, { recursive, withFileTypes: true })
@@ -59,6 +61,7 @@ async function buildStudentPage(): Promise<void> {
     loader: { '.ttf': 'file' },
   });
   cpSync('student/src/index.html', 'dist/sit/index.html');
+  cpSync(MATHS_FONT, join('dist', MATHS_FONT_URL));
 }
 
 function compressAssets(): void {

@@ -1,14 +1,11 @@
-import { palettes, type Palette } from '@tracker/core/design/tokens';
-
-const variables = (palette: Palette): string =>
-  Object.entries(palette)
-    .map(([name, colour]) => `--${name}: ${colour};`)
-    .join(' ');
+import { cssVariables } from '@tracker/core/design/css-variables';
+import { MATHS_FONT_URL, mathsFontFace, questionCss } from '@tracker/core/design/question-css';
+import { palettes } from '@tracker/core/design/tokens';
 
 /** The app's colours and shapes, for the website, the student page and the course desk. */
 export const STYLESHEET = `
-:root { color-scheme: light dark; ${variables(palettes.light)} }
-@media screen and (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }
+:root { color-scheme: light dark; ${cssVariables(palettes.light)} }
+@media screen and (prefers-color-scheme: dark) { :root { ${cssVariables(palettes.dark)} } }
 * { box-sizing: border-box; }
 [hidden] { display: none !important; }
 body { margin: 0; background: var(--page); color: var(--ink); font: 16px/1.5 Inter, system-ui, sans-serif; overflow-wrap: break-word; }
@@ -33,8 +30,6 @@ button:disabled { opacity: 0.5; cursor: default; }
 button.secondary, .button.secondary { background: var(--accent-tint); color: var(--accent); }
 .narrow button, .narrow .button { width: 100%; min-height: 52px; }
 .badge { padding: 2px 10px; border-radius: 12px; background: var(--accent-tint); color: var(--accent); font-size: 13px; font-weight: 700; white-space: nowrap; }
-.rich img { max-width: 100%; border-radius: 8px; background: var(--paper); }
-.rich table { border-collapse: collapse; }
-.rich th, .rich td { padding: 4px 12px; border: 1px solid var(--control); }
-.rich blockquote { margin: 0 0 16px; padding-left: 16px; border-left: 3px solid var(--accent-fill); }
+${mathsFontFace(MATHS_FONT_URL)}
+${questionCss}
 `;

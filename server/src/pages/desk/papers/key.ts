@@ -8,7 +8,7 @@ import { savePaper } from '../../../sitting/attempts/save-paper';
 import { addForm, formCard } from '../parts/form';
 import { callout } from '../parts/pieces';
 import { countAttempts, readPaper } from './queries';
-import { questionCard } from './question-card';
+import { questionCards } from './question-card';
 
 export const remarkingCaution = (attempts: number): string =>
   `This paper has ${counted(attempts, 'attempt')}. Finished ones are marked again, and reports and leaderboards follow. Parents get no new notice.`;
@@ -17,19 +17,20 @@ export const keyPage: Routes = (app, { store }) =>
   addForm(app, {
     urls: ['/desk/papers/:id/questions/:index'],
     async load({ params: { id = '', index } }) {
-      const { title, questions } = await readPaper(store.db, id);
+      const { title, passages = [], questions } = await readPaper(store.db, id);
       const slot = Number(index) - 1;
       const question = questions[slot];
       if (!question?.correctKey) throw notFound('such multiple-choice question');
-      return { id, title, slot, question, attempts: await countAttempts(store.db, 'paperId', id) };
+      const text = { passages, questions };
+      return { id, title, text, slot, question, attempts: await countAttempts(store.db, 'paperId', id) };
     },
     values: ({ question }) => question,
-    draw: ({ id, title, slot, question, attempts }, form) => ({
+    draw: ({ id, title, text, slot, question, attempts }, form) => ({
       title: 'Correct the key',
       section: 'Papers',
       lead: title,
       body: [
-        questionCard(question, slot),
+        questionCards(text, { only: slot + 1 }),
         formCard(
           form,
           { submit: attempts > 0 ? 'Save and mark again' : 'Save', cancel: `/desk/papers/${id}#question-${slot + 1}` },

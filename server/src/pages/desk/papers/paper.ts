@@ -8,7 +8,7 @@ import { addPage, DESK } from '../parts/layout';
 import { button, platformId } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
 import { readPaper } from './queries';
-import { paperFacts, questionCard } from './question-card';
+import { paperFacts, questionCards } from './question-card';
 
 const LIST = '/desk/papers';
 export const PAPER_TEMPLATE = '/desk/add-paper/template';
@@ -29,7 +29,7 @@ export const paperPages: Routes = (app, { store }) => {
         button(`${here}/sheet`, 'Download', 'secondary'),
       ],
       body: [
-        paper.questions.map((question, slot) => questionCard(question, slot, `${here}/questions/${slot + 1}`)),
+        questionCards({ passages: [], ...paper }, { keyUrl: (index) => `${here}/questions/${index}` }),
         html`<p>${button(`${here}/remove`, 'Remove this paper', 'risky')}</p>`,
         platformId(id),
       ],

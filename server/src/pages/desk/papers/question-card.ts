@@ -1,34 +1,54 @@
 import type { PaperBody, QuestionBody } from '@tracker/core/contract/course';
+import { choicesHtml, passagesHtml, stemHtml } from '@tracker/core/design/question-html';
 import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import { shownImageIds } from '../../../catalogue/images/queries';
+import { passagesOf, type PaperText } from '../../../catalogue/papers/queries';
+import { renderPaper } from '../../../catalogue/papers/render-paper';
 import { html, Html, type Content } from '../../../platform/html/html';
-import { imageIdsIn, inlineImageIdsIn, renderBlock, renderInline } from '../../../platform/rich-text/markdown';
+import { imageIdsIn, renderBlock, type ImageSources } from '../../../platform/rich-text/markdown';
 import { link } from '../parts/pieces';
 import { KINDS } from '../parts/words';
 
 /** By address, not inline as on the phone: one page here may show the same picture 200 times. */
-export function richText(text: string, isChoice = false): Html {
-  const [idsIn, render] = isChoice ? [inlineImageIdsIn, renderInline] : [imageIdsIn, renderBlock];
-  const sources = idsIn(text).map((id) => [id, `/desk/images/${encodeURIComponent(id)}`] as const);
-  return new Html(render(text, new Map(sources)));
+const addressesOf = (ids: string[]): ImageSources =>
+  new Map(ids.map((id) => [id, `/desk/images/${encodeURIComponent(id)}`]));
+
+export const richText = (text: string): Html => new Html(renderBlock(text, addressesOf(imageIdsIn(text))));
+
+/** What the child is not shown. */
+function keyPanel({ correctKey, alsoCorrect = [], voided, topic, explanationMd }: QuestionBody, url?: string): Content {
+  const answer = correctKey ? `Answer: ${[correctKey, ...alsoCorrect].join(' or ')}` : 'Writing, marked at this desk';
+  return html`<div class="key">
+    ${url && link(url, 'Correct the key')}
+    <strong>${answer}</strong>
+    ${voided && html`<span class="badge warning">Void: not counted</span>`}
+    ${topic && html`<div class="muted">Topic: ${topic}</div>`}
+    ${explanationMd && html`<div class="rich">${richText(explanationMd)}</div>`}
+  </div>`;
 }
 
-/** The question as the child sees it, and under it what the child does not. */
-export function questionCard(question: QuestionBody, slot: number, keyUrl?: string): Content {
-  const { stemMd, choices, correctKey, explanationMd, marks } = question;
-  return html`<section class="card question" id="question-${slot + 1}">
-    <h2>Question ${slot + 1} · ${counted(marks, 'mark')}</h2>
-    <div class="rich stem">${richText(stemMd)}</div>
-    ${choices.map(
-      ({ key, textMd }) =>
-        html`<div class="choice"><strong>${key}</strong><span class="rich">${richText(textMd, true)}</span></div>`,
-    )}
-    <div class="key rich">
-      ${correctKey && keyUrl && link(keyUrl, 'Correct the key')}
-      <strong>${correctKey ? `Answer: ${correctKey}` : 'Writing, marked at this desk'}</strong>
-      ${richText(explanationMd)}
-    </div>
-  </section>`;
+/** Each question as the child sees it, after those of its passages that have not been drawn yet. */
+export function questionCards(
+  text: PaperText,
+  { only, keyUrl }: { only?: number; keyUrl?: (index: number) => string } = {},
+): Content {
+  const { passages, questions } = renderPaper(text, addressesOf(shownImageIds(text)));
+  const drawn = new Set<string>();
+  return questions.map((question, slot) => {
+    const [index, body] = [slot + 1, text.questions[slot]];
+    if (!body || index !== (only ?? index)) return null;
+    const fresh = passagesOf(question, passages).filter(({ id }) => !drawn.has(id));
+    for (const { id } of fresh) drawn.add(id);
+    const passageMarkup = passagesHtml(fresh, `extracts-${index}`, only ? { index } : undefined);
+    return [
+      passageMarkup && html`<div class="card question">${new Html(passageMarkup)}</div>`,
+      html`<section class="card question" id="question-${index}">
+        <h2>Question ${index} · ${counted(body.marks, 'mark')}</h2>
+        ${new Html(stemHtml(question, index) + choicesHtml(question.choices))} ${keyPanel(body, keyUrl?.(index))}
+      </section>`,
+    ];
+  });
 }
 
 export const paperFacts = ({ kind, subject, questions, allowedSeconds, passPercent }: PaperBody): string =>

@@ -23,7 +23,7 @@ import { detailsForm, parseDetails, typedDetails } from './details-form';
 import { remarkingCaution } from './key';
 import { PAPER_TEMPLATE } from './paper';
 import { countAttempts, listPapers, readPaper } from './queries';
-import { paperFacts, questionCard } from './question-card';
+import { paperFacts, questionCards } from './question-card';
 
 type Stored = PaperBody & PaperText & { id: string; attempts: number };
 
@@ -89,7 +89,7 @@ async function preview(store: Store, typed: Typed, stored: Stored | undefined): 
       html`<p class="muted">
         Each question is as the child will see it. The shaded part appears only in the parent's report.
       </p>`,
-      questions.map((question, slot) => questionCard(question, slot)),
+      questionCards({ passages: paper.passages ?? [], questions }),
     ],
   };
 }

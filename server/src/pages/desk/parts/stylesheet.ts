@@ -72,13 +72,9 @@ const LISTS = `
 
 const PAPERS = `
 .question { max-width: 680px; }
-.question h2 { color: var(--muted); font-size: 14px; }
-.question .rich { overflow-x: auto; }
-.stem { font-size: 18px; }
-.stem > :first-child { margin-top: 0; }
-.choice { display: flex; gap: 16px; margin-top: 8px; padding: 12px 20px; border: 1px solid var(--control); border-radius: 16px; }
-.key { margin-top: 16px; padding: 12px 16px; border-radius: 12px; background: var(--page); font-size: 15px; }
-.key p { margin: 4px 0; }
+.question > h2 { color: var(--muted); font-size: 14px; }
+.key { margin-top: 16px; padding: 12px 16px; border-radius: 12px; background: var(--page); --rich-ground: var(--page); font-size: 15px; }
+.key > .rich { clear: both; margin-top: 4px; }
 .key a { float: right; margin: -10px 0 -10px 12px; padding: 10px 0; font-weight: 600; }
 .script { margin: 0; font-size: 17px; line-height: 1.7; white-space: pre-wrap; }
 `;

@@ -3,6 +3,7 @@ import type { ChoiceKey } from '@tracker/core/contract/common';
 import type { QuestionBody } from '@tracker/core/contract/course';
 import { iso, SECOND } from '@tracker/core/rules/time';
 import type { SamplePaper } from './papers/build-paper';
+import type { Leanings } from './people';
 import { range, type Random } from './random';
 
 /** What a child does next, and how many seconds pass first. */
@@ -15,15 +16,25 @@ export interface Manner {
   random: Random;
   /** The chance of getting a question right. */
   skill: number;
+  leanings?: Leanings;
   /** Typical seconds of thought for this question. */
   thought(index: number): number;
 }
 
 const LONG_THINK_EVERY = 9;
 const WORDS_PER_DRAFT = 3;
+const WRITING_PACE = 70;
+/** What a weak or a strong topic adds to the chance of a right answer. */
+const LEANING = { weak: -0.35, strong: 0.2 };
 
-function choose({ choices, correctKey }: QuestionBody, { random, skill }: Manner): ChoiceKey | null {
-  return random.chance(skill) ? correctKey : random.pick(choices.filter(({ key }) => key !== correctKey)).key;
+/** A question's share of the allowed time, in seconds. For writing, it sets the pace of the drafts. */
+export const shareOfTime = ({ body, writing }: SamplePaper): number =>
+  writing ? WRITING_PACE : body.allowedSeconds / body.questions.length;
+
+function choose({ choices, correctKey, topic }: QuestionBody, { random, skill, leanings }: Manner): ChoiceKey | null {
+  const shift = (side: keyof Leanings): number => (leanings?.[side].some((each) => each === topic) ? LEANING[side] : 0);
+  const isRight = random.chance(skill + shift('weak') + shift('strong'));
+  return isRight ? correctKey : random.pick(choices.filter(({ key }) => key !== correctKey)).key;
 }
 
 function answerChoices({ body }: SamplePaper, manner: Manner): Step[] {

@@ -1,18 +1,19 @@
 import { addDays, daysBetween } from '@tracker/core/rules/days';
 import { sydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { iso, MINUTE } from '@tracker/core/rules/time';
-import { actOut, answersOnly, durationOf, toEvents, type Step } from './behaviour';
+import { actOut, answersOnly, durationOf, shareOfTime, toEvents, type Step } from './behaviour';
 import type { Client } from './http';
 import type { SamplePaper } from './papers/build-paper';
 import { WRITING_MARKS } from './papers/writing';
 import type { Pupil, SampleClass } from './people';
 import { Random } from './random';
-import type { Outcome, Task } from './timetable';
+import type { Outcome, Task, Timetable } from './timetable';
 
 export interface PastSitting {
   id: string;
   childId: string;
-  task: Task;
+  paper: SamplePaper;
+  assignmentId?: string;
   startedAt: number;
   steps: Step[];
   skill: number;
@@ -24,39 +25,45 @@ const FIXED_SKILL: Partial<Record<Outcome, number>> = { poor: 0.35, improved: 0.
 const GROWTH = 0.16;
 const EARLY_SITTERS = 8;
 
-function planSitting(pupil: Pupil, task: Task, outcome: Outcome, today: string): PastSitting {
-  const random = new Random(`${pupil.seed} ${task.id}`);
-  const { allowedSeconds, questions } = task.paper.body;
-  const grown = GROWTH * Math.max(0, 1 - daysBetween(task.dueDate, today) / 50);
+/** Without an `id`, the paper was not set for the class. */
+type Occasion = Pick<Task, 'paper' | 'dueDate'> & { id?: string };
+
+function planSitting(pupil: Pupil, occasion: Occasion, outcome: Outcome, today: string): PastSitting {
+  const { id: assignmentId, paper, dueDate } = occasion;
+  const name = assignmentId ?? paper.id;
+  const random = new Random(`${pupil.seed} ${name}`);
+  const grown = GROWTH * Math.max(0, 1 - daysBetween(dueDate, today) / 50);
   const skill = FIXED_SKILL[outcome] ?? pupil.skill + Math.min(grown, GROWTH);
-  const share = task.paper.writing ? 70 : allowedSeconds / questions.length;
-  const thought = share * (0.5 + 0.25 * random.fraction());
-  const day = addDays(task.dueDate, outcome === 'late' ? 1 : -random.between(0, 1));
+  const thought = shareOfTime(paper) * (0.5 + 0.25 * random.fraction());
+  const day = addDays(dueDate, outcome === 'late' ? 1 : -random.between(0, 1));
   return {
-    id: `${task.id}.${pupil.id}`,
+    id: `${name}.${pupil.id}`,
     childId: pupil.id,
-    task,
+    paper,
+    assignmentId,
     startedAt: sydneyInstant(day, '16:00') + random.between(0, 180) * MINUTE,
-    steps: actOut(task.paper, { random, skill, thought: () => thought }),
+    steps: actOut(paper, { random, skill, leanings: pupil.leanings, thought: () => thought }),
     skill,
     isMarked: outcome !== 'unmarked',
   };
 }
 
 /** Every sitting of one class that has ended by `now`. */
-export function planHistory({ child, classmates }: SampleClass, tasks: Task[], now: number): PastSitting[] {
+export function planHistory({ child, classmates }: SampleClass, timetable: Timetable, now: number): PastSitting[] {
+  const { tasks, spares, holiday } = timetable;
   const today = sydneyDay(now);
   const due = tasks.filter(({ dueDate }) => dueDate < today);
   const own = due
     .filter(({ outcome }) => outcome !== 'not_sat')
     .map((task) => planSitting(child, task, task.outcome, today));
-  // The watched paper's typical times come from classmates who sat it early.
-  const watched = tasks.filter(({ outcome }) => outcome === 'live');
+  // The scripted student's papers take their typical times from classmates who sat them earlier.
+  const watched: Occasion[] = [
+    ...tasks.filter(({ outcome }) => outcome === 'live').map((task) => ({ ...task, dueDate: addDays(today, -1) })),
+    ...spares.map((paper) => ({ paper, dueDate: holiday })),
+  ];
   const early = classmates
     .slice(0, EARLY_SITTERS)
-    .flatMap((pupil) =>
-      watched.map((task) => planSitting(pupil, { ...task, dueDate: addDays(today, -1) }, 'on_time', today)),
-    );
+    .flatMap((pupil) => watched.map((occasion) => planSitting(pupil, occasion, 'on_time', today)));
   const others = classmates.flatMap((pupil) =>
     due
       .filter((task) => task.type === 'new' && new Random(`${task.id} ${pupil.seed}`).chance(0.93))
@@ -79,13 +86,8 @@ export async function markWriting(
 }
 
 export async function loadSitting(course: Client, sitting: PastSitting): Promise<void> {
-  const { id, childId, task, startedAt, steps } = sitting;
-  await course.put(`/course/attempts/${id}`, {
-    childId,
-    paperId: task.paper.id,
-    assignmentId: task.id,
-    startedAt: iso(startedAt),
-  });
+  const { id, childId, paper, assignmentId, startedAt, steps } = sitting;
+  await course.put(`/course/attempts/${id}`, { childId, paperId: paper.id, assignmentId, startedAt: iso(startedAt) });
   await course.post(`/course/attempts/${id}/events`, { events: toEvents(steps, startedAt) });
-  if (sitting.isMarked) await markWriting(course, id, task.paper, sitting.skill);
+  if (sitting.isMarked) await markWriting(course, id, paper, sitting.skill);
 }

@@ -1,7 +1,14 @@
 import type { Track, YearLevel } from '@tracker/core/contract/common';
+import type { Topic } from './papers/topics';
 import { range } from './random';
 
 export const SAMPLE_PARENT = { email: 'parent@example.com', password: 'sample-password', displayName: 'Sample Parent' };
+
+/** The topics that a child finds harder, and easier, than the rest. */
+export interface Leanings {
+  weak: Topic[];
+  strong: Topic[];
+}
 
 export interface Pupil {
   id: string;
@@ -9,6 +16,7 @@ export interface Pupil {
   nickname?: string;
   /** The chance of a right answer at the start of the sample's history. */
   skill: number;
+  leanings?: Leanings;
   /** Pupils who share a seed and a skill work alike, and so tie. */
   seed: string;
 }
@@ -60,10 +68,18 @@ function sampleClass(
 export const YEAR_6 = sampleClass(6, 'selective', 'Selective Test Preparation', {
   firstName: 'Sample Sam',
   nickname: 'Brave Wombat',
-  skill: 0.66,
+  skill: 0.68,
+  leanings: {
+    weak: ['Fractions and ratios', 'Counting cases', 'Vocabulary'],
+    strong: ['Patterns and algebra', 'Logic', 'Inference'],
+  },
 });
 export const YEAR_4 = sampleClass(4, 'oc', 'Opportunity Class Preparation', {
   firstName: 'Example Evie',
   nickname: 'Sunny Quokka',
-  skill: 0.6,
+  skill: 0.64,
+  leanings: {
+    weak: ['Measurement', 'Logic', 'Inference'],
+    strong: ['Whole numbers', 'Codes and directions', 'Vocabulary'],
+  },
 });

@@ -1,11 +1,13 @@
 import { addDays } from '@tracker/core/rules/days';
 import { sydneyDay } from '@tracker/core/rules/sydney';
-import { SECOND } from '@tracker/core/rules/time';
+import { MINUTE } from '@tracker/core/rules/time';
+import { weakestTopics } from '@tracker/core/rules/topics';
 import { readMailedToken } from '@tracker/server/cli/demo';
 import { client } from '@tracker/server/testing/client';
 import { collegeOf } from '@tracker/server/testing/college';
 import { COURSE_KEY, startTestServer } from '@tracker/server/testing/server';
 import { expect, it } from 'vitest';
+import { YEAR_4, YEAR_6 } from './people';
 import { loadSampleCollege } from './sample-college';
 
 async function openSample(at) {
@@ -47,13 +49,23 @@ async function expectBoards(read) {
   }
 }
 
-it.each([
-  ['in the summer holidays', '2027-01-06T07:00:00Z'],
-  ['in the first minute of a Monday, after the clocks go back', '2027-04-04T14:00:30Z'],
-  ['late on the Sunday that the clocks go forward', '2027-10-03T12:59:00Z'],
-  ['on a leap day', '2028-02-29T01:00:00Z'],
-])('is alive %s', async (_name, at) => {
-  const { server, sample, parent, today } = await openSample(at);
+async function expectWeakTopics(read, child) {
+  const { leanings } = (child.yearLevel === 6 ? YEAR_6 : YEAR_4).child;
+  const weakest = weakestTopics((await read('progress')).topics).map(({ topic }) => topic);
+  expect(weakest.sort()).toEqual(leanings.weak.toSorted());
+}
+
+async function expectReadingTrialReport(parent, read) {
+  const items = (await read('homework')).days.flatMap(({ items }) => items);
+  const trial = items.find(({ title, status }) => title.startsWith('Reading Trial') && status === 'done');
+  expect((await parent.get(`/attempts/${trial.attemptId}/report`)).topics.length).toBeGreaterThan(4);
+}
+
+function expectTypicalTimes({ questions }) {
+  expect(questions.filter(({ typicalSeconds }) => typicalSeconds > 10).length).toBeGreaterThan(questions.length * 0.9);
+}
+
+async function expectAlive({ server, sample, parent, today }) {
   const { children } = await parent.get('/children');
   expect(children.map(({ yearLevel }) => yearLevel).sort()).toEqual([4, 6]);
   expect((await parent.get('/notifications')).notifications.map(({ type }) => type)).toContain('paper_started');
@@ -62,6 +74,8 @@ it.each([
     const read = (path) => parent.get(`/children/${child.id}/${path}`);
     await expectHomework(read, today, child);
     await expectBoards(read);
+    await expectWeakTopics(read, child);
+    await expectReadingTrialReport(parent, read);
     const { live, challenge, reports } = await read('today');
     expect([live.length, reports.length]).toEqual([child.yearLevel === 6 ? 1 : 0, 3]);
     expect(['open', 'due']).toContain(challenge.status);
@@ -79,30 +93,49 @@ it.each([
   expect(idleSeconds).toBeGreaterThan(0);
   expect(elapsedSeconds).toBeLessThan(2400);
   expect(outlook.status).toBe('on_course');
-  expect(questions.filter(({ typicalSeconds }) => typicalSeconds > 10).length).toBeGreaterThan(questions.length * 0.9);
+  expectTypicalTimes({ questions });
 
   const student = client(server.url, sample.free.studentLink.split('token=')[1]);
-  expect((await student.get('/student/work')).work.filter(({ done }) => !done).length).toBeGreaterThan(3);
-});
+  const toDo = (await student.get('/student/work')).work.filter(({ done }) => !done);
+  expect(toDo.length).toBeGreaterThan(3);
+  expect(toDo.map(({ paper }) => paper.title)).toContainEqual(expect.stringMatching(/^Reading Trial/));
+}
 
-it('has a student who reads reminders, and goes from one paper straight to the next', async () => {
-  const { server, sample, signIn, parent } = await openSample('2027-03-10T05:00:00Z');
+async function expectScriptedStudent({ server, sample, signIn, parent }) {
   await parent.post('/attempts/sample-live-1/reminders', { text: 'Keep going!' });
   await sample.scripted.student.tick();
   expect((await parent.get('/attempts/sample-live-1/live')).reminders).toMatchObject([{ status: 'shown' }]);
 
   const subjects = new Set();
   let watcher = parent;
-  for (let ticks = 1; subjects.size < 4; ticks += 1) {
-    expect(ticks).toBeLessThan(600);
-    server.clock.advance(15 * SECOND);
+  for (let minutes = 1; subjects.size < 4; minutes += 1) {
+    expect(minutes).toBeLessThan(60);
+    server.clock.advance(MINUTE);
     await sample.scripted.student.tick();
-    if (ticks % 50 === 0) watcher = await signIn();
+    if (minutes % 12 === 0) watcher = await signIn();
     const { sittings } = await watcher.get('/sittings');
     expect(sittings).toHaveLength(1);
-    subjects.add(sittings[0].paper.subject);
+    const [{ attemptId, paper }] = sittings;
+    subjects.add(paper.subject);
+    if (paper.subject === 'writing') continue;
+    const live = await watcher.get(`/attempts/${attemptId}/live`);
+    expect(live.outlook.isRushing).toBe(false);
+    expectTypicalTimes(live);
   }
+  expect([...subjects]).toEqual(['maths', 'reading', 'writing', 'thinking']);
   for (const id of ['sample-live-1', 'sample-live-2', 'sample-live-3']) {
     expect((await watcher.get(`/attempts/${id}/report`)).state).toBe('marked');
   }
+}
+
+it.each([
+  ['in the first minute of a Monday, after the clocks go back', '2027-04-04T14:00:30Z'],
+  ['late on the Sunday that the clocks go forward', '2027-10-03T12:59:00Z'],
+  ['on a leap day', '2028-02-29T01:00:00Z'],
+])('is alive %s', async (_name, at) => expectAlive(await openSample(at)));
+
+it('is alive in the summer holidays, with a student who reads reminders and goes from paper to paper', async () => {
+  const opened = await openSample('2027-01-06T07:00:00Z');
+  await expectAlive(opened);
+  await expectScriptedStudent(opened);
 });

@@ -47,7 +47,7 @@ async function loadClass(course: Client, sample: SampleClass, now: number): Prom
     const window = { opensAt: instantOf(opensOn, '09:00'), closesAt: instantOf(closesOn, '21:00') };
     return course.put(`/course/assignments/${id}`, { paperId: paper.id, classId, type, dueDate, ...window });
   });
-  await limit.map(planHistory(sample, tasks, now), (sitting) => loadSitting(course, sitting));
+  await limit.map(planHistory(sample, timetable, now), (sitting) => loadSitting(course, sitting));
   return timetable;
 }
 
@@ -77,7 +77,7 @@ export async function loadSampleCollege(server: EmptyServer): Promise<SampleColl
 
   const live = tasks.find(({ outcome }) => outcome === 'live');
   if (!live) throw new Error('The timetable has no paper for the scripted student');
-  const script = { childId: YEAR_6.child.id, first: { paper: live.paper, assignmentId: live.id }, next: spares };
+  const script = { child: YEAR_6.child, first: { paper: live.paper, assignmentId: live.id }, next: spares };
   const { url } = await course.post<{ url: string }>(`/course/children/${YEAR_4.child.id}/student-link`);
   return {
     parent: SAMPLE_PARENT,

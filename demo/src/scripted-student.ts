@@ -1,19 +1,25 @@
+import type { EventBody } from '@tracker/core/contract/attempts';
 import type { WaitingRemindersReply } from '@tracker/core/contract/reminders';
-import { iso, SECOND } from '@tracker/core/rules/time';
-import { actOut, durationOf, toEvents, type Step } from './behaviour';
+import { iso } from '@tracker/core/rules/time';
+import { actOut, durationOf, shareOfTime, toEvents } from './behaviour';
 import { markWriting } from './history';
 import type { Client } from './http';
 import type { SamplePaper } from './papers/build-paper';
+import type { Pupil } from './people';
 import { inTurn, Random } from './random';
 
 const SKILL = 0.8;
-/** Far quicker than a real child, so that there is always something to watch. */
-const WATCHED_THOUGHT = 7;
+/**
+ * The part of a question's share of the time that goes on thought. It is far quicker than a real child, so that there
+ * is always something to watch, yet most answers take over a quarter of the typical time, and so are not "very quick".
+ */
+const WATCHED_PACE = 1 / 6;
+const REAL_PACE = 0.9;
 /** The share of the first paper that is already done, at a real child's pace, when the sample college opens. */
 const HEAD_START = 0.4;
 
 export interface Script {
-  childId: string;
+  child: Pupil;
   first: { paper: SamplePaper; assignmentId: string };
   /** Sat in turn for ever. Only a first sitting counts on a leaderboard, so the child does not run away with it. */
   next: SamplePaper[];
@@ -27,9 +33,8 @@ export interface ScriptedStudent {
 interface Progress {
   attemptId: string;
   paper: SamplePaper;
-  steps: Step[];
-  done: number;
-  lastAt: number;
+  /** Still to be sent, each when its time comes. */
+  events: EventBody[];
 }
 
 export async function startScriptedStudent(
@@ -39,24 +44,35 @@ export async function startScriptedStudent(
 ): Promise<ScriptedStudent> {
   let sittings = 0;
 
+  async function sendWhatIsDue({ attemptId, paper, events }: Progress): Promise<void> {
+    const now = clock();
+    const due = events.splice(0, events.filter(({ at }) => Date.parse(at) <= now).length);
+    if (due.length === 0) return;
+    await course.post(`/course/attempts/${attemptId}/events`, { events: due });
+    if (events.length === 0) await markWriting(course, attemptId, paper, SKILL);
+  }
+
   async function begin(paper: SamplePaper, headStart: number, assignmentId?: string): Promise<Progress> {
     const attemptId = `sample-live-${(sittings += 1)}`;
-    const { allowedSeconds, questions } = paper.body;
-    const reached = Math.floor(questions.length * headStart);
-    const thought = (index: number): number =>
-      index <= reached ? (0.9 * allowedSeconds) / questions.length : WATCHED_THOUGHT;
-    const steps = actOut(paper, { random: new Random(attemptId), skill: SKILL, thought });
+    const reached = Math.floor(paper.body.questions.length * headStart);
+    const thought = (index: number): number => shareOfTime(paper) * (index <= reached ? REAL_PACE : WATCHED_PACE);
+    const steps = actOut(paper, {
+      random: new Random(attemptId),
+      skill: SKILL,
+      leanings: script.child.leanings,
+      thought,
+    });
     const past = steps.slice(0, 1 + steps.findIndex(({ event }) => event.questionIndex === reached + 1));
-    const now = clock();
-    const startedAt = now - durationOf(past);
+    const startedAt = clock() - durationOf(past);
     await course.put(`/course/attempts/${attemptId}`, {
-      childId: script.childId,
+      childId: script.child.id,
       paperId: paper.id,
       assignmentId,
       startedAt: iso(startedAt),
     });
-    await course.post(`/course/attempts/${attemptId}/events`, { events: toEvents(past, startedAt) });
-    return { attemptId, paper, steps, done: past.length, lastAt: now };
+    const progress = { attemptId, paper, events: toEvents(steps, startedAt) };
+    await sendWhatIsDue(progress);
+    return progress;
   }
 
   async function readReminders(attemptId: string): Promise<void> {
@@ -64,29 +80,18 @@ export async function startScriptedStudent(
     for (const { id } of reminders) await course.post(`/course/reminders/${id}/delivered`);
   }
 
-  async function carryOn(progress: Progress): Promise<void> {
-    const { attemptId, paper, steps, done, lastAt } = progress;
-    await readReminders(attemptId);
-    const [step, now] = [steps[done], clock()];
-    if (!step || now < lastAt + step.wait * SECOND) return;
-    await course.post(`/course/attempts/${attemptId}/events`, {
-      events: [{ ...step.event, seq: done + 1, at: iso(now) }],
-    });
-    Object.assign(progress, { done: done + 1, lastAt: now });
-    if (step.event.type === 'submit') await markWriting(course, attemptId, paper, SKILL);
-  }
-
   let current = await begin(script.first.paper, HEAD_START, script.first.assignmentId);
   return {
     async tick() {
       try {
-        await carryOn(current);
+        await readReminders(current.attemptId);
+        await sendWhatIsDue(current);
       } catch (error) {
         // Someone has changed the paper or sat it from another screen, so the script no longer fits it.
-        current.done = current.steps.length;
+        current.events = [];
         throw error;
       } finally {
-        if (current.done === current.steps.length) current = await begin(inTurn(script.next, sittings - 1), 0);
+        if (current.events.length === 0) current = await begin(inTurn(script.next, sittings - 1), 0);
       }
     },
   };

@@ -9,6 +9,7 @@ const TERM_WEEKS = [
   { first: -19, last: -10 },
   { first: -7, last: 2 },
 ] as const;
+const TRIAL_WEEKS: Record<Subject, number> = { maths: -3, thinking: -3, reading: -1, writing: -3 };
 
 /** What the sample parent's own child does with a task. */
 export type Outcome = 'on_time' | 'late' | 'poor' | 'improved' | 'unmarked' | 'not_sat' | 'live';
@@ -27,6 +28,8 @@ export interface Timetable {
   tasks: Task[];
   /** Unassigned papers for the scripted student to go on with. */
   spares: SamplePaper[];
+  /** A day between the terms, whose marks are on no leaderboard. */
+  holiday: string;
 }
 
 const dayOfWeek = (today: string, week: number, weekday: number): string =>
@@ -82,7 +85,7 @@ export function buildTimetable(track: Track, today: string): Timetable {
       else if (week === -2 && subject === 'maths')
         revise(set(paper(subject), dueDate, 'poor'), addDays(today, -3), 'improved');
       else if (week === -1 && subject === 'thinking') set(paper(subject), dueDate, 'late');
-      else set(paper(subject, week === -3 ? 'trial' : 'homework'), dueDate, 'on_time');
+      else set(paper(subject, week === TRIAL_WEEKS[subject] ? 'trial' : 'homework'), dueDate, 'on_time');
     }
   }
 
@@ -106,7 +109,8 @@ export function buildTimetable(track: Track, today: string): Timetable {
     tasks,
     spares:
       track === 'selective'
-        ? [paper('thinking', 'trial'), paper('writing', 'trial'), paper('reading', 'trial'), paper('maths', 'trial')]
+        ? [paper('reading', 'trial'), paper('writing', 'trial'), paper('thinking', 'trial'), paper('maths', 'trial')]
         : [],
+    holiday: dayOfWeek(today, lastTerm.last + 1, 3),
   };
 }

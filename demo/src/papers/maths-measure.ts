@@ -1,6 +1,6 @@
 import { graphId, GRAPHS, gridId, GRIDS } from './diagrams';
 import { fraction } from './maths-number';
-import { withUnit, type ProblemMaker } from './problem';
+import { onTopic, withUnit, type ProblemMaker } from './problem';
 
 export function timeOfDay(minutes: number): string {
   const hour = Math.floor(minutes / 60);
@@ -130,4 +130,9 @@ const cubes: ProblemMaker = (random, scale) => {
   };
 };
 
-export const MEASURE_PROBLEMS = [arrival, fence, jug, posts, shadedGrid, columnGraph, counters, anglesOnLine, cubes];
+export const MEASURE_PROBLEMS = [
+  ...onTopic('Measurement', [arrival, fence, jug, posts]),
+  ...onTopic('Fractions and ratios', [shadedGrid]),
+  ...onTopic('Chance and data', [columnGraph, counters]),
+  ...onTopic('Geometry', [anglesOnLine, cubes]),
+];

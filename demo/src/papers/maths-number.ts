@@ -1,5 +1,5 @@
 import { range } from '../random';
-import { dollars, withUnit, type ProblemMaker } from './problem';
+import { dollars, onTopic, withUnit, type ProblemMaker } from './problem';
 
 const commonFactor = (a: number, b: number): number => (b === 0 ? a : commonFactor(b, a % b));
 
@@ -147,13 +147,7 @@ const recipe: ProblemMaker = (random, scale) => {
 };
 
 export const NUMBER_PROBLEMS = [
-  change,
-  fractionLeft,
-  workBackwards,
-  farTerm,
-  enoughTrips,
-  unequalShares,
-  flashTogether,
-  missingNumber,
-  recipe,
+  ...onTopic('Whole numbers', [change, enoughTrips, flashTogether]),
+  ...onTopic('Fractions and ratios', [fractionLeft, recipe]),
+  ...onTopic('Patterns and algebra', [workBackwards, farTerm, unequalShares, missingNumber]),
 ];

@@ -1,4 +1,4 @@
-import type { ProblemMaker } from './problem';
+import { onTopic, type ProblemMaker } from './problem';
 
 /** Each is: the rule, then its first and second parts as said of one case, each followed by its opposite. */
 const RULES = [
@@ -42,7 +42,7 @@ const RULES = [
 const mustBeTrue: ProblemMaker = (random) => {
   const [rule, cause, noCause, effect, noEffect] = random.pick(RULES);
   return {
-    stem: `> ${rule}\n\nIf this is true, which statement **must** also be true?`,
+    stem: `“${rule}”\n\nIf this is true, which statement **must** also be true?`,
     answer: `If ${noEffect}, then ${noCause}.`,
     wrong: [`If ${effect}, then ${cause}.`, `If ${noCause}, then ${noEffect}.`, `If ${noCause}, then ${effect}.`],
     why: `Suppose ${noEffect}. It cannot be that ${cause}, because that would break the rule. The rule says nothing about what happens when ${noCause}.`,
@@ -74,7 +74,7 @@ const whoseReasoning: ProblemMaker = (random) => {
   const [first, second] = random.shuffled([forwards, fromAbsence, backwards, fromDenial] as const);
   const verdicts = ['Neither speaker', 'The first speaker only', 'The second speaker only', 'Both speakers'];
   return {
-    stem: `> ${rule}\n\n**First speaker:** “${first.says}”\n**Second speaker:** “${second.says}”\n\nThey are speaking on different days. If the rule at the top is true, whose reasoning is correct?`,
+    stem: `“${rule}”\n\n**First speaker:** “${first.says}”\n**Second speaker:** “${second.says}”\n\nThey are speaking on different days. If the rule at the top is true, whose reasoning is correct?`,
     answer: verdicts[Number(first.isSound) + 2 * Number(second.isSound)] ?? '',
     wrong: verdicts,
     why: `The first speaker ${first.why}. The second ${second.why}.`,
@@ -119,11 +119,14 @@ const weighEvidence: ProblemMaker = (random) => {
     ['weakens', harms, helps],
   ] as const);
   return {
-    stem: `> ${claim}\n\nWhich statement, if true, most **${verb}** this argument?`,
+    stem: `“${claim}”\n\nWhich statement, if true, most **${verb}** this argument?`,
     answer,
     wrong: [opposite, ...beside],
     why: `The argument turns on ${point}. “${answer}” ${verb} it on just that point. One other choice pulls the opposite way, and two are beside the point.`,
   };
 };
 
-export const ARGUMENTS = [mustBeTrue, whoseReasoning, weighEvidence];
+export const ARGUMENTS = [
+  ...onTopic('Logic', [mustBeTrue, whoseReasoning]),
+  ...onTopic('Weighing evidence', [weighEvidence]),
+];

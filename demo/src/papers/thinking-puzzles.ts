@@ -1,6 +1,6 @@
 import { inTurn, range } from '../random';
 import { timeOfDay } from './maths-measure';
-import { dollars, type ProblemMaker } from './problem';
+import { dollars, onTopic, type ProblemMaker } from './problem';
 
 const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const POINTS = ['north', 'east', 'south', 'west'];
@@ -152,14 +152,9 @@ const roundRobin: ProblemMaker = (random, scale) => {
 };
 
 export const PUZZLES = [
-  finishingOrder,
-  dayAhead,
-  shiftCode,
-  neither,
-  turns,
-  swaps,
-  worstLuck,
-  cheapestTickets,
-  latestBus,
-  roundRobin,
+  ...onTopic('Logic', [finishingOrder]),
+  ...onTopic('Days and timetables', [dayAhead, latestBus]),
+  ...onTopic('Codes and directions', [shiftCode, turns]),
+  ...onTopic('Counting cases', [neither, worstLuck, roundRobin]),
+  ...onTopic('Prices and swaps', [swaps, cheapestTickets]),
 ];

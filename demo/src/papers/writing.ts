@@ -13,7 +13,7 @@ export const WRITING_TASKS: WritingTask[] = [
     title: 'The locked box',
     prompt:
       'While digging in the school garden, a class finds a small locked box.\n\nWrite a **story** about what happens next.',
-    response: `The spade rang like a bell. Everyone stopped digging, even the people who had only been pretending to dig.\n\nThe box was no bigger than a lunchbox and the lock had rusted into one lump. We guessed gold. We guessed bones. The caretaker took one look, went pale, and sat down on the wheelbarrow.\n\n“I was nine,” he said. From his huge ring of keys he chose the smallest, the one we had never seen him use. Inside lay a swimming ribbon and a note: *When I grow up I will never come back to this school.* He laughed until he had to wipe his eyes.`,
+    response: `The spade rang like a bell. Everyone stopped digging, even the people who had only been pretending to dig.\n\nThe box was no bigger than a lunchbox and the lock had rusted into one lump. We guessed gold. We guessed bones. The caretaker took one look, went pale, and sat down on the wheelbarrow.\n\n“I was nine,” he said. From his huge ring of keys he chose the smallest, the one we had never seen him use. Inside lay a swimming ribbon and a note: “When I grow up I will never come back to this school.” He laughed until he had to wipe his eyes.`,
     feedback:
       '**What worked:** the first line drops us straight into the action, and the unused key is a clever detail.\n\n**Next time:** slow down before the box opens. One more paragraph of waiting would make the ending land harder.',
   },

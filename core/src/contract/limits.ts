@@ -11,7 +11,11 @@ export const LIMITS = {
   publicBodyBytes: 64 * 1024,
   imageBytesPerQuestion: 5 * 1024 * 1024,
   unpackedWorkbookBytes: 20 * 1024 * 1024,
-  paperUploadBytes: 40 * 1024 * 1024,
+  /** Of a sheet with its images as they are sent, and of each image. */
+  paperUploadBytes: 200 * 1024 * 1024,
+  uploadedImageBytes: 25 * 1024 * 1024,
+  /** Of a desk form as it is held in memory, once its images are shrunk. */
+  deskFormBytes: 40 * 1024 * 1024,
   rosterRows: 20_000,
   reminderCharacters: 80,
   waitSeconds: 25,

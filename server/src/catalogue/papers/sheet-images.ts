@@ -1,11 +1,10 @@
-import { hash } from 'node:crypto';
 import { invalid } from '../../platform/http/refusal';
 import { imageIdsIn } from '../../platform/rich-text/markdown';
 import { quoted } from '../../platform/spreadsheets/faults';
 
-export interface NamedFile {
+export interface NamedImage {
   name: string;
-  bytes: Buffer;
+  id: string;
 }
 
 const MARKED_IMAGE = /!\[([^\]\n]{0,300})\]\(([^\n]{1,200}?\.(?:png|jpe?g|gif|webp))\)/gi;
@@ -22,19 +21,15 @@ const withoutExtension = (name: string): string => name.replace(/\.\w+$/, '');
 
 /** Turns the file names in a paper's cells into images' ids, and remembers which files were named. */
 export class SheetImages {
-  /** By id. An id comes from the bytes, so one paper's "figure1.png" never replaces another's. */
-  readonly used = new Map<string, NamedFile>();
-  private readonly files: (NamedFile & { id: string })[];
+  readonly usedIds = new Set<string>();
 
   constructor(
-    files: readonly NamedFile[],
+    private readonly files: readonly NamedImage[],
     private readonly storedIds: ReadonlySet<string>,
-  ) {
-    this.files = files.map((file) => ({ ...file, id: hash('sha256', file.bytes, 'hex').slice(0, 24) }));
-  }
+  ) {}
 
   get unusedNames(): string[] {
-    return this.files.filter(({ id }) => !this.used.has(id)).map(({ name }) => name);
+    return this.files.filter(({ id }) => !this.usedIds.has(id)).map(({ name }) => name);
   }
 
   /** Markdown for the image that a whole cell names. */
@@ -45,13 +40,13 @@ export class SheetImages {
       exact.length > 0 ? exact : this.files.filter((each) => withoutExtension(nameKey(each.name)) === key);
     if (other) throw invalid(`more than one image is named ${quoted(name)}`);
     if (!file && !this.storedIds.has(name)) throw invalid(`the image ${quoted(name)} was not uploaded with the sheet`);
-    if (file) this.used.set(file.id, file);
+    if (file) this.usedIds.add(file.id);
     return `![${description}](${file?.id ?? name})`;
   }
 
   within(text: string): string {
     const resolved = text.replace(MARKED_IMAGE, (_whole, description, name) => this.named(name, description));
-    const unknown = imageIdsIn(resolved).find((id) => !this.used.has(id) && !this.storedIds.has(id));
+    const unknown = imageIdsIn(resolved).find((id) => !this.usedIds.has(id) && !this.storedIds.has(id));
     if (unknown !== undefined) throw invalid(`the image ${quoted(unknown)} was not uploaded with the sheet`);
     return resolved;
   }

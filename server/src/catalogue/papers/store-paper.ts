@@ -92,9 +92,8 @@ export async function storePaper(
   const staysInLine = questions.map(({ marks }, slot) => {
     // A script marked 14.5 of 20 must not become 10 of 10.
     const outgrowsItsMarks = markedTasks.includes(slot + 1) && before[slot]?.marks !== toHundredths(marks);
-    return (
-      !outgrowsItsMarks && (edits[slot] === 'none' || (edits[slot] === 'stem' && !unlinkedIndexes.includes(slot + 1)))
-    );
+    const keepsChoices = edits[slot] === 'none' || edits[slot] === 'stem';
+    return keepsChoices && !outgrowsItsMarks && !unlinkedIndexes.includes(slot + 1);
   });
   const isReworded = edits.some((edit) => edit !== 'none') || staysInLine.includes(false);
   const version = current.version + Number(isReworded && satVersions.at(-1)?.version === current.version);

@@ -60,8 +60,8 @@ export const deskRoutes: Routes = async (app, services) => {
   await protectPages(app);
   await app.register(cookie);
   // A preview's form carries what it shows, so that any server can take the save.
-  await app.register(formbody, { bodyLimit: LIMITS.paperUploadBytes });
-  await app.register(multipart, { throwFileSizeLimit: false, limits: { fileSize: LIMITS.bodyBytes } });
+  await app.register(formbody, { bodyLimit: LIMITS.deskFormBytes });
+  await app.register(multipart, { throwFileSizeLimit: false, limits: { fileSize: LIMITS.uploadedImageBytes } });
   app.addHook('preParsing', async (request) => assertOwnOrigin(request, config.publicUrl));
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {

@@ -69,7 +69,7 @@ export const typedNumber = (typed: unknown): number => (String(typed ?? '').trim
 /** Browsers send a text area's line breaks as CR LF. */
 export const typedText = (typed: unknown): string => (typeof typed === 'string' ? typed.replaceAll('\r\n', '\n') : '');
 
-function faultyForm(reply: FastifyReply, values: Typed, error: unknown): FormState {
+export function faultyForm(reply: FastifyReply, values: Typed, error: unknown): FormState {
   if (error instanceof ZodError) {
     reply.code(400);
     // Reversed, so that each field keeps its first fault.

@@ -65,7 +65,7 @@ export const rosterPages: Routes = (app, { store }) => {
       }
       const [file] = filesIn(typed, 'file');
       if (!file) throw noFileChosen();
-      const roster = await blameField('file', readRoster(file.bytes));
+      const roster = await blameField('file', readRoster(file.open().bytes));
       return rosterPreview(roster, await rehearse(store, (write) => importRoster(write, roster)));
     },
   });

@@ -29,3 +29,26 @@ it('queues writing oldest first, takes a mark with feedback, and lets it be corr
   await desk.submit('/desk/marking/sooner', { score1: '0', feedback1: 'Off topic.' });
   expect((await parent.get('/attempts/sooner/report')).score).toBe(0);
 });
+
+it("refuses a second marker's save once, with the first one's mark, and takes a double click as one", async () => {
+  const { college, parent } = await openFamily();
+  await college.writingPaper('essay');
+  await college.write('wrote', { childId: 'kid', paperId: 'essay' }, 'A piece');
+  const desk = await openDesk(college);
+  const path = '/desk/marking/wrote';
+  const { hidden } = await desk.get(path);
+  const first = { ...hidden, score1: '14.5', feedback1: 'A clear\r\nopening. ' };
+  expect(await Promise.all([desk.submit(path, first), desk.submit(path, first)])).toEqual([
+    '/desk/marking',
+    '/desk/marking',
+  ]);
+
+  const mistyped = await desk.post(path, { ...hidden, score1: '99', feedback1: 'Rushed.' });
+  const second = { score1: '10', feedback1: 'Rushed.' };
+  const refused = await desk.post(path, { ...mistyped.hidden, ...second });
+  expect(refused.status).toBe(409);
+  expect(refused.text).toMatch(/now has the mark 14.5, with the feedback “A clear opening.”.*Rushed/);
+  expect((await parent.get('/attempts/wrote/report')).score).toBe(14.5);
+  await desk.submit(path, { ...refused.hidden, ...second });
+  expect((await parent.get('/attempts/wrote/report')).score).toBe(10);
+});

@@ -1,5 +1,6 @@
-import { paperBody, type PaperBody } from '@tracker/core/contract/course';
+import { paperBody } from '@tracker/core/contract/course';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import type { z } from 'zod';
 import { IMAGE_TYPES } from '../../../catalogue/images/prepare-image';
 import type { Row } from '../../../platform/db/tables';
 import { field, fileField, selectField } from '../../../platform/html/fields';
@@ -7,10 +8,11 @@ import { CHOOSE, parseTyped, typedNumber, type FormState, type Typed } from '../
 import { html, type Content } from '../../../platform/html/html';
 import { courseOptions } from '../college/queries';
 import { formCard } from '../parts/form';
-import { SPREADSHEETS } from '../parts/upload';
+import { IMAGES, SPREADSHEETS } from '../parts/upload';
 import { KINDS, optionsOf } from '../parts/words';
 
-type Details = Omit<PaperBody, 'questions'>;
+export const paperDetails = paperBody.omit({ questions: true, passages: true });
+export type Details = z.infer<typeof paperDetails>;
 
 const WORDING = {
   courseId: CHOOSE,
@@ -25,7 +27,7 @@ export const typedDetails = (details: Details): Typed => ({ ...details, allowedS
 
 export const parseDetails = (typed: Typed): Details =>
   parseTyped(
-    paperBody.omit({ questions: true }),
+    paperDetails,
     {
       ...typed,
       allowedSeconds: Math.round(typedNumber(typed.allowedSeconds) * 60),
@@ -39,12 +41,12 @@ export function detailsForm(
   courses: readonly Row<'courses'>[],
   storedId: string | undefined,
 ): Content {
-  const again = 'file' in form.values && 'Your browser has forgotten the files, so choose them again.';
+  const again = 'file' in form.values && 'A browser does not keep chosen files, so choose any sheet and images again.';
   const fileHint = storedId
     ? 'Leave this empty to keep the questions. To change them, download the paper, edit it and choose it here.'
     : 'An Excel workbook or a CSV file, with a row for each question. The template shows the columns.';
   const imagesHint =
-    "Optional. Put each file's name in the Image column, or alone in a choice, and select them all here.";
+    "Optional. Put each file's name in the Image column, or alone in a choice, and select them all here. Photos are shrunk for you.";
   return formCard(
     form,
     { submit: 'Preview', cancel: `/desk/papers/${storedId ?? ''}`, hasFiles: true },
@@ -57,6 +59,6 @@ export function detailsForm(
       ${field({ name: 'passPercent', label: 'Pass mark (%)', type: 'number' }, form)}
     </div>`,
     fileField({ name: 'file', label: 'Questions', accept: SPREADSHEETS, hint: again || fileHint }, form),
-    fileField({ name: 'images', label: 'Images', accept: IMAGE_TYPES.join(), multiple: true, hint: imagesHint }, form),
+    fileField({ name: IMAGES, label: 'Images', accept: IMAGE_TYPES.join(), multiple: true, hint: imagesHint }, form),
   );
 }

@@ -1,40 +1,66 @@
 import { writePaperSheet, writePaperTemplate } from '../../../catalogue/papers/write-sheet';
 import { findById } from '../../../platform/db/find';
 import { askedOf } from '../../../platform/html/form';
-import { html } from '../../../platform/html/html';
+import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { addRemoval } from '../parts/confirm';
-import { addPage, DESK } from '../parts/layout';
-import { button, platformId } from '../parts/pieces';
+import { addPage, DESK, type View } from '../parts/layout';
+import { button, callout, link, platformId, points } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
 import { readPaper } from './queries';
 import { paperFacts, questionCards } from './question-card';
+import { attemptsAt, readAskedVersion, type AskedVersion, type Version } from './versions';
 
 const LIST = '/desk/papers';
 export const PAPER_TEMPLATE = '/desk/add-paper/template';
 
+function versionsNote({ shown, versions }: AskedVersion): Content {
+  const name = ({ version, isLatest }: Version): string => `Version ${version}${isLatest ? ', the latest' : ''}`;
+  const others = versions.filter((version) => version !== shown);
+  return (
+    others.length > 0 &&
+    html`<div class="form">
+      ${callout(
+        [
+          html`<p>
+            This is version ${shown.version},
+            ${shown.isLatest ? 'which children now start' : 'which can no longer be started'}. It has
+            ${attemptsAt([shown])}. An attempt keeps the words that it was started with.
+          </p>`,
+          points(others.map((other) => html`${link(other.url, name(other))}: ${attemptsAt([other])}`)),
+        ],
+        'info',
+      )}
+    </div>`
+  );
+}
+
+function paperView(asked: AskedVersion): View {
+  const { paper, shown } = asked;
+  const { url, text, isLatest } = shown;
+  return {
+    title: paper.title,
+    section: 'Papers',
+    lead: paperFacts({ ...paper, ...text }),
+    actions: isLatest && [
+      button(`/desk/set-homework?paper=${paper.id}`, 'Set for a class'),
+      button(`${url}/edit`, 'Edit', 'secondary'),
+      button(`${url}/sheet`, 'Download', 'secondary'),
+    ],
+    body: [
+      versionsNote(asked),
+      questionCards(text, { keyUrl: (index) => `${url}/questions/${index}` }),
+      isLatest && html`<p>${button(`${url}/remove`, 'Remove this paper', 'risky')}</p>`,
+      platformId(paper.id),
+    ],
+  };
+}
+
 export const paperPages: Routes = (app, { store }) => {
   const { db } = store;
 
-  addPage(app, `${LIST}/:id`, async ({ params: { id = '' } }) => {
-    const paper = await readPaper(db, id);
-    const here = `${LIST}/${id}`;
-    return {
-      title: paper.title,
-      section: 'Papers',
-      lead: paperFacts(paper),
-      actions: [
-        button(`/desk/set-homework?paper=${id}`, 'Set for a class'),
-        button(`${here}/edit`, 'Edit', 'secondary'),
-        button(`${here}/sheet`, 'Download', 'secondary'),
-      ],
-      body: [
-        questionCards({ passages: [], ...paper }, { keyUrl: (index) => `${here}/questions/${index}` }),
-        html`<p>${button(`${here}/remove`, 'Remove this paper', 'risky')}</p>`,
-        platformId(id),
-      ],
-    };
-  });
+  for (const url of [`${LIST}/:id`, `${LIST}/:id/versions/:version`])
+    addPage(app, url, async ({ params }) => paperView(await readAskedVersion(db, params)));
 
   app.get(`${LIST}/:id/sheet`, DESK, async (request, reply) => {
     const paper = await readPaper(db, askedOf(request).params.id ?? '');

@@ -6,6 +6,7 @@ import type { App } from '../../../platform/http/routes';
 import { FileRefusal } from '../../../platform/spreadsheets/faults';
 import { DESK, sendDone, sendView, type Done, type View } from './layout';
 import { button, table } from './pieces';
+import { seenField, StalePage, staleNotice } from './stale';
 import { readUpload } from './upload';
 
 const ROW_FAULTS_SHOWN = 1_000;
@@ -20,7 +21,8 @@ const FRAME: Frame<View | Done> = {
 /** A submission leads elsewhere, or to a further step such as a preview. */
 export const addForm = <Subject>(app: App, form: Form<Subject, View | Done>): void => serveForm(app, FRAME, form);
 
-function faultsOf({ fault, errors }: FormState): Content {
+export function faultsOf({ fault, errors }: FormState): Content {
+  if (fault instanceof StalePage) return staleNotice(fault);
   if (fault instanceof FileRefusal) {
     const rowFaults = fault.faults;
     const unshown = rowFaults.length - ROW_FAULTS_SHOWN;
@@ -56,9 +58,11 @@ export const formCard = (form: FormState, buttons: FormButtons, ...fields: Conte
     enctype="${buttons.hasFiles ? 'multipart/form-data' : 'application/x-www-form-urlencoded'}"
     novalidate
   >
-    ${faultsOf(form)} ${fields}
+    ${faultsOf(form)} ${seenField(form)} ${fields}
     <div class="actions">
-      <button class="${buttons.isDestructive && 'destructive'}">${buttons.submit}</button>
+      <button class="${buttons.isDestructive && 'destructive'}">
+        ${form.fault instanceof StalePage ? 'Save mine instead' : buttons.submit}
+      </button>
       ${button(buttons.cancel, 'Cancel', 'secondary')} ${buttons.remove && button(buttons.remove, 'Remove', 'risky')}
     </div>
   </form>`;

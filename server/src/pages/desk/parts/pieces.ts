@@ -13,6 +13,12 @@ export const button = (url: string, label: string, look: '' | 'secondary' | 'ris
 export const badge = (label: string, tone: Tone): Html => html`<span class="badge ${tone}">${label}</span>`;
 export const callout = (content: Content, tone: Tone): Html => html`<div class="callout ${tone}">${content}</div>`;
 
+export const points = (items: readonly Content[]): Content =>
+  items.length > 0 &&
+  html`<ul class="points">
+    ${items.map((item) => html`<li>${item}</li>`)}
+  </ul>`;
+
 export const card = (heading: string | undefined, ...content: Content[]): Html =>
   html`<section class="card">${heading && html`<h2>${heading}</h2>`} ${content}</section>`;
 

@@ -22,6 +22,9 @@ h1, td, .callout { overflow-wrap: anywhere; }
 .card > .list + .actions, .card > .list + p { margin-top: 16px; }
 .empty { padding: 40px 24px; color: var(--secondary); text-align: center; }
 .callout { margin: 0 0 16px; padding: 12px 16px; border-radius: 12px; font-size: 15px; font-weight: 500; }
+.callout p { margin: 0; }
+.points { margin: 8px 0; padding-left: 20px; overflow-wrap: anywhere; }
+.points li + li { margin-top: 4px; }
 .callout a { color: inherit; }
 .muted { color: var(--muted); }
 .badge { display: inline-block; }
@@ -41,12 +44,15 @@ input[type='file'] { height: auto; padding: 8px; border-style: dashed; }
 fieldset { min-width: 0; margin: 0; padding: 0; border: 0; }
 legend { padding: 0; font-size: 14px; font-weight: 600; }
 .ticks { max-height: 320px; overflow-y: auto; }
+.letters .ticks { display: flex; flex-wrap: wrap; column-gap: 20px; }
 .ticks label { display: flex; align-items: center; gap: 12px; min-height: 44px; margin: 0; padding: 4px; font-size: 16px; font-weight: 400; }
 .ticks input { flex: none; width: 20px; height: 20px; min-height: 0; margin: 0; accent-color: var(--accent-fill); }
 .filters { display: flex; flex-wrap: wrap; align-items: flex-end; gap: 8px 12px; margin-bottom: 16px; }
 .filters .field { flex: 1 1 150px; max-width: 320px; margin: 0; }
 .filters .hint { display: none; }
 .filters button { min-height: 52px; }
+.decision { margin-top: 16px; padding-top: 16px; border-top: 1px solid var(--outline); }
+.decision h3 { margin: 0; font-size: 16px; }
 .faults { max-height: 360px; margin-bottom: 24px; overflow-y: auto; }
 .faults td:first-child { white-space: nowrap; }
 `;

@@ -73,7 +73,8 @@ it('keeps two tabs signed in as the refresh token rotates', async () => {
       response.url().endsWith('/sittings') &&
       response.ok() &&
       Date.parse((await response.json()).serverNow) > college.clock() - MINUTE;
-    await Promise.all([first, second].map((tab) => tab.waitForResponse(isFresh)));
+    const fetched = [first, second].map((tab) => tab.waitForResponse(isFresh));
+    await Promise.all([...fetched, college.begin(`wake-${rotation}`, { childId: 'mia', paperId: 'trial' })]);
   }
   expect([first.url(), second.url()].join()).not.toContain('sign-in');
 });

@@ -33,7 +33,7 @@ export function progressFigures(results: readonly Pick<Result, 'percent' | 'pass
 
 export type ListedAttempt = ProgressAttempt | AbandonedAttempt;
 
-export function filterAttempts<Attempt extends ListedAttempt>(
+export function filterAttempts<Attempt extends Pick<ListedAttempt, 'subject' | 'termId'>>(
   attempts: readonly Attempt[],
   { subject, term }: ProgressQuery,
 ): Attempt[] {

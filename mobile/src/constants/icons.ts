@@ -21,6 +21,7 @@ export const icons = {
   close: ['xmark', 'close'],
   closeCircle: ['xmark.circle', 'cancel'],
   delete: ['trash', 'delete'],
+  copy: ['doc.on.doc', 'content_copy'],
   deviceOff: ['laptopcomputer.slash', 'phonelink_off'],
   error: ['exclamationmark.circle', 'error'],
   external: ['arrow.up.right.square', 'open_in_new'],

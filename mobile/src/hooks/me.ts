@@ -1,5 +1,5 @@
 import { queryOptions, useMutation, useMutationState, type UseMutationResult } from '@tanstack/react-query';
-import type { Me, Prefs } from '@tracker/core/contract/accounts';
+import type { CalendarReply, Me, Prefs } from '@tracker/core/contract/accounts';
 
 import type { ApiError } from '@/services/apiError';
 import { api } from '@/services/http';
@@ -43,6 +43,19 @@ export function usePrefs(saved: Prefs): [Prefs, (change: PrefChange) => void] {
     select: ({ state }) => state.variables as PrefChange,
   });
   return [Object.assign({}, saved, ...unsaved), mutate];
+}
+
+/** Makes a new address, which it gives, or ends the calendar. Changes take turns, so the last address is the one in use. */
+export function useCalendarChange(): UseMutationResult<string | undefined, ApiError, 'make' | 'end'> {
+  return useMutation({
+    scope: { id: 'calendar' },
+    mutationFn: async (change) =>
+      change === 'make' ? (await api.post<CalendarReply>('/me/calendar')).url : void (await api.delete('/me/calendar')),
+    onSuccess: (url) =>
+      queryClient.setQueryData(meQuery.queryKey, (me) => me && { ...me, hasCalendar: url !== undefined }),
+    // The change may have been made though its reply was lost.
+    onError: () => void queryClient.invalidateQueries(meQuery),
+  });
 }
 
 export function useRequestDeletion(): UseMutationResult<unknown, ApiError, void> {

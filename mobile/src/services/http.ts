@@ -73,6 +73,7 @@ export const api = {
   post: <Reply>(url: string, data: object = {}, options?: CallOptions): Promise<Reply> =>
     sendSignedIn({ method: 'post', url, data, ...options }),
   put: <Reply>(url: string, data: object = {}): Promise<Reply> => sendSignedIn({ method: 'put', url, data }),
+  delete: <Reply>(url: string): Promise<Reply> => sendSignedIn({ method: 'delete', url }),
 };
 
 /** Ends a sign-in on the server, after the phone has already forgotten it. */

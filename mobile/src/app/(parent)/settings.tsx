@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QueryState } from '@/components/query/QueryState';
+import { CalendarSettings } from '@/components/settings/CalendarSettings';
 import { DataDeletion } from '@/components/settings/DataDeletion';
 import { NoticeSettings } from '@/components/settings/NoticeSettings';
 import { SettingGroup, SettingRow } from '@/components/settings/SettingRow';
@@ -25,6 +26,7 @@ export default function Settings(): ReactNode {
         {(me) => (
           <ScreenScroll>
             <NoticeSettings saved={me.prefs} />
+            <CalendarSettings hasCalendar={me.hasCalendar} />
             <View className="gap-3 pt-2">
               <SectionHead title="Account" />
               <SettingGroup>

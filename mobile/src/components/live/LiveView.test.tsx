@@ -181,3 +181,13 @@ describe('a reminder', () => {
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Nearly there');
   });
 });
+
+it('groups the cells by passage', async () => {
+  const sections = [
+    { title: 'The lighthouse', from: 1, to: 8 },
+    { title: null, from: 9, to: 30 },
+  ];
+  await watch(30, () => liveReply([view(0, 1)], { paper: { sections } }));
+  expect(screen.getByTestId('question-strip')).toHaveTextContent(/^The lighthouse1–81.*8–Questions 9–309–/);
+  expect(screen.getAllByLabelText(/^Question \d+:/)).toHaveLength(30);
+});

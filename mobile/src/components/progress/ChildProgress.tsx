@@ -1,13 +1,16 @@
 import type { Progress, ProgressQuery } from '@tracker/core/contract/progress';
 import { filterAttempts, fullAttemptList, progressFigures } from '@tracker/core/rules/progress';
+import { LEAST_QUESTIONS, weakestTopics } from '@tracker/core/rules/topics';
 import { useState, type ReactNode } from 'react';
 
 import { QueryState } from '@/components/query/QueryState';
+import { TopicsCard } from '@/components/report/TopicsCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
+import { subjectLooks } from '@/constants/subjects';
 import type { LinkedChild } from '@/hooks/children';
 import { useProgress } from '@/hooks/progress';
 import { usePullToRefresh, type PullToRefresh } from '@/hooks/refresh';
@@ -55,7 +58,14 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
           key={`${filter.subject} ${filter.term}`}
           data={fullAttemptList(attempts, abandoned)}
           keyExtractor={(attempt) => attempt.attemptId}
-          header={<Overview attempts={attempts} withYear={withYear} abandonedCount={abandoned.length} />}
+          header={
+            <Overview
+              attempts={attempts}
+              withYear={withYear}
+              abandonedCount={abandoned.length}
+              topics={filterAttempts(progress.topics, filter)}
+            />
+          }
           refresh={refresh}
         >
           {(attempt) => <HistoryRow attempt={attempt} withYear={withYear} />}
@@ -74,13 +84,23 @@ function Filtered({ progress, refresh }: { progress: Progress; refresh: PullToRe
   );
 }
 
-function Overview({ abandonedCount, ...charted }: Charted & { abandonedCount: number }): ReactNode {
+interface OverviewProps extends Charted {
+  abandonedCount: number;
+  topics: Progress['topics'];
+}
+
+function Overview({ abandonedCount, topics, ...charted }: OverviewProps): ReactNode {
   const { attempts } = charted;
   const figures = progressFigures(attempts);
   return (
     <>
       <ProgressHero {...figures} />
       {figures.markedCount > 0 && <ScoreChart {...charted} />}
+      <TopicsCard
+        title="Weakest topics"
+        topics={weakestTopics(topics).map((each) => ({ ...each, detail: subjectLooks[each.subject].shortLabel }))}
+        note={`Marks in these papers, for topics with ${LEAST_QUESTIONS} questions or more.`}
+      />
       {attempts.length > 0 && <TimeChart {...charted} />}
       <SectionHead
         title="Attempts"

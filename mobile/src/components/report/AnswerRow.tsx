@@ -26,11 +26,9 @@ export function AnswerRow({ question, onOpen }: AnswerProps): ReactNode {
         <Text variant="label">Question {question.index}</Text>
         <Text variant="caption" weight="semibold" color={tone}>
           {label}
-          {question.flagged && (
-            <Text variant="caption" color="secondary">
-              {' · Flagged'}
-            </Text>
-          )}
+          <Text variant="caption" color="secondary">
+            {[question.flagged && 'Flagged', question.topic].map((fact) => (fact ? ` · ${fact}` : '')).join('')}
+          </Text>
         </Text>
       </View>
       <Text color="secondary" tabular>

@@ -77,3 +77,16 @@ it('leads to Live while the paper is being sat', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Watch live' }));
   expect(router.replace).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'sat' } });
 });
+
+it('shows marks by topic and a voided question, and narrows to the wrong answers', async () => {
+  const questions = [
+    ...sampleReport.questions,
+    sampleAnswer(3, { voided: true, correct: null, score: null, stamp: null }),
+  ];
+  show({ ...sampleReport, questions, topics: [{ topic: 'Fractions', score: 1, maxScore: 2, questionCount: 2 }] });
+  await screen.findByText('Not counted');
+  expect(screen.getByTestId('topics')).toHaveTextContent('Marks by topicFractions1 of 2');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Wrong only (1)' }));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /Question \d/ })).toHaveLength(1));
+  expect(screen.getByRole('button', { name: /Question 2/ })).toBeOnTheScreen();
+});

@@ -1,10 +1,11 @@
 import type { Report } from '@tracker/core/contract/report';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { QueryState } from '@/components/query/QueryState';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { Pill } from '@/components/ui/Pill';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHead } from '@/components/ui/SectionHead';
@@ -18,6 +19,7 @@ import { isWithdrawn } from '@/services/apiError';
 import { AnswerRow } from './AnswerRow';
 import { ResultHero } from './ResultHero';
 import { TimeCard } from './TimeCard';
+import { TopicsCard } from './TopicsCard';
 import { WritingCard } from './WritingCard';
 
 export function ReportView({ attemptId }: { attemptId: string }): ReactNode {
@@ -54,12 +56,16 @@ export function ReportView({ attemptId }: { attemptId: string }): ReactNode {
 function ReportBody({ report, refetch }: { report: Report; refetch: () => Promise<unknown> }): ReactNode {
   usePrefetchedQuestions(report);
   const { attemptId, questions, submittedAt } = report;
+  const [wantsWrong, setWantsWrong] = useState(false);
+  const wrong = questions.filter(({ correct }) => correct === false);
+  // A corrected key can leave none.
+  const wrongOnly = wantsWrong && wrong.length > 0;
   const open = (questionId: string): void =>
     router.push({ pathname: '/question/[questionId]', params: { questionId, attempt: attemptId } });
 
   return (
     <ScreenList
-      data={questions}
+      data={wrongOnly ? wrong : questions}
       keyExtractor={({ id }) => id}
       getItemType={({ isWriting }) => String(isWriting)}
       refresh={usePullToRefresh(refetch)}
@@ -67,7 +73,20 @@ function ReportBody({ report, refetch }: { report: Report; refetch: () => Promis
         <>
           <ResultHero report={report} />
           <TimeCard report={report} />
-          <SectionHead title={questions.every(({ isWriting }) => isWriting) ? 'Writing' : 'Questions'} />
+          <TopicsCard title="Marks by topic" topics={report.topics} />
+          <SectionHead
+            title={questions.every(({ isWriting }) => isWriting) ? 'Writing' : 'Questions'}
+            trailing={
+              wrong.length > 0 && (
+                <Pill
+                  role="checkbox"
+                  label={`Wrong only (${wrong.length})`}
+                  selected={wrongOnly}
+                  onPress={() => setWantsWrong(!wrongOnly)}
+                />
+              )
+            }
+          />
         </>
       }
     >

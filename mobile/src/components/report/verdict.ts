@@ -9,10 +9,11 @@ export interface Verdict {
   tone: Tone;
 }
 
-type Answer = Pick<ReportQuestion, 'isWriting' | 'chosenKey' | 'correct' | 'score' | 'marks'>;
+type Answer = Pick<ReportQuestion, 'isWriting' | 'voided' | 'chosenKey' | 'correct' | 'score' | 'marks'>;
 
 /** How one question went, in words, an icon and a colour. */
-export function verdictOf({ isWriting, chosenKey, correct, score, marks }: Answer): Verdict {
+export function verdictOf({ isWriting, voided, chosenKey, correct, score, marks }: Answer): Verdict {
+  if (voided) return { label: 'Not counted', icon: 'minus', tone: 'neutral' };
   if (isWriting) {
     return score === null
       ? { label: 'Awaiting marking', icon: 'hourglass', tone: 'warning' }

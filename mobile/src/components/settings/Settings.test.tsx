@@ -59,3 +59,33 @@ it('signs out even when the server cannot be reached', async () => {
   await press('Sign out');
   expect(readTokens()).toBeNull();
 });
+
+it('makes a calendar address, opens it, and ends it', async () => {
+  const url = 'https://tests.example.edu.au/calendar.ics?token=sample';
+  const calls = answerCalls({
+    'GET /me': { ...sampleMe, hasCalendar: false },
+    'POST /me/calendar': { url },
+    'DELETE /me/calendar': {},
+  });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderPart(<Settings />);
+  await press(/Homework in your calendar/);
+  await press('Get my address');
+  await screen.findByText(url);
+  await press('Open in my calendar app');
+  expect(openURL).toHaveBeenCalledWith('webcal://tests.example.edu.au/calendar.ics?token=sample');
+  await press('End the calendar');
+  await screen.findByRole('button', { name: 'Get my address' });
+  expect([screen.queryByText(url), calls.at(-1).method]).toEqual([null, 'delete']);
+});
+
+it('offers to replace a calendar address whose reply was lost', async () => {
+  let hasCalendar = false;
+  answerCalls({ 'GET /me': () => ({ ...sampleMe, hasCalendar }) });
+  renderPart(<Settings />);
+  await press(/Homework in your calendar/);
+  hasCalendar = true;
+  await press('Get my address');
+  await screen.findByRole('button', { name: 'Replace the address' });
+  expect(screen.getByText(/Couldn’t reach the server/)).toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@ import { attemptThatCounts, wasSetDuring, type TaskAttempt } from './homework';
 import type { AssignmentWindow } from './opening-hours';
 
 /** Twins are due at most this many days apart. */
-const TWIN_DAYS = 7;
+export const TWIN_DAYS = 7;
 
 /** An assignment with the due day and window that are in force. */
 export interface SetWork extends AssignmentWindow {
@@ -26,7 +26,8 @@ export type TaskOf<Work, Attempt> = Work & {
   attempt: Attempt | undefined;
 };
 
-const byDueDay = (a: SetWork, b: SetWork): number => a.dueAt - b.dueAt || (a.assignmentId < b.assignmentId ? -1 : 1);
+export const byDueDay = (a: SetWork, b: SetWork): number =>
+  a.dueAt - b.dueAt || (a.assignmentId < b.assignmentId ? -1 : 1);
 
 function areTwins(work: readonly SetWork[]): boolean {
   const isWithinReach = work.every((a) => work.every((b) => daysBetween(a.dueDate, b.dueDate) <= TWIN_DAYS));

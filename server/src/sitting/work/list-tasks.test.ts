@@ -1,5 +1,6 @@
 import { addDays } from '@tracker/core/rules/days';
 import { HOUR, MINUTE } from '@tracker/core/rules/time';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { openFamily } from '../../testing/college';
 import { listTasks } from './list-tasks';
@@ -122,4 +123,31 @@ it('has a challenge due on its Sunday for parent and child, whichever day it was
   const { db } = college.server.services.store;
   expect(await listTasks(db, 'kid', college.clock(), { dueFrom: '2027-03-14' })).toHaveLength(1);
   expect(await listTasks(db, 'kid', college.clock(), { dueTo: '2027-03-13' })).toEqual([]);
+});
+
+it('gives the same tasks narrowed as in full, however twins chain across the edge', async () => {
+  const { college, enrol } = await openTwoClasses();
+  const drawn = fc.record({
+    classId: fc.constantFrom('6a', '6b'),
+    paperId: fc.constantFrom('trial', 'weekly'),
+    day: fc.nat(90),
+    isSat: fc.boolean(),
+  });
+  await college.paper('weekly', 'AB', { kind: 'challenge' });
+  for (const [slot, { classId, paperId, day, isSat }] of fc.sample(drawn, { seed: 2027, numRuns: 30 }).entries()) {
+    await college.assign(`set-${slot}`, paperId, addDays('2027-03-11', day), { classId });
+    if (isSat) await college.sit(`sat-${slot}`, on(`set-${slot}`, paperId), 'AB');
+  }
+  const list = (narrowing?) => listTasks(college.server.services.store.db, 'kid', college.clock(), narrowing);
+  for (const classIds of [['6a', '6b'], ['6b']]) {
+    await enrol(...classIds);
+    const all = await list();
+    expect(all.some(({ assignmentIds }) => assignmentIds.length > 1)).toBe(true);
+    for (let day = 0; day < 98; day += 2) {
+      const [dueFrom, dueTo] = [addDays('2027-03-11', day), addDays('2027-03-11', day + 2)];
+      const within = all.filter(({ dueDate }) => dueDate >= dueFrom && dueDate <= dueTo);
+      expect(await list({ dueFrom, dueTo })).toEqual(within);
+      expect(await list({ dueFrom, dueTo, unfinished: true })).toEqual(within.filter(({ attempt }) => !attempt));
+    }
+  }
 });

@@ -1,9 +1,10 @@
 import type { PaperKind } from '@tracker/core/contract/common';
 import { stateAt } from '@tracker/core/rules/activity';
 import { assignmentTimes } from '@tracker/core/rules/assignment-window';
-import { mondayOf } from '@tracker/core/rules/days';
+import type { Spell } from '@tracker/core/rules/board-membership';
+import { addDays, mondayOf } from '@tracker/core/rules/days';
 import type { TaskAttempt } from '@tracker/core/rules/homework';
-import { tasksOf, type SetWork, type TaskOf } from '@tracker/core/rules/homework-tasks';
+import { byDueDay, tasksOf, TWIN_DAYS, type SetWork, type TaskOf } from '@tracker/core/rules/homework-tasks';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row, Tables } from '../../platform/db/tables';
@@ -42,10 +43,16 @@ type WorkQuery = SelectQueryBuilder<Tables, 'assignments' | 'papers', object>;
 const allWork = (db: Db): WorkQuery =>
   db.selectFrom('assignments').innerJoin('papers', 'papers.id', 'assignments.paperId');
 
+const attemptedBy = (
+  db: Db,
+  childId: string,
+): SelectQueryBuilder<Tables, 'attempts', { assignmentId: string | null }> =>
+  db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
+
 /** Spares reading a child's whole history. It may let more through than `isWanted`, but never less. */
 function narrowed(db: Db, childId: string, narrowing: Narrowing): WorkQuery {
   const { kind, paperId, dueFrom, dueTo, current, unfinished } = narrowing;
-  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
+  const attempted = attemptedBy(db, childId);
   let query = allWork(db);
   if (kind) query = query.where('kind', '=', kind);
   if (paperId) query = query.where('papers.id', '=', paperId);
@@ -64,17 +71,6 @@ function narrowed(db: Db, childId: string, narrowing: Narrowing): WorkQuery {
   return query.where('assignments.id', 'not in', finished);
 }
 
-/** A twin may lie outside the narrowing, so each of the child's papers within it is read in full. */
-function withTwins(db: Db, childId: string, classIds: string[], wanted: WorkQuery): WorkQuery {
-  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
-  const papers = wanted.select('paperId');
-  return allWork(db).where(
-    'assignments.paperId',
-    'in',
-    papers.where('classId', 'in', classIds).union(papers.where('assignments.id', 'in', attempted)),
-  );
-}
-
 function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, current, unfinished }: Narrowing): boolean {
   if (dueDate < (dueFrom ?? dueDate) || dueDate > (dueTo ?? dueDate)) return false;
   if (attempt?.state === 'in_progress') return true;
@@ -82,24 +78,16 @@ function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, curren
   return !current || dueDate >= current.day || (closesAt ?? 0) > current.instant;
 }
 
-/** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
-export async function listTasks(db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> {
-  const spells = await db
-    .selectFrom('memberships')
-    .select(['classId', 'joinedAt', 'leftAt'])
-    .where('childId', '=', childId)
-    .execute();
-  const classIds = [...new Set(spells.map(({ classId }) => classId))];
-  const presentIds = spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : []));
+const presentOf = (spells: Spell[]): string[] =>
+  spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : []));
 
-  const wanted = narrowed(db, childId, narrowing);
-  const work = classIds.length > 1 ? withTwins(db, childId, classIds, wanted) : wanted;
+async function readTasks(work: WorkQuery, childId: string, spells: Spell[], now: number): Promise<Task[]> {
   const assignments = work.select([
     ...(['assignments.id as assignmentId', 'paperId', 'classId', 'type', 'dueDate'] as const),
     ...(['opensAt', 'closesAt', 'createdAt', ...PAPER_COLUMNS] as const),
   ]);
   const [ofClasses, attempts] = await Promise.all([
-    selectInChunks(presentIds, (ids) => assignments.where('classId', 'in', ids).execute()),
+    selectInChunks(presentOf(spells), (ids) => assignments.where('classId', 'in', ids).execute()),
     work
       .innerJoin('attempts', 'attempts.assignmentId', 'assignments.id')
       .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
@@ -115,5 +103,54 @@ export async function listTasks(db: Db, childId: string, now: number, narrowing:
     (ids) => assignments.where('assignments.id', 'in', ids).execute(),
   );
   const set = [...ofClasses, ...ofOtherClasses].map((row) => Object.assign(row, assignmentTimes(row)));
-  return tasksOf(spells, set, attemptsAt).filter((task) => isWanted(task, narrowing));
+  return tasksOf(spells, set, attemptsAt);
+}
+
+/** Past a task's twins, their own twins, and the days by which a challenge may be stored early. */
+const TWIN_REACH_DAYS = 3 * TWIN_DAYS;
+
+/** The papers among these tasks that two of the child's classes set around then. For most children there is none. */
+async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks: Task[]): Promise<Set<string>> {
+  const classIds = [...new Set(spells.map(({ classId }) => classId))];
+  const [first, last] = [tasks[0], tasks.at(-1)];
+  if (classIds.length < 2 || !first || !last) return new Set();
+  const presentIds = presentOf(spells);
+  const shared = await db
+    .selectFrom('assignments')
+    .select('paperId')
+    .where('classId', 'in', classIds)
+    .where('dueDate', '>=', addDays(first.dueDate, -TWIN_REACH_DAYS))
+    .where('dueDate', '<=', addDays(last.dueDate, TWIN_REACH_DAYS))
+    .$if(
+      classIds.some((id) => !presentIds.includes(id)),
+      (query) =>
+        query.where((eb) =>
+          eb.or([...presentIds.map((id) => eb('classId', '=', id)), eb('id', 'in', attemptedBy(db, childId))]),
+        ),
+    )
+    .groupBy(['paperId', 'type'])
+    .having(({ fn }) => fn.count('classId').distinct(), '>', 1)
+    .execute();
+  const found = new Set(tasks.map(({ paperId }) => paperId));
+  return new Set(shared.flatMap(({ paperId }) => (found.has(paperId) ? [paperId] : [])));
+}
+
+/** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
+export async function listTasks(db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> {
+  const spells = await db
+    .selectFrom('memberships')
+    .select(['classId', 'joinedAt', 'leftAt'])
+    .where('childId', '=', childId)
+    .execute();
+  const found = await readTasks(narrowed(db, childId, narrowing), childId, spells, now);
+  // The narrowing may have hidden a twin, so a paper that could have one is read again in full.
+  const { dueFrom, dueTo, current, unfinished } = narrowing;
+  const isPartial = dueFrom || dueTo || current || unfinished;
+  const shared = isPartial ? await listSharedPapers(db, childId, spells, found) : new Set<string>();
+  const whole = await selectInChunks(shared, (ids) =>
+    readTasks(allWork(db).where('papers.id', 'in', ids), childId, spells, now),
+  );
+  return [...found.filter(({ paperId }) => !shared.has(paperId)), ...whole]
+    .filter((task) => isWanted(task, narrowing))
+    .sort(byDueDay);
 }

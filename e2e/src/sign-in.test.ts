@@ -68,7 +68,7 @@ it('signs in by a mailed link that only a tap spends, and only once', async () =
 
   await page.goto(link);
   await button(page, 'Continue in this browser').click();
-  await page.getByText(parent.email).waitFor();
+  await page.getByText(parent.email, { exact: true }).waitFor();
   expect(new URL(page.url()).pathname).toBe('/app/settings');
 
   await button(scanner, 'Continue in this browser').click();

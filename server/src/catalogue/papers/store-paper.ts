@@ -27,10 +27,6 @@ const markingOf = (question: QuestionBody): Parameters<typeof updateLine>[2] & P
   topic: question.topic || null,
 });
 
-const differsIn = (columns: readonly (keyof Question)[], a: Question, b: Question | undefined): boolean =>
-  columns.some((column) => a[column] !== b?.[column]);
-const MARKED_BY = ['correctKey', 'alsoCorrect', 'voided', 'marks', 'topic'] as const;
-
 /** The indexes of the writing tasks on which some script has a mark. */
 export async function listMarkedTasks(db: Db, paperId: string): Promise<number[]> {
   const rows = await db
@@ -110,13 +106,12 @@ export async function storePaper(
   if (isSameText && isUnchanged(stored, details)) return { outdatesMarks: false };
   await upsert(db, 'papers', [{ id: paperId, ...details, version, questionCount: rows.length, maxScore: 0 }]);
   await writeVersion(write, { paperId, version }, text, rows);
-  const corrected = rows.filter(
-    (row, slot) => staysInLine[slot] && differsIn([...MARKED_BY, 'explanationMd'], row, before[slot]),
-  );
+  const corrected = rows.filter((row, slot) => staysInLine[slot] && !isUnchanged(before[slot], markingOf(bodyOf(row))));
   for (const row of corrected) await updateLine(write, row, markingOf(bodyOf(row)));
   await settlePaper(write, paperId);
 
-  const isRekeyed = corrected.some((row) => differsIn(MARKED_BY, row, before[row.index - 1]));
   // An attempt that was marked before versions were kept has no maximum of its own until it is marked again.
-  return { outdatesMarks: isRekeyed || version !== current.version || stored?.courseId !== details.courseId };
+  return {
+    outdatesMarks: corrected.length > 0 || version !== current.version || stored?.courseId !== details.courseId,
+  };
 }

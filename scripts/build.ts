@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { MATHS_FONT_URL } from '@tracker/core/design/question-css';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
-import { makeInstallable } from './installable';
+import { makeInstallable, OLDEST_BROWSERS } from './installable';
 import { runQuietly } from './quietly.js';
 
 const WEB_APP = 'dist/app';
@@ -57,7 +57,7 @@ async function buildStudentPage(): Promise<void> {
     bundle: true,
     minify: true,
     format: 'esm',
-    target: 'es2022',
+    target: OLDEST_BROWSERS,
     loader: { '.ttf': 'file' },
   });
   cpSync('student/src/index.html', 'dist/sit/index.html');

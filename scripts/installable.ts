@@ -19,6 +19,9 @@ interface Site {
   otherFiles: Record<string, Buffer | string>;
 }
 
+/** Schools keep iPads that stop at iPadOS 15. */
+export const OLDEST_BROWSERS = ['es2021', 'safari15', 'ios15'];
+
 /** Lets the first screen have the network to itself. */
 const REGISTER_AFTER_MS = 1_000;
 const FONTS = '*.{ttf,otf,woff2}';
@@ -94,7 +97,7 @@ async function addWorker(site: Site): Promise<void> {
     outdir: join('dist', site.scope),
     bundle: true,
     minify: true,
-    target: 'es2022',
+    target: OLDEST_BROWSERS,
     define: {
       FILES: JSON.stringify([...files, kept(keptPage, page)]),
       KEPT_PAGE: JSON.stringify(keptPage),

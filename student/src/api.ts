@@ -1,11 +1,11 @@
 import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
 import type { ErrorReply } from '@tracker/core/contract/common';
-import type { Pulse, PulseQuery, Sheet, StartReply, StudentQuestion, WorkReply } from '@tracker/core/contract/student';
+import type { Pulse, PulseQuery, Sheet, StartReply, WholePaper, WorkReply } from '@tracker/core/contract/student';
 import { SECOND } from '@tracker/core/rules/time';
 
 const TIMEOUT = 15 * SECOND;
-/** A question's images can run to megabytes. */
-const QUESTION_TIMEOUT = 120 * SECOND;
+/** A whole class fetches its paper at once, over one Wi-Fi network. */
+const DOWNLOAD_TIMEOUT = 60 * SECOND;
 /** Past its wait. A pulse on a dead connection is replaced before the server calls this page lost. */
 const PULSE_TIMEOUT = 7 * SECOND;
 /** Browsers finish a request after its page has closed only if the body is under 64 kB. */
@@ -39,12 +39,25 @@ function firstOf(...signals: (AbortSignal | undefined)[]): AbortSignal {
   return first.signal;
 }
 
+function imageUri(image: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    // A Wi-Fi network's sign-in page must not be kept as a picture.
+    if (!image.type.startsWith('image/')) throw new Error('The server did not answer.');
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(image);
+  });
+}
+
 export interface Api {
   work(): Promise<WorkReply>;
   start(assignmentId: string): Promise<StartReply>;
   sheet(attemptId: string): Promise<Sheet>;
   pulse(attemptId: string, query: PulseQuery, signal?: AbortSignal): Promise<Pulse>;
-  question(attemptId: string, index: number): Promise<StudentQuestion>;
+  paper(attemptId: string): Promise<WholePaper>;
+  /** Takes an address from the paper, and gives a `data:` URI. */
+  image(address: string): Promise<string>;
   sendEvents(attemptId: string, events: EventBody[]): Promise<AttemptReply>;
   reminderShown(reminderId: string): Promise<void>;
 }
@@ -52,21 +65,24 @@ export interface Api {
 export function createApi(origin: string, token: string, onUnauthorised: () => void): Api {
   const page = Math.random().toString(36).slice(2);
 
-  async function call<Reply>(path: string, { payload, timeout = TIMEOUT, signal }: Call = {}): Promise<Reply> {
+  async function request(address: string, { payload, timeout = TIMEOUT, signal }: Call = {}): Promise<Response> {
     const body = payload && JSON.stringify(payload);
-    const reply = await fetch(`${origin}/student${path}`, {
+    const reply = await fetch(origin + address, {
       method: body ? 'POST' : 'GET',
       headers: { authorization: `Bearer ${token}`, ...(body && { 'content-type': 'application/json' }) },
       body,
       keepalive: body !== undefined && body.length < KEEPALIVE_CHARACTERS,
       signal: firstOf(AbortSignal.timeout(timeout), signal),
     });
-    if (reply.ok) return reply.json();
+    if (reply.ok) return reply;
     const { error }: ErrorReply = await reply.json();
     if (reply.status === 401) onUnauthorised();
     const mayPass = reply.status >= 500 || reply.status === TOO_BUSY;
     throw mayPass ? new Error(error.message) : new Refused(reply.status, error.code, error.message);
   }
+
+  const call = async <Reply>(path: string, options?: Call): Promise<Reply> =>
+    (await request(`/student${path}`, options)).json();
 
   return {
     work: () => call('/work'),
@@ -76,7 +92,8 @@ export function createApi(origin: string, token: string, onUnauthorised: () => v
       const query = new URLSearchParams({ wait: `${wait}`, page, after: `${after}`, ...(reminder && { reminder }) });
       return call(`/attempts/${attemptId}/pulse?${query}`, { timeout: wait * SECOND + PULSE_TIMEOUT, signal });
     },
-    question: (attemptId, index) => call(`/attempts/${attemptId}/questions/${index}`, { timeout: QUESTION_TIMEOUT }),
+    paper: (attemptId) => call(`/attempts/${attemptId}/questions`, { timeout: DOWNLOAD_TIMEOUT }),
+    image: async (address) => imageUri(await (await request(address, { timeout: DOWNLOAD_TIMEOUT })).blob()),
     sendEvents: (attemptId, events) => call(`/attempts/${attemptId}/events`, { payload: { events, page } }),
     reminderShown: (reminderId) => call(`/reminders/${reminderId}/delivered`, { payload: {} }),
   };

@@ -1,4 +1,4 @@
-import type { Sheet, StudentQuestion } from '@tracker/core/contract/student';
+import type { Sheet } from '@tracker/core/contract/student';
 import { clear, createStore, delMany, get, keys, set, type UseStore } from 'idb-keyval';
 
 // What a reload with no network needs. A child's sheet is kept beside their token, under it, and so leaves with it.
@@ -26,7 +26,7 @@ export function forgetSheets(storage: Storage): void {
 export const forgetQuestions = (): Promise<void> => clear(questions).catch(ignore);
 
 async function forgetQuestionsOf(isGone: (attemptId: string) => boolean): Promise<void> {
-  const gone = (await keys<[string, number]>(questions)).filter(([attemptId]) => isGone(attemptId));
+  const gone = (await keys<[string, string]>(questions)).filter(([attemptId]) => isGone(attemptId));
   await delMany(gone, questions);
 }
 
@@ -58,13 +58,14 @@ export class Copies {
     forgetQuestionsOf(isGone).catch(ignore);
   }
 
-  question(attemptId: string, index: number): Promise<StudentQuestion | undefined> {
-    return get<StudentQuestion>([attemptId, index], questions).catch(ignore);
+  /** A paper's text, or one of its images. */
+  part<Part>(attemptId: string, name: string): Promise<Part | undefined> {
+    return get<Part>([attemptId, name], questions).catch(ignore);
   }
 
-  keepQuestion(attemptId: string, index: number, question: StudentQuestion): void {
+  keepPart(attemptId: string, name: string, part: unknown): void {
     const hasSheet = this.homes().some((home) => home.getItem(this.keyOf(attemptId)) !== null);
-    if (hasSheet) set([attemptId, index], question, questions).catch(ignore);
+    if (hasSheet) set([attemptId, name], part, questions).catch(ignore);
   }
 
   private keyOf(attemptId: string): string {

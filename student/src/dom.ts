@@ -1,15 +1,31 @@
 type Child = Node | string | false | null;
 
+/** Set as attributes, because older browsers do not reflect these properties. Null removes one. */
+const ARIA = /^(role$|aria)/;
+
+export function assign<Made extends HTMLElement>(node: Made, properties: Partial<Made>): Made {
+  for (const [name, value] of Object.entries(properties)) {
+    const attribute = name.replace('aria', 'aria-').toLowerCase();
+    if (!ARIA.test(name)) Object.assign(node, { [name]: value });
+    else if (value === null) node.removeAttribute(attribute);
+    else node.setAttribute(attribute, String(value));
+  }
+  return node;
+}
+
 /** Strings become text nodes, so nothing that a person typed is ever read as markup. */
 export function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   properties: Partial<HTMLElementTagNameMap[Tag]>,
   ...children: Child[]
 ): HTMLElementTagNameMap[Tag] {
-  const made = Object.assign(document.createElement(tag), properties);
+  const made = assign(document.createElement(tag), properties);
   made.append(...children.filter((child) => child !== false && child !== null));
   return made;
 }
+
+/** Only for the question renderer's markup, which is one element. */
+export const fromHtml = (innerHTML: string): HTMLElement => element('div', { innerHTML }).firstChild as HTMLElement;
 
 export const button = (label: string, className: string, onclick: () => void): HTMLButtonElement =>
   element('button', { type: 'button', className, onclick }, label);

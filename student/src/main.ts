@@ -1,3 +1,5 @@
+import './older-safari';
+
 import { createApi, Refused, type Api } from './api';
 import { Copies } from './copies';
 import { element, showMessage } from './dom';

@@ -1,6 +1,7 @@
 @import './work.css';
 @import './paper/paper.css';
 @import './paper/question.css';
+@import './paper/reading.css';
 
 @font-face {
   font-family: Inter;
@@ -14,7 +15,7 @@
   src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 }
 
-[tabindex='-1']:focus-visible {
+[tabindex='-1']:focus {
   outline: none;
 }
 .message > p {
@@ -34,28 +35,33 @@
   padding: 0 12px;
 }
 
-dialog.card {
-  width: min(440px, 100% - 32px);
-  border: 0;
-  border-radius: 24px;
-  color: inherit;
-}
-dialog::backdrop {
+.modal {
+  position: fixed;
+  inset: 0;
+  z-index: 3;
+  display: flex;
+  overflow-y: auto;
+  padding: 16px;
   background: var(--scrim);
 }
-dialog .pair {
+.modal > .card {
+  width: min(440px, 100%);
+  margin: auto;
+  border-radius: 24px;
+}
+.modal .pair {
   flex-wrap: wrap;
   white-space: nowrap;
 }
-dialog h2 {
+.modal h2 {
   font-size: 24px;
   font-weight: 800;
 }
-dialog p {
+.modal p {
   margin: 0 0 16px;
   color: var(--secondary);
 }
-dialog .caution {
+.modal .caution {
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--warning-tint);

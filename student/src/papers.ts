@@ -1,7 +1,7 @@
 import type { WorkReply } from '@tracker/core/contract/student';
 import type { Api } from './api';
 import type { Copies } from './copies';
-import { QuestionLoader } from './paper/question-loader';
+import { PaperLoader } from './paper/paper-loader';
 import { freshOrKept, retryNow } from './retry';
 import { Heartbeat } from './saving/heartbeat';
 import { attemptsOnShelves, openShelf } from './saving/shelf';
@@ -10,7 +10,7 @@ import { Sitting } from './saving/sitting';
 export interface OpenPaper {
   sitting: Sitting;
   heartbeat: Heartbeat;
-  questions: QuestionLoader;
+  loader: PaperLoader;
 }
 
 /** One child's papers on this page. They outlast their screens, so that they go on sending. */
@@ -44,7 +44,7 @@ export class Papers {
     const paper = this.opened.get(attemptId) ?? {
       sitting,
       heartbeat: new Heartbeat(sitting, this.api),
-      questions: new QuestionLoader(sitting, this.api, this.copies),
+      loader: new PaperLoader(sitting, this.api, this.copies),
     };
     this.opened.set(attemptId, paper);
     return paper;

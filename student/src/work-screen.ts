@@ -2,7 +2,7 @@ import type { WorkItem, WorkReply } from '@tracker/core/contract/student';
 import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { Refused, type Api } from './api';
-import { button, element, setText, showScreen } from './dom';
+import { assign, button, element, setText, showScreen } from './dom';
 import { isRemembered, setRemembered, signOut } from './link';
 import { keepTrying } from './retry';
 import { dueText, FOLLOWED } from './words';
@@ -37,7 +37,7 @@ function workRow(item: WorkItem, today: string, start: Start): HTMLElement {
     if (attemptId) location.hash = `paper=${attemptId}`;
     else void start(assignmentId ?? '', (text) => setText(fault, text));
   });
-  action.ariaLabel = `${verb}: ${paper.title}`;
+  assign(action, { ariaLabel: `${verb}: ${paper.title}` });
 
   const length = [counted(paper.questionCount, 'question'), counted(Math.ceil(paper.allowedSeconds / 60), 'minute')];
   const badge = (text: string, tone = ''): HTMLElement => element('span', { className: `badge ${tone}` }, text);

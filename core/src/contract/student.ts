@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { assignmentType, choiceKey, day, id, instant, paperKind, subject, waitSeconds } from './common';
-import { LIMITS } from './limits';
 import { passage, shownQuestion } from './question';
 import { waitingRemindersReply } from './reminders';
 
@@ -68,15 +67,6 @@ export const pulseQuery = z.object({
 });
 export const pulseReply = sheetProgress.extend(waitingRemindersReply.shape);
 
-export const studentQuestionParams = z.object({
-  id,
-  index: z.coerce.number().int().min(1).max(LIMITS.questionsPerPaper),
-});
-export const studentQuestionReply = z.object({
-  stemHtml: z.string(),
-  choices: z.array(z.object({ key: choiceKey, html: z.string() })).describe('Empty for writing.'),
-});
-
 export const wholePaperReply = z.object({
   passages: z.array(passage),
   questions: z
@@ -93,4 +83,3 @@ export type SheetAnswer = z.infer<typeof sheetAnswer>;
 export type Sheet = z.infer<typeof sheetReply>;
 export type PulseQuery = z.infer<typeof pulseQuery>;
 export type Pulse = z.infer<typeof pulseReply>;
-export type StudentQuestion = z.infer<typeof studentQuestionReply>;

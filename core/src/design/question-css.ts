@@ -41,6 +41,7 @@ const PASSAGES = `
 ${eachTab(':checked', panel)} { display: block; }
 ${eachTab(':checked', label)} { background: var(--primary); color: var(--on-fill); }
 ${eachTab(':focus', label)} { outline: 2px solid var(--accent-fill); outline-offset: 2px; }
+.passages > input:focus:not(:focus-visible) ~ .tabs > label { outline: none !important; }
 .gap { padding: 2px 6px; border-bottom: 2px solid var(--line, var(--control)); border-radius: 6px 6px 0 0; background: var(--rich-ground); --rich-ground: var(--neutral-tint); }
 .gap > b { color: var(--text, var(--secondary)); font-size: 0.8125em; }
 .gap > span:empty { display: inline-block; width: 3em; }`;

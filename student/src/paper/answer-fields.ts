@@ -1,30 +1,54 @@
 import type { ChoiceKey } from '@tracker/core/contract/common';
 import { LIMITS } from '@tracker/core/contract/limits';
-import type { SheetAnswer, StudentQuestion } from '@tracker/core/contract/student';
+import type { ShownQuestion } from '@tracker/core/contract/question';
+import type { SheetAnswer } from '@tracker/core/contract/student';
+import { choiceInputsHtml } from '@tracker/core/design/question-html';
 import { countWords } from '@tracker/core/rules/activity';
 import { counted } from '@tracker/core/rules/counted';
-import { button, element, setText } from '../dom';
+import { assign, button, element, fromHtml, setText } from '../dom';
 
 export interface AnswerField {
   node: HTMLElement;
   show(answer: SheetAnswer): void;
 }
 
-export function choiceField(choices: StudentQuestion['choices'], choose: (key: ChoiceKey | null) => void): AnswerField {
-  const rows = choices.map(({ key, html }) => {
-    const input = element('input', { type: 'radio', name: 'choice', value: key, onchange: () => choose(key) });
-    const text = element('span', { className: 'rich', innerHTML: html });
-    return { input, label: element('label', { className: 'choice' }, element('b', {}, key), ' ', text, input) };
-  });
+interface ChoiceRows {
+  node: HTMLElement;
+  /** Where the keyboard comes in. */
+  entry(): HTMLElement;
+  show(chosenKey: ChoiceKey | null): void;
+}
+
+export function choiceRows(
+  choices: ShownQuestion['choices'],
+  name: string,
+  choose: (key: ChoiceKey) => void,
+): ChoiceRows {
+  const node = assign(fromHtml(choiceInputsHtml(choices, name)), { tabIndex: -1 });
+  const inputs = [...node.querySelectorAll('input')];
+  for (const input of inputs) input.onchange = () => choose(input.value as ChoiceKey);
+  return {
+    node,
+    entry: () => inputs.find(({ checked }) => checked) ?? inputs[0] ?? node,
+    show(chosenKey) {
+      for (const input of inputs) {
+        input.checked = input.value === chosenKey;
+        input.parentElement?.classList.toggle('picked', input.checked);
+      }
+    },
+  };
+}
+
+export function choiceField(choices: ShownQuestion['choices'], choose: (key: ChoiceKey | null) => void): AnswerField {
+  const rows = choiceRows(choices, 'choice', choose);
   const clear = button('Clear my answer', 'clear', () => {
-    rows[0]?.input.focus({ preventScroll: true });
+    rows.node.focus({ preventScroll: true });
     choose(null);
   });
-  const group = element('div', { role: 'radiogroup', ariaLabel: 'Choices' }, ...rows.map(({ label }) => label));
   return {
-    node: element('div', {}, group, clear),
+    node: element('div', {}, rows.node, clear),
     show({ chosenKey }) {
-      for (const { input } of rows) input.checked = input.value === chosenKey;
+      rows.show(chosenKey);
       clear.disabled = chosenKey === null;
     },
   };
@@ -38,15 +62,22 @@ function replaceText(box: HTMLTextAreaElement, text: string): void {
   if (value !== '') box.setSelectionRange(place, place);
 }
 
+/** The real test offers no help with spelling, and some browsers send the text away to check it. */
+const NO_HELP = {
+  spellcheck: 'false',
+  autocomplete: 'off',
+  autocorrect: 'off',
+  autocapitalize: 'off',
+  writingsuggestions: 'false',
+};
+
 export function writingField(write: (text: string) => void): AnswerField {
   const box = element('textarea', {
     id: 'writing',
     maxLength: LIMITS.writingCharacters,
-    // The real test offers no help with spelling, and some browsers send the text away to check it.
-    spellcheck: false,
-    autocomplete: 'off',
     oninput: () => write(box.value.replaceAll('\0', '')),
   });
+  for (const [name, value] of Object.entries(NO_HELP)) box.setAttribute(name, value);
   const count = element('p', { className: 'hint' });
   return {
     node: element('div', {}, element('label', { htmlFor: box.id }, 'Your writing'), box, count),

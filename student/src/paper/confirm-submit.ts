@@ -1,5 +1,6 @@
 import type { SheetAnswer } from '@tracker/core/contract/student';
 import { button, element } from '../dom';
+import { showModal } from '../modal';
 import type { Sitting } from '../saving/sitting';
 import { otherVersionText, questionList } from '../words';
 import { isAnswered } from './question-grid';
@@ -17,10 +18,7 @@ export function confirmSubmit(sitting: Sitting): void {
   const blanks = indexesWhere((answer) => !isAnswered(answer));
   const flagged = indexesWhere((answer) => answer.flagged);
 
-  const dialog = element(
-    'dialog',
-    { className: 'card', ariaLabel: 'Submit your paper?', onclose: () => dialog.remove() },
-    element('h2', {}, 'Submit your paper?'),
+  showModal('Submit your paper?', (close) => [
     element('p', { className: blanks.length > 0 ? 'caution' : '' }, blanksText(blanks, answers.length)),
     otherVersions.length > 0 && element('p', { className: 'caution' }, otherVersionText(otherVersions)),
     flagged.length > 0 && element('p', {}, `You flagged ${questionList(flagged)}.`),
@@ -28,10 +26,8 @@ export function confirmSubmit(sitting: Sitting): void {
     element(
       'div',
       { className: 'pair' },
-      button('Keep working', 'secondary', () => dialog.close()),
+      button('Keep working', 'secondary', close),
       button('Submit', '', () => sitting.record({ type: 'submit' })),
     ),
-  );
-  document.body.append(dialog);
-  dialog.showModal();
+  ]);
 }

@@ -1,9 +1,13 @@
+import type { WholePaper } from '@tracker/core/contract/student';
 import { clockText, SECOND } from '@tracker/core/rules/time';
 import { button, element, every, setText, showScreen } from '../dom';
 import type { OpenPaper } from '../papers';
 import type { SaveState, Sitting } from '../saving/sitting';
 import { otherVersionText } from '../words';
+import { tameArrowKeys } from './arrow-keys';
 import { confirmSubmit } from './confirm-submit';
+import { gridDrawer } from './grid-drawer';
+import { passagePane, type PassagePane } from './passage-pane';
 import { questionCard, type QuestionCard } from './question-card';
 import { questionGrid } from './question-grid';
 import { reminderStrip } from './reminder-strip';
@@ -31,11 +35,12 @@ function timerPill(sitting: Sitting, signal: AbortSignal): HTMLElement {
 }
 
 /** Runs until `signal` aborts. */
-export function showPaper({ sitting, heartbeat, questions }: OpenPaper, signal: AbortSignal): void {
+export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: AbortSignal): void {
   const { title, questionCount } = sitting.sheet.paper;
   let index = sitting.currentIndex || 1;
   let card: QuestionCard | undefined;
-  signal.addEventListener('abort', () => card?.close());
+  let paper: WholePaper | undefined;
+  let passages: PassagePane | undefined;
 
   const askToSubmit = (): void => confirmSubmit(sitting);
   const previous = button('Previous', 'secondary', () => open(index - 1));
@@ -43,34 +48,59 @@ export function showPaper({ sitting, heartbeat, questions }: OpenPaper, signal: 
   const grid = questionGrid(questionCount, open);
   const saved = element('span', { className: 'saved' });
   const warning = element('p', { className: 'warning', role: 'status' });
-  const stage = element('div', {});
+  const waiting = element('p', { className: 'card waiting', role: 'status' }, 'Loading the paper…');
+  const stage = element('div', { className: 'stage' }, waiting);
   const side = element('div', { className: 'card side' }, grid.node, button('Submit paper', 'secondary', askToSubmit));
-  const body = element('main', {}, element('div', { className: 'columns' }, stage, side));
+  const body = element('main', {}, element('div', { className: 'panes' }, stage, side));
 
   function update(): void {
     const { saveState, answersRefused } = sitting;
     card?.update();
+    passages?.update(index);
     grid.show(sitting.answers, index);
     setText(saved, { saved: 'Saved', saving: 'Saving…' }[saveState as string] ?? 'Not sent yet');
     const refusal = answersRefused > 0 ? 'An answer could not be saved. Please tell your teacher.' : '';
     setText(warning, SAVE_WARNINGS[saveState] ?? (refusal || otherVersionText(sitting.otherVersions)));
   }
 
-  function show(): void {
-    card?.close();
-    card = questionCard(sitting, questions, index);
-    stage.replaceChildren(card.node);
+  function showQuestion(): void {
+    const question = paper?.questions[index - 1];
+    card = question && questionCard(sitting, question, index);
+    stage.replaceChildren(card?.node ?? waiting);
     previous.disabled = index === 1;
     setText(next, index < questionCount ? 'Next' : 'Finish');
-    for (const scroller of [body, window]) scroller.scrollTo(0, 0);
-    card.heading.focus({ preventScroll: true });
     update();
   }
 
-  function open(chosen: number): void {
+  function bringIntoSight(): void {
+    for (const scroller of [body, window]) scroller.scrollTo(0, 0);
+    passages?.turnTo(index);
+    // This scrolls only on a screen too small to hold the passage and the question together.
+    card?.heading.focus();
+  }
+
+  function makeCurrent(chosen: number): void {
     index = chosen;
-    show();
+    showQuestion();
     sitting.record({ type: 'question_view', questionIndex: index });
+  }
+
+  function open(chosen: number): void {
+    makeCurrent(chosen);
+    bringIntoSight();
+  }
+
+  function begin(loaded: WholePaper): void {
+    if (signal.aborted) return;
+    paper = loaded;
+    if (paper.passages.length > 0) {
+      passages = passagePane(paper, sitting, (gap) => gap === index || makeCurrent(gap));
+      stage.before(passages.node);
+      previous.before(gridDrawer(side, signal));
+      screen.classList.add('reading');
+    }
+    showQuestion();
+    bringIntoSight();
   }
 
   const back = element('a', { className: 'back', href: '#', ariaLabel: 'Back to your papers' });
@@ -82,12 +112,15 @@ export function showPaper({ sitting, heartbeat, questions }: OpenPaper, signal: 
     reminderStrip(heartbeat, signal),
   );
   const footer = element('footer', {}, warning, element('div', { className: 'pair' }, previous, next));
-  showScreen(
-    title,
-    element('div', { className: questionCount === 1 ? 'paper single' : 'paper' }, header, body, footer),
-  );
+  const screen = element('div', { className: questionCount === 1 ? 'paper single' : 'paper' }, header, body, footer);
+  showScreen(title, screen);
 
   sitting.addEventListener('change', update, { signal });
-  show();
+  showQuestion();
+  loader.images.watch(body, signal);
+  loader
+    .get({ signal, onFailure: () => setText(waiting, 'The paper will appear when the connection is back.') })
+    .then(begin, () => setText(waiting, 'This paper could not be opened. Please tell your teacher.'));
+  tameArrowKeys(signal);
   watchPresence(sitting.presence, () => index, signal);
 }

@@ -1,9 +1,13 @@
+html,
+body {
+  height: 100%;
+}
 .paper {
   --width: 1080px;
   --bar-height: 60px;
   display: grid;
   grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
-  height: 100dvh;
+  height: 100%;
 }
 .paper.single {
   --width: 820px;
@@ -22,7 +26,7 @@
   overflow-y: auto;
 }
 .bar,
-.columns,
+.panes,
 .paper > footer .pair {
   max-width: var(--width);
   margin: 0 auto;
@@ -131,14 +135,14 @@
   padding: 8px 16px;
 }
 
-.columns {
+.panes {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 16px;
   align-items: start;
   padding-block: 16px;
 }
-.columns .card {
+.panes .card {
   padding: 16px 20px 20px;
 }
 .side h2 {
@@ -221,11 +225,11 @@
   }
 }
 @media (min-width: 860px) {
-  .paper:not(.single) .columns {
+  .paper:not(.single, .reading) .panes {
     grid-template-columns: minmax(0, 1fr) 300px;
   }
   .paper > footer .pair {
-    justify-content: end;
+    justify-content: flex-end;
   }
   .paper > footer .pair > * {
     flex: 0 1 144px;

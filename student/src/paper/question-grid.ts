@@ -1,6 +1,6 @@
 import type { SheetAnswer } from '@tracker/core/contract/student';
 import { countWords } from '@tracker/core/rules/activity';
-import { button, element, setText } from '../dom';
+import { assign, button, element, setText } from '../dom';
 
 export interface QuestionGrid {
   node: HTMLElement;
@@ -31,7 +31,7 @@ export function questionGrid(count: number, open: (index: number) => void): Ques
       for (const [slot, answer] of answers.entries()) {
         const isCurrent = slot + 1 === currentIndex;
         const states = [isAnswered(answer) ? 'answered' : 'blank', ...(answer.flagged ? ['flagged'] : [])];
-        Object.assign(cells[slot] ?? {}, {
+        assign(cells[slot] as HTMLElement, {
           className: `cell ${states.join(' ')}${isCurrent ? ' current' : ''}`,
           ariaLabel: `Question ${slot + 1}, ${states.join(', ')}`,
           ariaCurrent: isCurrent ? 'step' : null,

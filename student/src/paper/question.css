@@ -3,6 +3,7 @@
   align-items: center;
   justify-content: space-between;
   gap: 12px;
+  margin-bottom: 8px;
 }
 .question-top h2 {
   margin: 0;
@@ -30,79 +31,27 @@
   color: var(--on-fill);
 }
 .waiting {
+  margin: 0;
   color: var(--muted);
 }
 
-.stem {
-  overflow-x: auto;
-  margin-bottom: 8px;
-  font-size: 18px;
-  line-height: 28px;
-}
-.stem > * {
-  margin-block: 12px;
-}
-.stem blockquote {
-  font-size: 17px;
-}
-
-.choice {
-  display: flex;
-  align-items: center;
-  gap: 16px;
-  margin: 0 0 12px;
-  padding: 16px 20px;
-  border: 1px solid var(--control);
-  border-radius: 16px;
-  font-size: 16px;
+label.choice {
   cursor: pointer;
 }
-.choice b {
-  color: var(--muted);
+label.choice:active {
+  --rich-ground: var(--accent-tint);
 }
-.choice span {
-  flex: 1;
-  min-width: 0;
-}
-.choice math {
-  math-style: normal;
-  font-size: 1.15em;
-}
-.choice input {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 24px;
-  height: 24px;
-  min-height: 0;
-  margin: 0;
-  padding: 0;
-  border-radius: 50%;
-  appearance: none;
-}
-.choice:active,
-.choice:has(:checked) {
-  border-color: var(--accent-fill);
-  background: var(--accent-tint);
-  box-shadow: 0 0 0 1px var(--accent-fill);
-}
-.choice:has(:checked) b {
-  color: var(--accent);
-}
-.choice input:checked {
-  border: 0;
-  background: var(--primary);
-}
-.choice input:checked::before {
-  content: '';
-  width: 6px;
-  height: 11px;
-  margin-top: -2px;
-  border: solid var(--on-fill);
-  border-width: 0 2px 2px 0;
-  rotate: 45deg;
+.rich img:not([src]) {
+  display: inline-block;
+  width: 240px;
+  min-height: 80px;
+  border: 1px dashed var(--control);
+  background: var(--neutral-tint);
+  color: var(--secondary);
+  font-size: 14px;
 }
 .clear {
+  margin-top: 8px;
   min-height: 44px;
   padding: 0 4px;
   background: none;
@@ -112,7 +61,7 @@
 
 #writing {
   display: block;
-  min-height: 38dvh;
+  min-height: 38vh;
   font-size: 17px;
   line-height: 1.6;
   resize: vertical;
@@ -132,7 +81,7 @@
 }
 .other-version blockquote {
   overflow-y: auto;
-  max-height: 38dvh;
+  max-height: 38vh;
   margin: 12px 0 0;
   padding: 12px;
   border: 0;

@@ -1,5 +1,6 @@
 import { SECOND } from '@tracker/core/rules/time';
 import { element } from '../dom';
+import { isModalOpen, MODAL_CLOSED } from '../modal';
 import type { Heartbeat } from '../saving/heartbeat';
 import { FOLLOWED } from '../words';
 
@@ -18,7 +19,7 @@ export function reminderStrip(heartbeat: Heartbeat, signal: AbortSignal): HTMLEl
   const slot = element('div', { role: 'status', ariaLabel: 'Reminder' });
 
   function show(text: string): boolean {
-    if (slot.hasChildNodes() || document.querySelector('dialog[open]')) return false;
+    if (slot.hasChildNodes() || isModalOpen()) return false;
     const message = element('p', { className: 'reminder' }, element('span', {}, element('b', {}, 'From home: '), text));
     slot.append(message);
     shrinkToFit(message);
@@ -32,8 +33,7 @@ export function reminderStrip(heartbeat: Heartbeat, signal: AbortSignal): HTMLEl
 
   const watch = (): void => heartbeat.watch(document.hidden || signal.aborted ? undefined : show);
   document.addEventListener('visibilitychange', watch, { signal });
-  // A dialog's `close` does not bubble.
-  document.addEventListener('close', watch, { signal, capture: true });
+  document.addEventListener(MODAL_CLOSED, watch, { signal });
   signal.addEventListener('abort', watch);
   watch();
   return element('div', { className: 'strip' }, element('p', {}, FOLLOWED), slot);

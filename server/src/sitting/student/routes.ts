@@ -1,21 +1,11 @@
 import { idParams } from '@tracker/core/contract/common';
-import {
-  pulseQuery,
-  pulseReply,
-  sheetReply,
-  startBody,
-  startReply,
-  studentQuestionParams,
-  studentQuestionReply,
-  workReply,
-} from '@tracker/core/contract/student';
+import { pulseQuery, pulseReply, sheetReply, startBody, startReply, workReply } from '@tracker/core/contract/student';
 import type { Routes } from '../../platform/http/routes';
 import { activityOf } from '../attempts/queries';
 import { listWaitingReminders } from '../reminders/queries';
 import { listWork } from './list-work';
 import { createOwnAttempts } from './own-attempts';
 import type { OwnAttempt } from './queries';
-import { readQuestion } from './read-question';
 import { describePulse, readSheet } from './read-sheet';
 import { startAttempt } from './start-attempt';
 
@@ -86,18 +76,5 @@ export const studentRoutes: Routes = (app, services) => {
       });
       return describePulse(attempt, waiting, clock());
     },
-  );
-
-  app.get(
-    '/student/attempts/:id/questions/:index',
-    {
-      config,
-      schema: {
-        summary: 'A question of an unfinished attempt, without its key',
-        params: studentQuestionParams,
-        response: { 200: studentQuestionReply },
-      },
-    },
-    async ({ studentId = '', params }) => readQuestion(db, await own.find(studentId, params.id), params.index),
   );
 };

@@ -6,6 +6,7 @@ import { DIST_DIR } from '@tracker/server/testing/process';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openPage, openRunningCollege, openSignedInPage } from './harness/browser';
+import { SHORT_READING } from './harness/reading';
 import { beginSitting, button, MIA } from './harness/sitting';
 
 /** Small, so that whatever can scroll does. */
@@ -157,7 +158,13 @@ const SIGNED_IN = {
     await open('/report/waiting', 'Awaiting marking');
     await open('/report/left', 'Question 1');
   },
-  async '/question/:questionId'({ page, open, sheet }) {
+  async '/question/:questionId'({ college, page, open, sheet }) {
+    await college.paper('reading', '', SHORT_READING);
+    await college.sit('read', { ...MIA, paperId: 'reading' }, 'BABA', college.clock() - DAY);
+    for (const index of [2, 3]) {
+      await open(`/question/reading.${index}?attempt=read`, `Question ${index} of 4`);
+      await checkFrame(page);
+    }
     await open('/question/trial.1?attempt=sat-3', 'Zoom');
     await checkFrame(page);
     await sheet('Zoom');

@@ -36,7 +36,7 @@ const PASSAGES = `
 .passages { position: relative; }
 .passages > input { position: absolute; top: 0; left: 0; width: 1px; height: 1px; min-height: 0; margin: 0; padding: 0; opacity: 0; }
 .tabs { display: flex; flex-wrap: wrap; gap: 6px; margin-bottom: 12px; }
-.tabs > label { display: flex; flex: 1 1 auto; align-items: center; justify-content: center; box-sizing: border-box; min-width: 44px; min-height: 44px; margin: 0; padding: 4px 10px; border-radius: ${radii.tile}px; background: var(--accent-tint); color: var(--accent); font-size: 0.875rem; font-weight: 700; line-height: 1.25; overflow-wrap: anywhere; cursor: pointer; }
+.tabs > label { display: flex; flex: 1 1 0; align-items: center; justify-content: center; box-sizing: border-box; max-width: 100%; min-height: 44px; margin: 0; padding: 4px 6px; border-radius: ${radii.tile}px; background: var(--accent-tint); color: var(--accent); font-size: 0.875rem; font-weight: 700; line-height: 1.25; text-align: center; cursor: pointer; }
 .tabs ~ .passage { display: none; }
 ${eachTab(':checked', panel)} { display: block; }
 ${eachTab(':checked', label)} { background: var(--primary); color: var(--on-fill); }
@@ -44,12 +44,13 @@ ${eachTab(':focus', label)} { outline: 2px solid var(--accent-fill); outline-off
 .passages > input:focus:not(:focus-visible) ~ .tabs > label { outline: none !important; }
 .gap { padding: 2px 6px; border-bottom: 2px solid var(--line, var(--control)); border-radius: 6px 6px 0 0; background: var(--rich-ground); --rich-ground: var(--neutral-tint); }
 .gap > b { color: var(--text, var(--secondary)); font-size: 0.8125em; }
-.gap > span:empty { display: inline-block; width: 3em; }`;
+.gap > span:empty { padding-left: 3em; }`;
 
 const CHOICES = `
 .choices { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; margin: 0; padding: 0; }
 .choice { display: flex; align-items: center; gap: 16px; margin: 0; padding: 14px 20px; border: 1px solid var(--line, var(--control)); border-radius: ${radii.row}px; box-shadow: inset 0 0 0 1px var(--line, transparent); background: var(--rich-ground, var(--card)); font-size: 1rem; font-weight: 400; line-height: 1.5; }
 .choice > b, .choice small { color: var(--text, var(--muted)); font-weight: 700; }
+.choice > b { min-width: 0.75em; }
 .choice small { display: block; font-size: 0.875rem; }
 .choice-text { flex: 1; min-width: 0; }
 .choice-text > .rich { display: block; }

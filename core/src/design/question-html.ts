@@ -30,13 +30,15 @@ export const hasMaths = (html: string): boolean => html.includes('<math');
 export type Look = 'picked' | 'right' | 'wrong';
 
 /** What stands in a gap: its number, and the choice that fills it. */
-export const gapContent = (index: number, html = ''): string => `<b>${index}</b> <span>${html}</span>`;
+export const gapContent = (index: number, html = ''): string => `<b>${index}</b>&nbsp;<span>${html}</span>`;
 
 export interface OwnGap {
   index: number;
   html?: string;
   look?: Look;
 }
+
+const holdsGap = (html: string, gap?: OwnGap): boolean => html.includes(` data-gap="${gap?.index}">`);
 
 const drawGaps = (html: string, own?: OwnGap): string =>
   html.replace(GAP, (_tag, digits: string) => {
@@ -52,7 +54,7 @@ const drawGaps = (html: string, own?: OwnGap): string =>
 export function passagesHtml(passages: readonly Passage[], name: string, gap?: OwnGap): string {
   if (passages.length === 0) return '';
   const hasTabs = passages.length > 1;
-  const withGap = passages.findIndex(({ html }) => html.includes(` data-gap="${gap?.index}">`));
+  const withGap = passages.findIndex(({ html }) => holdsGap(html, gap));
   const parts = passages.map(({ title, html }, slot) => {
     const id = escaped(`${name}-${slot}`);
     const label = escaped(title) || (hasTabs ? `Extract ${slot + 1}` : 'Passage');
@@ -70,6 +72,13 @@ export function passagesHtml(passages: readonly Passage[], name: string, gap?: O
     : `<div class="passages">${all('panel')}</div>`;
 }
 
+/** The paragraph that holds a gap, for a screen that shows the passage itself further down. */
+export function gapParagraphHtml(passages: readonly Passage[], gap: OwnGap): string {
+  const paragraphs = passages.flatMap(({ html }) => html.match(/<p>[^]*?<\/p>/g) ?? []);
+  const own = paragraphs.find((html) => holdsGap(html, gap));
+  return own ? `<div class="rich passage">${drawGaps(own, gap)}</div>` : '';
+}
+
 export function stemHtml(question: ShownQuestion, index: number): string {
   const html = question.stemHtml || `<p>Choose what goes in gap ${index}.</p>`;
   const isLong = html.replace(/<[^>]*>/g, '').length > LONGEST_SHORT_STEM;
@@ -79,7 +88,7 @@ export function stemHtml(question: ShownQuestion, index: number): string {
 type Choice = ShownQuestion['choices'][number];
 
 const rowContent = ({ key, html }: Choice, note = ''): string =>
-  `<b>${key}</b> <span class="choice-text"><span class="rich">${html}</span>${note && `<small>${escaped(note)}</small>`}</span>`;
+  `<b>${key}</b><span class="choice-text"><span class="rich">${html}</span>${note && `<small>${escaped(note)}</small>`}</span>`;
 
 /** Rows to choose from. The page gives the chosen one the class `picked`. */
 export function choiceInputsHtml(choices: readonly Choice[], name: string): string {
@@ -96,9 +105,9 @@ export type ChoiceMarks = Partial<Record<ChoiceKey, { look: Look; note: string }
 export function choicesHtml(choices: readonly Choice[], marks: ChoiceMarks = {}): string {
   const rows = choices.map((choice) => {
     const mark = marks[choice.key];
-    return mark
-      ? `<li class="choice ${mark.look}">${rowContent(choice, mark.note)}<span class="choice-disc"></span></li>`
-      : `<li class="choice">${rowContent(choice)}</li>`;
+    // Among marked rows, a tick would read as "right".
+    const disc = mark && mark.look !== 'picked' ? '<span class="choice-disc"></span>' : '';
+    return `<li class="choice ${mark?.look ?? ''}">${rowContent(choice, mark?.note)}${disc}</li>`;
   });
   return rows.length > 0 ? `<ul class="choices">${rows.join('')}</ul>` : '';
 }

@@ -1,9 +1,37 @@
 import { expect } from 'vitest';
 import { openPage } from './browser';
 
+/** Takes away what Safari 15.0 lacks, so that every test of the page shows that it runs on an old iPad. */
+function asOnOldIpad() {
+  const aria = Object.keys(Element.prototype).filter((name) => /^(aria|role$)/.test(name));
+  for (const [owner, names] of [
+    [Array.prototype, 'at findLast findLastIndex toReversed toSorted toSpliced with'],
+    [String.prototype, 'at isWellFormed toWellFormed'],
+    [Array, 'fromAsync'],
+    [Object, 'hasOwn groupBy'],
+    [Map, 'groupBy'],
+    [Set.prototype, 'union intersection difference isSubsetOf'],
+    [Iterator.prototype, 'map filter find some every forEach flatMap reduce take drop toArray'],
+    [Promise, 'withResolvers try'],
+    [URL, 'canParse parse'],
+    [Crypto.prototype, 'randomUUID'],
+    [Navigator.prototype, 'locks'],
+    [AbortSignal, 'timeout any'],
+    [AbortSignal.prototype, 'throwIfAborted reason'],
+    [Element.prototype, aria.join(' ')],
+    [HTMLElement.prototype, 'inert popover showPopover'],
+    [HTMLFormElement.prototype, 'requestSubmit'],
+    [HTMLDialogElement.prototype, 'show showModal close'],
+    [window, 'structuredClone BroadcastChannel requestIdleCallback'],
+  ]) {
+    for (const name of names.split(' ')) delete owner[name];
+  }
+}
+
 /** The student page, opened with a new link for this child, showing their list of work. Options are Playwright's. */
 export async function openStudentPage(college, childId, options = {}) {
   const page = await openPage(options);
+  await page.addInitScript(asOnOldIpad);
   await page.goto((await college.student(childId)).link);
   await page.getByRole('heading', { name: /^Hello/ }).waitFor();
   return page;
@@ -20,10 +48,21 @@ export async function pickWork(page, title) {
   return new URL(page.url()).hash.replace('#paper=', '');
 }
 
-export const openQuestion = (page, index) =>
-  page.getByRole('button', { name: new RegExp(`^Question ${index},`) }).click();
+/** On a paper with passages, the number grid is behind a button. */
+async function showGrid(page) {
+  await page.locator('.stem').waitFor();
+  const drawer = page.getByRole('button', { name: 'Questions', exact: true, expanded: false });
+  if (await drawer.isVisible()) await drawer.click();
+}
 
-export const choose = (page, key) => page.locator(`input[type=radio][value=${key}]`).check();
+export async function openQuestion(page, index) {
+  await showGrid(page);
+  await page.getByRole('button', { name: new RegExp(`^Question ${index},`) }).click();
+}
+
+export const choose = (page, key) => page.locator(`.question input[value=${key}]`).check();
+
+export const gap = (page, index) => page.getByRole('button', { name: new RegExp(`^Gap ${index}:`) });
 
 export const flagQuestion = (page) => page.getByRole('button', { name: 'Flag', exact: true }).click();
 
@@ -33,6 +72,7 @@ export const reminderOn = (page) => page.getByRole('status', { name: 'Reminder' 
 
 /** Presses Submit and confirms, without waiting for the server. */
 export async function pressSubmit(page) {
+  await showGrid(page);
   await page
     .getByRole('button', { name: /^(Submit paper|Finish)$/ })
     .first()

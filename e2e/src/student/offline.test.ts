@@ -13,7 +13,7 @@ async function reconnect(page) {
   await page.evaluate(() => dispatchEvent(new Event('online')));
 }
 
-/** How many sheets and questions the browser holds. */
+/** How many sheets, and papers and images, the browser holds. */
 const kept = (page) =>
   page.evaluate(async () => {
     const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
@@ -51,7 +51,7 @@ it('returns to the paper, its answers and its clock after a reload with no netwo
   const id = await pickWork(page, 'Paper trial');
   await choose(page, 'A');
   await untilSaved(page);
-  await untilKept(page, 1, 4);
+  await untilKept(page, 1, 1);
   await page.context().setOffline(true);
   await openQuestion(page, 2);
   await choose(page, 'B');
@@ -82,7 +82,7 @@ it("keeps no copy of a paper after a sign-out, a refused link or another child's
     await page.goto((await college.student('kid')).link);
     await page.getByLabel('Remember me').check();
     await pickWork(page, 'Paper trial');
-    await untilKept(page, 1, 4);
+    await untilKept(page, 1, 1);
     await end();
     await heading(page, title);
     await untilKept(page, 0, 0);

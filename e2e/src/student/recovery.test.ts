@@ -10,9 +10,7 @@ const stored = (page) => page.evaluate(() => JSON.stringify([{ ...localStorage }
 describe('unsent answers', () => {
   it('outlast a dropped connection, in which the child can go on to later questions', async () => {
     const { page, picks } = await openClassroom();
-    const lastQuestion = page.waitForEvent('requestfinished', (request) => request.url().endsWith('/questions/4'));
     const id = await pickWork(page, 'Paper trial');
-    await lastQuestion;
     await page.context().setOffline(true);
     await choose(page, 'A');
     await page.getByText('No connection. Keep going').waitFor();

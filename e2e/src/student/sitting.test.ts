@@ -64,7 +64,7 @@ it('can be sat with the keyboard alone', async () => {
   await page.keyboard.press('Space');
   await press('Next');
   await tabTo(page.getByRole('radio').first());
-  await page.keyboard.press('ArrowDown');
+  for (const key of ['ArrowDown', 'Space', 'ArrowDown']) await page.keyboard.press(key);
   await press('Submit paper');
   await press('Submit');
   await heading(page, 'Paper submitted');

@@ -38,8 +38,8 @@ export function dropDownGaps(
     assign(rows.node, { ariaLabel: `Choices for gap ${index}` });
     const menu = element('div', { className: 'gap-menu' }, rows.node);
     // Once the click has run its course, since a radio button that has left the page reports no change.
-    menu.onclick = ({ target }) => target instanceof HTMLInputElement && setTimeout(leave);
-    menu.onkeydown = ({ key }) => key === 'Escape' && leave();
+    menu.addEventListener('click', ({ target }) => target instanceof HTMLInputElement && setTimeout(leave));
+    menu.addEventListener('keydown', ({ key }) => key === 'Escape' && leave());
     closeMenu = () => {
       closeMenu = undefined;
       listening.abort();

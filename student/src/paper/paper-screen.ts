@@ -75,8 +75,9 @@ export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: Abo
   function bringIntoSight(): void {
     for (const scroller of [body, window]) scroller.scrollTo(0, 0);
     passages?.turnTo(index);
-    // This scrolls only on a screen too small to hold the passage and the question together.
-    card?.heading.focus();
+    card?.heading.focus({ preventScroll: true });
+    // For a screen too small to hold the passage and the question together.
+    card?.heading.scrollIntoView({ block: 'nearest' });
   }
 
   function makeCurrent(chosen: number): void {

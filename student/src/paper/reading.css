@@ -54,17 +54,14 @@
 }
 
 .gap[role='button'] {
-  padding-block: 4px;
+  padding: 3px 24px 3px 6px;
+  /* The drop-down's arrow, as a background so that it never wraps on to a line of its own. */
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 13px center / 5px 5px no-repeat,
+    linear-gradient(-45deg, transparent 50%, currentColor 50%) right 8px center / 5px 5px no-repeat,
+    var(--rich-ground);
   scroll-margin-block: 64px;
   cursor: pointer;
-}
-.gap[role='button']::after {
-  content: '';
-  display: inline-block;
-  margin: 0 2px 2px 8px;
-  border: 5px solid transparent;
-  border-top-color: currentColor;
-  border-bottom: 0;
 }
 .gap-menu {
   position: absolute;
@@ -168,10 +165,22 @@
   }
 }
 /* Too small for two panes at once, so the page scrolls from one to the other. */
-@media (max-width: 639px) and (max-height: 480px) {
+@media (max-width: 639px) and (max-height: 600px) {
+  .reading .panes {
+    position: static;
+    height: auto;
+  }
+  .reading .side {
+    position: fixed;
+    bottom: 76px;
+    max-height: calc(100% - 84px);
+  }
+  .reading .question h2 {
+    scroll-margin-bottom: 130px;
+  }
   .panes .passage-pane {
     flex: none;
-    height: 70vh;
+    height: 50vh;
   }
   .reading .stage,
   .reading .question {

@@ -1,4 +1,5 @@
 import { ImageZoom, type ImageZoomRef } from '@likashefqet/react-native-image-zoom';
+import type { ShownImage } from '@tracker/core/design/question-html';
 import { useRef, useState, type ReactNode } from 'react';
 import { Modal, View, type LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,12 +8,10 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
-import type { PageImage } from './questionPage';
-
 const STEP_SCALE = 2.5;
 
 interface ImageViewerProps {
-  images: PageImage[];
+  images: ShownImage[];
   position: number;
   /** Null closes the viewer. */
   onMove: (position: number | null) => void;

@@ -1,12 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { mathsFontFace } from '@tracker/core/design/question-css';
+import { hasMaths } from '@tracker/core/design/question-html';
+import { File } from 'expo-file-system';
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
 
 import { usePalette } from '@/hooks/palette';
 
-import { zoomPositionOf, type FrameProps } from './questionPage';
+import { mathsFontAsset } from './mathsFont';
+import { withHead, zoomPositionOf, type FrameProps } from './questionPage';
+
+/** The page may read no file, so the font goes inside it. */
+async function readMathsStyle(): Promise<string> {
+  const { localUri, uri } = await mathsFontAsset().downloadAsync();
+  return `<style>${mathsFontFace(`data:font/woff2;base64,${await new File(localUri ?? uri).base64()}`)}</style>`;
+}
 
 export function QuestionFrame({ html, title, onZoom }: FrameProps): ReactNode {
   const palette = usePalette();
+  const needsFont = hasMaths(html);
+  const font = useQuery({
+    queryKey: ['maths-font'],
+    // Without it a formula still shows, in the phone's own typeface.
+    queryFn: () => readMathsStyle().catch(() => ''),
+    enabled: needsFont,
+    staleTime: 'static',
+    networkMode: 'always',
+  });
+  if (needsFont && font.isPending) return null;
+
   const mayLoad = ({ url }: { url: string }): boolean => {
     const position = zoomPositionOf(url);
     if (position !== null) onZoom(position);
@@ -15,7 +37,7 @@ export function QuestionFrame({ html, title, onZoom }: FrameProps): ReactNode {
   return (
     <WebView
       aria-label={title}
-      source={{ html }}
+      source={{ html: needsFont ? withHead(html, font.data ?? '') : html }}
       javaScriptEnabled={false}
       // An address outside this list would be handed to the phone's browser, not refused.
       originWhitelist={['*']}

@@ -1,14 +1,18 @@
+import { mathsFontFace } from '@tracker/core/design/question-css';
 import type { ReactNode, SyntheticEvent } from 'react';
 
-import { zoomPositionOf, type FrameProps } from './questionPage';
+import { mathsFontAsset } from './mathsFont';
+import { withHead, zoomPositionOf, type FrameProps } from './questionPage';
 
 const appFonts = (): string => document.getElementById('expo-generated-fonts')?.outerHTML ?? '';
 
 export function QuestionFrame({ html, title, onZoom }: FrameProps): ReactNode {
   const listen = ({ currentTarget }: SyntheticEvent<HTMLIFrameElement>): void =>
     currentTarget.contentDocument?.addEventListener('click', (event) => {
+      const link = (event.target as Element).closest('a');
+      if (!link) return;
       event.preventDefault();
-      const position = zoomPositionOf((event.target as Element).closest('a')?.href ?? '');
+      const position = zoomPositionOf(link.href);
       if (position !== null) onZoom(position);
     });
   return (
@@ -18,7 +22,7 @@ export function QuestionFrame({ html, title, onZoom }: FrameProps): ReactNode {
       title={title}
       // No script runs inside. Sharing the origin only lets the app hear a tap, and lend its fonts.
       sandbox="allow-same-origin"
-      srcDoc={html.replace('</head>', () => `${appFonts()}</head>`)}
+      srcDoc={withHead(html, `${appFonts()}<style>${mathsFontFace(mathsFontAsset().uri)}</style>`)}
       onLoad={listen}
       style={{ flex: 1, minHeight: 0, border: 0 }}
     />

@@ -7,6 +7,9 @@ import { sampleQuestion, sampleReport } from '@/testing/reports';
 
 import { QuestionView } from './QuestionView';
 
+jest.mock('./mathsFont', () => ({ mathsFontAsset: () => ({ downloadAsync: async () => ({ localUri: 'font' }) }) }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ base64: async () => 'GLYPHS' })) }));
+
 function show(question, firstName = 'Mia') {
   queryClient.setQueryData(queryKeys.children, [{ ...sampleChild, firstName }]);
   answerCalls({ 'GET /attempts/sat/report': sampleReport, 'GET /questions/trial.2': question });
@@ -23,6 +26,32 @@ it('tells the pick from the key in words, and steps between questions', async ()
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   fireEvent.press(screen.getByRole('button', { name: 'Previous' }));
   expect(router.setParams).toHaveBeenCalledWith({ questionId: 'trial.1' });
+});
+
+it('puts the pick in its gap, opens that extract, and names a further right answer', async () => {
+  const passages = [
+    { id: 'a', title: '<One>', html: '<p>First</p>' },
+    { id: 'b', title: '', html: '<p>Before</p><p>It was <span class="gap" data-gap="2">2</span>.</p>' },
+  ];
+  show(sampleQuestion(2, { passages, stemHtml: '', chosenKey: 'B', alsoCorrect: ['A'] }));
+  const [, body] = (await frame()).source.html.split('<main>');
+  expect(body).toMatch(/It was <span class="gap right".*choice B.*gap 2.*Also accepted.*answer – correct/);
+  expect(body).toMatch(/id="extract-1" checked.*&lt;One&gt;.*Extract 2.*Before/);
+});
+
+it('calls no answer to a voided question right or wrong', async () => {
+  show(sampleQuestion(2, { voided: true, correct: null, score: null }));
+  const [, body] = (await frame()).source.html.split('<main>');
+  expect(body).toMatch(/left this question out.*Mia’s answer/);
+  expect(body).not.toMatch(/correct|wrong/i);
+});
+
+it.each([
+  ['<math><mn>2</mn></math>', true],
+  ['<p>2</p>', false],
+])('gives the page the maths font only when it needs it: %s', async (explanationHtml, hasFont) => {
+  show(sampleQuestion(2, { explanationHtml }));
+  expect((await frame()).source.html.includes('base64,GLYPHS')).toBe(hasFont);
 });
 
 it('runs no script, loads only its own page, and keeps a child’s name and writing as text', async () => {

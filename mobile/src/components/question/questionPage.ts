@@ -1,12 +1,17 @@
 import type { Question } from '@tracker/core/contract/question';
+import {
+  choicesHtml,
+  escaped,
+  gapParagraphHtml,
+  passagesHtml,
+  replaceImages,
+  stemHtml,
+  type ChoiceMarks,
+  type ShownImage,
+} from '@tracker/core/design/question-html';
 import type { Palette } from '@tracker/core/design/tokens';
 
 import { pageStyles } from './pageStyles';
-
-export interface PageImage {
-  uri: string;
-  description: string;
-}
 
 export interface FrameProps {
   html: string;
@@ -16,17 +21,9 @@ export interface FrameProps {
 }
 
 /** Inter is the web app's own; a phone's frame uses the system's typeface. */
-const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self'";
-/** The server writes every image in this one form. */
-const IMAGE = /<img src="([^"]*)" alt="([^"]*)">/g;
-/** A stem with more text than this is set as a passage, not as a heading. */
-const LONGEST_SHORT_STEM = 220;
-const ENTITIES = Object.entries({ '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' });
+const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self' data:";
 
-const escaped = (text: string): string =>
-  ENTITIES.reduce((html, [sign, entity]) => html.replaceAll(sign, entity), text);
-const unescaped = (html: string): string =>
-  ENTITIES.reduceRight((text, [sign, entity]) => text.replaceAll(entity, sign), html);
+export const withHead = (html: string, tags: string): string => html.replace('</head>', () => `${tags}</head>`);
 
 /** Without scripts, following a link is the only way for a page to say that an image was tapped. */
 export function zoomPositionOf(url: string): number | null {
@@ -34,36 +31,37 @@ export function zoomPositionOf(url: string): number | null {
   return position === undefined ? null : Number(position);
 }
 
-const disc = (stroke: string): string =>
-  `<svg aria-hidden="true" viewBox="0 0 24 24"><circle cx="12" cy="12" r="12"/><path d="${stroke}"/></svg>`;
-const DISCS = { right: disc('M7 12.5l3.5 3.5 6.5-7.5'), wrong: disc('M8 8l8 8M16 8l-8 8'), other: '' };
-
-function choiceRow(
-  { key, html }: Question['choices'][number],
-  { chosenKey, correctKey }: Question,
-  name: string,
-): string {
-  const isPick = key === chosenKey;
-  const look = key === correctKey ? 'right' : isPick ? 'wrong' : 'other';
-  const note = isPick
-    ? `${name}’s answer – ${look === 'right' ? 'correct' : 'wrong'}`
-    : look === 'right' && 'Correct answer';
-  return `<li class="${look}"><b>${key}</b><div><div class="wide">${html}</div>${note ? `<small>${note}</small>` : ''}</div>${DISCS[look]}</li>`;
+/** A voided question has no right answer to show. */
+function marksOf({ chosenKey, correctKey, alsoCorrect, voided }: Question, name: string): ChoiceMarks {
+  const marks: ChoiceMarks = {};
+  const rightKeys = correctKey && !voided ? [correctKey, ...alsoCorrect] : [];
+  for (const key of rightKeys)
+    marks[key] = { look: 'right', note: key === correctKey ? 'Correct answer' : 'Also accepted' };
+  if (!chosenKey) return marks;
+  const note = `${name}’s answer`;
+  if (voided) marks[chosenKey] = { look: 'picked', note };
+  else if (marks[chosenKey]) marks[chosenKey] = { look: 'right', note: `${note} – correct` };
+  else marks[chosenKey] = { look: 'wrong', note: `${note} – wrong` };
+  return marks;
 }
 
-const section = (heading: string, html: string | null, look = ''): string =>
-  html ? `<section class="${look}"><h2 class="label">${heading}</h2>${html}</section>` : '';
+const panel = (heading: string, html: string | null, look = ''): string =>
+  html ? `<section class="panel ${look}"><h2>${escaped(heading)}</h2><div class="rich">${html}</div></section>` : '';
 
+/** The passages come last, so that stepping through a paper never hides the answer under a page of text. */
 function bodyOf(question: Question, name: string): string {
-  const { stemHtml, choices, isWriting, writtenText, feedbackHtml, explanationHtml } = question;
-  const isPassage = stemHtml.replace(/<[^>]*>/g, '').length > LONGEST_SHORT_STEM;
+  const { index, passages, choices, chosenKey, isWriting, writtenText, feedbackHtml, explanationHtml } = question;
+  const marks = marksOf(question, name);
+  const pick = choices.find(({ key }) => key === chosenKey);
+  const gap = { index, html: pick?.html, look: pick && marks[pick.key]?.look };
+  const writing = `<p class="writing">${escaped(writtenText ?? 'Nothing was written.')}</p>`;
   return [
-    `<div class="${isPassage ? 'passage' : 'stem'}">${stemHtml}</div>`,
-    isWriting
-      ? section(`${name}’s writing`, `<p class="writing">${escaped(writtenText ?? 'Nothing was written.')}</p>`)
-      : `<ul class="choices">${choices.map((choice) => choiceRow(choice, question, name)).join('')}</ul>`,
-    section('Marker’s feedback', feedbackHtml, 'feedback'),
-    section('Explanation', explanationHtml),
+    question.voided ? '<p class="panel void">The college left this question out, so it counts for no one.</p>' : '',
+    gapParagraphHtml(passages, gap),
+    `<div>${stemHtml(question, index)}${isWriting ? panel(`${name}’s writing`, writing) : choicesHtml(choices, marks)}</div>`,
+    panel('Marker’s feedback', feedbackHtml, 'feedback'),
+    panel('Explanation', explanationHtml),
+    passagesHtml(passages, 'extract', gap),
   ].join('');
 }
 
@@ -71,11 +69,11 @@ function bodyOf(question: Question, name: string): string {
 export function questionPage(
   question: Question,
   { childName, palette, fontScale }: { childName: string; palette: Palette; fontScale: number },
-): { html: string; images: PageImage[] } {
-  const images: PageImage[] = [];
-  const body = bodyOf(question, escaped(childName)).replace(IMAGE, (tag, uri: string, alt: string) => {
-    const position = images.push({ uri, description: unescaped(alt) }) - 1;
-    return `<a href="zoom:${position}" aria-label="Zoom in on ${alt || 'the image'}">${tag}</a>`;
+): { html: string; images: ShownImage[] } {
+  const images: ShownImage[] = [];
+  const body = replaceImages(bodyOf(question, childName), (image, tag) => {
+    const position = images.push(image) - 1;
+    return `<a href="zoom:${position}" aria-label="Zoom in on ${escaped(image.description) || 'the image'}">${tag}</a>`;
   });
   const head = [
     '<meta charset="utf-8">',

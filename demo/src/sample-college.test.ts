@@ -93,6 +93,7 @@ async function expectAlive({ server, sample, parent, today }) {
   expect(idleSeconds).toBeGreaterThan(0);
   expect(elapsedSeconds).toBeLessThan(2400);
   expect(outlook.status).toBe('on_course');
+  expect(outlook.finishSeconds).toBeLessThanOrEqual(2400);
   expectTypicalTimes({ questions });
 
   const student = client(server.url, sample.free.studentLink.split('token=')[1]);

@@ -14,7 +14,7 @@ const SKILL = 0.8;
  * is always something to watch, yet most answers take over a quarter of the typical time, and so are not "very quick".
  */
 const WATCHED_PACE = 1 / 6;
-const REAL_PACE = 0.9;
+const REAL_PACE = 0.7;
 /** The share of the first paper that is already done, at a real child's pace, when the sample college opens. */
 const HEAD_START = 0.4;
 

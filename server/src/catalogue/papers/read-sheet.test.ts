@@ -14,7 +14,7 @@ const faultOf = (...lines) => read(...lines).catch(({ message }) => message);
 const WITH_PASSAGES = 'Passage name,Passage text,Question,A,B,Answer';
 
 it('reads a Reading paper, and gives the same again from its download', async () => {
-  const { passages, questions, cautions } = await read(readingSheetCsv());
+  const { passages, questions, cautions } = await read(`${readingSheetCsv()}\r\nTotal`);
   expect([passages.length, questions.length, cautions]).toEqual([8, 38, []]);
   expect(questions[0]).toMatchObject({ passageIds: ['ferry', 'bridge'], topic: 'Detail' });
   expect(questions[27]).toMatchObject({ stemMd: '', correctKey: 'B', choices: questions[22].choices });

@@ -26,7 +26,7 @@ const isPassageOnly = (row: PaperRow): boolean =>
   Boolean(row.passageText || row.passageTitle || (row.passageName && row.image)) &&
   !(row.stem || row.answer || hasChoices(row));
 /** A sum under the Marks column would otherwise pass for a writing task. */
-const isTotal = (row: PaperRow): boolean => TOTAL.test(row.stem) && !row.A && !row.answer;
+const isTotal = (row: PaperRow): boolean => TOTAL.test(row.stem || row.passageName) && !row.A && !row.answer;
 
 /** Gives a row that says "Same as above" in place of choices those of the question before it. */
 function repeatChoices(rows: readonly PaperRow[]): void {

@@ -5,7 +5,7 @@ import { parseTyped, type FormState, type Typed } from '../../../platform/html/f
 import { html, type Content } from '../../../platform/html/html';
 import { faultsOf } from '../parts/form';
 import type { View } from '../parts/layout';
-import { callout, card, link, points } from '../parts/pieces';
+import { callout, card, points } from '../parts/pieces';
 import { seenField } from '../parts/stale';
 import type { Plan } from './draft';
 import { needsDecision, type Effect } from './edit-effects';
@@ -57,12 +57,10 @@ function decision(effect: Effect, { paper }: Plan, form: FormState): Content {
   const [was, now] = [seen?.text, paper].map((text) => text?.questions[index - 1]?.stemMd ?? '');
   return html`<div class="decision">
     <h3>Question ${index}</h3>
-    <p>
-      ${was === now ? 'Its passage is not' : 'Its words are not'} as earlier children saw, and ${LIST.format(changes)}.
-    </p>
+    <p>${was === now ? 'Its passage has' : 'Its words have'} changed since it was sat, and ${LIST.format(changes)}.</p>
     ${
       was === now
-        ? html`<p>${link(`${seen?.url}#question-${index}`, 'See it as it was sat')}</p>`
+        ? html`<p><a href="${seen?.url}#question-${index}" target="_blank">See it as it was sat, in a new tab</a></p>`
         : html`<div class="pair">
             <div class="key rich"><strong>As it was sat</strong>${richText(was ?? '')}</div>
             <div class="key rich"><strong>Now</strong>${richText(now ?? '')}</div>

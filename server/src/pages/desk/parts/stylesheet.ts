@@ -52,6 +52,9 @@ legend { padding: 0; font-size: 14px; font-weight: 600; }
 .filters .hint { display: none; }
 .filters button { min-height: 52px; }
 .decision { margin-top: 16px; padding-top: 16px; border-top: 1px solid var(--outline); }
+.decision p { margin: 4px 0 12px; }
+.decision .key { margin: 0 0 16px; }
+.decision .key p { margin: 4px 0 0; }
 .decision h3 { margin: 0; font-size: 16px; }
 .faults { max-height: 360px; margin-bottom: 24px; overflow-y: auto; }
 .faults td:first-child { white-space: nowrap; }
@@ -139,6 +142,7 @@ export const STYLESHEET = [FRAME, TONES, FORMS, LISTS, PAPERS, SLIPS, PHONE].joi
 /** Every page works without this. A second click on a slow form would otherwise discard the first one's slips. */
 export const SCRIPT = `
 document.querySelector('[data-print]')?.addEventListener('click', () => print());
+document.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
 document.querySelector('[aria-invalid="true"]')?.focus();
 addEventListener('submit', ({ submitter }) => submitter?.toggleAttribute('disabled', true));
 addEventListener('pageshow', () => document.querySelectorAll('button').forEach((each) => (each.disabled = false)));

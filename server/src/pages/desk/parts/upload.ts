@@ -63,7 +63,8 @@ export async function readUpload(request: FastifyRequest): Promise<Typed> {
       typed.set(part.fieldname, part.value);
       continue;
     }
-    const bytes = await part.toBuffer();
+    // `toBuffer` would keep every file's bytes until the request ends.
+    const bytes = Buffer.concat(await part.file.toArray());
     sent += bytes.length;
     const chosen = part.filename && !isTooMuch() ? [take(part, bytes)] : [];
     files.set(part.fieldname, [...(files.get(part.fieldname) ?? []), ...chosen]);

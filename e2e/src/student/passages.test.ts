@@ -40,6 +40,10 @@ it('changes no answer at an arrow key, and fills gaps by keyboard', async () => 
 
   await openQuestion(page, 2);
   expect(await scrollOf(page)).toBe(80);
+  await page.getByRole('button', { name: 'Questions' }).click();
+  await page.getByRole('button', { name: 'Submit paper' }).click();
+  await type('Tab', 'Tab', 'Enter');
+  expect(await page.locator(':focus').innerText()).toBe('Questions');
   await submitPaper(page);
   expect(await picks(id)).toEqual(['B', null, 'C', null]);
   expect((await events(id)).filter((event) => event.type === 'answer')).toHaveLength(2);

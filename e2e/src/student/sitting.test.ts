@@ -109,6 +109,7 @@ it('shows a reminder as plain text, once, without taking focus or covering the q
   const { college, page, parent, live } = await openClassroom();
   const id = await pickWork(page, 'Paper essay');
   await writingBox(page).fill('Once upon');
+  for (const help of ['autocorrect', 'autocapitalize']) expect(await writingBox(page).getAttribute(help)).toBe('off');
   const before = await page.locator('.question').boundingBox();
   const text = '<b>Keep</b> *going*! 🙂';
   await parent.post(`/attempts/${id}/reminders`, { text });

@@ -12,17 +12,20 @@ export function gridDrawer(panel: HTMLElement, signal: AbortSignal): HTMLElement
     if (isOpen()) panel.querySelector<HTMLElement>('[aria-current]')?.focus();
   });
 
-  function closeUnlessOwn({ type, target }: Event): void {
-    const isChoosing = type === 'click' && target instanceof HTMLButtonElement;
-    if (target !== toggle && (isChoosing || !panel.contains(target as Node))) setOpen(false);
-  }
-
-  for (const type of ['click', 'focusin']) document.addEventListener(type, closeUnlessOwn, { signal });
-  panel.addEventListener('keydown', ({ key }) => {
-    if (key !== 'Escape' || !isOpen()) return;
+  function leave(): void {
+    if (!isOpen()) return;
     setOpen(false);
     toggle.focus();
-  });
+  }
+
+  function closeFromOutside({ target }: Event): void {
+    if (target !== toggle && !panel.contains(target as Node)) setOpen(false);
+  }
+
+  for (const type of ['click', 'focusin']) document.addEventListener(type, closeFromOutside, { signal });
+  // Before the button acts, so that a dialog which it opens has somewhere to hand the focus back to.
+  panel.addEventListener('click', ({ target }) => target instanceof HTMLButtonElement && leave(), { capture: true });
+  panel.addEventListener('keydown', ({ key }) => key === 'Escape' && leave());
   setOpen(false);
   return toggle;
 }

@@ -39,7 +39,7 @@ async function setUpCollege(desk) {
   await desk.getByText('The terms are added.').waitFor();
 
   await step('Add a course');
-  await fillIn(desk, { Name: 'Selective', Test: 'Selective (Year 6)' });
+  await fillIn(desk, { Name: 'Selective', Test: 'Selective (Years 5 and 6)' });
   await press(desk, 'Save course');
   await heading(desk, 'Add a class');
   await fillIn(desk, { Name: '6A' });

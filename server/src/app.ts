@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@tracker/core/contract/limits';
+import { MINUTE } from '@tracker/core/rules/time';
 import fastify, { type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
@@ -25,7 +26,8 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
     logger,
     return503OnClosing: false,
     bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: 60_000,
+    // Long enough for an office to send a paper's photographs. Headers must still arrive within a minute.
+    requestTimeout: 10 * MINUTE,
     trustProxy: (_address, hop) => hop < services.config.proxies,
     frameworkErrors: sendError,
     routerOptions: { ignoreTrailingSlash: true },

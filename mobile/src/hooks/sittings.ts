@@ -38,7 +38,7 @@ const sittingsQuery = queryOptions({
 export const refreshSittings = (): Promise<void> => queryClient.prefetchQuery(sittingsQuery);
 
 /** For a screen that must not miss a retake: while it is on top, a failed fetch of the sittings is repeated. */
-export function useSittingsPoll(): void {
+export function useRetakeWatch(): void {
   const inView = useScreenInView();
   useQuery({ ...sittingsQuery, enabled: ({ state }) => inView && state.status !== 'success', notifyOnChangeProps: [] });
 }

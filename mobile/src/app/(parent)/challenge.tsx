@@ -6,12 +6,12 @@ import { QueryState } from '@/components/query/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useActiveChild, useChildren } from '@/hooks/children';
-import { useSittingsPoll } from '@/hooks/sittings';
+import { useRetakeWatch } from '@/hooks/sittings';
 
 export default function ChallengeRoute(): ReactNode {
   const children = useChildren();
   const child = useActiveChild();
-  useSittingsPoll();
+  useRetakeWatch();
   return (
     <Screen>
       <ScreenHeader title="Weekly challenge" subtitle={child?.firstName} />

@@ -10,7 +10,7 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useQuestion, useReport } from '@/hooks/reports';
-import { useSittingsPoll } from '@/hooks/sittings';
+import { useRetakeWatch } from '@/hooks/sittings';
 import { isWithdrawn } from '@/services/apiError';
 
 import { QuestionBody } from './QuestionBody';
@@ -28,7 +28,7 @@ export function QuestionView({ attemptId, questionId }: { attemptId: string; que
   const query = useQuestion(attemptId, questionId);
   const reportQuery = useReport(attemptId);
   // So that a retake is seen while an answer is on the screen.
-  useSittingsPoll();
+  useRetakeWatch();
 
   const report = isWithdrawn(reportQuery.error) ? undefined : reportQuery.data;
   const questions = report?.questions ?? [];

@@ -13,7 +13,7 @@ import { subjectLooks } from '@/constants/subjects';
 import { useChild } from '@/hooks/children';
 import { usePullToRefresh } from '@/hooks/refresh';
 import { usePrefetchedQuestions, useReport } from '@/hooks/reports';
-import { useSittingsPoll } from '@/hooks/sittings';
+import { useRetakeWatch } from '@/hooks/sittings';
 import { isWithdrawn } from '@/services/apiError';
 
 import { AnswerRow } from './AnswerRow';
@@ -26,7 +26,7 @@ export function ReportView({ attemptId }: { attemptId: string }): ReactNode {
   const query = useReport(attemptId);
   const report = isWithdrawn(query.error) ? undefined : query.data;
   const child = useChild(report?.childId);
-  useSittingsPoll();
+  useRetakeWatch();
 
   const facts = report && [
     child?.firstName,

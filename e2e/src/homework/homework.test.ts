@@ -112,6 +112,7 @@ it('shows each child’s outstanding count in the picker, their own work alone, 
   expect(await row(page, 'Poems').count()).toBe(0);
 
   await page.getByRole('radio', { name: 'All children' }).click();
+  await button(page, 'Choose a child: All children').waitFor();
   await college.assign('his', 'puzzles', '2027-03-10', { classId: '4a' });
   await expect
     .poll(outline(page))

@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, type QueryFilters, type UseQueryResult } from '@tanstack/react-query';
 import type { Sitting, SittingsReply } from '@tracker/core/contract/live';
 import type { Report } from '@tracker/core/contract/report';
+import { advanceLive } from '@tracker/core/rules/live';
 
 import { api } from '@/services/http';
 import { queryClient, queryKeys } from '@/services/queryClient';
@@ -37,13 +38,22 @@ const sittingsQuery = queryOptions({
 /** Fetches them if they are stale, though no screen shows them. */
 export const refreshSittings = (): Promise<void> => queryClient.prefetchQuery(sittingsQuery);
 
+/** The parent's poll found no change at `instant`, so sittings that were current are known up to then. */
+export function confirmSittings(instant: number): void {
+  const state = queryClient.getQueryState(sittingsQuery.queryKey);
+  if (state?.status !== 'success' || state.isInvalidated || state.fetchStatus !== 'idle') return;
+  queryClient.setQueryData(sittingsQuery.queryKey, (sittings) =>
+    sittings?.map((sitting) => (instant > Date.parse(sitting.serverNow) ? advanceLive(sitting, instant) : sitting)),
+  );
+}
+
 /** For a screen that must not miss a retake: while it is on top, a failed fetch of the sittings is repeated. */
 export function useRetakeWatch(): void {
   const inView = useScreenInView();
   useQuery({ ...sittingsQuery, enabled: ({ state }) => inView && state.status !== 'success', notifyOnChangeProps: [] });
 }
 
-/** The open attempts of every linked child, as of their last change. Like Live, they are never kept offline. */
+/** The open attempts of every linked child, as the server last vouched for them. Like Live, they are never kept offline. */
 export function useSittings(): UseQueryResult<Sitting[]> {
   return useQuery({ ...sittingsQuery, enabled: useScreenInView() });
 }

@@ -1,12 +1,12 @@
 import type { Query, QueryFilters } from '@tanstack/react-query';
-import type { ChildStamps } from '@tracker/core/contract/notices';
+import type { ChildStamps, NoticesReply } from '@tracker/core/contract/notices';
 import type { Report } from '@tracker/core/contract/report';
 import { useEffect } from 'react';
 
 import { onFamilyNews } from '@/services/notices/familyPoll';
 import { queryClient, queryKeys } from '@/services/queryClient';
 
-import { refreshSittings } from './sittings';
+import { confirmSittings, refreshSittings } from './sittings';
 
 /** A request that is under way may have been answered before the change, so it is followed by another. */
 async function markStale(filters: QueryFilters): Promise<void> {
@@ -28,7 +28,8 @@ function recordsOf(childIds: unknown[]): QueryFilters {
   };
 }
 
-async function followStamps(before: ChildStamps[] | undefined, after: ChildStamps[]): Promise<void> {
+async function followStamps(before: ChildStamps[] | undefined, reply: NoticesReply): Promise<void> {
+  const after = reply.children;
   const changed = (stamp: 'records' | 'sittings'): string[] =>
     after
       .filter((child) => child[stamp] !== before?.find(({ childId }) => childId === child.childId)?.[stamp])
@@ -36,6 +37,7 @@ async function followStamps(before: ChildStamps[] | undefined, after: ChildStamp
   const hasNewRecords = changed('records').length > 0 || before?.length !== after.length;
   if (hasNewRecords) void markStale(recordsOf(changed('records')));
   if (hasNewRecords || changed('sittings').length > 0) await markStale({ queryKey: queryKeys.sittings });
+  else confirmSittings(Date.parse(reply.serverNow));
   // Whichever screen is open, a retake must be seen, since it takes that paper's answers off the phone.
   if (hasNewRecords) await refreshSittings();
 }
@@ -44,9 +46,9 @@ async function followStamps(before: ChildStamps[] | undefined, after: ChildStamp
 export function useFreshRecords(): void {
   useEffect(() => {
     let known: ChildStamps[] | undefined;
-    return onFamilyNews(({ children }) => {
-      void followStamps(known, children);
-      known = children;
+    return onFamilyNews((reply) => {
+      void followStamps(known, reply);
+      known = reply.children;
     });
   }, []);
 }

@@ -1,7 +1,7 @@
 import type { Sitting } from '@tracker/core/contract/live';
 import { isAllWriting } from '@tracker/core/rules/pace';
 import { clockText } from '@tracker/core/rules/time';
-import type { ComponentProps, ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -19,12 +19,12 @@ import { headlineOf, type Headline } from './headline';
 import { HeadlineText, TimeUsedBar } from './HeroParts';
 import { PaceBadge } from './PaceBadge';
 import { PresenceBadge } from './PresenceBadge';
-import { connectionWords, isLost, silenceLooks, stalledMinutes } from './silence';
+import { connectionWords, isLost, quietOf, silenceLooks, stalledMinutes } from './silence';
 import { isOver, progressText, remainingText, stallText } from './wording';
 
 /** A banner for each paper that any linked child is sitting; nothing when there is none. */
 export function LiveBanners(): ReactNode {
-  return useSittings().data?.map((sitting) => <LiveBanner key={sitting.attemptId} reply={sitting} />);
+  return useSittings().data?.map((sitting) => <LiveBanner key={sitting.attemptId} heard={sitting} />);
 }
 
 interface Lead {
@@ -33,12 +33,12 @@ interface Lead {
 }
 
 /** Live tells of this phone's silence and of a stall above its hero. The banner has only its headline for them. */
-function leadOf(live: Sitting, name: string, connection: Connection): Lead {
+function leadOf(live: Sitting, heard: Sitting, name: string, connection: Connection): Lead {
   if (connection !== 'live') {
     const { title, message } = connectionWords[connection];
     return { headline: { title, note: message }, tile: silenceLooks.phone };
   }
-  const stalled = stalledMinutes(live);
+  const stalled = stalledMinutes(heard);
   if (stalled !== null) return { headline: { title: stallText(name, stalled) }, tile: silenceLooks.stalled };
   return {
     headline: headlineOf(live, name),
@@ -46,13 +46,26 @@ function leadOf(live: Sitting, name: string, connection: Connection): Lead {
   };
 }
 
-function LiveBanner({ reply }: { reply: Sitting }): ReactNode {
-  const { live, connection } = useTickingSitting(reply);
+/**
+ * A held poll that has died is as silent as a child who has stopped. So the banner tells of idling or a stall only from
+ * what the server has said, and asks once when its own clock reaches either.
+ */
+function useQuietConfirmed(live: Sitting, heard: Sitting): void {
+  const { refetch } = useSittings();
+  const suspected = quietOf(live) === quietOf(heard) ? null : quietOf(live);
+  useEffect(() => {
+    if (suspected) void refetch({ cancelRefetch: false });
+  }, [suspected, refetch]);
+}
+
+function LiveBanner({ heard }: { heard: Sitting }): ReactNode {
+  const { live, connection } = useTickingSitting(heard);
+  useQuietConfirmed(live, heard);
   const name = useChild(live.childId)?.firstName ?? 'Your child';
   const frozen = connection !== 'live';
   const isWriting = isAllWriting(live.paper);
-  const { headline, tile } = leadOf(live, name, connection);
-  const isPresenceTold = !frozen && (isLost(live) || stalledMinutes(live) !== null);
+  const { headline, tile } = leadOf(live, heard, name, connection);
+  const isPresenceTold = !frozen && (isLost(live) || stalledMinutes(heard) !== null);
 
   return (
     <Tappable onPress={() => openLive(live.attemptId)}>
@@ -71,7 +84,7 @@ function LiveBanner({ reply }: { reply: Sitting }): ReactNode {
         <HeadlineText {...headline} />
         {!isPresenceTold && (
           <View className="flex-row flex-wrap gap-2">
-            <PresenceBadge live={live} frozen={frozen} />
+            <PresenceBadge live={heard} frozen={frozen} inMinutes />
             {!frozen && <PaceBadge live={live} />}
             {!isWriting && isOver(live) && <Badge tone="glass" icon="timer" label={remainingText(live)} />}
           </View>

@@ -43,7 +43,8 @@ async function show(place, second, events, options = {}) {
   answerCalls({
     'GET /children': { children: [sampleChild] },
     'GET /notifications': family.answer,
-    'GET /sittings': () => ({ sittings: [{ ...liveReply(events, options), attemptId: 'a1' }] }),
+    'GET /sittings': () =>
+      family.isDead ? new Promise(() => {}) : { sittings: [{ ...liveReply(events, options), attemptId: 'a1' }] },
     'GET /attempts/a1/live': async ({ params }) => {
       if (params) await new Promise((resolve) => setTimeout(resolve, 2000));
       return liveReply(events, options);
@@ -89,14 +90,16 @@ describe.each(Object.keys(PLACES))('%s', (place) => {
     expect(paceBadge()).toBeNull();
   });
 
-  it('ticks into an outlook, into idling and into a stall with no news from the server', async () => {
+  it('ticks into an outlook, into idling and into a stall though nothing changes on the server', async () => {
     await show(place, 598, worked(8, 70));
     expect(screen.getByText('Early in the paper')).toBeOnTheScreen();
-    await pass(24_000);
+    await pass(23_000);
+    await pass(1000);
     expect(screen.getByText(/^Likely to finish/)).toBeOnTheScreen();
-    expect(screen.getByTestId('presence')).toHaveTextContent(/^Idle for 0:0[12]$/);
+    expect(screen.getByTestId('presence')).toHaveTextContent(place === 'Live' ? /^Idle for 0:0[12]$/ : /^Idle$/);
     jest.setSystemTime(START + 861_000);
-    await pass(2500);
+    await pass(2000);
+    await pass(500);
     expect(screen.getByText('No activity from Mia for 5 minutes')).toBeOnTheScreen();
   });
 
@@ -143,5 +146,22 @@ it('shows a dead connection on the banner as this phone’s, and recovers', asyn
   expect(allWords()).not.toMatch(/idle|working/i);
   family.isDead = false;
   await pass(11_000);
-  expect(screen.getByTestId('presence')).toHaveTextContent(/^Idle for/);
+  expect(screen.getByTestId('presence')).toHaveTextContent(/^Idle/);
+});
+
+it.each([
+  [55, /^Working$/],
+  [295, /^Idle for 3 minutes$/],
+])('says no more on the banner than it heard, when the connection dies at %d s', async (second, presence) => {
+  const family = await show('Today', second, [view(0, 1)]);
+  family.isDead = true;
+  await pass(20_000);
+  expect(screen.getByTestId('presence')).toHaveTextContent(presence);
+  expect(allWords()).not.toMatch(/no activity/i);
+});
+
+it('counts the banner’s idle minutes on by the replies of the held poll', async () => {
+  await show('Today', 100, [view(0, 1)]);
+  await pass(26_000);
+  expect(screen.getByTestId('presence')).toHaveTextContent('Idle for 1 minute');
 });

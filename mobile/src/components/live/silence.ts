@@ -67,6 +67,12 @@ export function secondsSinceWork({ serverNow, lastWorkAt }: Figures): number {
   return secondOnClock(Date.parse(lastWorkAt), Date.parse(serverNow));
 }
 
+/** What the screens call the child's own silence, if there is one. */
+export function quietOf(live: Figures): 'idle' | 'stalled' | null {
+  if (isLost(live) || idleSecondsNow(live) === null) return null;
+  return stalledMinutes(live) === null ? 'idle' : 'stalled';
+}
+
 /** Whole minutes since the last sign of work once that is a stall; otherwise null. */
 export function stalledMinutes(live: Figures): number | null {
   const silence = secondsSinceWork(live) * SECOND;

@@ -19,28 +19,31 @@ interface QueryStateProps<Data> {
   explain?: (error: ApiError) => EmptyStateProps | undefined;
   /** Leaves out the offline line, where something inside will show its own. */
   quiet?: boolean;
+  /** Another query whose reply the screen shows. The offline line answers for the older of the two. */
+  alsoShown?: UseQueryResult;
 }
 
 /**
  * Every state of a screen's query. It goes straight inside `Screen`, under the header, and its child
  * returns a `ScreenScroll` or a list.
  */
-export function QueryState<Data>({ query, children, skeleton, explain, quiet }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({
+  query,
+  children,
+  skeleton,
+  explain,
+  quiet,
+  alsoShown,
+}: QueryStateProps<Data>): ReactNode {
   const online = useOnline();
   const error = useShownError(query);
-  const { data, dataUpdatedAt, isFetching, refetch } = query;
+  const { data, isFetching, refetch } = query;
   const retry = { label: 'Retry', onPress: () => void refetch(), busy: isFetching };
 
   if (data !== undefined && !isWithdrawn(error)) {
     return (
       <>
-        {!quiet && (!online || error) && (
-          <StaleNotice
-            offline={!online || error?.code === 'network'}
-            updatedAt={dataUpdatedAt}
-            retry={online ? retry : undefined}
-          />
-        )}
+        {!quiet && <StaleLine shown={alsoShown?.data === undefined ? [query] : [query, alsoShown]} />}
         {children(data)}
       </>
     );
@@ -66,6 +69,24 @@ export function QueryState<Data>({ query, children, skeleton, explain, quiet }: 
   }
   const title = error.code === 'timeout' ? 'This is taking too long' : 'Couldn’t load this';
   return <Problem icon="warning" tone="warning" title={title} message={error.message} action={retry} />;
+}
+
+function StaleLine({ shown }: { shown: UseQueryResult[] }): ReactNode {
+  const online = useOnline();
+  const failed = shown.filter(({ error }) => error);
+  if (online && failed.length === 0) return null;
+  const retry = {
+    label: 'Retry',
+    onPress: () => shown.forEach(({ refetch }) => void refetch()),
+    busy: failed.some(({ isFetching }) => isFetching),
+  };
+  return (
+    <StaleNotice
+      offline={!online || failed.some(({ error }) => error?.code === 'network')}
+      updatedAt={Math.min(...shown.map(({ dataUpdatedAt }) => dataUpdatedAt))}
+      retry={online ? retry : undefined}
+    />
+  );
 }
 
 /** A query with no data drops its error while it asks again. The failure stays on the screen until there is an answer. */

@@ -8,11 +8,18 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { openChildPicker, useActiveChild, useChildren } from '@/hooks/children';
 
+interface TabHeaderProps {
+  title: string;
+  /** The tab is showing the whole family, not the picked child. */
+  together?: boolean;
+}
+
 /** A tab's title or greeting, with the child picker under it and Settings at the right. */
-export function TabHeader({ title }: { title: string }): ReactNode {
+export function TabHeader({ title, together }: TabHeaderProps): ReactNode {
   const loaded = useChildren().data !== undefined;
   const child = useActiveChild();
-  const picked = child ? `${child.firstName} · Year ${child.yearLevel}` : 'No child linked yet';
+  const one = child ? `${child.firstName} · Year ${child.yearLevel}` : 'No child linked yet';
+  const picked = together ? 'All children' : one;
   return (
     <View className="flex-row items-start gap-3 px-4 pt-4">
       <View className="flex-1 items-start">

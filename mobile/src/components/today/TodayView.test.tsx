@@ -1,7 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 
+import { queryClient, queryKeys } from '@/services/queryClient';
+import { timeOfDay } from '@/services/timeOfDay';
 import { done, homeworkReply, task } from '@/testing/homework';
 import { answerCalls, renderPart, sampleChild } from '@/testing/render';
 import { sampleChallenge, sampleReport } from '@/testing/reports';
@@ -67,6 +70,15 @@ it('tells of a first paper from its own reply when the banners cannot be fetched
   fireEvent.press(await screen.findByText('Mia was sitting a paper'));
   expect(router.push).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'open' } });
   expect(screen.queryByText(/Nothing yet/)).toBeNull();
+});
+
+it('dates itself offline by the older of its own reply and the homework', async () => {
+  const now = Date.parse(NOW);
+  onlineManager.setOnline(false);
+  queryClient.setQueryData(queryKeys.child('mia', 'today'), NOTHING, { updatedAt: now - MINUTE });
+  queryClient.setQueryData(queryKeys.child('mia', 'homework'), homeworkReply({}), { updatedAt: now - 9.5 * MINUTE });
+  show({});
+  expect(await screen.findByText(`Offline – last updated ${timeOfDay(now - 9.5 * MINUTE, now)}`)).toBeOnTheScreen();
 });
 
 it('asks for the new week’s challenge when Monday comes, and not before', async () => {

@@ -35,7 +35,7 @@ export function TodayView({ child }: { child: LinkedChild }): ReactNode {
   const homework = useHomeworkSummary([child]);
   const refresh = usePullToRefresh(() => Promise.all([query.refetch(), homework.refetch()]));
   return (
-    <QueryState query={query}>
+    <QueryState query={query} alsoShown={homework.query}>
       {(today) => (
         <ScreenScroll refresh={refresh}>
           <Cards child={child} today={today} homework={homework} />

@@ -1,7 +1,7 @@
 import type { Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
-import { restampWork } from './restamp-work';
+import { restampAllWork, restampWork } from './restamp-work';
 
 /** What points at each kind of record, and what that means to the person removing it. */
 const USES = {
@@ -38,6 +38,7 @@ export async function removeUnused(write: Write, table: Removable, id: string): 
     await restampWork(write, 'id', id);
     await db.deleteFrom('notices').where('assignmentId', '=', id).execute();
   }
+  if (table === 'terms') await restampAllWork(write);
   if (table === 'papers') await db.deleteFrom('notices').where('paperId', '=', id).execute();
   await db.deleteFrom(table).where('id', '=', id).execute();
 }

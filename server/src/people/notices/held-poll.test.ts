@@ -30,6 +30,8 @@ it('wakes for each thing that a screen shows, and says which stamp it changed', 
   expect(await newsFrom(() => college.mark('essay', 12))).toEqual(['records', 'result_ready']);
   expect(await newsFrom(() => college.mark('essay', 13))).toEqual(['records']);
   expect(await newsFrom(() => college.child('kid', { firstName: 'Renamed' }))).toEqual(['records']);
+  const term = { label: 'Term 1 2027', startsOn: '2027-03-08', endsOn: '2027-04-09' };
+  expect(await newsFrom(() => college.course.put('/course/terms/t1', term))).toEqual(['records']);
 
   await college.assign('between-polls', 'story', '2027-03-16');
   expect((await pollAfter(parent, last)).body.stamp).not.toBe(last.stamp);

@@ -16,7 +16,7 @@ it('check 9: an unsubmitted challenge is reminded of at 17:00 on Saturday, and i
 
   college.clock.set('2027-03-13T17:00:00+11:00');
   await page.getByText('Mia’s weekly challenge closes on Sunday').click();
-  await page.waitForURL('**/challenge');
+  await page.waitForURL(/\/challenge\?child=kid$/);
   await page.getByText('Closes Sun 14 Mar, 11:59 pm (Sydney)').last().waitFor();
   await page.getByText('Missed', { exact: true }).waitFor();
   expect(await axeFaults(page)).toEqual([]);

@@ -26,8 +26,8 @@ export function noticeWords(notice: Wordable, timeText: (instant: number) => str
   }
 }
 
-/** The app's screen that a notice leads to. */
-export function noticePath({ type, attemptId }: Pick<Notice, 'type' | 'attemptId'>): string {
-  if (attemptId === null) return '/challenge';
+/** The app's screen that a notice leads to. It names the child, since the tabs may be showing a sibling. */
+export function noticePath({ type, childId, attemptId }: Pick<Notice, 'type' | 'childId' | 'attemptId'>): string {
+  if (attemptId === null) return `/challenge?child=${childId}`;
   return `/${type === 'paper_started' || type === 'stalled' ? 'live' : 'report'}/${attemptId}`;
 }

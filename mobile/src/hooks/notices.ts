@@ -14,7 +14,6 @@ import { pushGateway } from '@/services/notices/pushGateway';
 import { systemNotices, type NoticePermission } from '@/services/notices/systemNotices';
 import { queryClient, queryKeys } from '@/services/queryClient';
 
-import { selectChild } from './activeChild';
 import { useChildren } from './children';
 import { meQuery } from './me';
 import { showToast } from './toast';
@@ -30,8 +29,6 @@ export function dismissNotice(id: string): void {
 
 export function openNotice(message: NoticeMessage): void {
   dismissNotice(message.id);
-  // Live and a report name their own child, so only the challenge's screen needs the tabs to change.
-  if (message.attemptId === null) selectChild(message.childId);
   router.navigate(noticePath(message) as Href);
 }
 

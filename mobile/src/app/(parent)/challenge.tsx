@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ChallengeList } from '@/components/challenge/ChallengeList';
@@ -5,12 +6,14 @@ import { NotFound } from '@/components/query/NotFound';
 import { QueryState } from '@/components/query/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useActiveChild, useChildren } from '@/hooks/children';
+import { useActiveChild, useChild, useChildren } from '@/hooks/children';
 import { useRetakeWatch } from '@/hooks/sittings';
 
 export default function ChallengeRoute(): ReactNode {
   const children = useChildren();
-  const child = useActiveChild();
+  const { child: namedId } = useLocalSearchParams<{ child?: string }>();
+  const active = useActiveChild();
+  const child = useChild(namedId ?? active?.id);
   useRetakeWatch();
   return (
     <Screen>

@@ -4,6 +4,8 @@ import { registerTaskAsync } from 'expo-background-task';
 import { router } from 'expo-router';
 import { defineTask } from 'expo-task-manager';
 
+import { silenceLooks } from '@/components/live/silence';
+import { IconTile } from '@/components/ui/IconTile';
 import { useActiveChildStore } from '@/hooks/activeChild';
 import { toMessage } from '@/services/notices/message';
 import { timeOfDay } from '@/services/timeOfDay';
@@ -51,30 +53,30 @@ beforeEach(() => {
 const sentTokens = () => calls.filter(({ route }) => route === 'PUT /me/push-token').map(({ body }) => body.token);
 
 it.each([
-  ['paper_started', {}, 'Leo has started a paper', '/live/a1', 'mia'],
-  ['stalled', {}, 'Leo’s paper has stalled', '/live/a1', 'mia'],
-  [
-    'stalled',
-    { unheardSince: iso(START) },
-    `No word from Leo’s device since ${timeOfDay(START, START)}`,
-    '/live/a1',
-    'mia',
-  ],
-  ['challenge_deadline', { attemptId: null }, 'Leo’s weekly challenge closes on Sunday', '/challenge', 'leo'],
-  ['challenge_report', {}, 'Leo’s challenge report is ready', '/report/a1', 'mia'],
-  ['result_ready', {}, 'Leo’s result is ready', '/report/a1', 'mia'],
-])(
-  'raises %s %j in the app and the tray, and opens its screen',
-  async (type, fields, title, destination, tabsChild) => {
-    await openApp();
-    raise(type, fields);
-    await pass(500);
-    fireEvent.press(screen.getByText(title));
-    expect(systemTitles()).toEqual([title]);
-    expect(router.navigate).toHaveBeenCalledWith(destination);
-    expect(useActiveChildStore.getState().childId).toBe(tabsChild);
-  },
-);
+  ['paper_started', {}, 'Leo has started a paper', '/live/a1'],
+  ['stalled', {}, 'Leo’s paper has stalled', '/live/a1'],
+  ['stalled', { unheardSince: iso(START) }, `No word from Leo’s device since ${timeOfDay(START, START)}`, '/live/a1'],
+  ['challenge_deadline', { attemptId: null }, 'Leo’s weekly challenge closes on Sunday', '/challenge?child=leo'],
+  ['challenge_report', {}, 'Leo’s challenge report is ready', '/report/a1'],
+  ['result_ready', {}, 'Leo’s result is ready', '/report/a1'],
+])('raises %s %j in the app and the tray, and opens its screen', async (type, fields, title, destination) => {
+  await openApp();
+  raise(type, fields);
+  await pass(500);
+  fireEvent.press(screen.getByText(title));
+  expect(systemTitles()).toEqual([title]);
+  expect(router.navigate).toHaveBeenCalledWith(destination);
+  expect(useActiveChildStore.getState().childId).toBe('mia');
+});
+
+it('draws a lost device’s notice as Live does, and unlike the child’s own stall', async () => {
+  await openApp();
+  raise('stalled');
+  raise('stalled', { unheardSince: iso(START) });
+  await pass(500);
+  const tiles = screen.UNSAFE_getAllByType(IconTile).map(({ props }) => props);
+  expect(tiles).toEqual([silenceLooks.stalled, silenceLooks.device]);
+});
 
 it('tells the server at once that a notice has been seen, so that it is not mailed', async () => {
   await openApp();

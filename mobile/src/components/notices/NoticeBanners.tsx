@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { silenceLooks } from '@/components/live/silence';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Tappable } from '@/components/ui/Tappable';
@@ -19,7 +20,7 @@ const SHOWN_AT_ONCE = 2;
 
 const looks: Record<NoticeType, { icon: IconName; tone: Tone }> = {
   paper_started: { icon: 'live', tone: 'accent' },
-  stalled: { icon: 'pause', tone: 'warning' },
+  stalled: silenceLooks.stalled,
   challenge_deadline: { icon: 'clock', tone: 'warning' },
   challenge_report: { icon: 'report', tone: 'success' },
   result_ready: { icon: 'report', tone: 'success' },
@@ -63,7 +64,7 @@ function NoticeBanner({ message }: { message: NoticeMessage }): ReactNode {
         style={shadows.card}
       >
         <Tappable onPress={() => openNotice(message)} className="flex-1 flex-row items-center gap-3 py-3 pl-3">
-          <IconTile {...looks[message.type]} />
+          <IconTile {...(message.isUnheard ? silenceLooks.device : looks[message.type])} />
           <View className="flex-1">
             <Text weight="bold">{message.title}</Text>
             <Text color="secondary" numberOfLines={2}>

@@ -9,15 +9,18 @@ import { timeOfDay } from '../timeOfDay';
 export interface NoticeMessage extends Pick<Notice, 'id' | 'type' | 'childId' | 'attemptId'> {
   title: string;
   body: string;
+  /** A stall that is the device's silence, and may not be the child's. */
+  isUnheard: boolean;
 }
 
-export function toMessage(notice: Wordable & Omit<NoticeMessage, 'title' | 'body'>): NoticeMessage {
+export function toMessage(notice: Wordable & Pick<Notice, 'id' | 'childId' | 'attemptId'>): NoticeMessage {
   const { id, type, childId, attemptId } = notice;
   return {
     id,
     type,
     childId,
     attemptId,
+    isUnheard: type === 'stalled' && notice.unheardSince !== null,
     ...noticeWords(notice, (instant) => timeOfDay(instant, serverNow())),
   };
 }

@@ -4,8 +4,8 @@ import { openFamily } from '../../testing/college';
 import { freePort } from '../../testing/process';
 import { listenForMail } from '../../testing/smtp';
 
-async function openMailedFamily() {
-  const { college, parent, trial } = await openFamily();
+async function openMailedFamily(options?) {
+  const { college, parent, trial } = await openFamily('ABCD', options);
   await parent.put('/prefs', { byEmail: true });
   const after = async (milliseconds) => {
     college.clock.advance(milliseconds);
@@ -54,6 +54,14 @@ it('mails an unfetched notice once, after ten seconds, with a link to its screen
   expect(mails).toEqual([expect.anything(), expect.stringContaining('/app/report/essay')]);
   expect(mails[1]).not.toMatch(/17\.25|86\.3|%/);
   expect((await parent.get('/notifications')).notifications).toHaveLength(3);
+});
+
+it("links Saturday's reminder to that child's challenge, whichever child the app is showing", async () => {
+  const { college, after } = await openMailedFamily({ at: '2027-03-13T05:59:00Z' });
+  await college.paper('weekly', 'AB', { kind: 'challenge' });
+  await college.assign('week', 'weekly', '2027-03-14');
+  await after(MINUTE);
+  expect(await after(10 * SECOND)).toEqual([expect.stringContaining('/app/challenge?child=kid\n')]);
 });
 
 it('counts only a visible app as having fetched, and ours only once it has asked again', async () => {

@@ -62,3 +62,16 @@ it('reopens an abandoned paper on sight', async () => {
   await arrive(await openScreen('sat'));
   expect(await types()).toEqual(['question_view', 'question_view']);
 });
+
+it('is still the page in use after a reload, unless another has worked since', async () => {
+  const { types, laptop, openScreen, pass } = await openFirstScreen();
+  await leave(laptop);
+  const reloaded = await laptop.reload();
+  await arrive(reloaded);
+  expect(await types()).toEqual(['question_view', 'idle', 'question_view']);
+
+  pass(MINUTE);
+  await (await openScreen('sat')).pick(1, 'A');
+  await arrive(await reloaded.reload());
+  expect((await types()).slice(3)).toEqual(['answer']);
+});

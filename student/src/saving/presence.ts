@@ -18,12 +18,14 @@ interface Recorder {
  * sequence, and the server would move to their time whatever another screen has yet to send.
  */
 export class Presence {
-  /** The latest work that this page knows of was its own. */
-  private isInUse = false;
   private othersIdleFrom = 0;
   private lastWorkAt = -Infinity;
 
-  constructor(private readonly sitting: Recorder) {}
+  constructor(
+    private readonly sitting: Recorder,
+    /** The latest work that this page knows of was its own. */
+    private isInUse: boolean,
+  ) {}
 
   /** The paper has come into sight. That starts a stopped clock, or ends this page's own idleness, and no more. */
   arrive(questionIndex: number): void {

@@ -7,6 +7,9 @@ export interface Shelf {
   take(): Unsent[];
   /** False when the browser has no room. */
   keep(events: readonly Unsent[]): boolean;
+  /** The time of this tab's latest event, by which it knows after a reload that it was the page in use. */
+  ownLastAt(): string | null;
+  keepOwnLastAt(at: string): void;
   /** Writing that waits for the child to choose. */
   versions(): OtherVersion[];
   keepVersion(version: OtherVersion): void;
@@ -15,14 +18,15 @@ export interface Shelf {
 
 const UNSENT = 'sit.unsent';
 const VERSION = 'sit.version';
+const OWN_LAST = 'sit.ownLastAt';
 
 const keyOf = (...parts: string[]): string => parts.join(' ');
 const keysUnder = (...parts: string[]): string[] =>
   Object.keys(localStorage).filter((key) => key.startsWith(keyOf(...parts, '')));
 
-function store(key: string, value: object): boolean {
+function store(key: string, value: unknown, storage = localStorage): boolean {
   try {
-    localStorage.setItem(key, JSON.stringify(value));
+    storage.setItem(key, JSON.stringify(value));
     return true;
   } catch {
     return false;
@@ -49,6 +53,8 @@ export function openShelf(childId: string, attemptId: string): Shelf {
       localStorage.removeItem(ownKey);
       return true;
     },
+    ownLastAt: () => JSON.parse(sessionStorage.getItem(keyOf(OWN_LAST, attemptId)) ?? 'null'),
+    keepOwnLastAt: (at) => store(keyOf(OWN_LAST, attemptId), at, sessionStorage),
     versions: () => keysUnder(VERSION, childId, attemptId).map((key) => JSON.parse(localStorage.getItem(key) ?? '')),
     keepVersion: (version) => store(versionKey(version), version),
     dropVersion: (version) => localStorage.removeItem(versionKey(version)),

@@ -1,6 +1,5 @@
 import { LIMITS } from '@tracker/core/contract/limits';
 import { HOUR, iso, MINUTE, SECOND } from '@tracker/core/rules/time';
-import { choiceQuestions, WRITING_TASK } from '@tracker/server/testing/college';
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 import { openPaper } from '../testing/open-paper';
@@ -114,13 +113,11 @@ it('saves the answers and submits even when the attempt is at its limit of event
   expect(sitting).toMatchObject({ answersRefused: 0, sheet: { submitted: true } });
 });
 
-it('sets aside only the answer that a changed paper refuses, and says so', async () => {
-  const { college, openScreen, picks } = await openPaper();
+it('sets aside only the answer that the server can never take, and says so', async () => {
+  const { openScreen, picks } = await openPaper();
   const { sitting, network, pick, submit } = await openScreen('sat');
   network.state = 'down';
-  for (const [slot, key] of [...'AEC'].entries()) await pick(slot + 1, key);
-  const fourChoices = choiceQuestions('ABC').map((one) => ({ ...one, choices: one.choices.slice(0, 4) }));
-  await college.paper('trial', '', { questions: [...fourChoices, WRITING_TASK] });
+  for (const [slot, key] of [...'AHC'].entries()) await pick(slot + 1, key);
   network.state = 'up';
   await submit();
   expect(await picks()).toEqual(['A', null, 'C']);

@@ -34,7 +34,7 @@ export class Sitting extends EventTarget {
   sheet: Sheet;
   otherVersions: OtherVersion[];
   readonly clock = new ServerClock();
-  readonly presence: Presence = new Presence(this);
+  readonly presence: Presence;
   private queue: Unsent[] = [];
   /** The latest keystrokes, waiting for their turn to be sent. */
   private draft: Unsent | undefined;
@@ -59,6 +59,7 @@ export class Sitting extends EventTarget {
     private readonly shelf: Shelf,
   ) {
     super();
+    this.presence = new Presence(this, shelf.ownLastAt() !== null);
     this.queue = shelf.take();
     this.otherVersions = shelf.versions();
     this.sheet = sheet;
@@ -169,6 +170,7 @@ export class Sitting extends EventTarget {
     // A reading of the server's clock can slip back a little, and no two events may share a time.
     this.lastAt = now <= last && now > last - LARGEST_SLIP ? last + 1 : now;
     this.presence.noteOwn(action);
+    this.shelf.keepOwnLastAt(iso(this.lastAt));
     const replaces = action.type === 'answer' ? answerTo(action, this.answers)?.answeredAt : undefined;
     return { ...action, at: iso(this.lastAt), replaces };
   }
@@ -191,7 +193,8 @@ export class Sitting extends EventTarget {
 
   private adopt(sheet: Sheet, knownSeq: number): void {
     this.clock.note(Date.parse(sheet.serverNow));
-    const isFromElsewhere = sheet.lastSeq > knownSeq && !this.queue.some(({ at }) => at === sheet.lastSentAt);
+    const ownTimes = [this.shelf.ownLastAt(), ...this.queue.map(({ at }) => at)];
+    const isFromElsewhere = sheet.lastSeq > knownSeq && !ownTimes.includes(sheet.lastSentAt);
     const { events, otherVersions } = reconcile(this.queue, sheet);
     this.sheet = sheet;
     this.queue = isFromElsewhere ? this.presence.noteOther(sheet, events) : events;

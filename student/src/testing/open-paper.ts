@@ -28,6 +28,8 @@ export async function openPaper() {
     const shelf = {
       take: () => shelved.events,
       keep: (events) => Boolean((shelved.events = asStored(events))),
+      ownLastAt: () => shelved.ownLastAt ?? null,
+      keepOwnLastAt: (at) => (shelved.ownLastAt = at),
       versions: () => asStored(shelved.versions),
       keepVersion: (version) => (shelved.versions = [...shelved.versions, version]),
       dropVersion: ({ at }) => (shelved.versions = shelved.versions.filter((version) => version.at !== at)),

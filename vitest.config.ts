@@ -9,14 +9,15 @@ const shared = {
   // A worker loads the server once for all its files. Each test still has a server and a database of its own.
   isolate: false,
 };
-const server = ['server/src/**/*.test.ts'];
+const withoutDatabase = ['server/src/platform/{rich-text,spreadsheets}/*.test.ts', 'server/src/platform/*.test.ts'];
+const server = { include: ['server/src/**/*.test.ts'], exclude: withoutDatabase };
 
 const projects = [
-  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts'], ...shared },
-  { name: 'sqlite', include: server, ...shared },
+  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts', ...withoutDatabase], ...shared },
+  { name: 'sqlite', ...server, ...shared },
   {
     name: 'postgres',
-    include: server,
+    ...server,
     env: { TEST_ENGINE: 'postgres' },
     setupFiles: 'server/src/testing/each-file.ts',
     ...shared,
@@ -34,7 +35,7 @@ for (const reason of Object.values(missing)) if (reason) console.warn(reason);
 export default defineConfig({
   test: {
     // More workers than cores, since many tests wait on real polls and timers.
-    maxWorkers: Math.min(availableParallelism() + 2, 8),
+    maxWorkers: Math.min(availableParallelism() + 3, 8),
     projects: projects.filter(({ name }) => !missing[name]).map((test) => ({ test })),
   },
 });

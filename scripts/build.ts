@@ -43,6 +43,7 @@ async function buildServer(): Promise<void> {
     entryPoints: ['server/src/main.ts'],
     outdir: 'dist',
     bundle: true,
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',

@@ -2,21 +2,23 @@ import { program } from 'commander';
 import { version } from '../../package.json';
 import { backUp } from './backup/back-up';
 import { restore } from './backup/restore';
-import { demo } from './cli/demo';
-import { serve } from './cli/serve';
 import { loadConfig, loadStorage, StartupError } from './platform/config';
 
 program.name('test-tracker').version(version).description('Selective School Test Tracker');
 
+// The server's libraries take a second to load, which the other commands need not wait for.
 program
   .command('serve')
   .description('run the server; settings come from the environment')
-  .action(() => serve(loadConfig(process.env)));
+  .action(async () => {
+    const config = loadConfig(process.env);
+    await (await import('./cli/serve')).serve(config);
+  });
 
 program
   .command('demo')
   .description('run a sample college, made afresh in ./demo-data; takes only HOST and PORT from the environment')
-  .action(() => demo(process.env));
+  .action(async () => (await import('./cli/demo')).demo(process.env));
 
 program
   .command('backup <file>')

@@ -28,7 +28,8 @@ export async function spawnCollege(env, command?, cwd?) {
 export async function quickServeCommand() {
   const [node, main] = BUILT_COMMAND;
   const folder = scratchDir();
-  const outfile = join(folder, 'main.mjs');
+  // The server searches its own folder for pages, so the libraries must lie outside it.
+  const outfile = join(folder, 'dist/main.mjs');
   symlinkSync(join(DIST_DIR, '../node_modules'), join(folder, 'node_modules'));
   await build({
     entryPoints: [main],

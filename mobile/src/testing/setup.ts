@@ -7,6 +7,9 @@ import { act, cleanup } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
 
+import { resetScheduler } from './backgroundTasks';
+import { resetSystem } from './notifications';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -23,11 +26,8 @@ jest.mock('expo-secure-store', () => {
   return { getItem: (key) => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value) };
 });
 jest.mock('expo-notifications', () => require('./notifications'));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(),
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-}));
+jest.mock('expo-task-manager', () => require('./backgroundTasks'));
+jest.mock('expo-background-task', () => require('./backgroundTasks'));
 // Parts are tested apart from navigation, which the browser tests cover.
 jest.mock('expo-router', () => ({
   router: Object.fromEntries(
@@ -51,6 +51,8 @@ afterEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
+  resetSystem();
+  resetScheduler();
   jest.clearAllMocks();
   jest.useRealTimers();
 });

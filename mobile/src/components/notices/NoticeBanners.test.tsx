@@ -1,23 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HOUR, iso } from '@tracker/core/rules/time';
-import { registerTaskAsync } from 'expo-background-task';
 import { router } from 'expo-router';
-import { defineTask } from 'expo-task-manager';
 
 import { silenceLooks } from '@/components/live/silence';
 import { IconTile } from '@/components/ui/IconTile';
 import { useActiveChildStore } from '@/hooks/activeChild';
-import { toMessage } from '@/services/notices/message';
+import { enableBackgroundTask } from '@/services/notices/backgroundTask';
 import { timeOfDay } from '@/services/timeOfDay';
 import { writeTokens } from '@/services/tokens';
+import { runBackgroundTasks, scheduler } from '@/testing/backgroundTasks';
 import { familyServer } from '@/testing/family';
 import { START } from '@/testing/live';
-import { system } from '@/testing/notifications';
+import { system, tapNotice } from '@/testing/notifications';
 import { answerCalls, renderPart, sampleChild, sampleTokens } from '@/testing/render';
 
 import { NoticeBanners } from './NoticeBanners';
 
-const [, backgroundTask] = defineTask.mock.calls[0];
 const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const systemTitles = () => system.shown.map(({ content }) => content.title);
 
@@ -39,7 +37,6 @@ async function openApp() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START });
-  Object.assign(system, { status: 'granted', shown: [] });
   useActiveChildStore.setState({ childId: 'mia' });
   family = familyServer();
   notices = family.notices;
@@ -102,7 +99,8 @@ it('takes a banner and its copy in the tray away once it is no longer true', asy
 it('raises a notice once, between the background task and any number of starts', async () => {
   writeTokens(sampleTokens);
   raise('stalled');
-  await Promise.all([backgroundTask(), backgroundTask()]);
+  await enableBackgroundTask();
+  await Promise.all([runBackgroundTasks(), runBackgroundTasks()]);
   expect(calls[0].params).toEqual({ visible: false });
   await openApp();
   await pass(5000);
@@ -124,7 +122,7 @@ it('registers a token and the background task', async () => {
   await openApp();
   await pass(10);
   expect(sentTokens()).toEqual([expect.any(String)]);
-  expect(registerTaskAsync).toHaveBeenCalled();
+  expect([...scheduler.registered.values()]).toEqual([{ minimumInterval: 15 }]);
 });
 
 it('still shows banners when permission is refused, and sends no token', async () => {
@@ -138,8 +136,11 @@ it('still shows banners when permission is refused, and sends no token', async (
 });
 
 it('opens the notice whose tap launched the app', async () => {
-  const message = toMessage(raise('challenge_report'));
-  system.launchResponse = { notification: { request: { content: { data: { message } } } } };
+  writeTokens(sampleTokens);
+  raise('challenge_report');
+  await enableBackgroundTask();
+  await runBackgroundTasks();
+  tapNotice(system.shown[0]);
   await openApp();
   expect(router.navigate).toHaveBeenCalledWith('/report/a1');
 });

@@ -5,9 +5,15 @@ import { changesOn, type Migration } from './migration';
 import { initial } from './migrations/0001-initial';
 import { liveOutlook } from './migrations/0002-live-outlook';
 import { paperVersions } from './migrations/0003-paper-versions';
+import { retiredClasses } from './migrations/0004-retired-classes';
 import type { Db } from './tables';
 
-export const MIGRATIONS: Migration[] = [({ run }) => run(...initial.split(';')), liveOutlook, paperVersions];
+export const MIGRATIONS: Migration[] = [
+  ({ run }) => run(...initial.split(';')),
+  liveOutlook,
+  paperVersions,
+  retiredClasses,
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length;
 

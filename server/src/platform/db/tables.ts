@@ -28,6 +28,8 @@ export interface Tables {
     courseId: string;
     /** Changes whenever the work that is set for it does. */
     workStamp?: string;
+    /** A retired class keeps its history, and takes no more children or work. */
+    retiredAt?: number | null;
   };
   children: {
     id: string;

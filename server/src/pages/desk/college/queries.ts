@@ -1,6 +1,7 @@
+import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { Db, Row } from '../../../platform/db/tables';
 import type { Option } from '../../../platform/html/fields';
-import { inOrder } from '../parts/words';
+import { dayText, inOrder } from '../parts/words';
 
 export type ClassInCourse = Row<'classes'> & { courseName: string };
 
@@ -20,8 +21,21 @@ export async function listClasses(db: Db): Promise<ClassInCourse[]> {
 export const courseOptions = (courses: readonly Row<'courses'>[]): Option[] =>
   courses.map(({ id, name }) => ({ value: id, label: name }));
 
-export const classOptions = (classes: readonly ClassInCourse[]): Option[] =>
-  classes.map(({ id, name, courseName }) => ({ value: id, label: `${name} · ${courseName}` }));
+export const isRunning = ({ retiredAt }: Row<'classes'>): boolean => !retiredAt;
+
+const optionOf = ({ id, name, courseName, retiredAt }: ClassInCourse): Option => ({
+  value: id,
+  label: `${name} · ${courseName}${retiredAt ? ` · retired ${dayText(sydneyDay(retiredAt))}` : ''}`,
+});
+
+/** For new work and children, which a retired class does not take. */
+export const classOptions = (classes: readonly ClassInCourse[]): Option[] => classes.filter(isRunning).map(optionOf);
+
+/** For looking back. Retired classes come last. */
+export const everyClassOptions = (classes: readonly ClassInCourse[]): Option[] => [
+  ...classOptions(classes),
+  ...classes.filter((each) => !isRunning(each)).map(optionOf),
+];
 
 export interface Headcount {
   children: number;

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { openCollege, PASSWORD } from '@tracker/server/testing/college';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
@@ -6,6 +7,26 @@ import { openPage } from './harness/browser';
 const EMAIL = 'parent@example.com';
 const press = (page, name) => page.getByRole('button', { name }).click();
 const heading = (page, name) => page.getByRole('heading', { name }).waitFor();
+/** The second tap comes when the server has acted on the first, whose reply is still on its way. */
+async function tapTwice(page, name) {
+  let posts = 0;
+  await page.route(
+    () => true,
+    async (route) => {
+      if (route.request().method() !== 'POST') return route.continue();
+      posts += 1;
+      const response = await route.fetch();
+      await setTimeout(500);
+      await route.fulfill({ response });
+    },
+  );
+  await page.getByRole('button', { name }).evaluate((button) => {
+    button.click();
+    window.setTimeout(() => button.click(), 250);
+  });
+  await page.getByRole('link', { name: 'Sign in' }).waitFor();
+  expect(posts).toBe(1);
+}
 const signInStatus = async (college, password) =>
   (await college.anyone.send('POST', '/auth/sign-in', { email: EMAIL, password })).status;
 
@@ -35,7 +56,7 @@ it('registers, naming each fault and keeping what was typed, then confirms by th
   expect(await axeFaults(page)).toEqual([]);
   expect(await signInStatus(college, PASSWORD)).toBe(403);
   await page.getByLabel('Password').fill(PASSWORD);
-  await press(page, 'Confirm');
+  await tapTwice(page, 'Confirm');
   await heading(page, 'Your e-mail is confirmed');
   expect(await axeFaults(page)).toEqual([]);
   expect(await signInStatus(college, PASSWORD)).toBe(200);
@@ -51,6 +72,7 @@ it('resets a password by a link that works once, and ends every sign-in', async 
   const { link } = await college.nextMail(EMAIL, () => press(page, 'Send the link'));
   const choose = async (password) => {
     await page.getByLabel('Password').fill(password);
+    await page.getByLabel('Type it again').fill(password);
     await press(page, 'Save password');
   };
 
@@ -63,7 +85,6 @@ it('resets a password by a link that works once, and ends every sign-in', async 
   expect((await parent.send('GET', '/me')).status).toBe(401);
 
   await page.goto(link);
-  await choose('a third sample password');
   await page.getByRole('link', { name: 'Get a new link' }).waitFor();
   expect(await axeFaults(page)).toEqual([]);
   expect(await signInStatus(college, PASSWORD)).toBe(401);

@@ -5,11 +5,11 @@ import { fillPath, storedIds, withRouteTable } from './testing/route-table';
 
 /** Opening a route to anyone means adding it here. */
 const PUBLIC = [
-  /^GET \/(health|calendar\.ics|openapi\.json|site\.css)?$/,
+  /^GET \/(health|calendar\.ics|openapi\.json|site\.(css|js))?$/,
   /^GET \/(app|sit)(\/|$)/,
   /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe|desk\/sign-in)$/,
   /^GET \/desk\/desk\.(css|js)$/,
-  /^POST \/auth\/(register|confirm|resend-confirmation|sign-in|email-link|email-link\/redeem|refresh)$/,
+  /^POST \/auth\/(register|confirm|resend-confirmation|sign-in|email-link|email-link\/(check|redeem)|refresh|revoke)$/,
 ];
 
 /** Judged from the address alone, so that a route that declares the wrong caller fails. */

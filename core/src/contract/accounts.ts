@@ -23,8 +23,19 @@ export const emailBody = z.object({ email });
 export const signInBody = z.object({ email, password: password.min(1, 'Enter your password') });
 export const redeemBody = z.object({ token });
 export const refreshBody = z.object({ refreshToken: token });
+export const revokeBody = z.object({
+  token: storableText().min(1).max(200).describe('A sign-out token, or a refresh token.'),
+});
 
-export const tokensReply = z.object({ sessionToken: z.string(), refreshToken: z.string(), parentId: z.string() });
+export const tokensReply = z.object({
+  sessionToken: z.string(),
+  refreshToken: z.string(),
+  signOutToken: z.string().optional().describe('Can only end this sign-in, so it is safe to keep after signing out.'),
+  parentId: z.string(),
+});
+export const mailReply = z.object({
+  waitSeconds: z.number().optional().describe('Present if no mail was sent, since the address has reached its limit.'),
+});
 
 export const prefs = z.object({
   paperStarted: z.boolean(),
@@ -53,6 +64,7 @@ export type RegisterBody = z.infer<typeof registerBody>;
 export type SetPasswordBody = z.infer<typeof setPasswordBody>;
 export type SignInBody = z.infer<typeof signInBody>;
 export type Tokens = z.infer<typeof tokensReply>;
+export type MailReply = z.infer<typeof mailReply>;
 export type Prefs = z.infer<typeof prefs>;
 export type CalendarReply = z.infer<typeof calendarReply>;
 export type Me = z.infer<typeof meReply>;

@@ -23,6 +23,7 @@ it('carries every table of a running server to SQLite, and from there to this en
   const { store } = college.server.services;
   const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
   await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());
+  await store.write(({ db }) => db.insertInto('erasedSignIns').values({ hash: 'hash', expiresAt: 4e12 }).execute());
   await expect.poll(async () => (await dumpTables(store.db)).mails).toHaveLength(1);
   const original = await dumpTables(store.db);
   expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual([]);

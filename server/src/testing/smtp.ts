@@ -3,8 +3,8 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** A real SMTP listener on loopback. Returns the list that its mail, unwrapped, arrives in. */
-export async function listenForMail(port) {
+/** A real SMTP listener on loopback. Returns the list that its mail, unwrapped, arrives in. `options` are smtp-server's. */
+export async function listenForMail(port, options = {}) {
   const received = [];
   const server = new SMTPServer({
     authOptional: true,
@@ -15,6 +15,7 @@ export async function listenForMail(port) {
       received.push((await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '='));
       done();
     },
+    ...options,
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((closed) => server.close(closed)));

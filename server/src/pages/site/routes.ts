@@ -1,29 +1,20 @@
 import formbody from '@fastify/formbody';
-import { emailBody, registerBody, setPasswordBody } from '@tracker/core/contract/accounts';
+import { emailBody, registerBody } from '@tracker/core/contract/accounts';
 import type { FastifyError } from 'fastify';
 import { register } from '../../people/accounts/register';
 import { requestMail } from '../../people/accounts/request-mail';
-import { setPassword } from '../../people/accounts/set-password';
 import type { Field } from '../../platform/html/fields';
+import { FORM_SCRIPT } from '../../platform/html/form-script';
 import { html } from '../../platform/html/html';
 import { asRefusal } from '../../platform/http/errors';
 import { protectPages } from '../../platform/http/page-headers';
 import type { Routes } from '../../platform/http/routes';
-import { addPublicForm, PUBLIC_FRAME, refusalCard } from './form-page';
+import { addPublicForm, insistOnMail, PUBLIC_FRAME, refusalCard } from './form-page';
+import { PASSWORD, passwordPages } from './password-pages';
 import { STYLESHEET } from './stylesheet';
 import { unsubscribePage } from './unsubscribe';
 
 const EMAIL: Field = { name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email' };
-const PASSWORD: Field = {
-  name: 'password',
-  label: 'Password',
-  type: 'password',
-  autocomplete: 'new-password',
-  hint: 'At least 10 characters.',
-};
-
-const SIGN_IN = html`<p class="lead">Go back to the app on your phone and sign in, or use it here in the browser.</p>
-  <a class="button" href="/app">Sign in</a>`;
 
 export const siteRoutes: Routes = async (app, services) => {
   const { store } = services;
@@ -36,8 +27,12 @@ export const siteRoutes: Routes = async (app, services) => {
 
   app.get('/', { config: { caller: 'anyone' } }, (_request, reply) => reply.redirect('/app'));
   app.get('/site.css', { config: { caller: 'anyone' } }, (_request, reply) => reply.type('text/css').send(STYLESHEET));
+  app.get('/site.js', { config: { caller: 'anyone' } }, (_request, reply) =>
+    reply.type('text/javascript').send(FORM_SCRIPT),
+  );
 
   app.register(async (scope) => unsubscribePage(scope.withTypeProvider(), services));
+  await passwordPages(app, services);
 
   addPublicForm(app, {
     url: '/register',
@@ -47,22 +42,11 @@ export const siteRoutes: Routes = async (app, services) => {
     button: 'Create account',
     footer: html`<p>Already registered? <a href="/app">Sign in</a></p>`,
     schema: registerBody,
-    submit: (body) => register(store, body),
+    submit: (body) => register(store, body).then(insistOnMail),
     done: ({ email }) => ({
       title: 'Check your e-mail',
       content: html`<p>We have sent a message to <strong>${email}</strong>. Open its link to finish.</p>`,
     }),
-  });
-
-  addPublicForm(app, {
-    url: '/confirm',
-    title: 'Confirm your e-mail',
-    lead: 'Enter your password once more. This is the one you will sign in with.',
-    fields: [PASSWORD],
-    button: 'Confirm',
-    schema: setPasswordBody,
-    submit: (body) => setPassword(store, 'confirm', body),
-    done: () => ({ title: 'Your e-mail is confirmed', content: SIGN_IN }),
   });
 
   addPublicForm(app, {
@@ -73,21 +57,10 @@ export const siteRoutes: Routes = async (app, services) => {
     button: 'Send the link',
     footer: html`<p>Remembered it? <a href="/app">Sign in</a></p>`,
     schema: emailBody,
-    submit: ({ email }) => store.write((write) => requestMail(write, email, 'reset')),
+    submit: ({ email }) => store.write((write) => requestMail(write, email, 'reset')).then(insistOnMail),
     done: ({ email }) => ({
       title: 'Check your e-mail',
       content: html`<p>If <strong>${email}</strong> has an account, a link is on its way.</p>`,
     }),
-  });
-
-  addPublicForm(app, {
-    url: '/reset-password',
-    title: 'Choose a new password',
-    lead: 'This signs you out on every phone.',
-    fields: [PASSWORD],
-    button: 'Save password',
-    schema: setPasswordBody,
-    submit: (body) => setPassword(store, 'reset', body),
-    done: () => ({ title: 'Your password is changed', content: SIGN_IN }),
   });
 };

@@ -26,7 +26,7 @@ input, select, textarea { width: 100%; min-height: 52px; padding: 12px 14px; bor
 .error { color: var(--danger); font-weight: 600; }
 button, .button { display: inline-flex; align-items: center; justify-content: center; min-height: 48px; padding: 0 20px; border: 0; border-radius: 16px; background: var(--primary); color: var(--on-fill); font: inherit; font-weight: 700; text-decoration: none; cursor: pointer; }
 button:active, .button:active { opacity: 0.8; }
-button:disabled { opacity: 0.5; cursor: default; }
+button:disabled, form[aria-busy] button { opacity: 0.5; cursor: default; }
 button.secondary, .button.secondary { background: var(--accent-tint); color: var(--accent); }
 .narrow button, .narrow .button { width: 100%; min-height: 52px; }
 .badge { padding: 2px 10px; border-radius: 12px; background: var(--accent-tint); color: var(--accent); font-size: 13px; font-weight: 700; white-space: nowrap; }

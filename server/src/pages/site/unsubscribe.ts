@@ -1,21 +1,25 @@
 import { redeemBody } from '@tracker/core/contract/accounts';
-import { unsubscribe } from '../../people/notices/notice-mail';
+import { findSubscriber, unsubscribe } from '../../people/notices/notice-mail';
 import { serveForm } from '../../platform/html/form';
 import { html } from '../../platform/html/html';
 import { acceptFiles } from '../../platform/http/file-body';
-import { invalid } from '../../platform/http/refusal';
 import type { Routes } from '../../platform/http/routes';
-import { PUBLIC_FRAME, refusalCard } from './form-page';
+import { incompleteLink, PUBLIC_FRAME, refusalCard } from './form-page';
 
 /** The address alone says who, so a mail program's one-click POST (RFC 8058) works in either encoding, as the button does. */
-export const unsubscribePage: Routes = (app, { store }) => {
+export const unsubscribePage: Routes = (app, { store, clock }) => {
   acceptFiles(app);
   serveForm(
     app,
     { ...PUBLIC_FRAME, read: async () => ({}) },
     {
       urls: ['/unsubscribe'],
-      load: async ({ query }) => redeemBody.safeParse(query).data,
+      async load({ query }) {
+        const link = redeemBody.safeParse(query).data;
+        if (!link) throw incompleteLink();
+        await findSubscriber({ db: store.db, now: clock() }, link.token);
+        return link;
+      },
       draw: (_link, { fault }) =>
         fault
           ? refusalCard(fault)
@@ -25,7 +29,6 @@ export const unsubscribePage: Routes = (app, { store }) => {
                 <form method="post"><button>Stop the e-mails</button></form>`,
             },
       async submit(link) {
-        if (!link) throw invalid('This link is incomplete. Open it again from the e-mail.');
         await store.write((write) => unsubscribe(write, link.token));
         return {
           title: 'Notices by e-mail are off',

@@ -1,8 +1,10 @@
 import {
   emailBody,
+  mailReply,
   redeemBody,
   refreshBody,
   registerBody,
+  revokeBody,
   setPasswordBody,
   signInBody,
   tokensReply,
@@ -15,23 +17,20 @@ import { requestMail } from './request-mail';
 import { setPassword } from './set-password';
 import { signIn } from './sign-in';
 import { PER_NETWORK } from './throttle';
-import { endSignIn, issueSession, spendMailedToken } from './tokens';
+import { checkMailedToken, endSignIn, issueSession, revokeSignIn, spendMailedToken } from './tokens';
 
 const MAIL_REQUESTS = [
   { url: '/auth/resend-confirmation', kind: 'confirm', summary: 'Mail the confirmation link again' },
   { url: '/auth/email-link', kind: 'sign_in', summary: 'Mail a one-time sign-in link' },
 ] as const;
 
-export const accountRoutes: Routes = (app, { store }) => {
+export const accountRoutes: Routes = (app, { store, clock }) => {
   const config = { caller: 'anyone', rateLimit: PER_NETWORK } as const;
 
   app.post(
     '/auth/register',
-    { config, schema: { summary: 'Register, and be mailed a link', body: registerBody, response: { 202: empty } } },
-    async ({ body }, reply) => {
-      await register(store, body);
-      return reply.code(202).send({});
-    },
+    { config, schema: { summary: 'Register, and be mailed a link', body: registerBody, response: { 202: mailReply } } },
+    async ({ body }, reply) => reply.code(202).send(await register(store, body)),
   );
 
   app.post(
@@ -49,11 +48,9 @@ export const accountRoutes: Routes = (app, { store }) => {
   for (const { url, kind, summary } of MAIL_REQUESTS) {
     app.post(
       url,
-      { config, schema: { summary, body: emailBody, response: { 202: empty } } },
-      async ({ body }, reply) => {
-        await store.write((write) => requestMail(write, body.email, kind));
-        return reply.code(202).send({});
-      },
+      { config, schema: { summary, body: emailBody, response: { 202: mailReply } } },
+      async ({ body }, reply) =>
+        reply.code(202).send(await store.write((write) => requestMail(write, body.email, kind))),
     );
   }
 
@@ -62,6 +59,22 @@ export const accountRoutes: Routes = (app, { store }) => {
     '/auth/sign-in',
     { config, schema: { summary: 'Sign in with a password', body: signInBody, response } },
     ({ body }) => signIn(store, body),
+  );
+
+  app.post(
+    '/auth/email-link/check',
+    {
+      config,
+      schema: {
+        summary: 'Ask whether a mailed token still works, spending nothing',
+        body: redeemBody,
+        response: { 200: empty },
+      },
+    },
+    async ({ body }) => {
+      await checkMailedToken({ db: store.db, now: clock() }, 'sign_in', body.token);
+      return {};
+    },
   );
 
   app.post(
@@ -86,6 +99,18 @@ export const accountRoutes: Routes = (app, { store }) => {
     { config: { caller: 'parent' }, schema: { summary: 'End this sign-in', response: { 200: empty } } },
     async ({ parentId, signInId }) => {
       await store.write((write) => endSignIn(write, parentId, signInId));
+      return {};
+    },
+  );
+
+  app.post(
+    '/auth/revoke',
+    {
+      config,
+      schema: { summary: 'End a sign-in that the phone has already left', body: revokeBody, response: { 200: empty } },
+    },
+    async ({ body }) => {
+      await store.write((write) => revokeSignIn(write, body.token));
       return {};
     },
   );

@@ -15,12 +15,14 @@ export async function signIn(store: Store, { email, password }: SignInBody): Pro
   const checked = await findParentByEmail(store.db, email);
   if (!(await isRightPassword(checked?.passwordHash, password))) throw wrongCredentials();
 
-  return store.write(async (write) => {
+  const tokens = await store.write(async (write) => {
     const parent = await findParentByEmail(write.db, email);
     // The password may have been reset while it was being checked.
     if (!parent || parent.passwordHash !== checked?.passwordHash) throw wrongCredentials();
-    if (parent.confirmedAt === null) throw new Refusal(403, 'email_unconfirmed', 'Confirm your e-mail first');
     await forgetTurns(write, passwordGuesses(email));
-    return issueSession(write, parent.id);
+    return parent.confirmedAt === null ? undefined : issueSession(write, parent.id);
   });
+  // Thrown after the commit, since a right password is no guess.
+  if (!tokens) throw new Refusal(403, 'email_unconfirmed', 'Confirm your e-mail first');
+  return tokens;
 }

@@ -16,29 +16,45 @@ const LIFETIME: Record<TokenPurpose, number> = {
   calendar: 100 * 365 * DAY,
 };
 
+type Descent = Pick<Row<'tokens'>, 'signInId' | 'issuedFor' | 'pairId'>;
+type Reading = Pick<Write, 'db' | 'now'>;
+
 export async function issueToken(
   { db, now }: Write,
   purpose: TokenPurpose,
   parentId: string,
-  signInId: string | null = null,
+  descent?: Descent,
 ): Promise<string> {
   const token = newSecret();
-  const row = { hash: digest(token), purpose, parentId, signInId, expiresAt: now + LIFETIME[purpose], spentAt: null };
-  await db.insertInto('tokens').values(row).execute();
+  const row = {
+    hash: digest(token),
+    purpose,
+    parentId,
+    signInId: null,
+    expiresAt: now + LIFETIME[purpose],
+    spentAt: null,
+  };
+  await db
+    .insertInto('tokens')
+    .values({ ...row, ...descent })
+    .execute();
   return token;
 }
 
-/** Starts a sign-in, or continues the one that is named. */
-export async function issueSession(write: Write, parentId: string, signInId: string = randomUUID()): Promise<Tokens> {
+/** Starts a sign-in, or continues that of a spent refresh token. */
+export async function issueSession(write: Write, parentId: string, spent?: Row<'tokens'>): Promise<Tokens> {
+  const signInId = spent?.signInId ?? randomUUID();
+  const descent = { signInId, ...(spent && { issuedFor: spent.hash, pairId: randomUUID() }) };
   return {
-    sessionToken: await issueToken(write, 'session', parentId, signInId),
-    refreshToken: await issueToken(write, 'refresh', parentId, signInId),
+    sessionToken: await issueToken(write, 'session', parentId, descent),
+    refreshToken: await issueToken(write, 'refresh', parentId, descent),
+    signOutToken: signInId,
     parentId,
   };
 }
 
 export function findToken(
-  { db, now }: Pick<Write, 'db' | 'now'>,
+  { db, now }: Reading,
   purpose: TokenPurpose,
   token: string,
 ): Promise<Row<'tokens'> | undefined> {
@@ -55,15 +71,29 @@ export async function revokeTokens({ db }: Write, purpose: TokenPurpose, parentI
   await db.deleteFrom('tokens').where('parentId', '=', parentId).where('purpose', '=', purpose).execute();
 }
 
+/** Whose a mailed token is, without spending it. A dead one is refused. */
+export async function checkMailedToken(reading: Reading, purpose: TokenPurpose, token: string): Promise<string> {
+  const found = await findToken(reading, purpose, token);
+  if (!found) throw new Refusal(401, 'link_invalid', 'This link has expired or has already been used');
+  return found.parentId;
+}
+
 /** Spends a mailed token, and the parent's others of its kind, and returns whose it was. */
 export async function spendMailedToken(write: Write, purpose: TokenPurpose, token: string): Promise<string> {
-  const found = await findToken(write, purpose, token);
-  if (!found) throw new Refusal(401, 'link_invalid', 'This link has expired or has already been used');
-  await revokeTokens(write, purpose, found.parentId);
-  return found.parentId;
+  const parentId = await checkMailedToken(write, purpose, token);
+  await revokeTokens(write, purpose, parentId);
+  return parentId;
 }
 
 export async function endSignIn({ db, changed }: Write, parentId: string, signInId: string | null): Promise<void> {
   changed.add(`parent/${parentId}`);
   await db.deleteFrom('tokens').where('parentId', '=', parentId).where('signInId', '=', signInId).execute();
+}
+
+/** Ends the sign-in of a sign-out token or a refresh token, if it has not ended already. */
+export async function revokeSignIn(write: Write, token: string): Promise<void> {
+  const found =
+    (await findToken(write, 'refresh', token)) ??
+    (await write.db.selectFrom('tokens').selectAll().where('signInId', '=', token).limit(1).executeTakeFirst());
+  if (found) await endSignIn(write, found.parentId, found.signInId);
 }

@@ -21,6 +21,15 @@ it('links once, ignoring case, spaces and hyphens', async () => {
   expect(linked.sort()).toEqual([0, 1]);
 });
 
+it("leaves the other guardian's code unspent when a linked parent enters it", async () => {
+  const { college, parent, code } = await openWithCode();
+  await college.link(parent, 'kid');
+  const reply = await enter(parent, code);
+  expect([reply.status, reply.body.error?.code]).toEqual([409, 'already_linked']);
+  expect((await enter(await college.parent('other@example.com'), code)).body.child.id).toBe('kid');
+  expect((await enter(parent, code)).body.error.code).toBe('code_used');
+});
+
 it('expires after seven days', async () => {
   const { college, code } = await openWithCode();
   college.clock.advance(7 * DAY);

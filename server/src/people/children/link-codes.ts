@@ -40,12 +40,15 @@ async function tryCode(write: Write, parentId: string, code: string): Promise<st
   if (found.usedAt !== null) throw conflict('code_used', 'Code already used');
   if (found.expiresAt <= now)
     throw new Refusal(410, 'code_expired', 'This code has expired. Ask the course for a new one.');
-  await db.updateTable('linkCodes').set({ usedAt: now }).where('hash', '=', found.hash).execute();
-  await db
+  const link = await db
     .insertInto('links')
     .values({ parentId, childId: found.childId, linkedAt: now })
     .onConflict((clash) => clash.doNothing())
-    .execute();
+    .returning('childId')
+    .executeTakeFirst();
+  if (!link)
+    throw conflict('already_linked', 'You are already linked to this child. Another guardian can still use this code.');
+  await db.updateTable('linkCodes').set({ usedAt: now }).where('hash', '=', found.hash).execute();
   write.changed.add(`parent/${parentId}`);
   return found.childId;
 }

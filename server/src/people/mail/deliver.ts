@@ -8,6 +8,7 @@ import type { Config } from '../../platform/config';
 import type { Message } from './messages';
 
 const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 10 * SECOND, socketTimeout: 20 * SECOND };
+const SIGN_IN_REQUIRED = 530;
 
 export const outboxDir = (dataDir: string): string => join(dataDir, 'outbox');
 
@@ -36,6 +37,12 @@ export async function discardOutboxMail(dataDir: string, parents: readonly { ema
   for (const file of await readdir(folder)) {
     if (tags.has(file.split('-')[1] ?? '')) await rm(join(folder, file), { force: true });
   }
+}
+
+/** The mail server will never take this mail. A refused password or sender is a setting, which someone may yet mend. */
+export function isRefusedForGood(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return responseCode >= 500 && responseCode !== SIGN_IN_REQUIRED && (command === 'RCPT TO' || command === 'DATA');
 }
 
 export async function deliver(config: Config, to: string, message: Message, now: number): Promise<void> {

@@ -2,7 +2,7 @@ import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
 import type { Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import type { Services } from '../../platform/services';
-import { deliver } from './deliver';
+import { deliver, isRefusedForGood } from './deliver';
 import type { Message } from './messages';
 
 const AT_ONCE = 10;
@@ -48,9 +48,13 @@ export async function drainMail<Item extends Waiting>(
     try {
       await deliver(config, item.email, message, clock());
     } catch (error) {
-      await store.write((write) => postpone(write, item, retryDelay(item.tries)));
+      const isFinal = isRefusedForGood(error);
+      await store.write((write) =>
+        isFinal ? queue.remove(write, item) : postpone(write, item, retryDelay(item.tries)),
+      );
       // A mail server's own words often quote the address, which stays out of the log.
       const { code, responseCode } = error as { code?: string; responseCode?: number };
+      if (isFinal) throw new Error(`The mail server refused a mail for good (${responseCode}); it will not be retried`);
       throw new Error(`Mail could not be sent and will be retried (${responseCode ?? code}); check SMTP_URL`);
     }
     await store.write((write) => queue.remove(write, item));

@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import type { MailReply } from '@tracker/core/contract/accounts';
+import { MAIL_LIMIT } from '@tracker/core/rules/mail-limit';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import type { Write } from '../../platform/db/store';
 import type { MailKind } from '../../platform/db/tables';
 import { takeTurn } from '../accounts/throttle';
 
-const MAILS_PER_WINDOW = 5;
+/**
+ * Runs `queue` unless the address has reached its limit, and otherwise says how long to wait. Every request counts,
+ * mailed or not, so the reply does not show whether the address has an account.
+ */
+export async function withinMailLimit(write: Write, email: string, queue: () => Promise<void>): Promise<MailReply> {
+  const wait = await takeTurn(write, `mail ${email}`, MAIL_LIMIT.mails, MAIL_LIMIT.minutes * MINUTE);
+  if (wait > 0) return { waitSeconds: Math.ceil(wait / SECOND) };
+  await queue();
+  return {};
+}
 
-/** Past the mailbox's limit it does nothing, silently: a refusal would show that the address has an account. */
-export async function queueMail(write: Write, parentId: string, kind: MailKind): Promise<void> {
-  if ((await takeTurn(write, `mail ${parentId}`, MAILS_PER_WINDOW)) > 0) return;
-  const { db, now } = write;
+/** Call it from `withinMailLimit`. */
+export async function queueMail({ db, now }: Write, parentId: string, kind: MailKind): Promise<void> {
   // One waiting mail of a kind is enough, and keeps an outage from ending in a flood.
   await db
     .deleteFrom('mails')

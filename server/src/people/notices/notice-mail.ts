@@ -85,10 +85,16 @@ export async function cancelMail({ db }: Write, fetches: readonly Fetched[]): Pr
   }
 }
 
-/** The token is not spent, since a mail program and then its owner may both use it. */
-export async function unsubscribe(write: Write, token: string): Promise<void> {
-  const found = await findToken(write, 'unsubscribe', token);
+/** Whose an unsubscribe token is. A dead one is refused. */
+export async function findSubscriber(reading: Pick<Write, 'db' | 'now'>, token: string): Promise<string> {
+  const found = await findToken(reading, 'unsubscribe', token);
   if (!found)
     throw new Refusal(401, 'link_expired', 'This link has expired. Turn e-mail off in the app, under Settings.');
-  await write.db.updateTable('parents').set({ byEmail: 0 }).where('id', '=', found.parentId).execute();
+  return found.parentId;
+}
+
+/** The token is not spent, since a mail program and then its owner may both use it. */
+export async function unsubscribe(write: Write, token: string): Promise<void> {
+  const parentId = await findSubscriber(write, token);
+  await write.db.updateTable('parents').set({ byEmail: 0 }).where('id', '=', parentId).execute();
 }

@@ -19,6 +19,12 @@ it("erases every trace of the parent, and keeps the child's results and the othe
   const stored = JSON.stringify(await dumpTables(college.server.services.store.db));
   for (const trace of [parent.email, parent.parentId, 'A private message']) expect(stored).not.toContain(trace);
   expect((await parent.send('GET', '/children')).status).toBe(401);
+  const refusalOf = async (refreshToken) =>
+    (await college.anyone.send('POST', '/auth/refresh', { refreshToken })).body.error.code;
+  expect([await refusalOf(parent.refreshToken), await refusalOf('unknown')]).toEqual([
+    'account_erased',
+    'sign_in_ended',
+  ]);
   expect((await other.get('/attempts/sat/report')).score).toBe(1);
 });
 

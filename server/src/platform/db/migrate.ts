@@ -6,6 +6,7 @@ import { initial } from './migrations/0001-initial';
 import { liveOutlook } from './migrations/0002-live-outlook';
 import { paperVersions } from './migrations/0003-paper-versions';
 import { retiredClasses } from './migrations/0004-retired-classes';
+import { lostReplies } from './migrations/0005-lost-replies';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -13,6 +14,7 @@ export const MIGRATIONS: Migration[] = [
   liveOutlook,
   paperVersions,
   retiredClasses,
+  lostReplies,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

@@ -18,6 +18,7 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   topicMarks: ['attemptId'],
   parents: ['id'],
   tokens: ['hash'],
+  erasedSignIns: ['hash'],
   links: ['parentId', 'childId'],
   linkCodes: ['hash'],
   reminders: ['id'],

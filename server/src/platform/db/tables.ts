@@ -191,7 +191,14 @@ export interface Tables {
     signInId: string | null;
     expiresAt: number;
     spentAt: number | null;
+    /** On the pair that a refresh gives: the hash of the token that it spent, and an id that the two share. */
+    issuedFor?: string | null;
+    pairId?: string | null;
+    /** When either of that pair was first presented, which shows that the reply arrived. */
+    presentedAt?: number | null;
   };
+  /** The hashes of erased accounts' refresh tokens, tied to nobody, so that their phones can be told. */
+  erasedSignIns: { hash: string; expiresAt: number };
   links: { parentId: string; childId: string; linkedAt: number };
   linkCodes: { hash: string; childId: string; expiresAt: number; usedAt: number | null };
   reminders: {

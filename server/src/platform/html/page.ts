@@ -11,6 +11,7 @@ export function sendPage(reply: FastifyReply, title: string, body: Content, head
         <link rel="icon" href="/app/favicon.ico" />
         <link rel="stylesheet" href="/site.css" />
         ${head}
+        <script src="/site.js" defer></script>
       </head>
       <body>
         ${body}

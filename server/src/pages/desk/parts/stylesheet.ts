@@ -143,7 +143,4 @@ export const STYLESHEET = [FRAME, TONES, FORMS, LISTS, PAPERS, SLIPS, PHONE].joi
 export const SCRIPT = `
 document.querySelector('[data-print]')?.addEventListener('click', () => print());
 document.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
-document.querySelector('[aria-invalid="true"]')?.focus();
-addEventListener('submit', ({ submitter }) => submitter?.toggleAttribute('disabled', true));
-addEventListener('pageshow', () => document.querySelectorAll('button').forEach((each) => (each.disabled = false)));
 `;

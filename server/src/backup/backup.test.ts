@@ -6,6 +6,7 @@ import { loadStorage } from '../platform/config';
 import { openStore } from '../platform/db/store';
 import { TABLE_KEYS } from '../platform/db/table-keys';
 import { runCommand } from '../testing/commands';
+import { openDesk, openTutorDesk } from '../testing/desk';
 import { openFullCollege } from '../testing/full-college';
 import { emptyServerEnv, scratchDir } from '../testing/server';
 import { dumpTables } from '../testing/tables';
@@ -20,6 +21,9 @@ async function tablesAt(env) {
 it('carries every table of a running server to SQLite, and from there to this engine', async () => {
   const { college, parent } = await openFullCollege();
   await college.record('open', ...Array(1000).fill({ type: 'active' }));
+  await college.child('leaver');
+  await (await openDesk(college)).submit('/desk/children/leaver/erase');
+  await openTutorDesk(college, '6a');
   const { store } = college.server.services;
   const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
   await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());

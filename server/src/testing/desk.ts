@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { startSignIn } from '../pages/desk/session';
 import { COURSE_KEY } from './server';
 
 const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"' };
@@ -53,6 +55,25 @@ export async function openDesk({ url }) {
   const { headers } = await deskClient(url).post('/desk/sign-in', { key: COURSE_KEY });
   return deskClient(url, headers.get('set-cookie').split(';')[0]);
 }
+
+/** A member of staff who is already signed in, with no invitation or password to wait for. */
+export async function openDeskAs(college, role, classIds = [], name = `The ${role}`) {
+  const { store, config } = college.server.services;
+  const staffId = randomUUID();
+  const secret = await store.write(async (write) => {
+    const { db } = write;
+    await db
+      .insertInto('staff')
+      .values({ id: staffId, email: `${staffId}@example.com`, name, role })
+      .execute();
+    for (const classId of classIds) await db.insertInto('staffClasses').values({ staffId, classId }).execute();
+    return startSignIn(write, config, staffId);
+  });
+  return { ...deskClient(college.url, `desk_session=${secret}`), staffId };
+}
+
+export const openTutorDesk = (college, ...classIds) => openDeskAs(college, 'tutor', classIds);
+export const openMarkerDesk = (college, name?) => openDeskAs(college, 'marker', [], name);
 
 export const rowsOf = (college, table) => college.server.services.store.db.selectFrom(table).selectAll().execute();
 

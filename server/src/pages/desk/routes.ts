@@ -27,11 +27,11 @@ import { keyPage } from './papers/key';
 import { paperListPage } from './papers/list';
 import { paperPages } from './papers/paper';
 import { paperUploadPages } from './papers/upload';
-import { DESK, sendView } from './parts/layout';
+import { noteRolesOfPages, sectionsFor, sendView } from './parts/layout';
 import { SCRIPT, STYLESHEET } from './parts/stylesheet';
-import { hasDeskSession } from './session';
 import { SIGN_IN, signInPages } from './sign-in';
 import { slipPages } from './slips/pages';
+import { deskRoute, EVERY_ROLE } from './staff-access';
 
 const PAGES: Routes[] = [
   signInPages,
@@ -56,7 +56,9 @@ const PAGES: Routes[] = [
 ];
 
 export const deskRoutes: Routes = async (app, services) => {
-  const { config, clock } = services;
+  const { config } = services;
+  app.decorateRequest('staff');
+  noteRolesOfPages(app);
   await protectPages(app);
   await app.register(cookie);
   // A preview's form carries what it shows, so that any server can take the save.
@@ -70,16 +72,19 @@ export const deskRoutes: Routes = async (app, services) => {
       const hasPlace = request.method === 'GET' && request.url !== '/desk';
       return reply.redirect(hasPlace ? `${SIGN_IN}?${new URLSearchParams({ next: request.url })}` : SIGN_IN, 303);
     }
+    const first = request.staff && request.routeOptions.url === '/desk' && sectionsFor(request)[0];
+    if (status === 403 && first) return reply.redirect(first[1], 303);
     const title = status === 404 ? 'Not found' : 'That did not work';
     const body = html`<p class="lead">${message}</p>
       <a class="button" href="/desk">Go to the desk's first page</a>`;
     reply.code(status);
-    if (!hasDeskSession(request, config, clock())) return sendCard(reply, title, body);
+    if (!request.staff) return sendCard(reply, title, body);
     return sendView(reply, { title, body: html`<div class="card form">${body}</div>` });
   });
 
-  app.get('/desk/desk.css', DESK, (_request, reply) => reply.type('text/css').send(STYLESHEET));
-  app.get('/desk/desk.js', DESK, (_request, reply) => reply.type('text/javascript').send(SCRIPT));
-  app.get('/desk/*', DESK, () => Promise.reject(notFound('such page')));
+  const anyStaff = deskRoute(EVERY_ROLE);
+  app.get('/desk/desk.css', anyStaff, (_request, reply) => reply.type('text/css').send(STYLESHEET));
+  app.get('/desk/desk.js', anyStaff, (_request, reply) => reply.type('text/javascript').send(SCRIPT));
+  app.get('/desk/*', anyStaff, () => Promise.reject(notFound('such page')));
   for (const addPages of PAGES) await addPages(app, services);
 };

@@ -6,7 +6,7 @@ import { COURSE_KEY, startTestServer } from '../../testing/server';
 
 const signIn = (server, fields) => deskClient(server.url).post('/desk/sign-in', { key: COURSE_KEY, ...fields });
 
-it('gives a guarded cookie that holds no key, works on a second server, and expires', async () => {
+it('gives a guarded cookie that holds no key, outlasts a restart but not a new key, and expires', async () => {
   const server = await startTestServer({ env: { PUBLIC_URL: 'https://tests.example.com' } });
   const cookie = (await signIn(server)).headers.get('set-cookie');
   expect(cookie.split('; ').slice(1).sort()).toEqual([
@@ -19,11 +19,21 @@ it('gives a guarded cookie that holds no key, works on a second server, and expi
   expect(cookie).not.toContain(COURSE_KEY);
 
   const statusAt = async ({ url }, value = cookie.split(';')[0]) => (await deskClient(url, value).get('/desk')).status;
-  expect(await statusAt(await startTestServer())).toBe(200);
-  expect(await statusAt(await startTestServer({ env: { COURSE_KEY: `${COURSE_KEY}-changed` } }))).toBe(303);
-  expect(await statusAt(server, cookie.split(';')[0].replace('=1', '=9'))).toBe(303);
+  await server.restart();
+  expect(await statusAt(server)).toBe(200);
+  expect(await statusAt(server, `${cookie.split(';')[0]}x`)).toBe(303);
+  server.config.courseKey = `${COURSE_KEY}-changed`;
+  expect(await statusAt(server)).toBe(303);
+  server.config.courseKey = COURSE_KEY;
   server.clock.advance(12 * HOUR);
   expect(await statusAt(server)).toBe(303);
+});
+
+it('ends a copied cookie at Sign out, and no other sign-in', async () => {
+  const server = await startTestServer();
+  const [desk, another] = [await openDesk(server), await openDesk(server)];
+  await desk.submit('/desk/sign-out');
+  expect([(await desk.get('/desk')).status, (await another.get('/desk')).status]).toEqual([303, 200]);
 });
 
 it('returns to the page that was asked for, but never to another site', async () => {

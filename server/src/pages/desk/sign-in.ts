@@ -7,8 +7,8 @@ import { tooSoon, unauthorised } from '../../platform/http/refusal';
 import type { Routes } from '../../platform/http/routes';
 import { isSameSecret } from '../../platform/secrets';
 import { PUBLIC_FRAME, type Card } from '../site/form-page';
-import { DESK } from './parts/layout';
-import { endDeskSession, startDeskSession } from './session';
+import { endSignIn, sendSignIn, startSignIn } from './session';
+import { deskRoute, EVERY_ROLE } from './staff-access';
 
 export const SIGN_IN = '/desk/sign-in';
 
@@ -36,7 +36,8 @@ const FRAME: Frame<Card | string> = {
   read: async ({ body }) => typed.parse({ ...(body as object) }),
 };
 
-export const signInPages: Routes = (app, { store, config, clock }) => {
+export const signInPages: Routes = (app, services) => {
+  const { store, config } = services;
   serveForm(app, FRAME, {
     urls: [SIGN_IN],
     load: async ({ query }) => typed.parse(query),
@@ -54,11 +55,17 @@ export const signInPages: Routes = (app, { store, config, clock }) => {
       const wait = await store.write((write) => takeTurn(write, guesses, GUESSES_PER_WINDOW));
       if (wait > 0) throw tooSoon('Too many wrong keys', wait).about('key');
       if (!isSameSecret(String(key), config.courseKey)) throw unauthorised('That is not the course key.').about('key');
-      await store.write((write) => forgetTurns(write, guesses));
-      startDeskSession(reply, config, clock());
+      const secret = await store.write(async (write) => {
+        await forgetTurns(write, guesses);
+        return startSignIn(write, config, null);
+      });
+      sendSignIn(reply, config, secret);
       return String(next);
     },
   });
 
-  app.post('/desk/sign-out', DESK, (_request, reply) => endDeskSession(reply).redirect(SIGN_IN, 303));
+  app.post('/desk/sign-out', deskRoute(EVERY_ROLE), async (_request, reply) => {
+    await endSignIn(reply, services);
+    return reply.redirect(SIGN_IN, 303);
+  });
 };

@@ -1,4 +1,4 @@
-import { notFound } from '../http/refusal';
+import { notFound, type Refusal } from '../http/refusal';
 import type { Db, Tables } from './tables';
 
 const NOUNS = {
@@ -13,6 +13,8 @@ const NOUNS = {
   deletionRequests: 'deletion request',
 } as const;
 
+export const missing = (table: keyof typeof NOUNS, id: string): Refusal => notFound(`${NOUNS[table]} "${id}"`);
+
 /** For the course, which may see everything. A parent's lookups go through `people/access.ts`. */
 export async function findById<Name extends keyof typeof NOUNS>(
   db: Db,
@@ -24,6 +26,6 @@ export async function findById<Name extends keyof typeof NOUNS>(
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!row) throw notFound(`${NOUNS[table]} "${id}"`);
+  if (!row) throw missing(table, id);
   return row as Tables[Name];
 }

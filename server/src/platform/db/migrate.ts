@@ -7,6 +7,7 @@ import { liveOutlook } from './migrations/0002-live-outlook';
 import { paperVersions } from './migrations/0003-paper-versions';
 import { retiredClasses } from './migrations/0004-retired-classes';
 import { lostReplies } from './migrations/0005-lost-replies';
+import { staff } from './migrations/0006-staff';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -15,6 +16,7 @@ export const MIGRATIONS: Migration[] = [
   paperVersions,
   retiredClasses,
   lostReplies,
+  staff,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

@@ -26,4 +26,8 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   mails: ['id'],
   throttles: ['id'],
   deletionRequests: ['id'],
+  staff: ['id'],
+  staffClasses: ['staffId', 'classId'],
+  deskSignIns: ['hash'],
+  deeds: ['id'],
 };

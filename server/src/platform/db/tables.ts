@@ -19,6 +19,9 @@ export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 export type MailKind = 'confirm' | 'sign_in' | 'reset' | 'already_registered';
 export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'reset' | 'unsubscribe' | 'calendar';
 
+export type StaffRole = 'office' | 'tutor' | 'marker';
+export type DeedKind = 'marked' | 'corrected_key' | 'released' | 'unlinked' | 'erased_child' | 'erased_parent';
+
 export interface Tables {
   terms: { id: string; label: string; startsOn: string; endsOn: string };
   courses: { id: string; name: string; track: Track };
@@ -231,6 +234,22 @@ export interface Tables {
   mails: { id: string; parentId: string; kind: MailKind; createdAt: number; dueAt: number; tries: number };
   throttles: { id: string; key: string; expiresAt: number };
   deletionRequests: { id: string; parentId: string | null; requestedAt: number };
+  /** `passwordHash` is null until the invitation is accepted. */
+  staff: { id: string; email: string; name: string; role: StaffRole; passwordHash: string | null };
+  /** Only a tutor has any. */
+  staffClasses: { staffId: string; classId: string };
+  /** `staffId` is null for a sign-in with the course key. */
+  deskSignIns: { hash: string; staffId: string | null; expiresAt: number };
+  deeds: {
+    id: number;
+    at: number;
+    /** The name at the time, which outlasts the person's removal. */
+    doer: string;
+    kind: DeedKind;
+    childId: string | null;
+    parentId: string | null;
+    what: string;
+  };
 }
 
 export type Db = Kysely<Tables>;

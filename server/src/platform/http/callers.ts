@@ -12,6 +12,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on a parent's routes. */
     parentId: string;
+    /** Set on a parent's routes and the desk's. */
     signInId: string;
     /** The child's id on a student's routes, and undefined on the course's. */
     studentId: string | undefined;

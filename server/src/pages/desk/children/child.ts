@@ -1,5 +1,6 @@
 import { counted } from '@tracker/core/rules/counted';
 import { unlinkParent } from '../../../people/children/erase';
+import { recordDeed } from '../../../people/staff/deeds';
 import { findById } from '../../../platform/db/find';
 import { html } from '../../../platform/html/html';
 import { notFound } from '../../../platform/http/refusal';
@@ -55,7 +56,7 @@ export const childPages: Routes = (app, { store }) => {
     };
   });
 
-  addConfirmation(app, store, { url: `${URL}/parents/:parentId`, section: 'Children' }, async ({ params }) => {
+  addConfirmation(app, store, { url: `${URL}/parents/:parentId`, section: 'Children' }, async ({ params, staff }) => {
     const { id, firstName } = await findById(db, 'children', params.id ?? '');
     const parent = (await listGuardians(db, id)).find((each) => each.id === params.parentId);
     if (!parent) throw notFound('such parent linked to this child');
@@ -64,12 +65,15 @@ export const childPages: Routes = (app, { store }) => {
       consequence: `${parent.email} will at once stop seeing ${firstName}'s papers and results. Codes for ${firstName} that have not been used stop working too. The account and any other child stay.`,
       verb: 'Unlink',
       cancel: `/desk/children/${id}`,
-      act: (write) => unlinkParent(write, id, parent.id),
+      act: async (write) => {
+        await unlinkParent(write, id, parent.id);
+        await recordDeed(write, staff, { kind: 'unlinked', childId: id, parentId: parent.id });
+      },
       done: { to: `/desk/children/${id}`, note: 'The parent is unlinked.' },
     };
   });
 
-  addConfirmation(app, store, { url: `${URL}/erase`, section: 'Children' }, async ({ params }) => {
+  addConfirmation(app, store, { url: `${URL}/erase`, section: 'Children' }, async ({ params, staff }) => {
     const { id, firstName } = await findById(db, 'children', params.id ?? '');
     const attempts = counted(await countAttempts(db, 'childId', id), 'attempt');
     return {
@@ -77,7 +81,10 @@ export const childPages: Routes = (app, { store }) => {
       consequence: `This erases ${firstName}'s name, ${attempts} with all answers, writing and marks, and every link and code. It cannot be undone. Take the row out of your roster too, or the next upload will add the child again.`,
       verb: 'Erase child',
       cancel: `/desk/children/${id}`,
-      act: (write) => eraseChild(write, id),
+      act: async (write) => {
+        await eraseChild(write, id);
+        await recordDeed(write, staff, { kind: 'erased_child' });
+      },
       done: { to: '/desk/children', note: 'The child is erased.' },
     };
   });

@@ -1,8 +1,8 @@
 import { assertUnused, removeUnused, type Removable } from '../../../catalogue/college/remove-unused';
 import type { Store, Write } from '../../../platform/db/store';
-import type { Asked } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import type { App } from '../../../platform/http/routes';
+import type { DeskAsked, Roles, Staff } from '../staff-access';
 import { addForm, formCard } from './form';
 import type { Done, View } from './layout';
 
@@ -19,11 +19,12 @@ export interface Question {
 export function addConfirmation(
   app: App,
   store: Store,
-  { url, section }: { url: string; section: View['section'] },
-  ask: (asked: Asked) => Promise<Question>,
+  { url, section, roles }: { url: string; section: View['section']; roles?: Roles },
+  ask: (asked: DeskAsked) => Promise<Question>,
 ): void {
   addForm(app, {
     urls: [url],
+    roles,
     load: ask,
     draw: ({ title, consequence, verb, cancel }, form) => ({
       title,
@@ -40,12 +41,12 @@ export function addConfirmation(
 export function addRemoval(
   app: App,
   store: Store,
-  page: { table: Removable; url: string; list: string; section: View['section']; consequence: string },
-  nameOf: (id: string) => Promise<string>,
+  page: { table: Removable; url: string; list: string; section: View['section']; consequence: string; roles?: Roles },
+  nameOf: (id: string, staff: Staff) => Promise<string>,
 ): void {
-  const { table, url, list, section, consequence } = page;
-  addConfirmation(app, store, { url: `${url}/:id/remove`, section }, async ({ params: { id = '' } }) => {
-    const name = await nameOf(id);
+  const { table, url, list, section, consequence, roles } = page;
+  addConfirmation(app, store, { url: `${url}/:id/remove`, section, roles }, async ({ params: { id = '' }, staff }) => {
+    const name = await nameOf(id, staff);
     await assertUnused(store.db, table, id);
     return {
       title: `Remove ${name}?`,

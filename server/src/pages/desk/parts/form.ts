@@ -1,25 +1,43 @@
 import { counted } from '@tracker/core/rules/counted';
+import type { FastifyReply } from 'fastify';
 import { hidden } from '../../../platform/html/fields';
-import { serveForm, type Form, type FormState, type Frame } from '../../../platform/html/form';
+import { faultyForm, formState, type Form, type FormState } from '../../../platform/html/form';
 import { html, type Content, type Html } from '../../../platform/html/html';
 import type { App } from '../../../platform/http/routes';
 import { FileRefusal } from '../../../platform/spreadsheets/faults';
-import { DESK, sendDone, sendView, type Done, type View } from './layout';
+import { deskRoute, type DeskAsked, type Roles } from '../staff-access';
+import { deskAskedOf, sendDone, sendView, type Done, type View } from './layout';
 import { button, table } from './pieces';
 import { seenField, StalePage, staleNotice } from './stale';
 import { readUpload } from './upload';
 
 const ROW_FAULTS_SHOWN = 1_000;
 
-const FRAME: Frame<View | Done> = {
-  showing: DESK,
-  taking: DESK,
-  send: (reply, page) => ('to' in page ? sendDone(reply, page) : sendView(reply, page)),
-  read: async (request) => (request.isMultipart() ? readUpload(request) : { ...(request.body as object) }),
-};
+export interface DeskForm<Subject> extends Omit<Form<Subject, View | Done>, 'load'> {
+  roles?: Roles;
+  load(asked: DeskAsked): Promise<Subject>;
+}
+
+const send = (reply: FastifyReply, page: View | Done): FastifyReply =>
+  'to' in page ? sendDone(reply, page) : sendView(reply, page);
 
 /** A submission leads elsewhere, or to a further step such as a preview. */
-export const addForm = <Subject>(app: App, form: Form<Subject, View | Done>): void => serveForm(app, FRAME, form);
+export function addForm<Subject>(app: App, form: DeskForm<Subject>): void {
+  for (const url of form.urls) {
+    app.get(url, deskRoute(form.roles), async (request, reply) => {
+      const subject = await form.load(deskAskedOf(request));
+      return send(reply, form.draw(subject, formState(form.values?.(subject))));
+    });
+    app.post(url, deskRoute(form.roles), async (request, reply) => {
+      const typed = request.isMultipart() ? await readUpload(request) : { ...(request.body as object) };
+      const subject = await form.load(deskAskedOf(request));
+      const next = await form
+        .submit(subject, typed, reply)
+        .catch((error) => form.draw(subject, faultyForm(reply, typed, error)));
+      return send(reply, next);
+    });
+  }
+}
 
 export function faultsOf({ fault, errors }: FormState): Content {
   if (fault instanceof StalePage) return staleNotice(fault);

@@ -1,11 +1,20 @@
-import type { FastifyReply } from 'fastify';
-import { askedOf, type Asked } from '../../../platform/html/form';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { askedOf } from '../../../platform/html/form';
 import { html, type Content, type Html } from '../../../platform/html/html';
 import { sendPage } from '../../../platform/html/page';
 import type { App } from '../../../platform/http/routes';
 import { COOKIE_SCOPE } from '../session';
+import { deskRoute, OFFICE_ALONE, type DeskAsked, type Roles } from '../staff-access';
 
-export const DESK = { config: { caller: 'desk' } } as const;
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Who may open each of the desk's pages, by its address. */
+    rolesByPage: Map<string, Roles>;
+  }
+}
+
+/** A route for the office alone. */
+export const DESK = deskRoute();
 
 const SECTIONS = {
   Start: '/desk',
@@ -37,11 +46,23 @@ const NOTE_COOKIE = 'desk_note';
 const HEAD = html`<link rel="stylesheet" href="/desk/desk.css" />
   <script src="/desk/desk.js" defer></script>`;
 
-const navigation = (current: View['section']): Html =>
+/** Lets the navigation follow the roles that the later routes declare. */
+export function noteRolesOfPages(app: App): void {
+  app.decorate('rolesByPage', new Map());
+  app.addHook('onRoute', ({ method, url, config }) => {
+    if (method === 'GET') app.rolesByPage.set(url, config?.roles ?? OFFICE_ALONE);
+  });
+}
+
+/** The names and addresses of the sections that whoever is signed in may open. */
+export const sectionsFor = ({ server, staff }: FastifyRequest): [string, string][] =>
+  Object.entries(SECTIONS).filter(([, url]) => server.rolesByPage.get(url)?.includes(staff.role));
+
+const navigation = (request: FastifyRequest, current: View['section']): Html =>
   html`<header class="side">
     <p class="brand">Course desk</p>
     <nav aria-label="Course desk">
-      ${Object.entries(SECTIONS).map(
+      ${sectionsFor(request).map(
         ([name, url]) => html`<a href="${url}" aria-current="${name === current ? 'page' : 'false'}">${name}</a>`,
       )}
     </nav>
@@ -55,7 +76,7 @@ export function sendView(reply: FastifyReply, { title, section, lead, actions, b
     reply,
     title,
     html`<div class="desk">
-      ${navigation(section)}
+      ${navigation(reply.request, section)}
       <main>
         ${note && html`<p class="callout success" role="status">${note}</p>`}
         <div class="head">
@@ -75,6 +96,8 @@ export function sendView(reply: FastifyReply, { title, section, lead, actions, b
 export const sendDone = (reply: FastifyReply, { to, note }: Done): FastifyReply =>
   reply.setCookie(NOTE_COOKIE, note, { ...COOKIE_SCOPE, maxAge: 60 }).redirect(to, 303);
 
-export function addPage(app: App, url: string, draw: (asked: Asked) => Promise<View>): void {
-  app.get(url, DESK, async (request, reply) => sendView(reply, await draw(askedOf(request))));
+export const deskAskedOf = (request: FastifyRequest): DeskAsked => ({ ...askedOf(request), staff: request.staff });
+
+export function addPage(app: App, url: string, draw: (asked: DeskAsked) => Promise<View>, roles?: Roles): void {
+  app.get(url, deskRoute(roles), async (request, reply) => sendView(reply, await draw(deskAskedOf(request))));
 }

@@ -1,0 +1,21 @@
+import type { Migration } from '../migration';
+
+const STAFF = 'references staff (id) on delete cascade';
+
+/** Staff have tables of their own, so that no row of theirs can ever be read as a parent's. */
+export const staff: Migration = ({ run }) =>
+  run(
+    `create table staff (
+      id text primary key, email text not null unique, name text not null, role text not null, "passwordHash" text)`,
+    `create table "staffClasses" (
+      "staffId" text not null ${STAFF}, "classId" text not null references classes (id) on delete cascade,
+      primary key ("staffId", "classId"))`,
+    `create table "deskSignIns" (hash text primary key, "staffId" text ${STAFF}, "expiresAt" bigint not null)`,
+    `create table deeds (
+      id bigint primary key, at bigint not null, doer text not null, kind text not null,
+      "childId" text references children (id) on delete set null,
+      "parentId" text references parents (id) on delete set null, what text not null)`,
+    'create index deeds_by_kind on deeds (kind, id)',
+    'create index deeds_by_child on deeds ("childId")',
+    'create index deeds_by_parent on deeds ("parentId")',
+  );

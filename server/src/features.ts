@@ -18,6 +18,7 @@ import type { Job } from './platform/jobs';
 import { calendarRoutes } from './results/calendar/routes';
 import { remindOfChallenges } from './results/challenges/remind-of-challenges';
 import { challengeRoutes } from './results/challenges/routes';
+import { collegeResultRoutes } from './results/college/routes';
 import { homeworkRoutes } from './results/homework/routes';
 import { leaderboardRoutes } from './results/leaderboard/routes';
 import { progressRoutes } from './results/progress/routes';
@@ -37,6 +38,7 @@ export const FEATURES: ParentRoutes[] = [
   calendarRoutes,
   challengeRoutes,
   childRoutes,
+  collegeResultRoutes,
   collegeRoutes,
   deskRoutes,
   homeworkRoutes,

@@ -29,6 +29,7 @@ import { paperPages } from './papers/paper';
 import { paperUploadPages } from './papers/upload';
 import { noteRolesOfPages, sectionsFor, sendView } from './parts/layout';
 import { SCRIPT, STYLESHEET } from './parts/stylesheet';
+import { resultPages } from './results/routes';
 import { SIGN_IN, signInPages } from './sign-in';
 import { slipPages } from './slips/pages';
 import { deskRoute, EVERY_ROLE } from './staff-access';
@@ -49,6 +50,7 @@ const PAGES: Routes[] = [
   keyPage,
   homeworkListPage,
   homeworkFormPages,
+  resultPages,
   slipPages,
   queuePage,
   markPage,

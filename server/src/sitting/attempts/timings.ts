@@ -8,7 +8,7 @@ import { activityOf } from './queries';
 
 type FirstSitting = Pick<Row<'attempts'>, 'paperId' | 'activity'>;
 
-const timingsOf = ({ timings }: Pick<Row<'papers'>, 'timings'>): Timings => JSON.parse(timings ?? '');
+export const timingsOf = ({ timings }: Pick<Row<'papers'>, 'timings'>): Timings => JSON.parse(timings ?? '');
 
 /** By question, over every child but this attempt's own. */
 export function typicalTimesFor(attempt: Pick<LinkedAttempt, 'timings' | 'firstActivity'>): (number | null)[] {

@@ -11,6 +11,7 @@ import { addConfirmation } from '../parts/confirm';
 import { addPage } from '../parts/layout';
 import { button, card, link, table } from '../parts/pieces';
 import { instantText } from '../parts/words';
+import { historyUrl } from '../results/addresses';
 import { classNames, listGuardians, loadClassesOf } from './queries';
 
 const URL = '/desk/children/:id';
@@ -27,6 +28,7 @@ export const childPages: Routes = (app, { store }) => {
       title: child.firstName,
       section: 'Children',
       lead: `Student ID ${id} · Year ${child.yearLevel} · ${classes}`,
+      actions: button(historyUrl(id), 'Results'),
       body: [
         card(
           'Nickname',

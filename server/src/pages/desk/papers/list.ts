@@ -7,6 +7,7 @@ import { courseOptions, listCourses } from '../college/queries';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';
 import { KINDS, optionsOf, searchFor } from '../parts/words';
+import { analysisUrl } from '../results/addresses';
 import { listPapers } from './queries';
 
 export const paperListPage: Routes = (app, { store: { db } }) =>
@@ -34,6 +35,7 @@ export const paperListPage: Routes = (app, { store: { db } }) =>
       Subject: ({ subject }) => SUBJECT_NAMES[subject],
       Kind: ({ kind }) => KINDS[kind],
       Questions: ({ questionCount }) => questionCount,
+      Results: ({ id }) => link(analysisUrl(id), 'By question'),
     });
     return {
       title: 'Papers',

@@ -7,6 +7,7 @@ import { addRemoval } from '../parts/confirm';
 import { addPage, DESK, type View } from '../parts/layout';
 import { button, callout, link, platformId, points } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
+import { analysisUrl } from '../results/addresses';
 import { readPaper } from './queries';
 import { paperFacts, questionCards } from './question-card';
 import { attemptsAt, readAskedVersion, type AskedVersion, type Version } from './versions';
@@ -44,6 +45,7 @@ function paperView(asked: AskedVersion): View {
     lead: paperFacts({ ...paper, ...text }),
     actions: isLatest && [
       button(`/desk/set-homework?paper=${paper.id}`, 'Set for a class'),
+      button(analysisUrl(paper.id), 'Results', 'secondary'),
       button(`${url}/edit`, 'Edit', 'secondary'),
       button(`${url}/sheet`, 'Download', 'secondary'),
     ],

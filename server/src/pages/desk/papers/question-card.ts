@@ -1,13 +1,15 @@
 import type { PaperBody, QuestionBody } from '@tracker/core/contract/course';
-import { choicesHtml, passagesHtml, stemHtml } from '@tracker/core/design/question-html';
+import type { ReportQuestion } from '@tracker/core/contract/report';
+import { choicesHtml, passagesHtml, stemHtml, type ChoiceMarks } from '@tracker/core/design/question-html';
 import { counted } from '@tracker/core/rules/counted';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import { clockText } from '@tracker/core/rules/time';
 import { shownImageIds } from '../../../catalogue/images/queries';
 import { passagesOf, type PaperText } from '../../../catalogue/papers/queries';
 import { renderPaper } from '../../../catalogue/papers/render-paper';
 import { html, Html, type Content } from '../../../platform/html/html';
 import { imageIdsIn, renderBlock, type ImageSources } from '../../../platform/rich-text/markdown';
-import { link } from '../parts/pieces';
+import { badge, link } from '../parts/pieces';
 import { KINDS } from '../parts/words';
 
 /** By address, not inline as on the phone: one page here may show the same picture 200 times. */
@@ -28,15 +30,41 @@ function keyPanel({ correctKey, alsoCorrect = [], voided, topic, explanationMd }
   </div>`;
 }
 
+function pickMark({ chosenKey, correct }: ReportQuestion): ChoiceMarks {
+  if (!chosenKey) return {};
+  if (correct === null) return { [chosenKey]: { look: 'picked', note: 'Chosen' } };
+  return { [chosenKey]: correct ? { look: 'right', note: 'Chosen: right' } : { look: 'wrong', note: 'Chosen: wrong' } };
+}
+
+const answerFacts = ({ secondsSpent, flagged, isWriting, chosenKey }: ReportQuestion): Content => [
+  ` · ${clockText(secondsSpent)} spent`,
+  flagged && ' · flagged',
+  !isWriting && !chosenKey && [' ', badge('Blank', 'danger')],
+];
+
+const writingPanel = ({ isWriting, writtenText, score, marks, feedbackHtml }: ReportQuestion): Content =>
+  isWriting && [
+    html`<div class="key"><p class="script">${writtenText ?? html`<em>Nothing was written.</em>`}</p></div>`,
+    score !== null &&
+      html`<div class="key">
+        <strong>Mark: ${score} of ${marks}</strong>
+        <div class="rich">${new Html(feedbackHtml ?? '')}</div>
+      </div>`,
+  ];
+
+interface Showing {
+  only?: number;
+  keyUrl?: (index: number) => string;
+  /** One attempt's, by question. */
+  answers?: readonly ReportQuestion[];
+}
+
 /** Each question as the child sees it, after those of its passages that have not been drawn yet. */
-export function questionCards(
-  text: PaperText,
-  { only, keyUrl }: { only?: number; keyUrl?: (index: number) => string } = {},
-): Content {
+export function questionCards(text: PaperText, { only, keyUrl, answers }: Showing = {}): Content {
   const { passages, questions } = renderPaper(text, addressesOf(shownImageIds(text)));
   const drawn = new Set<string>();
   return questions.map((question, slot) => {
-    const [index, body] = [slot + 1, text.questions[slot]];
+    const [index, body, answer] = [slot + 1, text.questions[slot], answers?.[slot]];
     if (!body || index !== (only ?? index)) return null;
     const fresh = passagesOf(question, passages).filter(({ id }) => !drawn.has(id));
     for (const { id } of fresh) drawn.add(id);
@@ -44,8 +72,9 @@ export function questionCards(
     return [
       passageMarkup && html`<div class="card question">${new Html(passageMarkup)}</div>`,
       html`<section class="card question" id="question-${index}">
-        <h2>Question ${index} · ${counted(body.marks, 'mark')}</h2>
-        ${new Html(stemHtml(question, index) + choicesHtml(question.choices))} ${keyPanel(body, keyUrl?.(index))}
+        <h2>Question ${index} · ${counted(body.marks, 'mark')}${answer && answerFacts(answer)}</h2>
+        ${new Html(stemHtml(question, index) + choicesHtml(question.choices, answer && pickMark(answer)))}
+        ${answer && writingPanel(answer)} ${keyPanel(body, keyUrl?.(index))}
       </section>`,
     ];
   });

@@ -23,6 +23,7 @@ const SECTIONS = {
   Children: '/desk/children',
   Papers: '/desk/papers',
   Homework: '/desk/homework',
+  Results: '/desk/results',
   Slips: '/desk/slips',
   Marking: '/desk/marking',
   Deletions: '/desk/deletions',

@@ -1,3 +1,5 @@
+import { RESULTS_CSS } from '../results/stylesheet';
+
 const TONES = ['success', 'warning', 'danger', 'info', 'neutral']
   .map((tone) => `.desk .${tone} { background: var(--${tone}-tint); color: var(--${tone}); }`)
   .join('\n');
@@ -137,7 +139,7 @@ const PHONE = `
 `;
 
 /** On top of /site.css. A slip is black on white in both themes, as it is printed and as a camera needs it. */
-export const STYLESHEET = [FRAME, TONES, FORMS, LISTS, PAPERS, SLIPS, PHONE].join('');
+export const STYLESHEET = [FRAME, TONES, FORMS, LISTS, PAPERS, RESULTS_CSS, SLIPS, PHONE].join('');
 
 /** Every page works without this. A second click on a slow form would otherwise discard the first one's slips. */
 export const SCRIPT = `

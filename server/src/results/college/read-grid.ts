@@ -1,0 +1,110 @@
+import { stateAt } from '@tracker/core/rules/activity';
+import { assignmentTimes, hasOpened } from '@tracker/core/rules/assignment-window';
+import { isLate, isMissed, statusAt } from '@tracker/core/rules/homework';
+import { tasksOf } from '@tracker/core/rules/homework-tasks';
+import { resultOf, type Result } from '@tracker/core/rules/marking';
+import type { TermDays } from '@tracker/core/rules/terms';
+import { chunks, selectInChunks } from '../../platform/db/chunks';
+import type { Db } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+import type { Task } from '../../sitting/work/list-tasks';
+import { factsOf } from '../../sitting/work/task-facts';
+import type { ClassWork, Pupil } from './class-work';
+
+/** Homework's statuses, as its screen tells them apart. */
+export type CellStatus = 'done' | 'missed' | 'overdue' | 'in_progress' | 'not_open' | 'to_do';
+
+export interface Cell extends Result {
+  status: CellStatus;
+  isLate: boolean;
+  attemptId: string | undefined;
+}
+
+export interface GridRow extends Pupil {
+  /** One for each piece of work; undefined where it is not on the child's Homework list. */
+  cells: (Cell | undefined)[];
+  late: number;
+  /** Overdue or missed. */
+  missing: number;
+}
+
+const CHILDREN_PER_READ = 50;
+
+/** What `listTasks` gives each child for these papers, from three queries for them all. Twins share a paper, so none is lost. */
+async function listTasksOfEach(
+  db: Db,
+  childIds: string[],
+  paperIds: string[],
+  now: number,
+): Promise<(childId: string) => Task[]> {
+  const spells = await db.selectFrom('memberships').selectAll().where('childId', 'in', childIds).execute();
+  const assignments = await selectInChunks(paperIds, (ids) =>
+    db
+      .selectFrom('assignments')
+      .innerJoin('papers', 'papers.id', 'assignments.paperId')
+      .selectAll('assignments')
+      .select(['title', 'subject', 'kind', 'questionCount', 'allowedSeconds', 'maxScore', 'passPercent'])
+      .where('classId', 'in', [...new Set(spells.map(({ classId }) => classId))])
+      .where('paperId', 'in', ids)
+      .execute(),
+  );
+  const set = assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row) }));
+  const attempts = await selectInChunks(
+    assignments.map(({ id }) => id),
+    (ids) =>
+      db
+        .selectFrom('attempts')
+        .select(['id', 'childId', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+        .where('childId', 'in', childIds)
+        .where('assignmentId', 'in', ids)
+        .execute(),
+  );
+  for (const attempt of attempts) attempt.state = stateAt(attempt, now);
+
+  const [spellsOf, attemptsOf] = [groupBy(spells, (each) => each.childId), groupBy(attempts, (each) => each.childId)];
+  return (childId) =>
+    tasksOf(
+      spellsOf.get(childId) ?? [],
+      // A task is its assignment's own object, added to.
+      set.map((work) => ({ ...work })),
+      groupBy(attemptsOf.get(childId) ?? [], ({ assignmentId }) => assignmentId ?? ''),
+    );
+}
+
+function cellOf(task: Task, terms: readonly TermDays[], now: number): Cell {
+  const { attempt, maxScore, passPercent } = task;
+  const facts = factsOf(task, terms);
+  const status = isMissed(facts, now) ? 'missed' : statusAt(facts, now);
+  return {
+    status: status === 'to_do' && !hasOpened(facts, now) ? 'not_open' : status,
+    isLate: isLate(task),
+    attemptId: attempt?.id,
+    ...resultOf({ score: attempt?.score ?? null, outOf: attempt?.outOf, maxScore, passPercent }),
+  };
+}
+
+/** Each child's standing with each piece of work, by the rule that gives their parent's Homework. */
+export async function readGrid(
+  db: Db,
+  { pupils, work }: { pupils: readonly Pupil[]; work: readonly ClassWork[] },
+  terms: readonly TermDays[],
+  now: number,
+): Promise<GridRow[]> {
+  const paperIds = work.map(({ paperId }) => paperId);
+  const rows: GridRow[] = [];
+  for (const some of chunks(pupils, CHILDREN_PER_READ)) {
+    const childIds = some.map(({ id }) => id);
+    const tasksFor = await listTasksOfEach(db, childIds, paperIds, now);
+    for (const pupil of some) {
+      const taskAt = new Map(tasksFor(pupil.id).flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
+      const cells = work.map(({ id }) => taskAt.get(id)).map((task) => task && cellOf(task, terms, now));
+      rows.push({
+        ...pupil,
+        cells,
+        late: cells.filter((cell) => cell?.isLate).length,
+        missing: cells.filter((cell) => cell?.status === 'overdue' || cell?.status === 'missed').length,
+      });
+    }
+  }
+  return rows;
+}

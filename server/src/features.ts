@@ -31,6 +31,9 @@ import { liveRoutes } from './sitting/live/routes';
 import { reminderRoutes } from './sitting/reminders/routes';
 import { wholePaperRoutes } from './sitting/student/paper-routes';
 import { studentRoutes } from './sitting/student/routes';
+import { sweepReleases } from './sitting/trials/release';
+import { trialRoutes } from './sitting/trials/routes';
+import { sweepTimeUp } from './sitting/trials/time-up';
 
 export const FEATURES: ParentRoutes[] = [
   accountRoutes,
@@ -55,6 +58,7 @@ export const FEATURES: ParentRoutes[] = [
   siteRoutes,
   studentRoutes,
   todayRoutes,
+  trialRoutes,
   webAppRoutes,
   wholePaperRoutes,
 ];
@@ -62,6 +66,8 @@ export const FEATURES: ParentRoutes[] = [
 /** Each is safe to repeat, to miss, and to run on several servers at once. */
 export const JOBS = {
   quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
+  timeUp: { run: sweepTimeUp, pause: SECOND },
+  releases: { run: sweepReleases, pause: SECOND },
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
   noticeMail: { run: mailNotices, pause: SECOND / 2 },

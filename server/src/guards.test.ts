@@ -8,6 +8,7 @@ const PUBLIC = [
   /^GET \/(health|calendar\.ics|openapi\.json|site\.(css|js))?$/,
   /^GET \/(app|sit)(\/|$)/,
   /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe|desk\/sign-in)$/,
+  /^POST \/student\/sign-in$/,
   /^GET \/desk\/desk\.(css|js)$/,
   /^POST \/auth\/(register|confirm|resend-confirmation|sign-in|email-link|email-link\/(check|redeem)|refresh|revoke)$/,
 ];

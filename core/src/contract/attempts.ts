@@ -31,7 +31,13 @@ export const eventsBody = z.object({
   events: capped(z.array(eventBody), LIMITS.eventsPerCall, 'events'),
   page: id.optional().describe('Names one open student page, whose own events then do not end its held pulse.'),
 });
-export const attemptReply = z.object({ lastSeq: z.number(), submitted: z.boolean() });
+export const attemptReply = z.object({
+  lastSeq: z.number(),
+  submitted: z.boolean(),
+  takesLateAnswers: z
+    .boolean()
+    .describe('Handed in at its cut-off. Events that were held back are still taken, until a `submit`.'),
+});
 
 export const writingMark = z.object({
   questionIndex,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assignmentType, attemptState, day, dayInput, instant, paperKind, subject } from './common';
+import { trialPlace } from './trials';
 
 export const homeworkStatus = z.enum(['to_do', 'in_progress', 'done', 'overdue']);
 
@@ -13,6 +14,7 @@ const homeworkItem = z.object({
   allowedSeconds: z.number(),
   opensAt: instant.nullable(),
   closesAt: instant.nullable().describe('The last second that is still in time.'),
+  trial: trialPlace.extend({ isReleased: z.boolean() }).nullable().describe('Its `opensAt` is the start of the trial.'),
   status: homeworkStatus,
   missed: z.boolean().describe('Unsat, and closed or from an earlier term. It is `overdue`, but not outstanding.'),
   late: z.boolean().describe('Done, but submitted after the due day had ended.'),
@@ -29,7 +31,7 @@ const homeworkDay = z.object({
   date: day,
   dueAt: instant.describe('The first instant after the day, in Sydney.'),
   lapsesAt: instant.nullable().describe('When the day becomes part of an earlier term.'),
-  items: z.array(homeworkItem).describe('New work, then revision.'),
+  items: z.array(homeworkItem).describe("Each trial's papers in order, then new work, then revision."),
 });
 
 const utcOffset = z.object({ from: instant, minutes: z.number() });

@@ -16,6 +16,9 @@ export const LIMITS = {
   uploadedImageBytes: 25 * 1024 * 1024,
   /** Of a desk form as it is held in memory, once its images are shrunk. */
   deskFormBytes: 40 * 1024 * 1024,
+  papersPerTrial: 4,
+  classesPerTrial: 500,
+  extraMinutes: 240,
   rosterRows: 20_000,
   reminderCharacters: 80,
   waitSeconds: 25,

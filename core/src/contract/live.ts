@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attemptState, instant, subject } from './common';
+import { childTrial, trialPlace } from './trials';
 
 export const pace = z.enum(['ahead', 'on_pace', 'behind']);
 
@@ -21,7 +22,7 @@ const livePaper = z.object({
   title: z.string(),
   subject,
   questionCount: z.number(),
-  allowedSeconds: z.number(),
+  allowedSeconds: z.number().describe("With the child's extra time."),
   writingIndexes: z.array(z.number()).describe('The questions that are writing.'),
   sections: z
     .array(z.object({ title: z.string().nullable(), from: z.number(), to: z.number() }))
@@ -61,6 +62,10 @@ export const liveReply = z.object({
   lastWorkAt: instant.describe('The last sign of work.'),
   clockZeroAt: instant.describe("When the paper's clock read zero: the start, moved on by any gap of an hour or more."),
   idleFrom: instant.describe('When idle time began, or will begin unless the child does something.'),
+  cutOffAt: instant.nullable().describe('When a trial paper is handed in, at the latest.'),
+  trial: trialPlace
+    .extend({ reminders: z.boolean().describe('False where the college has switched them off.') })
+    .nullable(),
   elapsedSeconds: z.number(),
   activeSeconds: z.number(),
   idleSeconds: z.number(),
@@ -76,10 +81,11 @@ export const liveReply = z.object({
   stretches: z.array(stretch),
   reminders: z.array(liveReminder),
   nextReminderAt: instant.nullable().describe('The end of the wait after the latest reminder.'),
+  trialProgress: childTrial.nullable().describe('Once a trial paper is in: what comes next. The revision follows it.'),
 });
 
 export const sitting = liveReply
-  .omit({ revision: true, reminders: true, nextReminderAt: true })
+  .omit({ revision: true, reminders: true, nextReminderAt: true, trialProgress: true })
   .extend({ attemptId: z.string(), paperId: z.string(), assignmentId: z.string().nullable() });
 
 export const sittingsReply = z.object({ serverNow: instant, sittings: z.array(sitting) });

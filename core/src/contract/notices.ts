@@ -15,6 +15,7 @@ const notice = z.object({
   childId: z.string(),
   childFirstName: z.string(),
   paperTitle: z.string(),
+  trial: z.object({ id: z.string(), title: z.string() }).nullable().describe('Set when it tells of a whole trial.'),
   attemptId: z.string().nullable(),
   attemptState: attemptState.nullable().describe('The state now.'),
   assignmentId: z.string().nullable(),

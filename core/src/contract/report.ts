@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attemptState, choiceKey, day, instant, paperKind, subject } from './common';
+import { trialPlace } from './trials';
 
 const paragraph = z.object({
   marker: z.string().nullable().describe("A list item's bullet or number."),
@@ -17,7 +18,7 @@ export const reportQuestion = z.object({
   correct: z
     .boolean()
     .nullable()
-    .describe('Null for writing, for a voided question, and on a paper that was never submitted.'),
+    .describe('Null for writing, for a voided question, on a paper that was never submitted, and from `sealedFrom`.'),
   score: z.number().nullable(),
   marks: z.number(),
   secondsSpent: z.number(),
@@ -56,6 +57,13 @@ export const reportReply = z.object({
   activeSeconds: z.number(),
   idleSeconds: z.number(),
   allowedSeconds: z.number(),
+  trial: trialPlace.extend({ isReleased: z.boolean() }).nullable(),
+  releaseAt: instant
+    .nullable()
+    .describe('Of the unreleased trial that has this paper. It may pass while others finish.'),
+  sealedFrom: instant
+    .nullable()
+    .describe("That trial's start. From then no question opens, or says how it was marked."),
   questions: z.array(reportQuestion),
   topics: z.array(topicMarks).describe("In the paper's order; empty until it is marked."),
 });

@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { assignmentType, choiceKey, day, id, instant, paperKind, subject, waitSeconds } from './common';
+import { attemptReply } from './attempts';
+import { linkBody } from './children';
+import { assignmentType, choiceKey, day, id, instant, instantInput, paperKind, subject, waitSeconds } from './common';
 import { passage, shownQuestion } from './question';
 import { waitingRemindersReply } from './reminders';
+import { childTrial } from './trials';
 
 // Nothing here holds a key, an explanation or a mark, and a reply keeps only the fields that its schema names.
 
@@ -18,6 +21,7 @@ const workItem = z.object({
   assignmentId: z.string().nullable(),
   type: assignmentType.nullable(),
   dueDate: day.nullable(),
+  trialId: z.string().nullable(),
   attemptId: z.string().nullable().describe('An unfinished attempt to carry on with.'),
   done: z.boolean().describe('Whether the assignment has been submitted before.'),
 });
@@ -25,7 +29,15 @@ const workItem = z.object({
 export const workReply = z.object({
   child: z.object({ id: z.string(), firstName: z.string() }),
   today: day,
-  work: z.array(workItem),
+  serverNow: instant,
+  work: z.array(workItem).describe('Of a trial, only the paper that can be started or carried on with now.'),
+  trials: z.array(childTrial).describe("Those not yet released, by start; or with a code, that code's."),
+});
+
+export const codeBody = linkBody;
+export const codeReply = z.object({
+  token: z.string().describe("A student's token for that trial alone."),
+  expiresAt: instant,
 });
 
 export const startBody = z.object({ assignmentId: id });
@@ -45,12 +57,13 @@ const sheetProgress = z.object({
   serverNow: instant,
   clockZeroAt: instant.describe("When the paper's clock read zero, if the child works now."),
   lastWorkAt: instant,
-  lastSeq: z.number(),
+  ...attemptReply.shape,
+  cutOffAt: instant.nullable().describe("A trial paper's time up, or a tutor's hand-in. Nothing stamped later counts."),
 });
 
 export const sheetReply = sheetProgress.extend({
   paper: studentPaper,
-  submitted: z.boolean(),
+  trialId: z.string().nullable(),
   lastSentAt: instant.nullable().describe('The time that event `lastSeq` was sent with.'),
   idleFrom: instant.describe('When the child counts as idle, without more work.'),
   currentIndex: z.number().describe('0 until the first question is opened.'),
@@ -64,6 +77,7 @@ export const pulseQuery = z.object({
   page: id.optional().describe('As sent with events.'),
   after: z.coerce.number().int().min(0).optional().describe('The last event that the page knows of.'),
   reminder: id.optional().describe('The latest reminder that the page already holds.'),
+  cutOffAt: instantInput.optional().describe('As the page knows it.'),
 });
 export const pulseReply = sheetProgress.extend(waitingRemindersReply.shape);
 
@@ -78,6 +92,7 @@ export type WholePaper = z.infer<typeof wholePaperReply>;
 export type StudentPaper = z.infer<typeof studentPaper>;
 export type WorkItem = z.infer<typeof workItem>;
 export type WorkReply = z.infer<typeof workReply>;
+export type CodeReply = z.infer<typeof codeReply>;
 export type StartReply = z.infer<typeof startReply>;
 export type SheetAnswer = z.infer<typeof sheetAnswer>;
 export type Sheet = z.infer<typeof sheetReply>;

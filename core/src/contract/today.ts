@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { challenge, challengesReply } from './challenges';
 import { instant } from './common';
+import { homeworkReply } from './homework';
 import { sitting } from './live';
 import { attemptSummary } from './report';
+import { childTrial } from './trials';
 
 /** Without its questions and times of activity, since a phone keeps this reply offline. */
 const openPaper = sitting.pick({
@@ -14,6 +16,8 @@ const openPaper = sitting.pick({
   startedAt: true,
   clockZeroAt: true,
   idleFrom: true,
+  cutOffAt: true,
+  trial: true,
   elapsedSeconds: true,
   answered: true,
   wordCount: true,
@@ -29,6 +33,10 @@ export const todayReply = z.object({
   live: z.array(openPaper),
   challenge: challenge.nullable().describe("This week's, which is never `missed`. Of several, the next to be done."),
   otherChallenges: z.number().describe('How many more there are this week.'),
+  trials: z
+    .array(childTrial)
+    .describe('By start: those not yet released, and those sat and released in the past week.'),
+  sydneyOffsets: homeworkReply.shape.sydneyOffsets,
   reports: z.array(attemptSummary).describe('The latest three, newest first.'),
 });
 

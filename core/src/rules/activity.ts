@@ -69,9 +69,9 @@ export function startActivity(startedAt: number, questionCount: number): Activit
   };
 }
 
-function noteWork(activity: Activity, at: number): void {
+function noteWork(activity: Activity, at: number, cutOffAt: number | null): void {
   const gap = at - activity.lastWorkAt;
-  if (gap >= ABANDONED_AFTER) {
+  if (gap >= ABANDONED_AFTER && cutOffAt === null) {
     activity.clock.zeroAt += gap;
     activity.openedAt = at;
   } else {
@@ -94,31 +94,54 @@ function noteQuestion(activity: Activity, event: ActivityEvent, index: number): 
   activity.draftSeqs[slot] = event.chosenKey === null ? event.seq : 0;
 }
 
-function applyEvent(activity: Activity, event: ActivityEvent): void {
+/** Ends a trial paper at its cut-off, unless the child has ended it sooner. */
+export function endAtCutOff(activity: Activity, cutOffAt: number): Activity {
+  if (activity.submittedAt !== null) return activity;
+  runClock(activity.clock, cutOffAt);
+  activity.submittedAt = cutOffAt;
+  return activity;
+}
+
+function applyEvent(activity: Activity, event: ActivityEvent, cutOffAt: number | null): void {
   activity.lastSeq = event.seq;
   if (activity.submittedAt !== null) return;
   const at = Math.max(event.at, activity.lastEventAt);
+  if (cutOffAt !== null && at > cutOffAt) return void endAtCutOff(activity, cutOffAt);
   activity.lastEventAt = at;
   if (event.type === 'idle') {
     activity.clock.idleFrom = Math.min(activity.clock.idleFrom, at);
     return;
   }
-  noteWork(activity, at);
+  noteWork(activity, at, cutOffAt);
   if (event.type === 'submit') activity.submittedAt = at;
   if (event.questionIndex !== null) noteQuestion(activity, event, event.questionIndex);
 }
 
-/** Applies, in place and in sequence order, the events that come after those already folded. */
-export function foldEvents(activity: Activity, events: readonly ActivityEvent[]): Activity {
+/** Applies, in place and in sequence order, the events that come after those already folded. A trial paper has a cut-off. */
+export function foldEvents(
+  activity: Activity,
+  events: readonly ActivityEvent[],
+  cutOffAt: number | null = null,
+): Activity {
   for (const event of [...events].sort((a, b) => a.seq - b.seq)) {
-    if (event.seq > activity.lastSeq) applyEvent(activity, event);
+    if (event.seq > activity.lastSeq) applyEvent(activity, event, cutOffAt);
   }
   return activity;
 }
 
-/** A stored state may lag the clock by a moment; abandonment is decided here. */
-export function stateAt(attempt: { state: AttemptState; lastWorkAt: number }, now: number): AttemptState {
-  return attempt.state === 'in_progress' && now - attempt.lastWorkAt >= ABANDONED_AFTER ? 'abandoned' : attempt.state;
+/** `held` is a paper that waits only for its trial's release. */
+export type StoredState = AttemptState | 'held';
+
+export interface StateFacts {
+  state: StoredState;
+  lastWorkAt: number;
+  cutOffAt: number | null;
+}
+
+/** A stored state may lag the clock by a moment; abandonment is decided here. A trial paper is never abandoned. */
+export function stateAt({ state, lastWorkAt, cutOffAt }: StateFacts, now: number): AttemptState {
+  if (state === 'held') return 'marking';
+  return state === 'in_progress' && cutOffAt === null && now - lastWorkAt >= ABANDONED_AFTER ? 'abandoned' : state;
 }
 
 export const isFinished = (state: AttemptState): boolean => state !== 'in_progress' && state !== 'abandoned';

@@ -17,6 +17,7 @@ export interface SetWork extends AssignmentWindow {
   dueDate: string;
   /** The first instant after the due day. */
   dueAt: number;
+  trialId?: string | null;
 }
 
 export type TaskOf<Work, Attempt> = Work & {
@@ -53,6 +54,16 @@ function groupTwins<Work extends SetWork>(ascending: readonly Work[]): Work[][] 
   return [...new Set(groupOf.values())];
 }
 
+/** A trial's paper never merges with other work, but is one task for a child in two of the trial's classes. */
+function groupTrialPapers<Work extends SetWork>(papers: readonly Work[]): Work[][] {
+  const groups = new Map<string, Work[]>();
+  for (const work of papers) {
+    const key = `${work.trialId} ${work.paperId}`;
+    groups.set(key, [...(groups.get(key) ?? []), work]);
+  }
+  return [...groups.values()];
+}
+
 /** Null is no limit, which is wider than any. */
 const widest = (pick: (...edges: number[]) => number, edges: (number | null)[]): number | null =>
   edges.every((edge) => edge !== null) ? pick(...edges) : null;
@@ -76,8 +87,10 @@ export function tasksOf<Work extends SetWork, Attempt extends TaskAttempt & { as
 
   const own = assignments.filter((work) => attemptsAt.has(work.assignmentId) || isAsked(work)).sort(byDueDay);
   const tasks: TaskOf<Work, Attempt>[] = [];
-  const alone = own.filter((work) => !mayHaveTwin(work)).map((work) => [work]);
-  for (const twins of [...alone, ...groupTwins(own.filter(mayHaveTwin))]) {
+  const homework = own.filter(({ trialId }) => !trialId);
+  const alone = homework.filter((work) => !mayHaveTwin(work)).map((work) => [work]);
+  const ofTrials = groupTrialPapers(own.filter(({ trialId }) => trialId));
+  for (const twins of [...alone, ...groupTwins(homework.filter(mayHaveTwin)), ...ofTrials]) {
     const assignmentIds = twins.map(({ assignmentId }) => assignmentId);
     const attempt = attemptThatCounts(assignmentIds.flatMap((id) => attemptsAt.get(id) ?? []));
     const asked = twins.filter(isAsked);

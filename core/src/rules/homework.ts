@@ -44,9 +44,12 @@ export function statusAt(task: TaskFacts, now: number): HomeworkStatus {
 export const isOutstanding = (task: TaskFacts, now: number): boolean =>
   task.attemptState === 'in_progress' || (!isDone(task) && hasOpened(task, now) && !isMissed(task, now));
 
-/** Handed in after the due day had ended, for homework and the challenge alike. */
-export const isLate = ({ dueAt, attempt }: { dueAt: number; attempt?: Pick<TaskAttempt, 'submittedAt'> }): boolean =>
-  (attempt?.submittedAt ?? -Infinity) >= dueAt;
+/** Handed in after the due day had ended, for homework and the challenge alike. A trial has its own clock. */
+export const isLate = (task: {
+  dueAt: number;
+  trialId?: string | null;
+  attempt?: Pick<TaskAttempt, 'submittedAt'>;
+}): boolean => !task.trialId && (task.attempt?.submittedAt ?? -Infinity) >= task.dueAt;
 
 export interface TaskAttempt {
   id: string;

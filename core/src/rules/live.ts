@@ -4,11 +4,19 @@ import type { Activity } from './activity';
 import { isDone, outlookOf } from './outlook';
 import { paceOf } from './pace';
 import { clockAt, stretchesOf, timesOf, turnsOf, type PaperClock } from './paper-clock';
-import { iso } from './time';
+import { iso, isoOrNull } from './time';
 
 export type LiveFigures = Omit<
   Live,
-  'revision' | 'childId' | 'startedAt' | 'reminders' | 'nextReminderAt' | 'contact' | 'heardAt'
+  | 'revision'
+  | 'childId'
+  | 'startedAt'
+  | 'reminders'
+  | 'nextReminderAt'
+  | 'contact'
+  | 'heardAt'
+  | 'trial'
+  | 'trialProgress'
 >;
 type TimeFigures = Pick<
   Live,
@@ -40,6 +48,9 @@ function describeQuestion(
   return { index: slot + 1, status, answered, flagged, seconds, visits, typicalSeconds };
 }
 
+/** A trial paper's clock stops at its cut-off, a moment before it is handed in. */
+const until = (cutOffAt: number | null, now: number): number => Math.min(now, cutOffAt ?? now);
+
 /** What a watching parent may know: never a pick, a key or a score. An ended paper's clock stands still. */
 export function liveFigures(
   activity: Activity,
@@ -47,8 +58,9 @@ export function liveFigures(
   state: AttemptState,
   now: number,
   typical: readonly (number | null)[],
+  cutOffAt: number | null = null,
 ): LiveFigures {
-  const clock = state === 'in_progress' ? clockAt(activity.clock, now) : activity.clock;
+  const clock = state === 'in_progress' ? clockAt(activity.clock, until(cutOffAt, now)) : activity.clock;
   const questions = clock.seconds.map((seconds, slot) =>
     describeQuestion(activity, seconds, slot, typical[slot] ?? null),
   );
@@ -62,6 +74,7 @@ export function liveFigures(
     lastWorkAt: iso(activity.lastWorkAt),
     clockZeroAt: iso(clock.zeroAt),
     idleFrom: iso(clock.idleFrom),
+    cutOffAt: isoOrNull(cutOffAt),
     answered,
     wordCount,
     currentIndex: clock.currentIndex,
@@ -81,7 +94,8 @@ export function advanceLive<Figures extends LiveFigures>(live: Figures, now: num
   const seconds = live.questions.map((question) => question.seconds);
   const zeroAt = Date.parse(live.clockZeroAt);
   const idleFrom = Date.parse(live.idleFrom);
-  const clock = clockAt({ zeroAt, idleFrom, elapsedSeconds, idleSeconds, turns, currentIndex, seconds }, now);
+  const instant = until(live.cutOffAt ? Date.parse(live.cutOffAt) : null, now);
+  const clock = clockAt({ zeroAt, idleFrom, elapsedSeconds, idleSeconds, turns, currentIndex, seconds }, instant);
   const questions = live.questions.map((question, slot) =>
     question.seconds === clock.seconds[slot] ? question : { ...question, seconds: clock.seconds[slot] ?? 0 },
   );

@@ -1,13 +1,15 @@
 import type { Notice } from '../contract/notices';
 import { noWordText } from './contact';
 
-export type Wordable = Pick<Notice, 'type' | 'childFirstName' | 'paperTitle' | 'unheardSince'>;
+export type Wordable = Pick<Notice, 'type' | 'childFirstName' | 'paperTitle' | 'unheardSince'> &
+  Partial<Pick<Notice, 'trial'>>;
 
 /** A notice as a parent reads it, in the app or in mail. It holds a first name and a title, and never a score. */
 export function noticeWords(notice: Wordable, timeText: (instant: number) => string): { title: string; body: string } {
-  const { type, childFirstName: name, paperTitle, unheardSince } = notice;
+  const { type, childFirstName: name, paperTitle, unheardSince, trial } = notice;
   switch (type) {
     case 'paper_started':
+      if (trial) return { title: `${name} has started a trial`, body: `Watch ${trial.title} live.` };
       return { title: `${name} has started a paper`, body: `Watch ${paperTitle} live.` };
     case 'stalled':
       return unheardSince
@@ -22,12 +24,15 @@ export function noticeWords(notice: Wordable, timeText: (instant: number) => str
     case 'challenge_report':
       return { title: `${name}’s challenge report is ready`, body: `${paperTitle} has been marked.` };
     case 'result_ready':
+      if (trial) return { title: `${name}’s trial results are out`, body: `See how ${trial.title} went.` };
       return { title: `${name}’s result is ready`, body: `${paperTitle} has been marked.` };
   }
 }
 
 /** The app's screen that a notice leads to. It names the child, since the tabs may be showing a sibling. */
-export function noticePath({ type, childId, attemptId }: Pick<Notice, 'type' | 'childId' | 'attemptId'>): string {
+export function noticePath(notice: Pick<Notice, 'type' | 'childId' | 'attemptId'> & Pick<Wordable, 'trial'>): string {
+  const { type, childId, attemptId, trial } = notice;
+  if (trial && type === 'result_ready') return `/trial/${trial.id}?child=${childId}`;
   if (attemptId === null) return `/challenge?child=${childId}`;
   return `/${type === 'paper_started' || type === 'stalled' ? 'live' : 'report'}/${attemptId}`;
 }

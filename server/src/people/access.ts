@@ -2,15 +2,16 @@ import type { Child } from '@tracker/core/contract/children';
 import { sql } from 'kysely';
 import { ownVersion } from '../catalogue/papers/queries';
 import { batched } from '../platform/db/batched';
-import type { Db, Row } from '../platform/db/tables';
+import type { Db, Row, TrialSitting } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
 import type { Routes } from '../platform/http/routes';
 import type { Services } from '../platform/services';
 
 export type LinkedAttempt = Omit<
   Row<'attempts'>,
-  'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId'
+  'activeSeconds' | 'idleSeconds' | 'isFirst' | 'hasStalled' | 'eventCount' | 'assignmentId' | keyof TrialSitting
 > &
+  Pick<TrialSitting, 'trialId' | 'trialPosition' | 'cutOffAt'> &
   Omit<Row<'papers'>, 'id' | 'courseId' | 'version'> &
   Pick<Row<'paperVersions'>, 'layout'> & {
     /** The snapshot of the child's first submission of this paper, if they have made one. */
@@ -50,7 +51,10 @@ export const ATTEMPT_COLUMNS = [
   'title',
   'subject',
   'kind',
-  'allowedSeconds',
+  'attempts.trialId',
+  'attempts.trialPosition',
+  'cutOffAt',
+  sql<number>`coalesce("ownSeconds", "allowedSeconds")`.as('allowedSeconds'),
   'passPercent',
   'questionCount',
   'maxScore',

@@ -1,3 +1,4 @@
+import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
@@ -19,6 +20,7 @@ const USES = {
     ['assignments', 'paperId', 'it is set for a class'],
   ],
   assignments: [['attempts', 'assignmentId', 'a child has started it']],
+  trials: [['attempts', 'trialId', 'a child has started it']],
 } as const;
 
 export type Removable = keyof typeof USES;
@@ -34,7 +36,13 @@ export async function assertUnused(db: Db, table: Removable, id: string): Promis
 export async function removeUnused(write: Write, table: Removable, id: string): Promise<void> {
   const { db } = write;
   await assertUnused(db, table, id);
+  if (table === 'trials') {
+    await restampWork(write, 'trialId', id);
+    await db.deleteFrom('assignments').where('trialId', '=', id).execute();
+  }
   if (table === 'assignments') {
+    if ((await findById(db, table, id)).trialId)
+      throw conflict('in_use', 'This cannot be removed, because it is part of a trial.');
     await restampWork(write, 'id', id);
     await db.deleteFrom('notices').where('assignmentId', '=', id).execute();
   }

@@ -13,7 +13,7 @@ async function restamp({ db, changed }: Write, classIds: OperandExpression<strin
 }
 
 /** Tells open apps that the work of the classes with these assignments has changed. */
-export const restampWork = (write: Write, column: 'id' | 'paperId', id: string): Promise<void> =>
+export const restampWork = (write: Write, column: 'id' | 'paperId' | 'trialId', id: string): Promise<void> =>
   restamp(write, write.db.selectFrom('assignments').select('classId').where(`assignments.${column}`, '=', id));
 
 /** For a change to the terms, which decide what is missed in every class. */

@@ -9,6 +9,7 @@ import type { Db, Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { conflict } from '../../platform/http/refusal';
 import { checkImageLimits } from '../images/queries';
+import { findSealingTrial } from '../trials/queries';
 import { editsOf } from './edits';
 import { passageFaults, refusalOfFault, sectionsOf } from './passages';
 import { bodyOf, listPassages, listSatVersions, selectQuestions, type PaperText, type VersionOf } from './queries';
@@ -73,6 +74,9 @@ export async function storePaper(
   await checkImageLimits(db, text);
 
   const stored = await db.selectFrom('papers').selectAll().where('id', '=', paperId).executeTakeFirst();
+  const strays = stored && (stored.courseId !== details.courseId ? 'courseId' : details.kind === 'challenge' && 'kind');
+  const trial = strays && (await findSealingTrial(db, paperId));
+  if (trial) throw conflict('paper_in_trial', `cannot change until ${trial.title} is released`).about(strays);
   const current = { paperId, version: stored?.version ?? 1 };
   const before = await selectQuestions(db, current).selectAll().execute();
   const satVersions = await listSatVersions(db, paperId);

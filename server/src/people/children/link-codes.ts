@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { LinkCodeReply } from '@tracker/core/contract/course';
 import { DAY, iso } from '@tracker/core/rules/time';
 import { findById } from '../../platform/db/find';
@@ -6,15 +6,13 @@ import type { Store, Write } from '../../platform/db/store';
 import { conflict, Refusal, tooSoon } from '../../platform/http/refusal';
 import { digest } from '../../platform/secrets';
 import { GUESSES_PER_WINDOW, takeTurn, waitBeforeTurn } from '../accounts/throttle';
+import { CODE_LENGTH, codeFrom } from './codes';
 
-/** No I or O, which a reader takes for 1 and 0. */
-const ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-const LENGTH = 8;
 const LIFETIME = 7 * DAY;
 
 export async function issueLinkCode({ db, now }: Write, childId: string): Promise<LinkCodeReply> {
   await findById(db, 'children', childId);
-  const code = Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  const code = codeFrom(randomBytes(CODE_LENGTH));
   const expiresAt = now + LIFETIME;
   await db
     .insertInto('linkCodes')

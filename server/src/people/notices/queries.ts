@@ -28,14 +28,18 @@ export const selectNotices = (db: Db) =>
     .innerJoin('papers', 'papers.id', 'notices.paperId')
     .leftJoin('attempts', 'attempts.id', 'notices.attemptId')
     .leftJoin('assignments', 'assignments.id', 'notices.assignmentId')
+    .leftJoin('trials', 'trials.id', 'notices.trialId')
     .select(['notices.id', 'notices.type', 'notices.childId', 'attemptId', 'notices.assignmentId', 'notices.createdAt'])
     .select([
       'firstName',
-      'title',
+      'papers.title',
+      'notices.trialId',
+      'trials.title as trialTitle',
+      'cutOffAt',
       'state',
       'lastWorkAt',
       'heardAt',
-      'closesAt',
+      'assignments.closesAt',
       'mailDueAt',
       IS_HANDED_IN.as('isHandedIn'),
     ])
@@ -47,14 +51,14 @@ function isCurrent(row: NoticeRow, state: Notice['attemptState'], now: number): 
   const { type, createdAt, lastWorkAt, closesAt } = row;
   if (type === 'paper_started') return state === 'in_progress';
   if (type === 'stalled') return state === 'in_progress' && (lastWorkAt ?? 0) <= createdAt - STALLED_AFTER;
-  if (type !== 'challenge_deadline') return state === 'marked';
+  if (type !== 'challenge_deadline') return row.trialId !== null || state === 'marked';
   const lastSecond = Math.min(closesAt ?? Infinity, challengeWeek(sydneyDay(createdAt)).closesAt);
   return !row.isHandedIn && !hasClosed({ opensAt: null, closesAt: lastSecond }, now);
 }
 
 export function describeNotice(row: NoticeRow, now: number): Notice {
-  const { type, childId, attemptId, assignmentId, heardAt = null } = row;
-  const state = row.state && stateAt({ state: row.state, lastWorkAt: row.lastWorkAt ?? now }, now);
+  const { type, childId, attemptId, assignmentId, cutOffAt, trialId, trialTitle, heardAt = null } = row;
+  const state = row.state && stateAt({ state: row.state, lastWorkAt: row.lastWorkAt ?? now, cutOffAt }, now);
   return {
     ...{
       id: String(row.id),
@@ -66,6 +70,7 @@ export function describeNotice(row: NoticeRow, now: number): Notice {
       paperTitle: row.title,
     },
     createdAt: iso(row.createdAt),
+    trial: trialId && trialTitle ? { id: trialId, title: trialTitle } : null,
     attemptState: state,
     isCurrent: isCurrent(row, state, now),
     unheardSince: state && contactAt({ state, heardAt }, now) === 'lost' ? isoOrNull(heardAt) : null,

@@ -23,6 +23,8 @@ export interface Occasion {
   paperId: string;
   attemptId?: string;
   assignmentId?: string;
+  /** Makes the occasion the whole trial, which is told once whichever paper it names. */
+  trialId?: string | null;
 }
 
 /** Tells each linked parent who wants this type, once per occasion however often it is raised. */
@@ -48,12 +50,15 @@ export async function raiseNotices(
   const latest = await db.selectFrom('notices').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
   let id = Math.max(latest?.id ?? 0, now);
   const linksByChild = groupBy(links, (link) => link.childId);
-  const rows = occasions.flatMap(({ childId, paperId, attemptId = null, assignmentId = null }) =>
+  const rows = occasions.flatMap(({ childId, paperId, attemptId = null, assignmentId = null, trialId = null }) =>
     (linksByChild.get(childId) ?? []).map(({ parentId, byEmail }) => ({
       id: (id += 1),
       parentId,
       type,
-      topic: attemptId ?? assignmentTopic(sql.val(childId), sql.val(assignmentId)),
+      topic: trialId
+        ? `trial ${trialId} ${childId}`
+        : (attemptId ?? assignmentTopic(sql.val(childId), sql.val(assignmentId))),
+      trialId,
       childId,
       paperId,
       attemptId,

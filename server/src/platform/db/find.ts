@@ -8,6 +8,7 @@ const NOUNS = {
   children: 'child',
   papers: 'paper',
   images: 'image',
+  trials: 'trial',
   assignments: 'assignment',
   attempts: 'attempt',
   deletionRequests: 'deletion request',

@@ -8,6 +8,7 @@ import { paperVersions } from './migrations/0003-paper-versions';
 import { retiredClasses } from './migrations/0004-retired-classes';
 import { lostReplies } from './migrations/0005-lost-replies';
 import { staff } from './migrations/0006-staff';
+import { trials } from './migrations/0007-trials';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -17,6 +18,7 @@ export const MIGRATIONS: Migration[] = [
   retiredClasses,
   lostReplies,
   staff,
+  trials,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

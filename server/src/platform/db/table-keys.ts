@@ -11,6 +11,8 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   paperVersions: ['paperId', 'version'],
   questions: ['paperId', 'version', 'index'],
   images: ['id'],
+  trials: ['id'],
+  trialSeats: ['trialId', 'childId'],
   assignments: ['id'],
   attempts: ['id'],
   events: ['attemptId', 'seq'],

@@ -1,7 +1,6 @@
 import type { EventType } from '@tracker/core/contract/attempts';
 import type {
   AssignmentType,
-  AttemptState,
   ChoiceKey,
   PaperKind,
   QuestionKind,
@@ -10,6 +9,7 @@ import type {
   YearLevel,
 } from '@tracker/core/contract/common';
 import type { NoticeType } from '@tracker/core/contract/notices';
+import type { StoredState } from '@tracker/core/rules/activity';
 import type { Kysely } from 'kysely';
 
 // On both engines instants are milliseconds, days are `YYYY-MM-DD`, marks are hundredths and flags are 0 or 1.
@@ -21,6 +21,32 @@ export type TokenPurpose = 'session' | 'refresh' | 'confirm' | 'sign_in' | 'rese
 
 export type StaffRole = 'office' | 'tutor' | 'marker';
 export type DeedKind = 'marked' | 'corrected_key' | 'released' | 'unlinked' | 'erased_child' | 'erased_parent';
+
+/** An attempt's columns that are null or 0 outside a trial. */
+export type TrialSitting = {
+  trialId: string | null;
+  trialPosition: number | null;
+  /** The paper's allowed time with the child's extra time. */
+  ownSeconds: number | null;
+  /** Nothing that is stamped later counts: the end of the child's own time, or a tutor's hand-in. */
+  cutOffAt: number | null;
+  /** Null unless the cut-off ended the paper before its page did. */
+  handedInBy: 'server' | 'tutor' | null;
+  /** When that was recorded, which after an outage is later than the cut-off. */
+  handedInAt: number | null;
+  /** From then until the page's own `submit`. */
+  takesLateAnswers: Flag;
+  /** Those that were stamped in time, arrived after such a hand-in, and were counted. */
+  lateAnswers: number;
+  /** Released while it took late answers, so further ones are stored and wait for a tutor to count them. */
+  isFrozen: Flag;
+  uncountedAnswers: number;
+};
+
+export const OUTSIDE_A_TRIAL = {
+  ...{ trialId: null, trialPosition: null, ownSeconds: null, cutOffAt: null, handedInBy: null, handedInAt: null },
+  ...{ takesLateAnswers: 0, lateAnswers: 0, isFrozen: 0, uncountedAnswers: 0 },
+} as const satisfies TrialSitting;
 
 export interface Tables {
   terms: { id: string; label: string; startsOn: string; endsOn: string };
@@ -105,6 +131,37 @@ export interface Tables {
     /** When a sweep first found that no paper shows it. */
     unusedSince: number | null;
   };
+  /** A release sets its last four instants in turn, so that any server can carry it on. */
+  trials: {
+    id: string;
+    title: string;
+    courseId: string;
+    /** JSON: `string[]`, in order. */
+    paperIds: string;
+    opensAt: number;
+    closesAt: number;
+    releaseAt: number;
+    reminders: Flag;
+    /** No paper starts from here on. */
+    closedAt: number | null;
+    /** No one is sitting, and papers are no longer held back from marking. */
+    unsealedAt: number | null;
+    /** Every paper that was held is marked, so results may be compared. */
+    releasedAt: number | null;
+    /** Every parent has their notice. */
+    toldAt: number | null;
+  };
+  /** What a tutor has given one child. A child with no row has the trial's own times. */
+  trialSeats: {
+    trialId: string;
+    childId: string;
+    extraMinutes?: number;
+    /** The next paper may be started until then, even where its own window has closed. */
+    startBy?: number | null;
+    /** Of the sign-in code for a college computer, and of the token that it is exchanged for. */
+    codeHash?: string | null;
+    passHash?: string | null;
+  };
   assignments: {
     id: string;
     paperId: string;
@@ -114,8 +171,12 @@ export interface Tables {
     opensAt: number | null;
     closesAt: number | null;
     createdAt: number;
+    /** A trial has one for each class and paper, and they change only with it. */
+    trialId?: string | null;
+    /** From 1. */
+    trialPosition?: number | null;
   };
-  attempts: {
+  attempts: TrialSitting & {
     id: string;
     childId: string;
     paperId: string;
@@ -123,7 +184,7 @@ export interface Tables {
     /** Of the paper, as it was when the attempt was made. */
     version: number;
     /** Read it through `stateAt`. */
-    state: AttemptState;
+    state: StoredState;
     startedAt: number;
     /** The start as last sent, by which a repeated sync is known after the server's clock has passed it. */
     claimedStartAt?: number | null;
@@ -224,6 +285,7 @@ export interface Tables {
     attemptId: string | null;
     assignmentId: string | null;
     createdAt: number;
+    trialId?: string | null;
     /** A disproved stall's. The row stays, since its id may be a phone's cursor and must not be given out again. */
     isWithdrawn?: Flag;
     /** Null unless it is waiting to be mailed. */

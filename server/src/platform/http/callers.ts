@@ -16,6 +16,8 @@ declare module 'fastify' {
     signInId: string;
     /** The child's id on a student's routes, and undefined on the course's. */
     studentId: string | undefined;
+    /** Set when the student signed in with a trial's code, which opens that trial alone. */
+    passTrialId: string | undefined;
     /** Runs the route's guard again, for a request that has been waiting. */
     checkCaller(): Promise<void>;
   }
@@ -26,6 +28,7 @@ export type Guard = (request: FastifyRequest) => Promise<void>;
 /** Puts its caller's guard first on every later route, before the body is read. */
 export function guardRoutes(app: App, guards: Record<Exclude<Caller, 'anyone'>, Guard>): void {
   app.decorateRequest('parentId', '').decorateRequest('signInId', '').decorateRequest('studentId', undefined);
+  app.decorateRequest('passTrialId', undefined);
   app.decorateRequest('checkCaller', async function (this: FastifyRequest) {
     const { caller = 'anyone' } = this.routeOptions.config;
     if (caller !== 'anyone') await guards[caller](this);

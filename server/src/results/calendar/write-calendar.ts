@@ -20,15 +20,17 @@ export async function writeCalendar(
     ttl: HOUR / SECOND,
   });
   for (const { id, firstName } of children) {
-    for (const { assignmentId, title, type, dueDate } of await listTasks(db, id, now)) {
+    for (const { assignmentId, title, type, dueDate, turn } of await listTasks(db, id, now)) {
+      // A trial is one event, from its start to its closing time.
+      if (turn && turn.position > 1) continue;
       calendar.createEvent({
         // Calendar services keep these, so they hold no student ID.
         id: digest([parentId, id, assignmentId].join(' ')),
         stamp: new Date(now),
-        allDay: true,
-        start: new Date(dueDate),
-        end: new Date(addDays(dueDate, 1)),
-        summary: oneLine(`${firstName}: ${title}${type === 'revision' ? ' (revision)' : ''}`),
+        allDay: !turn,
+        start: new Date(turn?.trial.opensAt ?? dueDate),
+        end: new Date(turn?.trial.closesAt ?? addDays(dueDate, 1)),
+        summary: oneLine(`${firstName}: ${turn?.trial.title ?? title}${type === 'revision' ? ' (revision)' : ''}`),
         transparency: ICalEventTransparency.TRANSPARENT,
       });
     }

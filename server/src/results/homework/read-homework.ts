@@ -5,7 +5,9 @@ import { resultOf } from '@tracker/core/rules/marking';
 import { endOfSydneyDay, sydneyOffsets } from '@tracker/core/rules/sydney';
 import { DAY, iso, isoOrNull } from '@tracker/core/rules/time';
 import { listTerms } from '../../catalogue/college/queries';
+import { placeIn } from '../../catalogue/trials/queries';
 import type { Db, Row } from '../../platform/db/tables';
+import { allowedFor } from '../../sitting/work/child-trials';
 import { listTasks, type Task } from '../../sitting/work/list-tasks';
 import { factsOf, lapsesAtOf } from '../../sitting/work/task-facts';
 import { choosePage, type Page } from './choose-page';
@@ -13,8 +15,14 @@ import { outstandingFrom } from './outstanding';
 import { readPreviousPercents } from './previous-results';
 
 const titles = new Intl.Collator('en-AU', { numeric: true });
+const inTrialOrder = ({ turn: a }: Task, { turn: b }: Task): number =>
+  a && b
+    ? a.trial.opensAt - b.trial.opensAt || titles.compare(a.trial.id, b.trial.id) || a.position - b.position
+    : Number(!a) - Number(!b);
 const inDayOrder = (a: Task, b: Task): number =>
-  Number(a.type === 'revision') - Number(b.type === 'revision') || titles.compare(a.title, b.title);
+  inTrialOrder(a, b) ||
+  Number(a.type === 'revision') - Number(b.type === 'revision') ||
+  titles.compare(a.title, b.title);
 
 /** Reading a little of the term before nearly always shows that there is earlier work, with no second query. */
 const DAYS_OF_OVERLAP = 21;
@@ -38,7 +46,7 @@ export async function readHomework(db: Db, childId: string, now: number, before?
   const previousPercents = await readPreviousPercents(db, childId, shown);
 
   const describe = (task: Task): HomeworkItem => {
-    const { assignmentId, title, subject, kind, type, questionCount, allowedSeconds, attempt } = task;
+    const { assignmentId, title, subject, kind, type, questionCount, attempt, turn } = task;
     const facts = factsOf(task, terms);
     return {
       assignmentId,
@@ -47,7 +55,8 @@ export async function readHomework(db: Db, childId: string, now: number, before?
       kind,
       type,
       questionCount,
-      allowedSeconds,
+      allowedSeconds: allowedFor(task),
+      trial: turn ? { ...placeIn(turn.trial, turn.position), isReleased: turn.trial.releasedAt !== null } : null,
       opensAt: isoOrNull(task.opensAt),
       closesAt: isoOrNull(task.closesAt),
       status: statusAt(facts, now),

@@ -40,7 +40,7 @@ async function listAbandoned(db: Db, childId: string, terms: Terms, now: number)
   const rows = await db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'state', 'lastWorkAt', 'title', 'subject'])
+    .select(['attempts.id', 'state', 'lastWorkAt', 'cutOffAt', 'title', 'subject'])
     .where('childId', '=', childId)
     .where('submittedAt', 'is', null)
     .orderBy('lastWorkAt')

@@ -2,6 +2,7 @@ import type { Question, ShownQuestion } from '@tracker/core/contract/question';
 import { allImageIds, loadImages } from '../../catalogue/images/queries';
 import { bodyOf, listPassages, passagesOf, selectQuestions } from '../../catalogue/papers/queries';
 import { renderPaper } from '../../catalogue/papers/render-paper';
+import { findSealingTrial, isSealed, sealed } from '../../catalogue/trials/queries';
 import type { LinkedAttempt } from '../../people/access';
 import type { Db } from '../../platform/db/tables';
 import { conflict, notFound } from '../../platform/http/refusal';
@@ -14,6 +15,7 @@ export async function readQuestion(db: Db, attempt: LinkedAttempt, id: string, n
   const { childId, paperId } = attempt;
   const question = await selectQuestions(db, attempt).selectAll().where('id', '=', id).executeTakeFirst();
   if (!question) throw notFound('such question');
+  if (isSealed(await findSealingTrial(db, paperId), attempt, now)) throw sealed();
   if (attempt.submittedAt === null) throw conflict('not_submitted', 'Questions open once the paper is submitted');
   if (await isSittingAgain(db, attempt, now)) throw conflict('retake', 'This paper is being sat again');
 

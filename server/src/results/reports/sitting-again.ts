@@ -5,7 +5,7 @@ import type { Db } from '../../platform/db/tables';
 export async function isSittingAgain(db: Db, { childId, paperId }: LinkedAttempt, now: number): Promise<boolean> {
   const attempts = await db
     .selectFrom('attempts')
-    .select(['state', 'lastWorkAt'])
+    .select(['state', 'lastWorkAt', 'cutOffAt'])
     .where('paperId', '=', paperId)
     .where('childId', '=', childId)
     .execute();

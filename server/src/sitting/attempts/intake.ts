@@ -1,14 +1,15 @@
 import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
 import { LIMITS } from '@tracker/core/contract/limits';
-import { foldEvents, startActivity } from '@tracker/core/rules/activity';
+import { foldEvents } from '@tracker/core/rules/activity';
 import { ownVersion } from '../../catalogue/papers/queries';
 import { batched } from '../../platform/db/batched';
 import { chunks } from '../../platform/db/chunks';
 import type { Store, Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import { conflict, notFound, Refusal, tooLarge } from '../../platform/http/refusal';
+import { foldAll, noteArrivals } from './cut-off';
 import { checkAgainstPaper, toEventRow, withoutRepeats, type EventRow } from './event-rows';
-import { activityOf, listEvents } from './queries';
+import { activityOf, listEvents, receiptOf } from './queries';
 import { withdrawDisprovedStall } from './quiet-attempts';
 import { saveActivity, type Folded } from './save-activity';
 
@@ -55,7 +56,9 @@ async function findEarlier(db: Db, target: Target, sent: EventRow[]): Promise<Ev
 
 /** Submitting reveals the key, so from a student no earlier event may be missing then, or arrive afterwards. */
 async function checkStudentOrder(db: Db, target: Target, fresh: EventRow[]): Promise<void> {
-  if (target.activity.submittedAt !== null) throw conflict('attempt_ended', 'This paper has been submitted');
+  if (target.activity.submittedAt !== null && !target.attempt.takesLateAnswers) {
+    throw conflict('attempt_ended', 'This paper has been submitted');
+  }
   const submitSeq = Math.min(...fresh.filter(({ type }) => type === 'submit').map(({ seq }) => seq));
   if (submitSeq === Infinity) return;
   const known = [...(await listEvents(db, target.attempt.id)), ...target.accepted, ...fresh];
@@ -65,10 +68,24 @@ async function checkStudentOrder(db: Db, target: Target, fresh: EventRow[]): Pro
 }
 
 function checkEventLimit({ attempt, activity }: Target, fresh: EventRow[]): void {
-  const endsThePaper = activity.submittedAt === null && fresh.some(({ type }) => type === 'submit');
+  const endsThePaper =
+    (activity.submittedAt === null || attempt.takesLateAnswers) && fresh.some(({ type }) => type === 'submit');
   const counted = fresh.length - (endsThePaper ? 1 : 0);
   if (counted > 0 && attempt.eventCount + counted > LIMITS.eventsPerAttempt) {
     throw tooLarge(`An attempt may hold at most ${LIMITS.eventsPerAttempt} events, besides its submit`);
+  }
+}
+
+async function fold(db: Db, target: Target, fresh: EventRow[]): Promise<void> {
+  const { attempt, activity } = target;
+  const seqs = fresh.map(({ seq }) => seq);
+  if (attempt.isFrozen) {
+    activity.lastSeq = Math.max(activity.lastSeq, ...seqs);
+  } else if (!attempt.takesLateAnswers && Math.min(...seqs) > activity.lastSeq) {
+    foldEvents(activity, fresh, attempt.cutOffAt);
+  } else {
+    const all = [...(await listEvents(db, attempt.id)), ...target.accepted];
+    target.activity = foldAll(attempt, target.choiceKeys.length, all);
   }
 }
 
@@ -87,12 +104,9 @@ async function accept({ db, now }: Write, target: Target | undefined, delivery: 
   target.attempt.eventCount += fresh.length;
   target.attempt.lastPage = delivery.page ?? null;
   if (studentId !== undefined) Object.assign(target.attempt, { heardAt: now, isUnheard: 0 });
-  if (fresh.every(({ seq }) => seq > target.activity.lastSeq)) {
-    foldEvents(target.activity, fresh);
-  } else {
-    const all = [...(await listEvents(db, attemptId)), ...target.accepted];
-    target.activity = foldEvents(startActivity(target.attempt.startedAt, target.choiceKeys.length), all);
-  }
+  const wasOpen = target.activity.submittedAt === null;
+  await fold(db, target, fresh);
+  noteArrivals(target.attempt, { wasOpen, activity: target.activity }, fresh, now);
   return target;
 }
 
@@ -114,9 +128,7 @@ async function recordDeliveries(write: Write, deliveries: readonly Delivery[]): 
   for (const { attempt, accepted } of changed) await withdrawDisprovedStall(write, attempt, accepted);
   await saveActivity(write, changed);
   return outcomes.map((outcome) =>
-    outcome instanceof Refusal
-      ? outcome
-      : { lastSeq: outcome.activity.lastSeq, submitted: outcome.activity.submittedAt !== null },
+    outcome instanceof Refusal ? outcome : receiptOf(outcome.attempt, outcome.activity),
   );
 }
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { StoredState } from '@tracker/core/rules/activity';
 import { maxScoreOf, scorePaper } from '@tracker/core/rules/marking';
 import { marksByTopic } from '@tracker/core/rules/topics';
 import { listQuestionKeys, type VersionOf } from '../../catalogue/papers/queries';
+import { findSealingTrial, isSealed, type Trial } from '../../catalogue/trials/queries';
 import { raiseNotices } from '../../people/notices/raise-notices';
 import { chunks, selectInChunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
@@ -11,12 +13,14 @@ import { groupBy } from '../../platform/group-by';
 import { activityOf } from './queries';
 import { touchAttempts } from './touch-attempts';
 
-type Submitted = Pick<Row<'attempts'>, 'id' | 'childId' | 'version' | 'activity'>;
+export const MARKED_FROM = ['id', 'childId', 'version', 'activity', 'submittedAt', 'trialId'] as const;
+
+type Submitted = Pick<Row<'attempts'>, (typeof MARKED_FROM)[number]>;
 
 const idsOf = (attempts: readonly Submitted[]): string[] => attempts.map(({ id }) => id);
 
 /** A new stamp makes every server sum these attempts' children again for the leaderboards. */
-async function restampMarks({ db }: Write, attemptIds: readonly string[]): Promise<void> {
+export async function restampMarks({ db }: Write, attemptIds: readonly string[]): Promise<void> {
   for (const ids of chunks(attemptIds)) {
     await db
       .updateTable('children')
@@ -26,7 +30,12 @@ async function restampMarks({ db }: Write, attemptIds: readonly string[]): Promi
   }
 }
 
-async function markVersion(write: Write, of: VersionOf, attempts: readonly Submitted[]): Promise<string[]> {
+async function markVersion(
+  write: Write,
+  of: VersionOf,
+  attempts: readonly Submitted[],
+  trial: Trial | undefined,
+): Promise<string[]> {
   const { db } = write;
   const questions = await listQuestionKeys(db, of);
   const hasWriting = questions.some(({ kind }) => kind === 'writing');
@@ -41,15 +50,19 @@ async function markVersion(write: Write, of: VersionOf, attempts: readonly Submi
   const scored = attempts.map((attempt) => {
     const { picks } = activityOf(attempt);
     const marks = new Map(marksByAttempt.get(attempt.id)?.map((mark) => [mark.questionIndex, mark.score]));
-    const score = scorePaper(questions, picks, marks);
-    return { ...attempt, score, topics: score === null ? [] : marksByTopic(questions, picks, marks) };
+    const earned = scorePaper(questions, picks, marks);
+    // A held score is stored nowhere, so no route can give it away. The release marks the paper again.
+    const isHeld = isSealed(trial, attempt, attempt.submittedAt ?? 0);
+    const score = isHeld ? null : earned;
+    const state: StoredState = earned === null ? 'marking' : isHeld ? 'held' : 'marked';
+    return { ...attempt, score, state, topics: score === null ? [] : marksByTopic(questions, picks, marks) };
   });
 
   const outOf = maxScoreOf(questions);
-  for (const [score, group] of groupBy(scored, (each) => each.score)) {
-    await touchAttempts(write, idsOf(group), { score, outOf, state: score === null ? 'marking' : 'marked' });
-    await restampMarks(write, idsOf(group));
+  for (const group of groupBy(scored, ({ score, state }) => score ?? state).values()) {
+    await touchAttempts(write, idsOf(group), { score: group[0]?.score, outOf, state: group[0]?.state });
   }
+  await restampMarks(write, idsOf(scored));
   for (const ids of chunks(idsOf(scored))) await db.deleteFrom('topicMarks').where('attemptId', 'in', ids).execute();
   const withTopics = scored.filter(({ topics }) => topics.length > 0);
   await upsert(
@@ -63,8 +76,9 @@ async function markVersion(write: Write, of: VersionOf, attempts: readonly Submi
 /** Scores submitted attempts of one paper, each by its own version's key, and returns the ids that are now fully marked. */
 export async function markAttempts(write: Write, paperId: string, attempts: readonly Submitted[]): Promise<string[]> {
   const marked: string[][] = [];
+  const trial = await findSealingTrial(write.db, paperId);
   for (const [version, group] of groupBy(attempts, (attempt) => attempt.version)) {
-    marked.push(await markVersion(write, { paperId, version }, group));
+    marked.push(await markVersion(write, { paperId, version }, group, trial));
   }
   return marked.flat();
 }

@@ -1,7 +1,14 @@
+import type { AttemptReply } from '@tracker/core/contract/attempts';
 import type { Activity, ActivityEvent } from '@tracker/core/rules/activity';
 import type { Db, Row } from '../../platform/db/tables';
 
 export const activityOf = (attempt: Pick<Row<'attempts'>, 'activity'>): Activity => JSON.parse(attempt.activity);
+
+export const receiptOf = (attempt: Pick<Row<'attempts'>, 'takesLateAnswers'>, activity: Activity): AttemptReply => ({
+  lastSeq: activity.lastSeq,
+  submitted: activity.submittedAt !== null,
+  takesLateAnswers: attempt.takesLateAnswers === 1,
+});
 
 /** Everything but the drafts' text, which folding does not need. */
 export const listEvents = (db: Db, attemptId: string): Promise<ActivityEvent[]> =>

@@ -1,4 +1,4 @@
-import { ABANDONED_AFTER, STALLED_AFTER, type ActivityEvent } from '@tracker/core/rules/activity';
+import { ABANDONED_AFTER, STALLED_AFTER, stateAt, type ActivityEvent } from '@tracker/core/rules/activity';
 import { LOST_AFTER } from '@tracker/core/rules/contact';
 import { SECOND } from '@tracker/core/rules/time';
 import { raiseNotices, withdrawNotices } from '../../people/notices/raise-notices';
@@ -8,7 +8,7 @@ import type { Services } from '../../platform/services';
 import { touchAttempts } from './touch-attempts';
 
 /** After an outage of ours, the time that waiting events are given to arrive. */
-const GRACE = 30 * SECOND;
+export const GRACE = 30 * SECOND;
 /** Sweeps come every second, so a pause this long means that the server was not running. */
 const OUTAGE = 15 * SECOND;
 
@@ -33,18 +33,20 @@ const watches = new WeakMap<Store, Watch>();
 async function listQuiet(db: Db, now: number): Promise<Quiet[]> {
   const rows = await db
     .selectFrom('attempts')
-    .select(['id as attemptId', 'childId', 'paperId', 'lastWorkAt', 'hasStalled', 'heardAt', 'isUnheard'])
+    .select(['id as attemptId', 'childId', 'paperId', 'lastWorkAt', 'hasStalled', 'heardAt', 'isUnheard', 'cutOffAt'])
     .where('state', '=', 'in_progress')
     .where((eb) =>
       eb.or([
-        eb('lastWorkAt', '<=', now - ABANDONED_AFTER),
+        eb('lastWorkAt', '<=', now - ABANDONED_AFTER).and('cutOffAt', 'is', null),
         eb('lastWorkAt', '<=', now - STALLED_AFTER).and('hasStalled', '=', 0),
         eb('heardAt', '<=', now - LOST_AFTER).and('isUnheard', '=', 0),
       ]),
     )
     .execute();
-  return rows.flatMap(({ lastWorkAt, hasStalled, heardAt, isUnheard, ...attempt }): Quiet[] => {
-    if (now - lastWorkAt >= ABANDONED_AFTER) return [{ ...attempt, fate: 'abandoned' }];
+  return rows.flatMap(({ lastWorkAt, hasStalled, heardAt, isUnheard, cutOffAt, ...attempt }): Quiet[] => {
+    if (now >= (cutOffAt ?? Infinity)) return [];
+    if (stateAt({ state: 'in_progress', lastWorkAt, cutOffAt }, now) === 'abandoned')
+      return [{ ...attempt, fate: 'abandoned' }];
     const fates: Quiet['fate'][] = [];
     if (now - lastWorkAt >= STALLED_AFTER && !hasStalled) fates.push('stalled');
     if (now - (heardAt ?? now) >= LOST_AFTER && !isUnheard) fates.push('unheard');

@@ -14,8 +14,11 @@ export interface Folded {
   activity: Activity;
 }
 
-export function stateBeforeMarking({ submittedAt, lastWorkAt }: Activity, now: number): AttemptState {
-  return submittedAt === null ? stateAt({ state: 'in_progress', lastWorkAt }, now) : 'submitted';
+function stateBeforeMarking(
+  { attempt: { cutOffAt }, activity: { submittedAt, lastWorkAt } }: Folded,
+  now: number,
+): AttemptState {
+  return submittedAt === null ? stateAt({ state: 'in_progress', lastWorkAt, cutOffAt }, now) : 'submitted';
 }
 
 async function recordSubmission(
@@ -29,6 +32,11 @@ async function recordSubmission(
     .set({ submittedAt, ...timesOf(clock) })
     .where('id', '=', attempt.id)
     .execute();
+  await settleFirst(write, attempt);
+}
+
+/** Finds which of a child's submissions of a paper is the one that counts. */
+export async function settleFirst({ db }: Write, attempt: Pick<Row<'attempts'>, 'childId' | 'paperId'>): Promise<void> {
   const first = db
     .selectFrom('attempts as sat')
     .select('sat.id')
@@ -69,6 +77,12 @@ const FOLDED_COLUMNS = [
   'heardAt',
   'isUnheard',
   'lastPage',
+  'cutOffAt',
+  'handedInBy',
+  'handedInAt',
+  'takesLateAnswers',
+  'lateAnswers',
+  'uncountedAnswers',
 ] as const;
 
 /** Stores newly folded activity with all that follows from it: state, marks, typical times and notices. */
@@ -82,7 +96,8 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
     await moveRemindersOutOfGap(write, each);
     attempt.activity = JSON.stringify(activity);
     attempt.lastWorkAt = activity.lastWorkAt;
-    attempt.state = stateBeforeMarking(activity, write.now);
+    attempt.submittedAt = activity.submittedAt;
+    attempt.state = stateBeforeMarking(each, write.now);
     attempt.revision += 1;
     write.changed.add(`child/${attempt.childId}`);
   }

@@ -1,12 +1,15 @@
 import type { AttemptBody } from '@tracker/core/contract/attempts';
-import { ABANDONED_AFTER, foldEvents, startActivity } from '@tracker/core/rules/activity';
+import { ABANDONED_AFTER, startActivity } from '@tracker/core/rules/activity';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import { raiseNotices } from '../../people/notices/raise-notices';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
-import type { Row } from '../../platform/db/tables';
+import { OUTSIDE_A_TRIAL, type Db, type Row, type TrialSitting } from '../../platform/db/tables';
 import { conflict, invalid } from '../../platform/http/refusal';
+import { foldAll } from './cut-off';
 import { listEvents } from './queries';
 import { saveActivity } from './save-activity';
+import { touchTrialAttempts } from './touch-attempts';
 
 const UNTOUCHED = {
   state: 'in_progress',
@@ -21,6 +24,7 @@ const UNTOUCHED = {
   revision: 0,
   eventCount: 0,
   activity: '',
+  ...OUTSIDE_A_TRIAL,
 } as const;
 
 async function updateAttempt(
@@ -28,10 +32,12 @@ async function updateAttempt(
   attempt: Row<'attempts'>,
   paper: Row<'papers'>,
   body: AttemptBody,
+  trialId: string | null,
 ): Promise<void> {
   if (attempt.childId !== body.childId || attempt.paperId !== body.paperId) {
     throw conflict('attempt_fixed', "An attempt's childId and paperId cannot change");
   }
+  if (attempt.trialId !== trialId) throw conflict('attempt_fixed', 'An attempt cannot be moved into or out of a trial');
   const claimedStartAt = Date.parse(body.startedAt);
   const isKept = claimedStartAt > write.now || claimedStartAt === attempt.claimedStartAt;
   const startedAt = isKept ? attempt.startedAt : claimedStartAt;
@@ -42,8 +48,36 @@ async function updateAttempt(
     .where('id', '=', attempt.id)
     .execute();
   if (startedAt === attempt.startedAt) return;
-  const activity = foldEvents(startActivity(startedAt, paper.questionCount), await listEvents(write.db, attempt.id));
+  if (trialId)
+    throw conflict('attempt_fixed', "cannot change, since a trial paper's time up follows from it").about('startedAt');
+  const activity = foldAll({ ...attempt, startedAt }, paper.questionCount, await listEvents(write.db, attempt.id));
   await saveActivity(write, [{ attempt, paper, activity }]);
+}
+
+export const ownSecondsOf = (paper: Pick<Row<'papers'>, 'allowedSeconds'>, extraMinutes = 0): number =>
+  paper.allowedSeconds + (extraMinutes * MINUTE) / SECOND;
+
+/** They hold whoever starts the paper. Order and windows are the student page's, since the course is trusted about times. */
+async function examConditions(
+  db: Db,
+  { childId, startedAt }: Pick<Row<'attempts'>, 'childId' | 'startedAt'>,
+  paper: Row<'papers'>,
+  { trialId = null, trialPosition = null }: Partial<Row<'assignments'>> = {},
+): Promise<Pick<TrialSitting, 'trialId' | 'trialPosition' | 'ownSeconds' | 'cutOffAt'>> {
+  if (trialId === null) return OUTSIDE_A_TRIAL;
+  const sat = await db
+    .selectFrom('attempts')
+    .select('id')
+    .where((eb) => eb.and({ trialId, childId, trialPosition }))
+    .executeTakeFirst();
+  if (sat) throw conflict('already_sat', "A trial's paper is sat once, and this child has an attempt at it");
+  const seat = await db
+    .selectFrom('trialSeats')
+    .select('extraMinutes')
+    .where((eb) => eb.and({ trialId, childId }))
+    .executeTakeFirst();
+  const ownSeconds = ownSecondsOf(paper, seat?.extraMinutes);
+  return { trialId, trialPosition, ownSeconds, cutOffAt: startedAt + ownSeconds * SECOND };
 }
 
 /** A start ahead of the server's clock is stored as the moment it was first received. `heardAt` is for our own student page. */
@@ -57,11 +91,12 @@ export async function saveAttempt(
   const { childId, paperId, assignmentId = null } = body;
   await findById(db, 'children', childId);
   const paper = await findById(db, 'papers', paperId);
-  if (assignmentId && (await findById(db, 'assignments', assignmentId)).paperId !== paperId) {
+  const assignment = assignmentId ? await findById(db, 'assignments', assignmentId) : undefined;
+  if (assignment && assignment.paperId !== paperId) {
     throw invalid(`"${assignmentId}" sets a different paper`).about('assignmentId');
   }
   const existing = await db.selectFrom('attempts').selectAll().where('id', '=', id).executeTakeFirst();
-  if (existing) return updateAttempt(write, existing, paper, body);
+  if (existing) return updateAttempt(write, existing, paper, body, assignment?.trialId ?? null);
 
   const claimedStartAt = Date.parse(body.startedAt);
   const startedAt = Math.min(claimedStartAt, now);
@@ -75,8 +110,11 @@ export async function saveAttempt(
     claimedStartAt,
     heardAt,
     version: paper.version,
+    ...(await examConditions(db, { childId, startedAt }, paper, assignment)),
   };
   await saveActivity(write, [{ attempt, paper, activity: startActivity(startedAt, paper.questionCount) }]);
-  if (now - startedAt < ABANDONED_AFTER)
-    await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id }]);
+  const { trialId, cutOffAt } = attempt;
+  if (trialId) await touchTrialAttempts(write, trialId, childId);
+  if (now < (cutOffAt ?? startedAt + ABANDONED_AFTER))
+    await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id, trialId }]);
 }

@@ -5,12 +5,12 @@ import { keyColumns, settlePaper, updateLine } from '../../catalogue/papers/stor
 import { storePaper, type EditOptions } from '../../catalogue/papers/store-paper';
 import type { Write } from '../../platform/db/store';
 import { notFound } from '../../platform/http/refusal';
-import { markAttempts } from './mark-attempts';
+import { markAttempts, MARKED_FROM } from './mark-attempts';
 
 async function markAgain(write: Write, paperId: string): Promise<void> {
   const submitted = await write.db
     .selectFrom('attempts')
-    .select(['id', 'childId', 'version', 'activity'])
+    .select(MARKED_FROM)
     .where('paperId', '=', paperId)
     .where('submittedAt', 'is not', null)
     .execute();

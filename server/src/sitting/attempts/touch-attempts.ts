@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql, type Updateable } from 'kysely';
 import { chunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
@@ -18,4 +19,18 @@ export async function touchAttempts(
       .execute();
     for (const { childId } of touched) write.changed.add(`child/${childId}`);
   }
+}
+
+/** A finished trial paper's Live says what comes next, so its watchers must see any change to the child's trial. */
+export async function touchTrialAttempts(write: Write, trialId: string, childId: string): Promise<void> {
+  const { db } = write;
+  const itsOwn = { trialId, childId };
+  await db
+    .updateTable('attempts')
+    .set({ revision: sql`revision + 1` })
+    .where((eb) => eb.and(itsOwn))
+    .execute();
+  // Today and Homework say it too, and follow this stamp.
+  await db.updateTable('children').set({ marksStamp: randomUUID() }).where('id', '=', childId).execute();
+  write.changed.add(`child/${childId}`);
 }

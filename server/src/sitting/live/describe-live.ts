@@ -4,6 +4,7 @@ import { contactAt } from '@tracker/core/rules/contact';
 import { liveFigures } from '@tracker/core/rules/live';
 import { REMINDER_WAIT, reminderStatus } from '@tracker/core/rules/reminders';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { placeIn, type Trial } from '../../catalogue/trials/queries';
 import type { LinkedAttempt } from '../../people/access';
 import type { Row } from '../../platform/db/tables';
 import { activityOf } from '../attempts/queries';
@@ -17,9 +18,10 @@ function livePaper({ title, subject, questionCount, allowedSeconds, layout }: Li
 /** What Live and Today's banner share. */
 export function describeSitting(
   attempt: LinkedAttempt,
+  trial: Trial | undefined,
   activity: Activity,
   now: number,
-): Omit<Live, 'revision' | 'reminders' | 'nextReminderAt'> {
+): Omit<Live, 'revision' | 'reminders' | 'nextReminderAt' | 'trialProgress'> {
   const { childId, startedAt, heardAt = null } = attempt;
   const state = stateAt(attempt, now);
   return {
@@ -27,18 +29,25 @@ export function describeSitting(
     startedAt: iso(startedAt),
     contact: contactAt({ state, heardAt }, now),
     heardAt: isoOrNull(heardAt),
-    ...liveFigures(activity, livePaper(attempt), state, now, typicalTimesFor(attempt)),
+    trial: trial ? { ...placeIn(trial, attempt.trialPosition ?? 1), reminders: trial.reminders === 1 } : null,
+    ...liveFigures(activity, livePaper(attempt), state, now, typicalTimesFor(attempt), attempt.cutOffAt),
   };
+}
+
+interface Surroundings {
+  reminders: Row<'reminders'>[];
+  trial: Trial | undefined;
+  trialProgress: Live['trialProgress'];
 }
 
 export function describeLive(
   attempt: LinkedAttempt,
-  reminders: Row<'reminders'>[],
+  { reminders, trial, trialProgress }: Surroundings,
   parentId: string,
   now: number,
 ): Live {
   const activity = activityOf(attempt);
-  const sitting = describeSitting(attempt, activity, now);
+  const sitting = describeSitting(attempt, trial, activity, now);
   const opening = { inProgress: sitting.state === 'in_progress', openedAt: activity.openedAt };
   return {
     revision: attempt.revision,
@@ -52,6 +61,7 @@ export function describeLive(
       status: reminderStatus(reminder, opening),
     })),
     nextReminderAt: attempt.lastReminderAt === null ? null : iso(attempt.lastReminderAt + REMINDER_WAIT),
+    trialProgress,
     ...sitting,
   };
 }

@@ -1,6 +1,7 @@
 import type { Sitting } from '@tracker/core/contract/live';
 import { stateAt } from '@tracker/core/rules/activity';
 import { ownVersion } from '../../catalogue/papers/queries';
+import { listTrials } from '../../catalogue/trials/queries';
 import { ATTEMPT_COLUMNS } from '../../people/access';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
@@ -17,8 +18,13 @@ export async function listSittings(db: Db, childIds: string[], now: number): Pro
       .select([...ATTEMPT_COLUMNS, 'assignmentId'])
       .where('childId', 'in', ids)
       .where('submittedAt', 'is', null)
+      .where('state', '=', 'in_progress')
       .orderBy('startedAt', 'desc')
       .execute(),
+  );
+  const trials = await listTrials(
+    db,
+    unsubmitted.flatMap(({ trialId }) => trialId ?? []),
   );
   return unsubmitted
     .filter((attempt) => stateAt(attempt, now) === 'in_progress')
@@ -26,6 +32,11 @@ export async function listSittings(db: Db, childIds: string[], now: number): Pro
       attemptId: attempt.id,
       paperId: attempt.paperId,
       assignmentId: attempt.assignmentId,
-      ...describeSitting(attempt, activityOf(attempt), now),
+      ...describeSitting(
+        attempt,
+        trials.find(({ id }) => id === attempt.trialId),
+        activityOf(attempt),
+        now,
+      ),
     }));
 }

@@ -1,9 +1,12 @@
 import { idParams } from '@tracker/core/contract/common';
 import { liveQuery, liveReply, sittingsReply } from '@tracker/core/contract/live';
 import { iso } from '@tracker/core/rules/time';
+import { listTrials } from '../../catalogue/trials/queries';
 import type { ParentRoutes } from '../../people/access';
-import { batched } from '../../platform/db/batched';
+import { batched, batchedByKey } from '../../platform/db/batched';
 import { listReminders } from '../reminders/queries';
+import { describeTrials } from '../work/child-trials';
+import { listTasks } from '../work/list-tasks';
 import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
@@ -11,6 +14,7 @@ const HOLD_SECONDS = 2;
 
 export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
   const remindersOf = batched((attemptIds: readonly string[]) => listReminders(store.db, attemptIds));
+  const findTrial = batchedByKey('id', (ids) => listTrials(store.db, ids));
 
   app.get(
     '/attempts/:id/live',
@@ -34,7 +38,11 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
         hasNews: ({ revision }) => revision !== after,
       });
       const reminders = attempt.lastReminderAt === null ? [] : await remindersOf(id);
-      return describeLive(attempt, reminders, parentId, clock());
+      const trial = attempt.trialId === null ? undefined : await findTrial(attempt.trialId);
+      const papers =
+        trial && attempt.submittedAt !== null ? await listTasks(store.db, attempt.childId, clock(), { trial }) : [];
+      const [trialProgress = null] = describeTrials(papers);
+      return describeLive(attempt, { reminders, trial, trialProgress }, parentId, clock());
     },
   );
 

@@ -29,6 +29,9 @@ export async function sendReminder(
 
   const attempt = await findById(db, 'attempts', attemptId);
   if (stateAt(attempt, now) !== 'in_progress') throw conflict('attempt_ended', 'This paper has ended');
+  if (attempt.trialId && !(await findById(db, 'trials', attempt.trialId)).reminders) {
+    throw conflict('reminders_off', 'The college has switched reminders off for this trial');
+  }
   const wait = (attempt.lastReminderAt ?? -Infinity) + REMINDER_WAIT - now;
   if (wait > 0) throw tooSoon('One reminder can be sent every two minutes', wait);
 

@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { listImages, shownImageIds } from '../../catalogue/images/queries';
 import { ownVersion, readPaperText, type VersionOf } from '../../catalogue/papers/queries';
 import { renderPaper } from '../../catalogue/papers/render-paper';
+import { findSealingTrial, isSealed, sealed } from '../../catalogue/trials/queries';
 import { batched } from '../../platform/db/batched';
 import { findById } from '../../platform/db/find';
 import type { Db, Row } from '../../platform/db/tables';
@@ -59,7 +60,7 @@ export const wholePaperRoutes: Routes = (app, services) => {
       .selectFrom('attempts')
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
       .innerJoin('paperVersions', ownVersion)
-      .select(['attempts.id', 'childId', 'attempts.paperId', 'attempts.version', 'stamp'])
+      .select(['attempts.id', 'childId', 'attempts.paperId', 'attempts.version', 'stamp', 'trialId'])
       .where('childId', 'in', childIds)
       .where('submittedAt', 'is', null)
       .orderBy('lastWorkAt', 'desc')
@@ -67,6 +68,10 @@ export const wholePaperRoutes: Routes = (app, services) => {
     const byChild = groupBy(rows, ({ childId }) => childId);
     return childIds.map((id) => byChild.get(id) ?? []);
   });
+
+  /** A paper that a trial has sealed opens only through the trial's own attempt. */
+  const isWithheld = async ({ paperId, trialId }: Pick<Row<'attempts'>, 'paperId' | 'trialId'>): Promise<boolean> =>
+    trialId === null && isSealed(await findSealingTrial(db, paperId), { trialId }, services.clock());
 
   app.get(
     '/student/attempts/:id/questions',
@@ -85,6 +90,7 @@ export const wholePaperRoutes: Routes = (app, services) => {
         await own.find(studentId, params.id);
         throw conflict('attempt_ended', 'This paper has been submitted');
       }
+      if (await isWithheld(attempt)) throw sealed();
       const { json, gzipped } = await packed(attempt);
       const takesGzip = headers['accept-encoding']?.includes('gzip');
       if (takesGzip) reply.header('content-encoding', 'gzip');
@@ -96,10 +102,11 @@ export const wholePaperRoutes: Routes = (app, services) => {
   app.get(
     '/student/images/:id',
     { config, compress: false, schema: { summary: 'An image in a paper that the child is sitting', params: idParams } },
-    async ({ studentId = '', params: { id } }, reply) => {
+    async ({ studentId = '', passTrialId, params: { id } }, reply) => {
       for (const attempt of await listUnfinished(studentId)) {
         const stamp = (await packed(attempt)).images.get(id);
-        if (stamp === undefined) continue;
+        if (stamp === undefined || (passTrialId && attempt.trialId !== passTrialId) || (await isWithheld(attempt)))
+          continue;
         const { mediaType, bytes } = await images.forceFetch(`${id} ${stamp}`, { context: id });
         // The address holds the stamp. A shared computer's next child has another token, and so no use of this copy.
         return reply

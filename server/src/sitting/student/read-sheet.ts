@@ -3,13 +3,20 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import { activityOf, readDrafts } from '../attempts/queries';
+import { activityOf, readDrafts, receiptOf } from '../attempts/queries';
 import type { OwnAttempt } from './queries';
 
 function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> {
-  const { clock, lastSeq, lastWorkAt } = activityOf(attempt);
+  const activity = activityOf(attempt);
+  const { clock, lastWorkAt } = activity;
   const offTheClock = stateAt(attempt, now) === 'abandoned' ? now - lastWorkAt : 0;
-  return { serverNow: iso(now), clockZeroAt: iso(clock.zeroAt + offTheClock), lastWorkAt: iso(lastWorkAt), lastSeq };
+  return {
+    serverNow: iso(now),
+    clockZeroAt: iso(clock.zeroAt + offTheClock),
+    lastWorkAt: iso(lastWorkAt),
+    cutOffAt: isoOrNull(attempt.cutOffAt),
+    ...receiptOf(attempt, activity),
+  };
 }
 
 export const describePulse = (attempt: OwnAttempt, waiting: Row<'reminders'>[], now: number): Pulse => ({
@@ -37,8 +44,8 @@ export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promi
 
   return {
     ...progressOf(attempt, now),
-    paper: attempt,
-    submitted: activity.submittedAt !== null,
+    paper: { ...attempt, allowedSeconds: attempt.ownSeconds ?? attempt.allowedSeconds },
+    trialId: attempt.trialId,
     lastSentAt: isoOrNull(last?.claimedAt ?? null),
     idleFrom: iso(activity.clock.idleFrom),
     currentIndex: activity.clock.currentIndex,

@@ -1,5 +1,15 @@
 import { idParams } from '@tracker/core/contract/common';
-import { pulseQuery, pulseReply, sheetReply, startBody, startReply, workReply } from '@tracker/core/contract/student';
+import {
+  codeBody,
+  codeReply,
+  pulseQuery,
+  pulseReply,
+  sheetReply,
+  startBody,
+  startReply,
+  workReply,
+} from '@tracker/core/contract/student';
+import { redeemTrialCode } from '../../people/children/trial-passes';
 import type { Routes } from '../../platform/http/routes';
 import { activityOf } from '../attempts/queries';
 import { listWaitingReminders } from '../reminders/queries';
@@ -20,10 +30,23 @@ export const studentRoutes: Routes = (app, services) => {
     return attempt;
   };
 
+  app.post(
+    '/student/sign-in',
+    {
+      config: { caller: 'anyone' },
+      schema: {
+        summary: "Exchange a code from a trial's roll for a token",
+        body: codeBody,
+        response: { 200: codeReply },
+      },
+    },
+    ({ body, ip }) => redeemTrialCode(services, body.code, ip),
+  );
+
   app.get(
     '/student/work',
     { config, schema: { summary: "The child's unfinished attempts and open work", response: { 200: workReply } } },
-    ({ studentId = '' }) => listWork(db, studentId, clock()),
+    ({ studentId = '', passTrialId }) => listWork(db, studentId, clock(), passTrialId),
   );
 
   app.post(
@@ -36,8 +59,8 @@ export const studentRoutes: Routes = (app, services) => {
         response: { 200: startReply },
       },
     },
-    async ({ studentId = '', body }) => ({
-      attemptId: await store.write((write) => startAttempt(write, studentId, body.assignmentId)),
+    async ({ studentId = '', passTrialId, body }) => ({
+      attemptId: await store.write((write) => startAttempt(write, studentId, body.assignmentId, passTrialId)),
     }),
   );
 
@@ -58,7 +81,7 @@ export const studentRoutes: Routes = (app, services) => {
         response: { 200: pulseReply },
       },
     },
-    async ({ studentId = '', params: { id }, query: { wait, page, after, reminder } }, reply) => {
+    async ({ studentId = '', params: { id }, query: { wait, page, after, reminder, cutOffAt } }, reply) => {
       // Only the call's arrival shows that the page is there: a held one may outlive its network.
       let find = findAndHear;
       const { attempt, waiting } = await reply.hold({
@@ -72,7 +95,9 @@ export const studentRoutes: Routes = (app, services) => {
         topics: () => [`child/${studentId}`],
         hasNews: (state, first) =>
           (state.waiting.length > 0 && state.waiting.at(-1)?.id !== reminder) ||
-          (state.lastSeq > (after ?? first.lastSeq) && state.attempt.lastPage !== page),
+          (state.lastSeq > (after ?? first.lastSeq) && state.attempt.lastPage !== page) ||
+          state.attempt.cutOffAt !== (cutOffAt ? Date.parse(cutOffAt) : first.attempt.cutOffAt) ||
+          state.attempt.handedInBy !== first.attempt.handedInBy,
       });
       return describePulse(attempt, waiting, clock());
     },

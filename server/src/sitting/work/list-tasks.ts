@@ -9,6 +9,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
+import { readTurns, type TrialTurn } from './child-trials';
 
 const PAPER_COLUMNS = [
   'title',
@@ -22,7 +23,9 @@ const PAPER_COLUMNS = [
 
 /** One piece of a child's work. `resultOf` reads its attempt's score. */
 export type Task = TaskOf<
-  SetWork & Pick<Row<'papers'>, (typeof PAPER_COLUMNS)[number]>,
+  SetWork &
+    Pick<Row<'papers'>, (typeof PAPER_COLUMNS)[number]> &
+    Pick<Row<'assignments'>, 'trialPosition'> & { turn?: TrialTurn },
   TaskAttempt & Pick<Row<'attempts'>, 'score' | 'outOf'>
 >;
 
@@ -36,6 +39,8 @@ export interface Narrowing {
   current?: { day: string; instant: number };
   /** Only work with no finished attempt. */
   unfinished?: boolean;
+  /** Only the papers of this trial, or of the trials that were unreleased at this instant. */
+  trial?: { id: string } | { unreleasedAt: number };
 }
 
 type WorkQuery = SelectQueryBuilder<Tables, 'assignments' | 'papers', object>;
@@ -51,11 +56,21 @@ const attemptedBy = (
 
 /** Spares reading a child's whole history. It may let more through than `isWanted`, but never less. */
 function narrowed(db: Db, childId: string, narrowing: Narrowing): WorkQuery {
-  const { kind, paperId, dueFrom, dueTo, current, unfinished } = narrowing;
+  const { kind, paperId, dueFrom, dueTo, current, unfinished, trial } = narrowing;
   const attempted = attemptedBy(db, childId);
   let query = allWork(db);
   if (kind) query = query.where('kind', '=', kind);
   if (paperId) query = query.where('papers.id', '=', paperId);
+  if (trial) {
+    const trials = db.selectFrom('trials').select('id');
+    query = query.where(
+      'assignments.trialId',
+      'in',
+      'id' in trial
+        ? trials.where('id', '=', trial.id)
+        : trials.where((eb) => eb('releasedAt', 'is', null).or('releasedAt', '>', trial.unreleasedAt)),
+    );
+  }
   // A challenge may be stored under any day of the week that ends on its due day.
   if (dueFrom) query = query.where('dueDate', '>=', mondayOf(dueFrom));
   if (dueTo) query = query.where('dueDate', '<=', dueTo);
@@ -85,17 +100,21 @@ async function readTasks(work: WorkQuery, childId: string, spells: Spell[], now:
   const assignments = work.select([
     ...(['assignments.id as assignmentId', 'paperId', 'classId', 'type', 'dueDate'] as const),
     ...(['opensAt', 'closesAt', 'createdAt', ...PAPER_COLUMNS] as const),
+    ...(['assignments.trialId', 'assignments.trialPosition'] as const),
   ]);
-  const [ofClasses, attempts] = await Promise.all([
+  const [ofClasses, stored] = await Promise.all([
     selectInChunks(presentOf(spells), (ids) => assignments.where('classId', 'in', ids).execute()),
     work
       .innerJoin('attempts', 'attempts.assignmentId', 'assignments.id')
       .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+      .select('cutOffAt')
       .where('childId', '=', childId)
       .execute(),
   ]);
 
-  for (const attempt of attempts) attempt.state = stateAt(attempt, now);
+  const attempts = stored.map((attempt) =>
+    Object.assign(attempt as Omit<typeof attempt, 'state'>, { state: stateAt(attempt, now) }),
+  );
   const attemptsAt = groupBy(attempts, ({ assignmentId }) => assignmentId ?? '');
   const ofClassesIds = new Set(ofClasses.map(({ assignmentId }) => assignmentId));
   const ofOtherClasses = await selectInChunks(
@@ -135,6 +154,20 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
   return new Set(shared.flatMap(({ paperId }) => (found.has(paperId) ? [paperId] : [])));
 }
 
+/** A trial's paper closes by the child's own way through that trial. */
+async function addTurns(db: Db, childId: string, tasks: Task[], now: number): Promise<void> {
+  const turns = await readTurns(
+    db,
+    childId,
+    tasks.flatMap(({ trialId }) => trialId ?? []),
+    now,
+  );
+  for (const task of tasks) {
+    const turn = task.trialId && turns.get(task.trialId)?.[(task.trialPosition ?? 0) - 1];
+    if (turn) Object.assign(task, { turn, closesAt: turn.startBy });
+  }
+}
+
 /** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
 export async function listTasks(db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> {
   const spells = await db
@@ -150,7 +183,7 @@ export async function listTasks(db: Db, childId: string, now: number, narrowing:
   const whole = await selectInChunks(shared, (ids) =>
     readTasks(allWork(db).where('papers.id', 'in', ids), childId, spells, now),
   );
-  return [...found.filter(({ paperId }) => !shared.has(paperId)), ...whole]
-    .filter((task) => isWanted(task, narrowing))
-    .sort(byDueDay);
+  const tasks = [...found.filter(({ paperId }) => !shared.has(paperId)), ...whole];
+  await addTurns(db, childId, tasks, now);
+  return tasks.filter((task) => isWanted(task, narrowing)).sort(byDueDay);
 }

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { systemClock } from '../platform/clock';
-import { StartupError, type Storage } from '../platform/config';
+import { failWith, StartupError, type Storage } from '../platform/config';
+import type { Engine } from '../platform/db/engine';
 import { FORMAT_VERSION, storedFormat } from '../platform/db/migrate';
 import { openEngine, unopenable } from '../platform/db/open-engine';
 import { sqliteFile } from '../platform/db/sqlite';
@@ -20,6 +21,14 @@ function writeBackup(source: Db, file: string): Promise<number> {
   });
 }
 
+function openSource(storage: Storage): Engine {
+  try {
+    return openEngine(storage);
+  } catch (error) {
+    throw unopenable(storage, error);
+  }
+}
+
 /**
  * Saves the database as it stands at one moment, without stopping the server, and returns the rows saved.
  * A backup is a SQLite file whichever engine it came from, so the migrations bring an old one up to date.
@@ -30,13 +39,13 @@ export async function backUp(storage: Storage, file: string): Promise<number> {
   if (!storage.databaseUrl && !existsSync(sqliteFile(storage.dataDir))) {
     throw new StartupError(`There is no database in DATA_DIR (${storage.dataDir}), and DATABASE_URL is not set`);
   }
-  const source = openEngine(storage);
+  const source = openSource(storage);
   try {
     const format = await storedFormat(source.db).catch((error) => Promise.reject(unopenable(storage, error)));
     if (format !== FORMAT_VERSION) {
       throw new StartupError(`The database has format ${format}; back it up with the release that last served it`);
     }
-    return await source.readSnapshot((db) => writeBackup(db, file));
+    return await source.readSnapshot((db) => writeBackup(db, file)).catch(failWith(`${file} cannot be written`));
   } finally {
     await source.close();
   }

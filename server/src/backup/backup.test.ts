@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { loadStorage } from '../platform/config';
+import { sqliteFile } from '../platform/db/sqlite';
 import { openStore } from '../platform/db/store';
 import { TABLE_KEYS } from '../platform/db/table-keys';
 import { runCommand } from '../testing/commands';
@@ -40,7 +41,8 @@ it('carries every table of a running server to SQLite, and from there to this en
     const file = join(folder, 'college.backup');
     expect(await runCommand(source, 'backup', file)).toMatchObject({ code: 0 });
     expect([readdirSync(folder), statSync(file).mode & 0o777]).toEqual([['college.backup'], 0o600]);
-    expect(await runCommand(target, 'restore', file)).toMatchObject({ code: 0 });
+    const restored = await runCommand({ ...target, COURSE_KEY: undefined }, 'restore', file);
+    expect(restored).toEqual({ code: 0, output: expect.stringMatching(/no course key.*next start makes a new one/) });
     expect(await tablesAt(target)).toEqual(original);
     source = target;
   }
@@ -56,15 +58,21 @@ it('refuses whatever would lose data or pass off nothing as a backup', async () 
   writeFileSync(cut, readFileSync(file).subarray(0, statSync(file).size / 2));
   writeFileSync(text, 'Not a backup. '.repeat(100));
   writeFileSync(blank, '');
+  writeFileSync(sqliteFile(folder), readFileSync(text));
 
   const refusals = [
     [live, 'backup', file, 'already exists'],
     [{ DATA_DIR: scratchDir() }, 'backup', `${file}2`, 'no database in DATA_DIR'],
+    [live, 'backup', join(text, 'inside'), 'cannot be written'],
+    [{ DATA_DIR: folder }, 'backup', `${file}2`, 'DATA_DIR cannot be opened'],
+    [{ DATA_DIR: text }, 'restore', file, 'DATA_DIR cannot be used'],
     [live, 'restore', file, 'not empty'],
     ...[cut, text, blank, `${file}3`].map((bad) => [empty, 'restore', bad, 'cannot be restored']),
   ];
   for (const [env, command, path, cause] of refusals) {
-    expect(await runCommand(env, command, path)).toEqual({ code: 1, output: expect.stringContaining(cause) });
+    const { code, output } = await runCommand(env, command, path);
+    expect([code, output]).toEqual([1, expect.stringContaining(cause)]);
+    expect(output).not.toMatch(/\n\s+at /);
   }
   expect(Object.values(await tablesAt(empty)).flat()).toEqual([]);
 });

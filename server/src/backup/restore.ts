@@ -1,7 +1,7 @@
 import { copyFile, mkdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { systemClock } from '../platform/clock';
-import { StartupError, type Storage } from '../platform/config';
+import { failWith, StartupError, type Storage } from '../platform/config';
 import type { Engine } from '../platform/db/engine';
 import { migrate, storedFormat } from '../platform/db/migrate';
 import { openSqlite, sqliteFile } from '../platform/db/sqlite';
@@ -39,9 +39,9 @@ async function load(backup: Db, storage: Storage): Promise<number> {
 
 /** Loads a backup into an empty database on either engine, whole or not at all, and returns the rows loaded. */
 export async function restore(storage: Storage, file: string): Promise<number> {
-  await mkdir(storage.dataDir, { recursive: true, mode: 0o700 });
+  await mkdir(storage.dataDir, { recursive: true, mode: 0o700 }).catch(failWith('DATA_DIR cannot be used'));
   return withScratchStorage(storage.dataDir, async (scratch) => {
     const backup = await openBackup(file, sqliteFile(scratch.dataDir));
     return load(backup.db, storage).finally(() => backup.close());
-  });
+  }).catch(failWith('Nothing was restored'));
 }

@@ -48,8 +48,10 @@ it('generates a course key, keeps it private, and keeps it across restarts', asy
   const key = readFileSync(file, 'utf8').trim();
   expect(statSync(file).mode & 0o777).toBe(0o600);
   expect(first.running.output()).not.toContain(key);
+  expect(first.running.output()).toContain(`Made a new course key, in ${file}`);
   await first.running.stop();
   const { running } = await spawnCollege(env);
+  expect(running.output()).not.toContain('course key');
   expect(await client(running.url, key).get('/course/deletion-requests')).toEqual({ requests: [] });
 });
 

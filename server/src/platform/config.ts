@@ -26,6 +26,13 @@ export interface Config extends Storage {
 /** A fault that the person starting the server can mend; it is shown without a stack trace. */
 export class StartupError extends Error {}
 
+/** For a `catch` around work on disks and databases, whose faults are the operator's to mend. */
+export const failWith =
+  (what: string) =>
+  (error: Error): never => {
+    throw error instanceof StartupError ? error : new StartupError(`${what}: ${error.message}`);
+  };
+
 const PORT = 'must be a whole number from 1 to 65535';
 const PROXIES = 'must be the number of proxies in front of the server, from 0 to 9';
 const POLLS = 'must be a whole number above 0';
@@ -54,6 +61,12 @@ const settings = z.object({
 
 export const courseKeyFile = (dataDir: string): string => join(dataDir, 'course-key');
 
+/** Whether a start with these settings would generate a course key. */
+export function lacksCourseKey(env: NodeJS.ProcessEnv): boolean {
+  const { COURSE_KEY, DATA_DIR } = readSettings(env);
+  return !COURSE_KEY && !existsSync(courseKeyFile(DATA_DIR));
+}
+
 /** Makes the folder, and returns the key that is kept there unless one is given. */
 function prepareDataDir(dataDir: string, givenKey: string | undefined): string {
   try {
@@ -63,7 +76,7 @@ function prepareDataDir(dataDir: string, givenKey: string | undefined): string {
     if (!existsSync(file)) writeFileSync(file, `${newSecret()}\n`, { mode: 0o600, flush: true });
     return readFileSync(file, 'utf8').trim();
   } catch (error) {
-    throw new StartupError(`DATA_DIR cannot be used: ${(error as Error).message}`);
+    return failWith('DATA_DIR cannot be used')(error as Error);
   }
 }
 

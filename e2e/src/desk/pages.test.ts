@@ -4,7 +4,8 @@ import { axeFaults } from '../harness/axe';
 import { csvFile, fillIn, follow, heading, LAPTOP, openDeskPage, press } from '../harness/desk';
 
 const PATHS = `. terms terms/t1 classes classes/6a add-course children children/kid children/kid/edit children/kid/erase
-  papers papers/trial papers/trial/questions/1 homework set-homework slips marking marking/wrote deletions missing`;
+  papers papers/trial papers/trial/questions/1 papers/trial/placing homework set-homework
+  move-homework?day=2027-03-12 repeat-homework slips marking marking/wrote deletions missing`;
 
 async function openBusyDesk() {
   const { college, parent } = await openFamily('AB');

@@ -68,6 +68,7 @@ async function setUpCollege(desk) {
 
   await step('Set homework');
   await fillIn(desk, { 'Due day': '2027-03-12' });
+  await desk.getByLabel('Set as ordinary homework').check();
   await press(desk, 'Set homework');
   await desk.getByText('The work is set').waitFor();
 

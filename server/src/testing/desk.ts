@@ -88,3 +88,6 @@ export const PAPER_DETAILS = {
 
 export const paperSheet = (...rows) =>
   new File([['Question,Image,A,B,C,Answer,Explanation,Marks', ...rows].join('\r\n')], 'paper.csv');
+
+/** The value of the box that accepts what a page says a save would change for parents. */
+export const tickOn = ({ markup }) => /name="accepted"\s+value="([^"]+)"/.exec(markup)[1];

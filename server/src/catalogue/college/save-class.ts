@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { ClassBody, CourseBody } from '@tracker/core/contract/course';
 import { findById } from '../../platform/db/find';
+import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 
@@ -7,7 +9,10 @@ export async function saveCourse({ db }: Write, id: string, course: CourseBody):
   await upsert(db, 'courses', [{ id, ...course }]);
 }
 
-export async function saveClass({ db }: Write, id: string, body: ClassBody): Promise<void> {
+export async function saveClass({ db, changed }: Write, id: string, body: ClassBody): Promise<void> {
   await findById(db, 'courses', body.courseId);
-  await upsert(db, 'classes', [{ id, ...body }]);
+  if (isUnchanged(await db.selectFrom('classes').selectAll().where('id', '=', id).executeTakeFirst(), body)) return;
+  // Its name and course decide its boards, so open apps fetch them again.
+  await upsert(db, 'classes', [{ id, ...body, workStamp: randomUUID() }]);
+  changed.add(`class/${id}`);
 }

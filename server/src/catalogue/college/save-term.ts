@@ -1,4 +1,5 @@
 import type { TermBody } from '@tracker/core/contract/course';
+import { endOfSydneyDay } from '@tracker/core/rules/sydney';
 import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
@@ -7,7 +8,8 @@ import { restampAllWork } from './restamp-work';
 
 export async function saveTerm(write: Write, id: string, term: TermBody): Promise<void> {
   const { db } = write;
-  if (isUnchanged(await db.selectFrom('terms').selectAll().where('id', '=', id).executeTakeFirst(), term)) return;
+  const stored = await db.selectFrom('terms').selectAll().where('id', '=', id).executeTakeFirst();
+  if (isUnchanged(stored, term)) return;
   const other = await db
     .selectFrom('terms')
     .selectAll()
@@ -18,5 +20,13 @@ export async function saveTerm(write: Write, id: string, term: TermBody): Promis
   if (other)
     throw conflict('terms_overlap', `These days overlap ${other.label} (${other.startsOn} to ${other.endsOn})`);
   await upsert(db, 'terms', [{ id, ...term }]);
+  if (stored) {
+    // Children who finished a class during the term are recorded as leaving at its end, which keeps their last board.
+    await db
+      .updateTable('memberships')
+      .set({ leftAt: endOfSydneyDay(term.endsOn) })
+      .where('leftAt', '=', endOfSydneyDay(stored.endsOn))
+      .execute();
+  }
   await restampAllWork(write);
 }

@@ -15,6 +15,7 @@ import { childListPage } from './children/list';
 import { rosterPages } from './children/roster';
 import { classPages } from './college/classes';
 import { coursePages } from './college/courses';
+import { retirementPages } from './college/retire';
 import { termPages } from './college/terms';
 import { deletionPages } from './deletions';
 import { homePage } from './home';
@@ -26,6 +27,7 @@ import { assertOwnOrigin } from './own-origin';
 import { keyPage } from './papers/key';
 import { paperListPage } from './papers/list';
 import { paperPages } from './papers/paper';
+import { paperPlacingPage } from './papers/placing';
 import { paperUploadPages } from './papers/upload';
 import { noteRolesOfPages, sectionsFor, sendView } from './parts/layout';
 import { SCRIPT, STYLESHEET } from './parts/stylesheet';
@@ -40,6 +42,7 @@ const PAGES: Routes[] = [
   termPages,
   coursePages,
   classPages,
+  retirementPages,
   childListPage,
   childPages,
   childFormPages,
@@ -47,6 +50,7 @@ const PAGES: Routes[] = [
   paperListPage,
   paperPages,
   paperUploadPages,
+  paperPlacingPage,
   keyPage,
   homeworkListPage,
   homeworkFormPages,

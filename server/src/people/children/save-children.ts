@@ -6,7 +6,7 @@ import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
-import { notFound, Refusal } from '../../platform/http/refusal';
+import { conflict, notFound, Refusal } from '../../platform/http/refusal';
 import { chooseNicknames } from './nicknames';
 
 export type Enrolment = ChildBody & { id: string };
@@ -30,22 +30,32 @@ async function saveMemberships({ db, now }: Write, children: readonly Enrolment[
   const joined: Row<'memberships'>[] = [];
   const left: Row<'memberships'>[] = [];
   for (const { id, classIds } of children) {
-    const current = (spells.get(id) ?? []).filter(({ leftAt }) => leftAt === null);
+    const own = spells.get(id) ?? [];
+    const current = own.filter(({ leftAt }) => leftAt === null);
     left.push(...current.filter(({ classId }) => !classIds.includes(classId)));
     for (const classId of new Set(classIds)) {
-      if (current.every((spell) => spell.classId !== classId))
-        joined.push({ childId: id, classId, joinedAt: now, leftAt: null });
+      if (current.some((spell) => spell.classId === classId)) continue;
+      // A spell that `finishClass` let run to the term's end is taken up again, so that no two overlap.
+      const lingering = own.find((spell) => spell.classId === classId && (spell.leftAt ?? now) > now);
+      joined.push({ childId: id, classId, joinedAt: lingering?.joinedAt ?? now, leftAt: null });
     }
   }
   const rows = [...left.map((spell) => ({ ...spell, leftAt: now })), ...joined];
   await upsert(db, 'memberships', rows);
 }
 
+function classFault(classIds: readonly string[], classes: ReadonlyMap<string, Row<'classes'>>): Refusal | undefined {
+  const unknown = classIds.find((id) => !classes.has(id));
+  if (unknown) return notFound(`class "${unknown}"`);
+  const retired = classIds.map((id) => classes.get(id)).find((each) => each?.retiredAt);
+  return retired && conflict('class_retired', `The class "${retired.name}" is retired`).about('classIds');
+}
+
 /** Creates or updates children with distinct ids, all or none. Each leaves any class that is not listed. */
 export async function saveChildren(write: Write, children: readonly Enrolment[]): Promise<Child[]> {
   const { db } = write;
   const ids = children.map(({ id }) => id);
-  const classes = new Set((await db.selectFrom('classes').select('id').execute()).map(({ id }) => id));
+  const classes = new Map((await db.selectFrom('classes').selectAll().execute()).map((each) => [each.id, each]));
   const stored = await selectInChunks(ids, (chunk) =>
     db.selectFrom('children').select(['id', 'nickname']).where('id', 'in', chunk).execute(),
   );
@@ -68,8 +78,7 @@ export async function saveChildren(write: Write, children: readonly Enrolment[])
   const saved: Child[] = [];
   const faults: { position: number; refusal: Refusal }[] = [];
   children.forEach(({ id, firstName, yearLevel, track, classIds }, position) => {
-    const unknownClass = classIds.find((classId) => !classes.has(classId));
-    const nickname = unknownClass ? notFound(`class "${unknownClass}"`) : (nicknames[position] ?? '');
+    const nickname = classFault(classIds, classes) ?? nicknames[position] ?? '';
     if (nickname instanceof Refusal) faults.push({ position, refusal: nickname });
     else saved.push({ id, firstName, nickname, yearLevel, track });
   });

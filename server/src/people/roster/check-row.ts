@@ -42,7 +42,9 @@ function firstNameCause(firstName: string): string | undefined {
   return causeOf('First name', childBody.shape.firstName, firstName);
 }
 
-function classFinder(classes: readonly Row<'classes'>[]): (cell: string) => Row<'classes'> | string {
+function classFinder(all: readonly Row<'classes'>[]): (cell: string) => Row<'classes'> | string {
+  const classes = all.filter(({ retiredAt }) => !retiredAt);
+  const retired = new Set(all.flatMap(({ id, name, retiredAt }) => (retiredAt ? [id, name].map(nicknameKey) : [])));
   const byId = new Map(classes.map((each) => [each.id, each]));
   const byName = groupBy(classes, ({ name }) => nicknameKey(name));
   const byLooseId = groupBy(classes, ({ id }) => id.toLowerCase());
@@ -52,6 +54,7 @@ function classFinder(classes: readonly Row<'classes'>[]): (cell: string) => Row<
     const [found, ...namesakes] = exact
       ? [exact]
       : (byName.get(nicknameKey(cell)) ?? byLooseId.get(cell.toLowerCase()) ?? []);
+    if (!found && retired.has(nicknameKey(cell))) return `the class ${quoted(cell)} is retired`;
     if (!found) return `there is no class ${quoted(cell)}`;
     if (namesakes.length === 0) return found;
     const ids = [found, ...namesakes].map(({ id }) => id).join(', ');

@@ -15,6 +15,8 @@ type Enrolled = Child & { classes: Classes };
 export interface RosterChange {
   before: Enrolled | undefined;
   after: Enrolled;
+  /** The classes in the child's own rows. */
+  listed: Classes;
   /** False if the nickname was kept or generated. */
   isNicknameGiven: boolean;
 }
@@ -82,7 +84,7 @@ function enrolmentOf(
   first: CheckedRow,
   rows: CheckedRow[],
   before: Enrolled | undefined,
-): Enrolment & { classes: Classes } {
+): Enrolment & { classes: Classes; listed: Classes } {
   const listed = rows.map(({ inClass }) => inClass);
   const kept = (before?.classes ?? []).filter(({ courseId }) => listed.every((each) => each.courseId !== courseId));
   const classes = [...listed, ...kept];
@@ -95,6 +97,7 @@ function enrolmentOf(
     track: trackOf(yearLevel, before),
     classIds: classes.map((each) => each.id),
     classes,
+    listed,
   };
 }
 
@@ -136,6 +139,7 @@ export async function importRoster(write: Write, roster: Roster): Promise<Roster
     changes: saved.map((child, position) => ({
       before: enrolled.get(child.id),
       after: { ...child, classes: enrolments[position]?.classes ?? [] },
+      listed: enrolments[position]?.listed ?? [],
       isNicknameGiven: Boolean(enrolments[position]?.nickname),
     })),
     unlisted: absent.filter((child) => child.classes.some((each) => listedClasses.has(each))),

@@ -5,13 +5,19 @@ import type { CheckedRow } from './check-row';
 
 type Named = Pick<Child, 'id' | 'firstName'> & { row?: number };
 
+/**
+ * Shared by ids that differ only in zeros or case, under the same first name. Excel drops an id's leading zeros
+ * when it opens a CSV file, which would enrol every child a second time.
+ */
 const keyOf = ({ id, firstName }: Named): string =>
   `${id.toLowerCase().replace(/^0+|\.0$/g, '')} ${nicknameKey(firstName)}`;
 
-/**
- * New ids that differ from an enrolled child's or an earlier row's only in zeros or case, under the same first name.
- * Excel drops an id's leading zeros when it opens a CSV file, which would enrol every child a second time.
- */
+export function lookalikeOf(child: Named, others: readonly Named[]): Named | undefined {
+  const key = keyOf(child);
+  return others.find((other) => keyOf(other) === key);
+}
+
+/** The new ids that look like an enrolled child's or an earlier row's. */
 export function lookalikeFaults(rows: readonly CheckedRow[], enrolled: ReadonlyMap<string, Named>): RowFault[] {
   const newcomers = rows.filter(({ id }) => !enrolled.has(id));
   if (newcomers.length === 0) return [];

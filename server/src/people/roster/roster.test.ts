@@ -147,3 +147,18 @@ it('a file that cannot be a roster is refused with the reason', async () => {
   }
   expect(await rowsOf(college, 'children')).toEqual([]);
 });
+
+it("refuses a plainly different name for a linked child's ID, unless the call lists that ID", async () => {
+  const college = await openCollege();
+  const file = (linked, other) => `${HEADER}\n1,${linked},6,6A,\n2,${other},6,6A,`;
+  await upload(college, file('Sam', 'Ash'));
+  const parent = await college.parent('parent@example.com', '1');
+  const name = async () => (await parent.get('/children')).children[0].firstName;
+  expect((await upload(college, file('Samuel', 'Oak'))).status).toBe(200);
+
+  const { status, body } = await upload(college, file('Jack', 'Oak'));
+  expect([status, body.error.code, await name()]).toEqual([409, 'child_renamed', 'Samuel']);
+  expect(body.error.message).toContain('Student ID 1 is Samuel, who has a parent linked, but the file has Jack.');
+  await college.course.post('/course/roster?rename=9,1', file('Jack', 'Oak'), { 'content-type': 'text/csv' });
+  expect(await name()).toBe('Jack');
+});

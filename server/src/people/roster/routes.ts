@@ -1,9 +1,15 @@
 import { rosterReply } from '@tracker/core/contract/roster';
+import { z } from 'zod';
 import { acceptFiles, fileBody } from '../../platform/http/file-body';
 import type { Routes } from '../../platform/http/routes';
 import { XLSX_TYPE } from '../../platform/spreadsheets/sheet';
 import { importRoster } from './import-roster';
 import { readRoster } from './read-roster';
+import { assertRenamesMeant, renamesIn } from './renames';
+
+const rosterQuery = z.object({
+  rename: z.string().optional().describe('Student IDs, with commas between, whose new first name is meant.'),
+});
 
 export const rosterRoutes: Routes = (app, { store }) => {
   acceptFiles(app);
@@ -15,14 +21,18 @@ export const rosterRoutes: Routes = (app, { store }) => {
       schema: {
         summary: 'Save children from a file with Student ID, First name, Year, Class and optionally Nickname',
         consumes: ['text/csv', XLSX_TYPE],
+        querystring: rosterQuery,
         body: fileBody,
         response: { 200: rosterReply },
       },
     },
-    async ({ body }) => {
+    async ({ body, query }) => {
       const roster = await readRoster(body);
-      const { children } = await store.write((write) => importRoster(write, roster));
-      return { children };
+      return store.write(async (write) => {
+        const { children, changes } = await importRoster(write, roster);
+        await assertRenamesMeant(write.db, renamesIn(changes), query.rename?.split(',') ?? []);
+        return { children };
+      });
     },
   );
 };

@@ -1,19 +1,30 @@
 import { id as idRule, yearLevel } from '@tracker/core/contract/common';
 import { childBody } from '@tracker/core/contract/course';
 import { saveChildren, trackOf } from '../../../people/children/save-children';
+import { lookalikeOf } from '../../../people/roster/lookalikes';
 import { findById } from '../../../platform/db/find';
+import type { Db, Row } from '../../../platform/db/tables';
 import { field, selectField, tickField } from '../../../platform/html/fields';
 import { CHOOSE, parseTyped, typedNumber } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
 import { conflict } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { NO_CLASS } from '../college/classes';
-import { classOptions, listClasses } from '../college/queries';
+import { classOptions, isRunning, listClasses } from '../college/queries';
+import { acceptanceField, assertAccepted } from '../parts/consequences';
 import { addForm, formCard } from '../parts/form';
 import { loadClassesOf } from './queries';
+import { renameConsequences } from './rename-consequences';
 
 const YEARS = [...yearLevel.values].map((year) => ({ value: String(year), label: `Year ${year}` }));
 const typedChild = childBody.omit({ track: true }).extend({ id: idRule.regex(/[^.]/, 'must not be empty') });
+
+async function assertIdFree(db: Db, child: Pick<Row<'children'>, 'id' | 'firstName'>): Promise<void> {
+  const enrolled = await db.selectFrom('children').select(['id', 'firstName']).execute();
+  if (enrolled.some(({ id }) => id === child.id)) throw conflict('id_taken', 'Another child has this ID.').about('id');
+  const twin = lookalikeOf(child, enrolled);
+  if (twin) throw conflict('id_taken', `${twin.firstName} is already enrolled as ${twin.id}.`).about('id');
+}
 
 export const childFormPages: Routes = (app, { store }) =>
   addForm(app, {
@@ -21,7 +32,7 @@ export const childFormPages: Routes = (app, { store }) =>
     load: async ({ params: { id } }) => ({
       stored: id ? await findById(store.db, 'children', id) : undefined,
       classIds: id ? (await loadClassesOf(store.db, [id]))(id).map((each) => each.id) : [],
-      classes: await listClasses(store.db),
+      classes: (await listClasses(store.db)).filter(isRunning),
     }),
     values: ({ stored, classIds }) => ({ ...stored, classIds }),
     draw: ({ stored, classes }, form) => ({
@@ -47,6 +58,7 @@ export const childFormPages: Routes = (app, { store }) =>
                 form,
               ),
               tickField({ name: 'classIds', label: 'Classes', type: 'checkbox' }, classOptions(classes), form),
+              acceptanceField(form),
             ),
     }),
     async submit({ stored }, typed) {
@@ -61,9 +73,10 @@ export const childFormPages: Routes = (app, { store }) =>
         { yearLevel: CHOOSE },
       );
       await store.write(async (write) => {
-        const holder = await write.db.selectFrom('children').select('id').where('id', '=', child.id).executeTakeFirst();
-        if (holder && !stored) throw conflict('id_taken', 'Another child has this ID.').about('id');
+        if (!stored) await assertIdFree(write.db, child);
         await saveChildren(write, [{ ...child, track: trackOf(child.yearLevel, stored) }]);
+        const renames = stored ? [{ id: child.id, was: stored.firstName, becomes: child.firstName }] : [];
+        assertAccepted(typed, await renameConsequences(write.db, renames));
       });
       return { to: `/desk/children/${child.id}`, note: 'The child is saved.' };
     },

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { client } from '../../../testing/client';
 import { openCollege, openFamily } from '../../../testing/college';
-import { openDesk, rowsOf } from '../../../testing/desk';
+import { openDesk, rowsOf, tickOn } from '../../../testing/desk';
 
 const roster = (...rows) => new File([['Student ID,First name,Surname,Year,Class', ...rows].join('\n')], 'roster.csv');
 const codesOn = ({ text }) => text.match(/\b[A-Z2-9]{4}-[A-Z2-9]{4}\b/g);
@@ -71,7 +71,8 @@ it('prints slips without stopping a link that a child holds, unless told twice t
   const reloaded = await desk.post('/desk/slips/6a', question.hidden);
   expect(reloaded.status).toBe(409);
   expect([await opens(college, held), await opens(college, tokensOn(replaced)[0])]).toEqual([false, true]);
-  expect([await links(parent, codesOn(first)[1]), await links(parent, codesOn(replaced)[0])]).toEqual([false, true]);
+  const second = await college.parent('second@example.com');
+  expect([await links(second, codesOn(first)[1]), await links(second, codesOn(replaced)[0])]).toEqual([false, true]);
 });
 
 it('changes a nickname by the same rules as the course API, and adds no child over another', async () => {
@@ -128,4 +129,36 @@ it("completes a parent's deletion request and keeps the child", async () => {
   expect((await parent.send('GET', '/me')).status).toBe(401);
   expect((await desk.get('/desk/deletions')).text).not.toContain(parent.email);
   expect(await rowsOf(college, 'children')).toHaveLength(1);
+});
+
+it("asks before a linked child's ID takes another name, by roster or by form, but not for an accent", async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.child('kid', { firstName: 'Zoe' });
+  await college.sit('sat', trial, 'ABCD');
+  const desk = await openDesk(college);
+  const name = async () => (await parent.get('/children')).children[0].firstName;
+  await desk.previewAndSave('/desk/roster', { file: roster('kid,Zoë,,6,6A') });
+
+  const preview = await desk.post('/desk/roster', { file: roster('kid,Jack,,6,6A', 'new,Sample,,6,6A') });
+  const unticked = await desk.post('/desk/roster', preview.hidden);
+  const edit = await desk.post('/desk/children/kid/edit', { firstName: 'Jack', yearLevel: '6', classIds: '6a' });
+  for (const { text } of [preview, unticked, edit]) {
+    expect(text).toContain("kid is Zoë, and would become Jack. The 1 parent linked to Zoë would see Zoë's 1 paper");
+  }
+  await college.parent('other@example.com', 'kid');
+  const stale = await desk.post('/desk/roster', { ...preview.hidden, accepted: tickOn(preview) });
+  expect([unticked.status, edit.status, stale.status, await name()]).toEqual([409, 409, 409, 'Zoë']);
+  expect(await rowsOf(college, 'children')).toHaveLength(1);
+
+  await desk.submit('/desk/roster', { ...stale.hidden, accepted: tickOn(stale) });
+  expect(await name()).toBe('Jack');
+});
+
+it('refuses to add a child whose ID looks like their own, as a roster does', async () => {
+  const college = await openCollege();
+  await college.child('00042');
+  const desk = await openDesk(college);
+  const fields = { id: '42', firstName: 'sample', yearLevel: '6', classIds: '6a' };
+  expect((await desk.post('/desk/add-child', fields)).faultBeside('id')).toBe('Sample is already enrolled as 00042.');
+  await desk.submit('/desk/add-child', { ...fields, firstName: 'Other' });
 });

@@ -1,12 +1,16 @@
 import { counted } from '@tracker/core/rules/counted';
+import { classesLeftBehind, courseMovesIn, type CourseMove } from '../../../people/roster/course-moves';
 import type { RosterChange, RosterOutcome } from '../../../people/roster/import-roster';
 import type { RosterColumn } from '../../../people/roster/read-roster';
 import { rowsWithSurnames } from '../../../people/roster/surnames';
 import { groupBy } from '../../../platform/group-by';
+import { hidden, tickField } from '../../../platform/html/fields';
+import { formState, type FormState } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import { quoted } from '../../../platform/spreadsheets/faults';
 import type { Table } from '../../../platform/spreadsheets/read-table';
-import { previewButtons } from '../parts/form';
+import { acceptanceOf, type Consequences } from '../parts/consequences';
+import { formCard, previewButtons } from '../parts/form';
 import type { View } from '../parts/layout';
 import { callout, card, table, tile } from '../parts/pieces';
 import { childCount, number } from '../parts/words';
@@ -15,20 +19,23 @@ import { classNames } from './queries';
 const ROWS_SHOWN = 500;
 
 /** What an upload does to a child who is already enrolled, in words; nothing if it changes nothing. */
-function differences({ before, after, isNicknameGiven }: RosterChange): string[] {
+function differences(change: RosterChange): string[] {
+  const { before, after, isNicknameGiven } = change;
   if (!before) return [];
   const left = before.classes.filter((each) => !after.classes.includes(each));
   const joined = after.classes.filter((each) => !before.classes.includes(each));
-  const kept = after.classes.filter((each) => before.classes.includes(each));
+  const offered = classesLeftBehind(change);
+  const kept = after.classes.filter((each) => before.classes.includes(each) && !offered.includes(each));
   return [
     before.firstName !== after.firstName && `First name was ${before.firstName}.`,
     before.yearLevel !== after.yearLevel && `Year ${before.yearLevel} becomes Year ${after.yearLevel}.`,
     left.length > 0 && `Leaves ${classNames(left)}.`,
     joined.length > 0 && `Joins ${classNames(joined)}.`,
     left.length + joined.length > 0 && kept.length > 0 && `Stays in ${classNames(kept)}.`,
+    offered.length > 0 && `Stays in ${classNames(offered)}, unless ended above.`,
     before.nickname !== after.nickname &&
       `Nickname ${before.nickname} becomes ${isNicknameGiven ? after.nickname : 'a new one, as it no longer suits'}.`,
-  ].flatMap((change) => change || []);
+  ].flatMap((each) => each || []);
 }
 
 const group = <Item>(heading: string, items: Item[], columns: Record<string, (item: Item) => Content>): Content =>
@@ -39,7 +46,7 @@ const group = <Item>(heading: string, items: Item[], columns: Record<string, (it
     items.length > ROWS_SHOWN && html`<p class="muted">And ${number(items.length - ROWS_SHOWN)} more.</p>`,
   );
 
-function surnameQuestion({ rows }: Table<RosterColumn>): Content {
+function surnameQuestion({ rows }: PreviewedRoster): Content {
   const [first, ...others] = rowsWithSurnames(rows);
   if (!first) return undefined;
   const alike = others.length > 0 ? `, with ${counted(others.length, 'more row')} like it` : '';
@@ -51,7 +58,33 @@ function surnameQuestion({ rows }: Table<RosterColumn>): Content {
   );
 }
 
-export function rosterPreview(roster: Table<RosterColumn>, { changes, unlisted }: RosterOutcome): View {
+const ENDING = {
+  name: 'ending',
+  label: 'These children are joining another course. End their old class?',
+  type: 'checkbox',
+  hint: 'Its homework stops for them. Their results and their places on its leaderboards stay. Leave it unticked if they take both courses.',
+} as const;
+
+/** Moving from an Opportunity Class year to a selective one is plainly moving up, so it starts ticked. */
+const isOutgrown = ({ children }: CourseMove): boolean =>
+  children.every(({ before, after }) => before?.track === 'oc' && after.track === 'selective');
+
+function endingField(moves: readonly CourseMove[], form: FormState): Content {
+  const options = moves.map(({ from, children }) => ({
+    value: from.id,
+    label: `End ${from.name} for ${childCount(children.length)}`,
+  }));
+  const suggested = formState({ ending: moves.filter(isOutgrown).map(({ from }) => from.id) });
+  return moves.length > 0 && tickField(ENDING, options, form.fault ? form : suggested);
+}
+
+export type PreviewedRoster = Pick<Table<RosterColumn>, 'rows' | 'ignoredHeadings'>;
+export type RosterPlan = RosterOutcome & { consequences: Consequences };
+
+export function rosterPreview(roster: PreviewedRoster, plan: RosterPlan, form: FormState): View {
+  const { changes, unlisted, consequences } = plan;
+  const submit = `Save ${childCount(changes.length)}`;
+  const questions = [endingField(courseMovesIn(changes), form), acceptanceOf(consequences)].filter(Boolean);
   const byKind = groupBy(changes, (change) =>
     !change.before ? 'added' : differences(change).length ? 'changed' : 'same',
   );
@@ -65,9 +98,11 @@ export function rosterPreview(roster: Table<RosterColumn>, { changes, unlisted }
     title: 'Check the roster',
     section: 'Children',
     lead: 'Nothing is saved yet.',
-    actions: previewButtons(`Save ${childCount(changes.length)}`, '/desk/roster', { rows: roster.rows }),
+    actions: questions.length === 0 && previewButtons(submit, '/desk/roster', { rows: roster.rows }),
     body: [
       surnameQuestion(roster),
+      questions.length > 0 &&
+        formCard(form, { submit, cancel: '/desk/roster' }, hidden('rows', JSON.stringify(roster.rows)), questions),
       html`<div class="tiles">
         ${tile(added.length, 'new')} ${tile(changed.length, 'changed')}
         ${tile(byKind.get('same')?.length ?? 0, 'unchanged')}

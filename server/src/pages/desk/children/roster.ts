@@ -1,20 +1,28 @@
 import { LIMITS } from '@tracker/core/contract/limits';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { courseMovesIn } from '../../../people/roster/course-moves';
+import { finishClass } from '../../../people/roster/finish-class';
 import { importRoster } from '../../../people/roster/import-roster';
-import { readRoster, ROSTER } from '../../../people/roster/read-roster';
+import { readRoster, ROSTER, type Roster } from '../../../people/roster/read-roster';
+import { renamesIn } from '../../../people/roster/renames';
 import { rehearse } from '../../../platform/db/rehearse';
+import type { Store, Write } from '../../../platform/db/store';
 import { fileField } from '../../../platform/html/fields';
+import { faultyForm, formState, type Typed } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { writeWorkbook } from '../../../platform/spreadsheets/write-workbook';
 import { NO_CLASS } from '../college/classes';
-import { listClasses } from '../college/queries';
+import { isRunning, listClasses } from '../college/queries';
+import { assertAccepted, Unaccepted } from '../parts/consequences';
 import { addForm, carried, formCard } from '../parts/form';
-import { DESK } from '../parts/layout';
+import { DESK, type Done, type View } from '../parts/layout';
 import { button, card, link } from '../parts/pieces';
 import { blameField, filesIn, noFileChosen, sendWorkbook, SPREADSHEETS } from '../parts/upload';
 import { childCount } from '../parts/words';
-import { rosterPreview } from './roster-preview';
+import { renameConsequences } from './rename-consequences';
+import { rosterPreview, type RosterPlan } from './roster-preview';
 
 const TEMPLATE = '/desk/roster/template';
 
@@ -23,10 +31,38 @@ const previewedRows = z
   .array(z.object({ row: z.int(), id: cell, firstName: cell, year: cell, className: cell, nickname: cell }))
   .max(LIMITS.rosterRows);
 
+async function planRoster(write: Write, roster: Roster): Promise<RosterPlan> {
+  const outcome = await importRoster(write, roster);
+  return { ...outcome, consequences: await renameConsequences(write.db, renamesIn(outcome.changes)) };
+}
+
+async function save(store: Store, rows: Roster['rows'], typed: Typed, reply: FastifyReply): Promise<View | Done> {
+  const roster = { rows, faults: [], ignoredHeadings: [] };
+  try {
+    return await store.write(async (write) => {
+      const { changes, consequences } = await planRoster(write, roster);
+      assertAccepted(typed, consequences);
+      const ending = courseMovesIn(changes).filter(({ from }) => [typed.ending].flat().includes(from.id));
+      for (const { from, children } of ending)
+        await finishClass(
+          write,
+          from.id,
+          children.map(({ after }) => after.id),
+        );
+      return { to: '/desk/children', note: `The roster is saved: ${childCount(changes.length)}.` };
+    });
+  } catch (error) {
+    // This is settled on the preview. Any other fault is in the file.
+    if (!(error instanceof Unaccepted)) throw error;
+    const plan = await rehearse(store, (write) => planRoster(write, roster));
+    return rosterPreview(roster, plan, faultyForm(reply, typed, error));
+  }
+}
+
 export const rosterPages: Routes = (app, { store }) => {
   addForm(app, {
     urls: ['/desk/roster'],
-    load: () => listClasses(store.db),
+    load: async () => (await listClasses(store.db)).filter(isRunning),
     draw: (classes, form) => ({
       title: 'Upload a roster',
       section: 'Children',
@@ -57,16 +93,13 @@ export const rosterPages: Routes = (app, { store }) => {
               </div>`,
             ],
     }),
-    async submit(_classes, typed) {
-      const previewed = previewedRows.safeParse(carried(typed.rows)).data;
-      if (previewed) {
-        const { changes } = await store.write((write) => importRoster(write, { rows: previewed, faults: [] }));
-        return { to: '/desk/children', note: `The roster is saved: ${childCount(changes.length)}.` };
-      }
+    async submit(_classes, typed, reply) {
+      const rows = previewedRows.safeParse(carried(typed.rows)).data;
+      if (rows) return save(store, rows, typed, reply);
       const [file] = filesIn(typed, 'file');
       if (!file) throw noFileChosen();
       const roster = await blameField('file', readRoster(file.open().bytes));
-      return rosterPreview(roster, await rehearse(store, (write) => importRoster(write, roster)));
+      return rosterPreview(roster, await rehearse(store, (write) => planRoster(write, roster)), formState({}));
     },
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { classBody } from '@tracker/core/contract/course';
+import { sydneyDay } from '@tracker/core/rules/sydney';
 import { saveClass } from '../../../catalogue/college/save-class';
 import { findById } from '../../../platform/db/find';
 import type { Row } from '../../../platform/db/tables';
@@ -8,12 +9,22 @@ import { CHOOSE, parseTyped } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { addRemoval } from '../parts/confirm';
+import { acceptanceField, assertAccepted } from '../parts/consequences';
 import { addForm, formCard } from '../parts/form';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, link, platformId, table } from '../parts/pieces';
-import { childCount, TRACKS } from '../parts/words';
-import { assertNameFree } from './names';
-import { countMembers, courseOptions, listClasses, listCourses, type Headcount } from './queries';
+import { childCount, dayText, TRACKS } from '../parts/words';
+import { courseChangeConsequences } from './consequences';
+import { assertClassNameFree } from './names';
+import {
+  countMembers,
+  courseOptions,
+  isRunning,
+  listClasses,
+  listCourses,
+  type ClassInCourse,
+  type Headcount,
+} from './queries';
 
 const LIST = '/desk/classes';
 
@@ -36,6 +47,22 @@ const courseCard = (course: Row<'courses'>, classes: Row<'classes'>[], countOf: 
     </div>`,
   );
 
+function retiredCard(classes: readonly ClassInCourse[]): Content {
+  const retired = classes.flatMap(({ retiredAt, ...each }) => (retiredAt ? { ...each, retiredAt } : []));
+  return (
+    retired.length > 0 &&
+    card(
+      'Retired classes',
+      table(retired, {
+        Class: ({ id, name }) => link(`${LIST}/${id}`, name),
+        Course: ({ courseName }) => courseName,
+        Retired: ({ retiredAt }) => dayText(sydneyDay(retiredAt)),
+        Homework: ({ id }) => link(`/desk/homework?class=${id}&due=past`, 'See homework'),
+      }),
+    )
+  );
+}
+
 export const classPages: Routes = (app, { store }) => {
   const { db } = store;
 
@@ -44,7 +71,7 @@ export const classPages: Routes = (app, { store }) => {
     const cards = courses.map((course) =>
       courseCard(
         course,
-        classes.filter((each) => each.courseId === course.id),
+        classes.filter((each) => each.courseId === course.id && isRunning(each)),
         countOf,
       ),
     );
@@ -52,7 +79,7 @@ export const classPages: Routes = (app, { store }) => {
       title: 'Courses and classes',
       section: 'Classes',
       actions: courses.length > 0 && button('/desk/add-course', 'Add a course'),
-      body: courses.length > 0 ? cards : NO_COURSE,
+      body: courses.length > 0 ? [cards, retiredCard(classes)] : NO_COURSE,
     };
   });
 
@@ -67,6 +94,13 @@ export const classPages: Routes = (app, { store }) => {
     draw: ({ stored, courses }, form) => ({
       title: stored?.name ?? 'Add a class',
       section: 'Classes',
+      lead:
+        stored?.retiredAt && `Retired on ${dayText(sydneyDay(stored.retiredAt))}. Its results and leaderboards stay.`,
+      actions:
+        stored &&
+        (isRunning(stored)
+          ? button(`${LIST}/${stored.id}/retire`, 'Retire class', 'secondary')
+          : button(`${LIST}/${stored.id}/reopen`, 'Reopen class', 'secondary')),
       body:
         courses.length === 0
           ? NO_COURSE
@@ -76,17 +110,18 @@ export const classPages: Routes = (app, { store }) => {
                 { submit: 'Save class', cancel: LIST, remove: stored && `${LIST}/${stored.id}/remove` },
                 field({ name: 'name', label: 'Name', hint: "As it is written in your roster's Class column." }, form),
                 selectField({ name: 'courseId', label: 'Course' }, courseOptions(courses), form),
+                acceptanceField(form),
               ),
               stored && platformId(stored.id),
             ],
     }),
     async submit({ stored }, typed) {
       const body = parseTyped(classBody, typed, { courseId: CHOOSE });
+      const id = stored?.id ?? randomUUID();
       await store.write(async (write) => {
-        const taken = (await listClasses(write.db)).map(({ name }) => name);
-        const advice = 'Another class has this name, so a roster could not tell them apart.';
-        assertNameFree({ field: 'name', name: body.name, was: stored?.name }, taken, advice);
-        await saveClass(write, stored?.id ?? randomUUID(), body);
+        await assertClassNameFree(write.db, id, body.name, stored?.name);
+        if (stored) assertAccepted(typed, await courseChangeConsequences(write, stored, body.courseId));
+        await saveClass(write, id, body);
       });
       return { to: LIST, note: `${body.name} is saved.` };
     },

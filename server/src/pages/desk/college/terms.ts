@@ -8,9 +8,11 @@ import { A_DAY, parseTyped } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { addRemoval } from '../parts/confirm';
+import { acceptanceField, assertAccepted } from '../parts/consequences';
 import { addForm, formCard } from '../parts/form';
 import { button, card, link, table } from '../parts/pieces';
 import { dayText } from '../parts/words';
+import { termChangeConsequences } from './consequences';
 
 const LIST = '/desk/terms';
 
@@ -82,11 +84,16 @@ export const termPages: Routes = (app, { store }) => {
           ${field({ name: 'startsOn', label: 'First day', type: 'date' }, form)}
           ${field({ name: 'endsOn', label: 'Last day', type: 'date' }, form)}
         </div>`,
+        acceptanceField(form),
       ),
     }),
     async submit(term, typed) {
       const body = parseTyped(termBody, typed, { startsOn: A_DAY, ...(!typed.endsOn && { endsOn: A_DAY }) });
-      await store.write((write) => saveTerm(write, term?.id ?? randomUUID(), body));
+      await store.write(async (write) => {
+        // Saved first, so that an overlap is told before anything is asked. A refusal undoes it.
+        await saveTerm(write, term?.id ?? randomUUID(), body);
+        if (term) assertAccepted(typed, await termChangeConsequences(write.db, term, body));
+      });
       return { to: LIST, note: `${body.label} is saved.` };
     },
   });

@@ -1,90 +1,77 @@
-import { findById } from '../../../platform/db/find';
-import { field, selectField, tickField } from '../../../platform/html/fields';
-import { A_DAY, CHOOSE, parseTyped, type FormState } from '../../../platform/html/form';
-import { html, type Content } from '../../../platform/html/html';
+import { assignmentType } from '@tracker/core/contract/common';
+import { missing } from '../../../platform/db/find';
+import type { Db } from '../../../platform/db/tables';
+import { parseTyped } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
-import { NO_CLASS } from '../college/classes';
-import { classOptions, listClasses, type ClassInCourse } from '../college/queries';
-import { listPapers, type ListedPaper } from '../papers/queries';
 import { addRemoval } from '../parts/confirm';
+import { acceptanceField } from '../parts/consequences';
 import { addForm, formCard } from '../parts/form';
-import { button, emptyCard, platformId } from '../parts/pieces';
-import { dayText, KINDS, optionsOf, WORK_TYPES } from '../parts/words';
-import { dayOrBlank, setWork, typedWork } from './set-work';
+import { platformId } from '../parts/pieces';
+import { assertFresh, seenValues, type Fact } from '../parts/stale';
+import { dayText, WORK_TYPES } from '../parts/words';
+import { TUTORS_TOO, type Staff } from '../staff-access';
+import { dayOrBlank, daysTyped, typedDays } from './days';
+import { LIST, whenFields, WORDING } from './fields';
+import { movePage } from './move';
+import { homeworkOf, withDueDay, WORK_COLUMNS, type Work } from './queries';
+import { repeatPage } from './repeat';
+import { setHomeworkPage } from './set';
+import { changeWork } from './set-work';
 
-const LIST = '/desk/homework';
-const WORDING = { paperId: CHOOSE, classId: CHOOSE, type: CHOOSE, dueDate: A_DAY, opensAt: A_DAY, closesAt: A_DAY };
-const NO_PAPER = emptyCard('There is no paper to set yet.', button('/desk/add-paper', 'Upload a paper'));
+const typedEdit = typedDays.extend({ type: assignmentType });
 
-const whatFields = (classes: ClassInCourse[], papers: ListedPaper[], form: FormState): Content => [
-  selectField({ name: 'classId', label: 'Class' }, classOptions(classes), form),
-  selectField(
-    { name: 'paperId', label: 'Paper' },
-    papers.map(({ id, title, kind, courseName }) => ({
-      value: id,
-      label: `${title} · ${KINDS[kind]} · ${courseName}`,
-    })),
-    form,
-  ),
+async function findWork(db: Db, staff: Staff, id: string): Promise<Work> {
+  const found = await homeworkOf(db, staff).select(WORK_COLUMNS).where('assignments.id', '=', id).executeTakeFirst();
+  if (!found) throw missing('assignments', id);
+  return withDueDay(found);
+}
+
+const nameOf = ({ title, className }: Work): string => `${title} for ${className}`;
+
+const edgeFact = (edge: string, instant: number | null): Fact => ({
+  says: instant === null ? `It now has no ${edge} day.` : `Its ${edge} day is now ${dayText(dayOrBlank(instant))}.`,
+});
+
+const factsOf = ({ dueDate, type, opensAt, closesAt }: Work): Fact[] => [
+  { says: `It is now due on ${dayText(dueDate)}.` },
+  { says: `It is now set as ${WORK_TYPES[type].toLowerCase()}.` },
+  edgeFact('opening', opensAt),
+  edgeFact('closing', closesAt),
 ];
 
-const whenFields = (form: FormState): Content => [
-  tickField({ name: 'type', label: 'Set as', type: 'radio' }, optionsOf(WORK_TYPES), form),
-  field(
-    {
-      name: 'dueDate',
-      label: 'Due day',
-      type: 'date',
-      hint: 'A weekly challenge runs from Monday to Sunday: choose any day of its week.',
-    },
-    form,
-  ),
-  html`<div class="pair">
-    ${field({ name: 'opensAt', label: 'Opening day', type: 'date', hint: 'Optional. It cannot be started earlier.' }, form)}
-    ${field({ name: 'closesAt', label: 'Closing day', type: 'date', hint: 'Optional. It cannot be started later.' }, form)}
-  </div>`,
-];
-
-export const homeworkFormPages: Routes = (app, { store }) => {
-  const { db } = store;
-
+const editPages: Routes = (app, { store }) => {
   addForm(app, {
-    urls: ['/desk/set-homework', `${LIST}/:id`],
-    async load({ params, query }) {
-      const stored = params.id ? await findById(db, 'assignments', params.id) : undefined;
-      const [classes, papers] = await Promise.all([listClasses(db), listPapers(db)]);
-      const inClass = classes.find(({ id }) => id === (stored?.classId ?? query.class));
-      const paper = papers.find(({ id }) => id === (stored?.paperId ?? query.paper));
-      const courseId = (inClass ?? paper)?.courseId;
-      const fits = (each: { courseId: string }): boolean => each.courseId === (courseId ?? each.courseId);
-      return { stored, inClass, paper, classes: classes.filter(fits), papers: papers.filter(fits) };
-    },
-    values: ({ stored, inClass, paper }) =>
-      stored
-        ? { ...stored, opensAt: dayOrBlank(stored.opensAt), closesAt: dayOrBlank(stored.closesAt) }
-        : { classId: inClass?.id, paperId: paper?.id, type: 'new' },
-    draw({ stored, inClass, paper, classes, papers }, form) {
-      const missing = !stored && (classes.length === 0 ? NO_CLASS : papers.length === 0 && NO_PAPER);
-      const buttons = {
-        submit: stored ? 'Save' : 'Set homework',
-        cancel: LIST,
-        remove: stored && `${LIST}/${stored.id}/remove`,
-      };
-      return {
-        title: stored ? `${paper?.title} for ${inClass?.name}` : 'Set homework',
-        section: 'Homework',
-        lead: !stored && 'To set the weekly challenge, choose a paper of that kind.',
-        body: missing || [
-          formCard(form, buttons, !stored && whatFields(classes, papers, form), whenFields(form)),
-          stored && platformId(stored.id),
-        ],
-      };
-    },
-    async submit({ stored }, typed) {
-      const what = stored && { paperId: stored.paperId, classId: stored.classId };
-      const parsed = parseTyped(typedWork, { ...typed, ...what }, WORDING);
-      const { dueDate } = await store.write((write) => setWork(write, parsed, stored));
-      return { to: LIST, note: `The work is set, and due on ${dayText(dueDate)}.` };
+    urls: [`${LIST}/:id`],
+    roles: TUTORS_TOO,
+    load: async ({ params, staff }) => ({ staff, work: await findWork(store.db, staff, params.id ?? '') }),
+    values: ({ work }) => ({
+      ...work,
+      opensAt: dayOrBlank(work.opensAt),
+      closesAt: dayOrBlank(work.closesAt),
+      ...seenValues(factsOf(work)),
+    }),
+    draw: ({ work }, form) => ({
+      title: nameOf(work),
+      section: 'Homework',
+      body: [
+        formCard(
+          form,
+          { submit: 'Save', cancel: LIST, remove: `${LIST}/${work.id}/remove` },
+          whenFields(form),
+          acceptanceField(form),
+        ),
+        platformId(work.id),
+      ],
+    }),
+    async submit({ staff, work }, typed) {
+      const { type, ...days } = parseTyped(typedEdit, typed, WORDING);
+      return store.write(async (write) => {
+        const before = await findWork(write.db, staff, work.id);
+        const after = { ...before, type, ...daysTyped(before.kind, days, before) };
+        assertFresh(typed, factsOf(before), factsOf(after));
+        await changeWork(write, typed, [{ before, after }]);
+        return { to: LIST, note: `The work is saved, and due on ${dayText(after.dueDate)}.` };
+      });
     },
   });
 
@@ -92,10 +79,11 @@ export const homeworkFormPages: Routes = (app, { store }) => {
   addRemoval(
     app,
     store,
-    { table: 'assignments', url: LIST, list: LIST, section: 'Homework', consequence },
-    async (id) => {
-      const { paperId, classId } = await findById(db, 'assignments', id);
-      return `${(await findById(db, 'papers', paperId)).title} for ${(await findById(db, 'classes', classId)).name}`;
-    },
+    { table: 'assignments', url: LIST, list: LIST, section: 'Homework', consequence, roles: TUTORS_TOO },
+    async (id, staff) => nameOf(await findWork(store.db, staff, id)),
   );
+};
+
+export const homeworkFormPages: Routes = async (app, services) => {
+  for (const addPages of [setHomeworkPage, editPages, movePage, repeatPage]) await addPages(app, services);
 };

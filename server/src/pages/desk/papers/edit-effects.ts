@@ -3,9 +3,11 @@ import { editsOf } from '../../../catalogue/papers/edits';
 import { movedQuestions } from '../../../catalogue/papers/moved-questions';
 import type { PaperText } from '../../../catalogue/papers/queries';
 import { listMarkedTasks } from '../../../catalogue/papers/store-paper';
+import { isUnchanged } from '../../../platform/db/is-unchanged';
 import type { Db } from '../../../platform/db/tables';
 import { invalid } from '../../../platform/http/refusal';
 import { RowFaults } from '../../../platform/spreadsheets/faults';
+import { PlacingChanged, type Placing } from './details-form';
 import { rightLetters } from './facts';
 import { reachedBy, type Version } from './versions';
 
@@ -31,9 +33,10 @@ function markingChanges(old: QuestionBody, now: QuestionBody): string[] {
   ].flatMap((change) => change || []);
 }
 
-/** The questions that an edit changes, of a paper that has been sat. */
-export function effectsOf(versions: readonly Version[], text: PaperText): Effect[] {
+/** The questions that an edit changes, of a paper that has been sat. An edit may not change a paper's placing. */
+export function effectsOf(versions: readonly Version[], text: PaperText & Placing): Effect[] {
   const [latest] = versions;
+  if (latest && !isUnchanged<Placing>(text, latest.placing)) throw new PlacingChanged(latest.placing);
   if (!latest || versions.every(({ attempts }) => attempts === 0)) return [];
   const edits = new Map(versions.map((version) => [version, editsOf(version.text, text)]));
   return text.questions.flatMap((question, slot) => {

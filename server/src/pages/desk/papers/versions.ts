@@ -10,6 +10,7 @@ import { findById } from '../../../platform/db/find';
 import type { Db, Row } from '../../../platform/db/tables';
 import type { Asked } from '../../../platform/html/form';
 import { notFound } from '../../../platform/http/refusal';
+import { paperPlacing, type Placing } from './details-form';
 
 export interface Version extends VersionOf {
   text: PaperText;
@@ -18,12 +19,14 @@ export interface Version extends VersionOf {
   lines: number[];
   isLatest: boolean;
   url: string;
+  /** The same in every version. */
+  placing: Placing;
 }
 
 /** A paper's latest version, then those before it that have been sat, newest first. */
 export async function readVersions(
   db: Db,
-  paper: Pick<Row<'papers'>, 'id' | 'version'>,
+  paper: Pick<Row<'papers'>, 'id' | 'version'> & Placing,
 ): Promise<[Version, ...Version[]]> {
   const sat = await listSatVersions(db, paper.id);
   const read = async (version: number): Promise<Version> => {
@@ -35,6 +38,7 @@ export async function readVersions(
       attempts: sat.find((each) => each.version === version)?.attempts ?? 0,
       lines: (await selectQuestions(db, of).select('line').execute()).map(({ line }) => line),
       isLatest,
+      placing: paperPlacing.parse(paper),
       url: `/desk/papers/${paper.id}${isLatest ? '' : `/versions/${version}`}`,
     };
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { generateNickname, holdsName, nicknameKey } from './nickname';
+import { generateNickname, holdsName, nicknameKey, wordsForName, wordsInNickname } from './nickname';
 import { FIRST_WORDS, SECOND_WORDS } from './nickname-words';
 
 function seededRandom(seed) {
@@ -18,6 +18,11 @@ describe('a nickname holds the first name', () => {
     ['Captain Duc', 'Đức'],
     ['Mia the Great', 'Mia'],
     ['mia_2016', 'Mia'],
+    ['LeoChen', 'Leo'],
+    ['superLEO', 'Leo'],
+    ['DJLeo', 'Leo'],
+    ['LeO', 'Leo'],
+    ['ZoéÉclair', 'Zoe'],
     ['Rocket Jane', 'Mary-Jane'],
     ['Flying Yuxi', 'Yu Xi'],
     ['Darcy Dingo', 'D’Arcy'],
@@ -30,6 +35,8 @@ describe('a nickname holds the first name', () => {
   it.each([
     ['Miami Dolphin', 'Mia'],
     ['Bold Wombat', 'Bo'],
+    ['SnowLeopard', 'Leo'],
+    ['MIAMI', 'Mia'],
     ['Dashing Emu', 'Ash'],
     ['Brave Lemur', 'Avel'],
     ['Swift Otter', '42'],
@@ -42,6 +49,20 @@ describe('a nickname holds the first name', () => {
     });
     fc.assert(property, { seed: 4 });
   });
+});
+
+it.each([
+  ['Benjamin’s twin', 'Benjamin', true],
+  ['notBENJAMIN2', 'Benjamin', true],
+  ['Team Chloe', 'Chloé', true],
+  ['Jane Rocket', 'Mary-Jane', true],
+  ['Yuxi fan', 'Yu Xi', true],
+  ['我是小明的朋友', '小明', true],
+  ['Rosella', 'Rose', false],
+  ['Dragon’s Den', 'Ava S', false],
+  ['Swift Otter', '42', false],
+])('finds in %s the classmate %s as a word: %s', (nickname, firstName, isFound) => {
+  expect(wordsInNickname(nickname).some((word) => wordsForName(firstName).includes(word))).toBe(isFound);
 });
 
 it('counts nicknames as the same whatever their case, accents and spacing', () => {

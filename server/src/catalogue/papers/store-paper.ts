@@ -114,8 +114,9 @@ export async function storePaper(
   for (const row of corrected) await updateLine(write, row, markingOf(bodyOf(row)));
   await settlePaper(write, paperId);
 
+  const changesBoard = stored?.courseId !== details.courseId || stored.subject !== details.subject;
   // An attempt that was marked before versions were kept has no maximum of its own until it is marked again.
   return {
-    outdatesMarks: corrected.length > 0 || version !== current.version || stored?.courseId !== details.courseId,
+    outdatesMarks: corrected.length > 0 || version !== current.version || changesBoard,
   };
 }

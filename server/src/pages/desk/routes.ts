@@ -12,6 +12,7 @@ import type { Routes } from '../../platform/http/routes';
 import { childPages } from './children/child';
 import { childFormPages } from './children/child-form';
 import { childListPage } from './children/list';
+import { replacedNicknamesPage } from './children/replaced-nicknames';
 import { rosterPages } from './children/roster';
 import { classPages } from './college/classes';
 import { coursePages } from './college/courses';
@@ -47,6 +48,7 @@ const PAGES: Routes[] = [
   childPages,
   childFormPages,
   rosterPages,
+  replacedNicknamesPage,
   paperListPage,
   paperPages,
   paperUploadPages,

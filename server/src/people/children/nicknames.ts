@@ -1,51 +1,69 @@
 import type { ChildBody } from '@tracker/core/contract/course';
-import { generateNickname, holdsName, nicknameKey } from '@tracker/core/rules/nickname';
+import { generateNickname, holdsName, nicknameKey, wordsForName, wordsInNickname } from '@tracker/core/rules/nickname';
 import { selectInChunks } from '../../platform/db/chunks';
-import type { Db } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { conflict, invalid, type Refusal } from '../../platform/http/refusal';
 
 export interface Naming extends Pick<ChildBody, 'firstName' | 'nickname'> {
   id: string;
-  storedNickname: string | undefined;
+  stored: Pick<Row<'children'>, 'nickname' | 'formerNickname'> | undefined;
   /** Past classes too, since the child stays on their past boards. */
   classIds: string[];
 }
 
-/** One made only of invisible characters would be a blank row, so it counts as none. */
-const givenNickname = ({ nickname }: Naming): string | undefined =>
-  nickname && nicknameKey(nickname) ? nickname : undefined;
+const inEachClass = (classIds: readonly string[], keys: readonly string[]): string[] =>
+  classIds.flatMap((classId) => keys.map((key) => `${classId} ${key}`));
 
-async function loadTaken(db: Db, children: readonly Naming[]): Promise<Set<string>> {
-  const renamed = new Set(children.map(({ id }) => id));
-  const classmates = await selectInChunks(
+/** The nicknames that are `taken` and the `realNames`, each under its class, as they will be once these are saved. */
+async function loadClasses(db: Db, children: readonly Naming[]): Promise<Record<'taken' | 'realNames', Set<string>>> {
+  const saved = new Set(children.map(({ id }) => id));
+  const members = await selectInChunks(
     children.flatMap(({ classIds }) => classIds),
     (classIds) =>
       db
         .selectFrom('memberships')
         .innerJoin('children', 'children.id', 'memberships.childId')
-        .select(['id', 'classId', 'nickname'])
+        .select(['id', 'classId', 'firstName', 'nickname'])
         .where('classId', 'in', classIds)
         .execute(),
   );
-  return new Set(
-    classmates
-      .filter(({ id }) => !renamed.has(id))
-      .map(({ classId, nickname }) => `${classId} ${nicknameKey(nickname)}`),
-  );
+  const others = members.filter(({ id }) => !saved.has(id)).map((each) => ({ ...each, classIds: [each.classId] }));
+  return {
+    taken: new Set(others.flatMap(({ classIds, nickname }) => inEachClass(classIds, [nicknameKey(nickname)]))),
+    realNames: new Set(
+      [...others, ...children].flatMap(({ classIds, firstName }) => inEachClass(classIds, wordsForName(firstName))),
+    ),
+  };
 }
 
 /**
- * Each child's nickname, or why the one given is refused. With none given the stored one stays, unless it
- * now clashes or holds the child's name; then, as for a new child, one is generated.
+ * Each child's nickname, or why the one given is refused. With none given the stored one stays, unless it now clashes
+ * or holds the child's name; then, as for a new child, one is generated. Only a changed nickname is held to classmates'
+ * names, so that no sync starts to fail because somebody else has enrolled.
  */
 export async function chooseNicknames(db: Db, children: readonly Naming[]): Promise<(string | Refusal)[]> {
-  const taken = await loadTaken(db, children);
-  const placesOf = (child: Naming, nickname: string): string[] =>
-    child.classIds.map((classId) => `${classId} ${nicknameKey(nickname)}`);
+  const { taken, realNames } = await loadClasses(db, children);
+  const placesOf = (child: Naming, nickname: string): string[] => inEachClass(child.classIds, [nicknameKey(nickname)]);
   const clashes = (child: Naming, nickname: string): boolean =>
     placesOf(child, nickname).some((place) => taken.has(place));
-  const isUsable = (child: Naming, nickname: string): boolean =>
+  const mayStay = (child: Naming, nickname: string): boolean =>
     !clashes(child, nickname) && !holdsName(nickname, child.firstName);
+  const namesClassmate = (child: Naming, nickname: string): boolean =>
+    inEachClass(child.classIds, wordsInNickname(nickname)).some((word) => realNames.has(word));
+
+  /** One made only of invisible characters would be a blank row, and one that an upgrade replaced is no change. */
+  const givenNickname = (child: Naming): string | undefined => {
+    const { nickname, stored, firstName } = child;
+    if (!nickname || !nicknameKey(nickname)) return undefined;
+    const isReplaced =
+      nickname === stored?.formerNickname && (holdsName(nickname, firstName) || namesClassmate(child, nickname));
+    return isReplaced ? undefined : nickname;
+  };
+  const refusalOf = (child: Naming, nickname: string): Refusal | undefined => {
+    if (holdsName(nickname, child.firstName)) return invalid("must not hold the child's first name");
+    if (clashes(child, nickname)) return conflict('nickname_taken', 'A classmate already has it');
+    return namesClassmate(child, nickname) ? invalid("must not hold a classmate's first name") : undefined;
+  };
 
   const chosen = new Map<Naming, string | Refusal>();
   const choose = (child: Naming, nickname: string): void => {
@@ -54,22 +72,21 @@ export async function chooseNicknames(db: Db, children: readonly Naming[]): Prom
   };
   // Nicknames that stay are settled first, so that no row takes one from a later row.
   for (const child of children) {
-    const stored = child.storedNickname;
-    if (stored && (givenNickname(child) ?? stored) === stored && isUsable(child, stored)) choose(child, stored);
+    const stored = child.stored?.nickname;
+    if (stored && (givenNickname(child) ?? stored) === stored && mayStay(child, stored)) choose(child, stored);
   }
   for (const child of children) {
     const given = givenNickname(child);
     if (chosen.has(child) || !given) continue;
-    if (holdsName(given, child.firstName))
-      chosen.set(child, invalid("must not hold the child's first name").about('nickname'));
-    else if (clashes(child, given))
-      chosen.set(child, conflict('nickname_taken', 'A classmate already has it').about('nickname'));
+    const refusal = refusalOf(child, given);
+    if (refusal) chosen.set(child, refusal.about('nickname'));
     else choose(child, given);
   }
   return children.map((child) => {
     const settled = chosen.get(child);
     if (settled) return settled;
-    const generated = generateNickname((nickname) => isUsable(child, nickname), Math.random);
+    const isUsable = (nickname: string): boolean => mayStay(child, nickname) && !namesClassmate(child, nickname);
+    const generated = generateNickname(isUsable, Math.random);
     choose(child, generated);
     return generated;
   });

@@ -8,6 +8,7 @@ import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
 import { conflict, notFound, Refusal } from '../../platform/http/refusal';
 import { chooseNicknames } from './nicknames';
+import { restampMembers } from './restamp-members';
 
 export type Enrolment = ChildBody & { id: string };
 type Spells = Map<string, Row<'memberships'>[]>;
@@ -57,9 +58,9 @@ export async function saveChildren(write: Write, children: readonly Enrolment[])
   const ids = children.map(({ id }) => id);
   const classes = new Map((await db.selectFrom('classes').selectAll().execute()).map((each) => [each.id, each]));
   const stored = await selectInChunks(ids, (chunk) =>
-    db.selectFrom('children').select(['id', 'nickname']).where('id', 'in', chunk).execute(),
+    db.selectFrom('children').select(['id', 'nickname', 'formerNickname']).where('id', 'in', chunk).execute(),
   );
-  const storedNicknames = new Map(stored.map(({ id, nickname }) => [id, nickname]));
+  const storedById = new Map(stored.map((child) => [child.id, child]));
   const spells = groupBy(
     await selectInChunks(ids, (chunk) =>
       db.selectFrom('memberships').selectAll().where('childId', 'in', chunk).execute(),
@@ -70,7 +71,7 @@ export async function saveChildren(write: Write, children: readonly Enrolment[])
     db,
     children.map((child) => ({
       ...child,
-      storedNickname: storedNicknames.get(child.id),
+      stored: storedById.get(child.id),
       classIds: [...child.classIds, ...(spells.get(child.id) ?? []).map(({ classId }) => classId)],
     })),
   );
@@ -88,6 +89,7 @@ export async function saveChildren(write: Write, children: readonly Enrolment[])
   const rows = saved.map((child) => ({ ...child, studentTokenHash: null }));
   await upsert(db, 'children', rows, { updated: ['firstName', 'nickname', 'yearLevel', 'track'] });
   await saveMemberships(write, children, spells);
+  await restampMembers(write, ids);
   for (const { id } of stored) write.changed.add(`child/${id}`);
   return saved;
 }

@@ -9,6 +9,7 @@ import { retiredClasses } from './migrations/0004-retired-classes';
 import { lostReplies } from './migrations/0005-lost-replies';
 import { staff } from './migrations/0006-staff';
 import { trials } from './migrations/0007-trials';
+import { boards } from './migrations/0008-boards';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -19,6 +20,7 @@ export const MIGRATIONS: Migration[] = [
   lostReplies,
   staff,
   trials,
+  boards,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

@@ -57,6 +57,8 @@ export interface Tables {
     courseId: string;
     /** Changes whenever the work that is set for it does. */
     workStamp?: string;
+    /** Changes whenever a child who is or was in it does. */
+    membersStamp?: string;
     /** A retired class keeps its history, and takes no more children or work. */
     retiredAt?: number | null;
   };
@@ -69,6 +71,10 @@ export interface Tables {
     studentTokenHash: string | null;
     /** Changes whenever the child's marks do; see `results/leaderboard/totals.ts`. */
     marksStamp?: string;
+    /** One that an upgrade replaced for holding a real name. A course's sync may go on sending it. */
+    formerNickname?: string | null;
+    /** The office has yet to say that it has seen that replacement. */
+    isRenameUnseen?: Flag;
   };
   /** A row per spell in a class; past spells decide past terms' boards. */
   memberships: { childId: string; classId: string; joinedAt: number; leftAt: number | null };
@@ -86,6 +92,8 @@ export interface Tables {
     version: number;
     /** JSON: the running `Timings` of its first sittings. */
     timings?: string;
+    /** Changes whenever any child's marks for it do. */
+    marksStamp?: string;
   };
   /** A paper's words. Once a version has an attempt its words never change, and an edit makes the next. */
   paperVersions: {

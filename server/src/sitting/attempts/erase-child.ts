@@ -1,5 +1,6 @@
 import { deleteChild } from '../../people/children/erase';
 import type { Write } from '../../platform/db/store';
+import { restampPapers } from './restamp-papers';
 import { updateTimings } from './timings';
 
 /** Erases a child, with their share of each paper's typical times. */
@@ -11,5 +12,9 @@ export async function eraseChild(write: Write, childId: string): Promise<void> {
     .where('isFirst', '=', 1)
     .execute();
   await updateTimings(write, firsts, []);
+  await restampPapers(
+    write,
+    firsts.map(({ paperId }) => paperId),
+  );
   await deleteChild(write, childId);
 }

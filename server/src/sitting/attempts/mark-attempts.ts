@@ -11,6 +11,7 @@ import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
 import { activityOf } from './queries';
+import { restampPapers } from './restamp-papers';
 import { touchAttempts } from './touch-attempts';
 
 export const MARKED_FROM = ['id', 'childId', 'version', 'activity', 'submittedAt', 'trialId'] as const;
@@ -80,6 +81,7 @@ export async function markAttempts(write: Write, paperId: string, attempts: read
   for (const [version, group] of groupBy(attempts, (attempt) => attempt.version)) {
     marked.push(await markVersion(write, { paperId, version }, group, trial));
   }
+  await restampPapers(write, [paperId]);
   return marked.flat();
 }
 

@@ -6,6 +6,7 @@ import { addPage } from '../parts/layout';
 import { badge, button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';
 import { childCount, searchFor } from '../parts/words';
 import { byFirstName, classNames, loadClassesOf, membersOf } from './queries';
+import { replacedNicknamesNote } from './replaced-nicknames';
 
 export const childListPage: Routes = (app, { store: { db } }) =>
   addPage(app, '/desk/children', async ({ query }) => {
@@ -60,6 +61,11 @@ export const childListPage: Routes = (app, { store: { db } }) =>
       actions: [button('/desk/roster', 'Upload a roster'), button('/desk/add-child', 'Add a child', 'secondary')],
       body: isEmptyCollege
         ? emptyCard('No children yet. Upload your roster to add them all at once.')
-        : [filters, found.length > 0 ? card(undefined, list) : emptyCard('No child matches.'), pager],
+        : [
+            await replacedNicknamesNote(db),
+            filters,
+            found.length > 0 ? card(undefined, list) : emptyCard('No child matches.'),
+            pager,
+          ],
     };
   });

@@ -17,6 +17,7 @@ import { loadClassesOf } from './queries';
 import { renameConsequences } from './rename-consequences';
 
 const YEARS = [...yearLevel.values].map((year) => ({ value: String(year), label: `Year ${year}` }));
+const LEAVING = "A child who leaves a class loses its unstarted homework, and their place on this term's leaderboard.";
 const typedChild = childBody.omit({ track: true }).extend({ id: idRule.regex(/[^.]/, 'must not be empty') });
 
 async function assertIdFree(db: Db, child: Pick<Row<'children'>, 'id' | 'firstName'>): Promise<void> {
@@ -57,7 +58,11 @@ export const childFormPages: Routes = (app, { store }) =>
                 },
                 form,
               ),
-              tickField({ name: 'classIds', label: 'Classes', type: 'checkbox' }, classOptions(classes), form),
+              tickField(
+                { name: 'classIds', label: 'Classes', type: 'checkbox', hint: stored && LEAVING },
+                classOptions(classes),
+                form,
+              ),
               acceptanceField(form),
             ),
     }),

@@ -26,8 +26,10 @@ export const typedChoice = z.object({ classId: ticks, paperId: ticks });
 export type Choice = z.infer<typeof typedChoice>;
 
 export const choiceFields = (classes: readonly Option[], papers: readonly Option[], form: FormState): Content => [
-  html`<div class="columns">${tickField({ name: 'classId', label: 'Classes', type: 'checkbox' }, classes, form)}</div>`,
-  tickField({ name: 'paperId', label: 'Papers', type: 'checkbox' }, papers, form),
+  html`<div class="boxed columns">
+    ${tickField({ name: 'classId', label: 'Classes', type: 'checkbox' }, classes, form)}
+  </div>`,
+  html`<div class="boxed">${tickField({ name: 'paperId', label: 'Papers', type: 'checkbox' }, papers, form)}</div>`,
 ];
 
 /** For a form about work that is already set. `describe` is given all of one paper's. */

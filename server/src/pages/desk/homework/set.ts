@@ -35,7 +35,7 @@ interface Offer {
 async function loadOffer(db: Db, { query, staff }: DeskAsked): Promise<Offer> {
   const own = ownClasses(staff, await listClasses(db)).filter(isRunning);
   const taught = new Set(own.map(({ courseId }) => courseId));
-  const all = (await listPapers(db)).filter(({ courseId }) => taught.has(courseId));
+  const all = await listPapers(db);
   const set = new Set(
     (await db.selectFrom('assignments').select('paperId').distinct().execute()).map((row) => row.paperId),
   );
@@ -46,7 +46,7 @@ async function loadOffer(db: Db, { query, staff }: DeskAsked): Promise<Offer> {
   // This week's papers are nearly always ones that have not been set, so they come first.
   const placeOf = ({ id }: ListedPaper): number => (id === paper?.id ? 0 : set.has(id) ? 2 : 1);
   const papers = all
-    .filter(fits)
+    .filter((each) => taught.has(each.courseId) && fits(each))
     .sort((a, b) => placeOf(a) - placeOf(b))
     .map((each) => ({ ...each, isSet: set.has(each.id) }));
   return { staff, classes: own.filter(fits), papers, inClass, paper };
@@ -81,7 +81,7 @@ function trialAdvice({ staff, paper }: Offer): Content {
 
 function lackOf({ staff, classes, papers }: Offer): Content {
   if (classes.length === 0)
-    return isOffice(staff) ? NO_CLASS : emptyCard('You have no class. The office can give you one.');
+    return isOffice(staff) ? NO_CLASS : emptyCard('You have no class to set this for. The office can give you one.');
   return (
     papers.length === 0 &&
     emptyCard('There is no paper to set yet.', isOffice(staff) && button('/desk/add-paper', 'Upload a paper'))

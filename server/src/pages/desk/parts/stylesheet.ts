@@ -46,7 +46,8 @@ input[type='file'] { height: auto; padding: 8px; border-style: dashed; }
 fieldset { min-width: 0; margin: 0; padding: 0; border: 0; }
 legend { padding: 0; font-size: 14px; font-weight: 600; }
 .ticks { max-height: 320px; overflow-y: auto; }
-.columns .ticks { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(190px, 100%), 1fr)); }
+.boxed .ticks { max-height: 334px; margin-top: 8px; padding: 4px 8px; border: 1px solid var(--control); border-radius: 12px; }
+.columns .ticks { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(180px, 100%), 1fr)); }
 .letters .ticks { display: flex; flex-wrap: wrap; column-gap: 20px; }
 .ticks label { display: flex; align-items: center; gap: 12px; min-height: 44px; margin: 0; padding: 4px; font-size: 16px; font-weight: 400; }
 .ticks input { flex: none; width: 20px; height: 20px; min-height: 0; margin: 0; accent-color: var(--accent-fill); }

@@ -14,6 +14,7 @@ import { mailNotices } from './people/notices/notice-mail';
 import { noticeRoutes } from './people/notices/routes';
 import { rosterRoutes } from './people/roster/routes';
 import { settingsRoutes } from './people/settings/routes';
+import { sendStaffMail } from './people/staff/staff-mail';
 import type { Job } from './platform/jobs';
 import { calendarRoutes } from './results/calendar/routes';
 import { remindOfChallenges } from './results/challenges/remind-of-challenges';
@@ -70,6 +71,7 @@ export const JOBS = {
   releases: { run: sweepReleases, pause: SECOND },
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
+  staffMail: { run: sendStaffMail, pause: SECOND / 2 },
   noticeMail: { run: mailNotices, pause: SECOND / 2 },
   unusedImages: { run: removeUnusedImages, pause: HOUR },
   expiredRows: { run: deleteExpiredRows, pause: 10 * MINUTE },

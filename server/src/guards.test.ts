@@ -7,7 +7,8 @@ import { fillPath, storedIds, withRouteTable } from './testing/route-table';
 const PUBLIC = [
   /^GET \/(health|calendar\.ics|openapi\.json|site\.(css|js))?$/,
   /^GET \/(app|sit)(\/|$)/,
-  /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe|desk\/sign-in)$/,
+  /^(GET|POST) \/(register|confirm|forgot-password|reset-password|unsubscribe)$/,
+  /^(GET|POST) \/desk\/(sign-in(\/again)?|forgot-password|password)$/,
   /^POST \/student\/sign-in$/,
   /^GET \/desk\/desk\.(css|js)$/,
   /^POST \/auth\/(register|confirm|resend-confirmation|sign-in|email-link|email-link\/(check|redeem)|refresh|revoke)$/,

@@ -24,7 +24,8 @@ it('carries every table of a running server to SQLite, and from there to this en
   await college.record('open', ...Array(1000).fill({ type: 'active' }));
   await college.child('leaver');
   await (await openDesk(college)).submit('/desk/children/leaver/erase');
-  await openTutorDesk(college, '6a');
+  await college.write('unmarked', { childId: 'kid', paperId: 'writing' }, 'A second story');
+  await (await openTutorDesk(college, '6a')).get('/desk/marking/unmarked');
   const { store } = college.server.services;
   const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
   await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());

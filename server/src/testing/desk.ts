@@ -75,6 +75,18 @@ export async function openDeskAs(college, role, classIds = [], name = `The ${rol
 export const openTutorDesk = (college, ...classIds) => openDeskAs(college, 'tutor', classIds);
 export const openMarkerDesk = (college, name?) => openDeskAs(college, 'marker', [], name);
 
+/** Follows every link from the first page, and returns the pages by address. */
+export async function crawl(desk, first = '/desk') {
+  const pages = new Map();
+  for (const waiting = [first]; waiting.length > 0;) {
+    const path = waiting.pop();
+    if (pages.has(path)) continue;
+    pages.set(path, await desk.get(path));
+    waiting.push(...[...pages.get(path).markup.matchAll(/href="(\/desk[^"#]*)/g)].map(([, url]) => unescape(url)));
+  }
+  return pages;
+}
+
 export const rowsOf = (college, table) => college.server.services.store.db.selectFrom(table).selectAll().execute();
 
 export const PAPER_DETAILS = {

@@ -1,5 +1,6 @@
 import type { KeyBody } from '@tracker/core/contract/course';
 import { maxScoreOf } from '@tracker/core/rules/marking';
+import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import { toFlag, type Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
@@ -18,6 +19,10 @@ export const keyColumns = ({ correctKey, alsoCorrect = [], voided = false, expla
   voided: toFlag(voided),
   explanationMd,
 });
+
+/** Whether the same picks earn the marks, whatever the explanation says. */
+export const isSameKey = (before: KeyColumns | undefined, { correctKey, alsoCorrect, voided }: KeyColumns): boolean =>
+  isUnchanged(before, { correctKey, alsoCorrect, voided });
 
 /** Changes a question in every version that shares its line. */
 export async function updateLine(

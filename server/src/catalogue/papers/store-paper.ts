@@ -13,7 +13,7 @@ import { findSealingTrial } from '../trials/queries';
 import { editsOf } from './edits';
 import { passageFaults, refusalOfFault, sectionsOf } from './passages';
 import { bodyOf, listPassages, listSatVersions, selectQuestions, type PaperText, type VersionOf } from './queries';
-import { keyColumns, settlePaper, updateLine } from './store-key';
+import { isSameKey, keyColumns, settlePaper, updateLine } from './store-key';
 
 type Question = Row<'questions'>;
 
@@ -65,7 +65,7 @@ export async function storePaper(
   paperId: string,
   { questions, passages = [], ...details }: PaperBody,
   { unlinkedIndexes = [] }: EditOptions = {},
-): Promise<{ outdatesMarks: boolean }> {
+): Promise<{ outdatesMarks: boolean; rekeyedIndexes: number[] }> {
   const { db } = write;
   const text = { passages, questions };
   await findById(db, 'courses', details.courseId);
@@ -107,7 +107,7 @@ export async function storePaper(
   }));
 
   const isSameText = isDeepStrictEqual([oldPassages, before], [passages, rows]);
-  if (isSameText && isUnchanged(stored, details)) return { outdatesMarks: false };
+  if (isSameText && isUnchanged(stored, details)) return { outdatesMarks: false, rekeyedIndexes: [] };
   await upsert(db, 'papers', [{ id: paperId, ...details, version, questionCount: rows.length, maxScore: 0 }]);
   await writeVersion(write, { paperId, version }, text, rows);
   const corrected = rows.filter((row, slot) => staysInLine[slot] && !isUnchanged(before[slot], markingOf(bodyOf(row))));
@@ -118,5 +118,6 @@ export async function storePaper(
   // An attempt that was marked before versions were kept has no maximum of its own until it is marked again.
   return {
     outdatesMarks: corrected.length > 0 || version !== current.version || changesBoard,
+    rekeyedIndexes: corrected.flatMap((row) => (isSameKey(before[row.index - 1], row) ? [] : row.index)),
   };
 }

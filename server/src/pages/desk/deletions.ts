@@ -28,7 +28,7 @@ export const deletionPages: Routes = (app, { store, config }) => {
     };
   });
 
-  addConfirmation(app, store, { url: `${LIST}/:id`, section: 'Deletions' }, async ({ params }) => {
+  addConfirmation(app, store, { url: `${LIST}/:id`, section: 'Deletions' }, async ({ params, staff }) => {
     const request = (await listDeletionRequests(store.db)).find(({ id }) => id === params.id);
     if (!request?.email) throw notFound('such request waiting');
     return {
@@ -37,7 +37,7 @@ export const deletionPages: Routes = (app, { store, config }) => {
         "This erases the parent's account, sign-ins, links, settings, notices and reminders, and cannot be undone. Their children's results and any other parent stay. To erase a child as well, use the child's page.",
       verb: 'Erase account',
       cancel: LIST,
-      act: (write) => completeDeletion(write, request.id, config.dataDir),
+      act: (write) => completeDeletion(write, request.id, config.dataDir, staff),
       done: { to: LIST, note: 'The account is erased.' },
     };
   });

@@ -9,6 +9,7 @@ import { asRefusal } from '../../platform/http/errors';
 import { protectPages } from '../../platform/http/page-headers';
 import { notFound } from '../../platform/http/refusal';
 import type { Routes } from '../../platform/http/routes';
+import { deadLinkCard, PUBLIC_FRAME } from '../site/form-page';
 import { childPages } from './children/child';
 import { childFormPages } from './children/child-form';
 import { childListPage } from './children/list';
@@ -22,6 +23,7 @@ import { deletionPages } from './deletions';
 import { homePage } from './home';
 import { homeworkFormPages } from './homework/form';
 import { homeworkListPage } from './homework/list';
+import { askToSignIn } from './interrupted';
 import { markPage } from './marking/mark';
 import { queuePage } from './marking/queue';
 import { assertOwnOrigin } from './own-origin';
@@ -32,10 +34,14 @@ import { paperPlacingPage } from './papers/placing';
 import { paperUploadPages } from './papers/upload';
 import { noteRolesOfPages, sectionsFor, sendView } from './parts/layout';
 import { SCRIPT, STYLESHEET } from './parts/stylesheet';
+import { recordPage } from './record';
 import { resultPages } from './results/routes';
-import { SIGN_IN, signInPages } from './sign-in';
+import { signInPages } from './sign-in';
 import { slipPages } from './slips/pages';
 import { deskRoute, EVERY_ROLE } from './staff-access';
+import { staffFormPages } from './staff/form';
+import { staffListPage } from './staff/list';
+import { STAFF_RESET, staffPasswordPages } from './staff/password-pages';
 
 const PAGES: Routes[] = [
   signInPages,
@@ -61,11 +67,17 @@ const PAGES: Routes[] = [
   queuePage,
   markPage,
   deletionPages,
+  staffListPage,
+  staffFormPages,
+  staffPasswordPages,
+  recordPage,
 ];
 
 export const deskRoutes: Routes = async (app, services) => {
   const { config } = services;
-  app.decorateRequest('staff');
+  app.decorateRequest('staff').decorateRequest('keptForm');
+  // No form sends JSON, and megabytes of it would hold up every other request.
+  app.removeContentTypeParser('application/json');
   noteRolesOfPages(app);
   await protectPages(app);
   await app.register(cookie);
@@ -75,17 +87,16 @@ export const deskRoutes: Routes = async (app, services) => {
   app.addHook('preParsing', async (request) => assertOwnOrigin(request, config.publicUrl));
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, message } = asRefusal(error, request);
-    if (status === 401) {
-      const hasPlace = request.method === 'GET' && request.url !== '/desk';
-      return reply.redirect(hasPlace ? `${SIGN_IN}?${new URLSearchParams({ next: request.url })}` : SIGN_IN, 303);
-    }
+    const { status, code, message } = asRefusal(error, request);
+    if (code === 'link_invalid') return PUBLIC_FRAME.send(reply.code(status), deadLinkCard(STAFF_RESET));
+    if (status === 401) return askToSignIn(request, reply);
     const first = request.staff && request.routeOptions.url === '/desk' && sectionsFor(request)[0];
     if (status === 403 && first) return reply.redirect(first[1], 303);
     const title = status === 404 ? 'Not found' : 'That did not work';
     const body = html`<p class="lead">${message}</p>
       <a class="button" href="/desk">Go to the desk's first page</a>`;
     reply.code(status);
+    request.keptForm = undefined;
     if (!request.staff) return sendCard(reply, title, body);
     return sendView(reply, { title, body: html`<div class="card form">${body}</div>` });
   });

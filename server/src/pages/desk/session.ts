@@ -1,7 +1,8 @@
+import { parse } from 'node:querystring';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import { HOUR, SECOND } from '@tracker/core/rules/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { KEY_HOLDER, readStaff, type Staff } from '../../people/staff/staff-member';
+import { KEY_HOLDER, readStaff } from '../../people/staff/staff-member';
 import type { Config } from '../../platform/config';
 import type { Write } from '../../platform/db/store';
 import type { Guard } from '../../platform/http/callers';
@@ -20,11 +21,16 @@ const hashOf = (secret: string, { courseKey }: Config): string => digest(`${secr
 const hashSentBy = (request: FastifyRequest, config: Config): string => hashOf(request.cookies[COOKIE] ?? '', config);
 
 /** Returns the cookie that holds it. `staffId` is null for the course key. */
-export async function startSignIn({ db, now }: Write, config: Config, staffId: string | null): Promise<string> {
+export async function startSignIn(
+  { db, now }: Write,
+  config: Config,
+  staffId: string | null,
+  kept?: { keptUrl: string; keptForm: string },
+): Promise<string> {
   const secret = newSecret();
   await db
     .insertInto('deskSignIns')
-    .values({ hash: hashOf(secret, config), staffId, expiresAt: now + LIFETIME })
+    .values({ hash: hashOf(secret, config), staffId, expiresAt: now + LIFETIME, ...kept })
     .execute();
   return secret;
 }
@@ -42,25 +48,26 @@ export async function endSignIn(reply: FastifyReply, { store, config }: Services
   reply.clearCookie(COOKIE, COOKIE_SCOPE);
 }
 
-/** Read afresh for each request, so that a changed role or class holds at once. */
-async function signedInStaff(hash: string, { store: { db }, clock }: Services): Promise<Staff | undefined> {
-  const signIn = await db
-    .selectFrom('deskSignIns')
-    .select('staffId')
-    .where('hash', '=', hash)
-    .where('expiresAt', '>', clock())
-    .executeTakeFirst();
-  if (!signIn) return undefined;
-  return signIn.staffId === null ? KEY_HOLDER : readStaff(db, signIn.staffId);
-}
-
-export function deskGuard(services: Services): Guard {
+/** The person is read afresh for each request, so that a changed role or class holds at once. */
+export function deskGuard({ store, config, clock }: Services): Guard {
   return async (request) => {
-    const hash = hashSentBy(request, services.config);
-    const staff = await signedInStaff(hash, services);
+    const hash = hashSentBy(request, config);
+    const signIn = await store.db
+      .selectFrom('deskSignIns')
+      .selectAll()
+      .where('hash', '=', hash)
+      .where('expiresAt', '>', clock())
+      .executeTakeFirst();
+    const staff = signIn && (signIn.staffId === null ? KEY_HOLDER : await readStaff(store.db, signIn.staffId));
     if (!staff) throw unauthorised('Sign in to the course desk');
     request.staff = staff;
     request.signInId = hash;
+    if (request.method === 'GET' && request.url === signIn.keptUrl) {
+      await store.write(({ db }) =>
+        db.updateTable('deskSignIns').set({ keptUrl: null, keptForm: null }).where('hash', '=', hash).execute(),
+      );
+      request.keptForm = { ...parse(signIn.keptForm ?? '', '&', '=', { maxKeys: 0 }) };
+    }
     const { roles = OFFICE_ALONE } = request.routeOptions.config;
     if (!roles.includes(staff.role)) {
       throw new Refusal(403, 'not_your_role', `This page is not open to a ${staff.role}. Ask the office.`);

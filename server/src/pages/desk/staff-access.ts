@@ -15,7 +15,7 @@ import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Staff } from '../../people/staff/staff-member';
 import { findById, missing } from '../../platform/db/find';
 import type { Db, Row, StaffRole, Tables } from '../../platform/db/tables';
-import type { Asked } from '../../platform/html/form';
+import type { Asked, Typed } from '../../platform/html/form';
 
 export type { Staff };
 export type Roles = readonly StaffRole[];
@@ -27,6 +27,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on the desk's routes. */
     staff: Staff;
+    /** Set on the page that a new sign-in returns to: the form that the last one's end interrupted. */
+    keptForm: Typed | undefined;
   }
 }
 
@@ -39,7 +41,7 @@ export const deskRoute = (roles = OFFICE_ALONE): { config: { caller: 'desk'; rol
 });
 
 /** What a desk page's loader is given. */
-export type DeskAsked = Asked & { staff: Staff };
+export type DeskAsked = Asked & { staff: Staff; signInId: string };
 
 export const isOffice = ({ role }: Staff): boolean => role === 'office';
 

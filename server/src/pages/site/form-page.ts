@@ -3,7 +3,7 @@ import { mailLimitText } from '@tracker/core/rules/mail-limit';
 import type { ZodType } from 'zod';
 import { PER_NETWORK } from '../../people/accounts/throttle';
 import { field, hidden, type Field } from '../../platform/html/fields';
-import { serveForm, type FormState, type Frame } from '../../platform/html/form';
+import { askedOf, serveForm, type FormState, type Frame } from '../../platform/html/form';
 import { html, type Content } from '../../platform/html/html';
 import { sendCard } from '../../platform/html/page';
 import { invalid, Refusal } from '../../platform/http/refusal';
@@ -13,6 +13,14 @@ export interface Card {
   title: string;
   content: Content;
 }
+
+/** Where one kind of account signs in, and asks for a new password. */
+export interface Entrance {
+  signInUrl: string;
+  askUrl: string;
+}
+
+export const PARENTS: Entrance = { signInUrl: '/app', askUrl: '/forgot-password' };
 
 export interface PublicForm<Body> {
   url: string;
@@ -32,6 +40,7 @@ export interface PublicForm<Body> {
 export const PUBLIC_FRAME: Frame<Card> = {
   showing: { config: { caller: 'anyone' } },
   taking: { config: { caller: 'anyone', rateLimit: PER_NETWORK } },
+  askedOf,
   send: (reply, { title, content }) => sendCard(reply, title, content),
 };
 
@@ -43,15 +52,17 @@ export function insistOnMail({ waitSeconds }: MailReply): void {
 }
 
 // It may have been used a moment ago, by a tap whose reply was lost.
-const DEAD_LINK: Card = {
+export const deadLinkCard = ({ signInUrl, askUrl }: Entrance): Card => ({
   title: 'This link no longer works',
   content: html`<p class="lead">It has expired, or has been used. If you have used it, your password is saved.</p>
-    <a class="button" href="/app">Sign in</a>
-    <p><a class="button secondary" href="/forgot-password">Get a new link</a></p>`,
-};
+    <a class="button" href="${signInUrl}">Sign in</a>
+    <p><a class="button secondary" href="${askUrl}">Get a new link</a></p>`,
+});
 
-export const refusalCard = ({ code, message }: Refusal): Card =>
-  code === 'link_invalid' ? DEAD_LINK : { title: 'That did not work', content: html`<p class="lead">${message}</p>` };
+export const refusalCard = ({ code, message }: Refusal, entrance = PARENTS): Card =>
+  code === 'link_invalid'
+    ? deadLinkCard(entrance)
+    : { title: 'That did not work', content: html`<p class="lead">${message}</p>` };
 
 const formCard = <Body>(page: PublicForm<Body>, form: FormState): Card => ({
   title: page.title,
@@ -64,7 +75,7 @@ const formCard = <Body>(page: PublicForm<Body>, form: FormState): Card => ({
     ${page.footer}`,
 });
 
-export function addPublicForm<Body>(app: App, page: PublicForm<Body>): void {
+export function addPublicForm<Body>(app: App, page: PublicForm<Body>, entrance = PARENTS): void {
   const checkLink = async (token: unknown): Promise<void> => {
     if (token && typeof token === 'string') await page.checkToken?.(token);
   };
@@ -77,7 +88,7 @@ export function addPublicForm<Body>(app: App, page: PublicForm<Body>): void {
     values: (query) => query,
     draw(_query, form) {
       if (page.checkToken && (!form.values.token || form.errors.token)) return refusalCard(incompleteLink());
-      return form.fault ? refusalCard(form.fault) : formCard(page, form);
+      return form.fault ? refusalCard(form.fault, entrance) : formCard(page, form);
     },
     async submit(_query, typed) {
       await checkLink(typed.token);

@@ -1,20 +1,16 @@
 import formbody from '@fastify/formbody';
-import { emailBody, registerBody } from '@tracker/core/contract/accounts';
+import { registerBody } from '@tracker/core/contract/accounts';
 import type { FastifyError } from 'fastify';
 import { register } from '../../people/accounts/register';
-import { requestMail } from '../../people/accounts/request-mail';
-import type { Field } from '../../platform/html/fields';
 import { FORM_SCRIPT } from '../../platform/html/form-script';
 import { html } from '../../platform/html/html';
 import { asRefusal } from '../../platform/http/errors';
 import { protectPages } from '../../platform/http/page-headers';
 import type { Routes } from '../../platform/http/routes';
 import { addPublicForm, insistOnMail, PUBLIC_FRAME, refusalCard } from './form-page';
-import { PASSWORD, passwordPages } from './password-pages';
+import { EMAIL, PASSWORD, passwordPages } from './password-pages';
 import { STYLESHEET } from './stylesheet';
 import { unsubscribePage } from './unsubscribe';
-
-const EMAIL: Field = { name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email' };
 
 export const siteRoutes: Routes = async (app, services) => {
   const { store } = services;
@@ -46,21 +42,6 @@ export const siteRoutes: Routes = async (app, services) => {
     done: ({ email }) => ({
       title: 'Check your e-mail',
       content: html`<p>We have sent a message to <strong>${email}</strong>. Open its link to finish.</p>`,
-    }),
-  });
-
-  addPublicForm(app, {
-    url: '/forgot-password',
-    title: 'Reset your password',
-    lead: 'We will e-mail you a link to choose a new one.',
-    fields: [EMAIL],
-    button: 'Send the link',
-    footer: html`<p>Remembered it? <a href="/app">Sign in</a></p>`,
-    schema: emailBody,
-    submit: ({ email }) => store.write((write) => requestMail(write, email, 'reset')).then(insistOnMail),
-    done: ({ email }) => ({
-      title: 'Check your e-mail',
-      content: html`<p>If <strong>${email}</strong> has an account, a link is on its way.</p>`,
     }),
   });
 };

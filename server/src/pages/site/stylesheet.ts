@@ -29,6 +29,7 @@ button:active, .button:active { opacity: 0.8; }
 button:disabled, form[aria-busy] button { opacity: 0.5; cursor: default; }
 button.secondary, .button.secondary { background: var(--accent-tint); color: var(--accent); }
 .narrow button, .narrow .button { width: 100%; min-height: 52px; }
+.narrow summary { padding: 10px 0; color: var(--accent); cursor: pointer; }
 .badge { padding: 2px 10px; border-radius: 12px; background: var(--accent-tint); color: var(--accent); font-size: 13px; font-weight: 700; white-space: nowrap; }
 ${mathsFontFace(MATHS_FONT_URL)}
 ${questionCss}

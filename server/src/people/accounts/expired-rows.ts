@@ -10,6 +10,7 @@ export function deleteExpiredRows({ store, config }: Services): Promise<void> {
     await db.deleteFrom('tokens').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('throttles').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('erasedSignIns').where('expiresAt', '<=', now).execute();
+    await db.deleteFrom('deskSignIns').where('expiresAt', '<=', now).execute();
     const unconfirmed = await db
       .deleteFrom('parents')
       .where('confirmedAt', 'is', null)

@@ -6,7 +6,7 @@ import type { Row, TokenPurpose } from '../../platform/db/tables';
 import { Refusal } from '../../platform/http/refusal';
 import { digest, newSecret } from '../../platform/secrets';
 
-const LIFETIME: Record<TokenPurpose, number> = {
+export const LIFETIME: Record<TokenPurpose, number> = {
   session: 15 * MINUTE,
   refresh: 90 * DAY,
   confirm: DAY,
@@ -71,10 +71,13 @@ export async function revokeTokens({ db }: Write, purpose: TokenPurpose, parentI
   await db.deleteFrom('tokens').where('parentId', '=', parentId).where('purpose', '=', purpose).execute();
 }
 
+export const deadLink = (): Refusal =>
+  new Refusal(401, 'link_invalid', 'This link has expired or has already been used');
+
 /** Whose a mailed token is, without spending it. A dead one is refused. */
 export async function checkMailedToken(reading: Reading, purpose: TokenPurpose, token: string): Promise<string> {
   const found = await findToken(reading, purpose, token);
-  if (!found) throw new Refusal(401, 'link_invalid', 'This link has expired or has already been used');
+  if (!found) throw deadLink();
   return found.parentId;
 }
 

@@ -6,7 +6,7 @@ export interface Message {
   headers?: Record<string, string>;
 }
 
-const IGNORE = 'If you did not ask for this, you can ignore it.';
+export const IGNORE = 'If you did not ask for this, you can ignore it.';
 
 // Nothing that a registrant typed goes into mail: anyone can register anyone's address.
 export const MESSAGES: Record<MailKind, (publicUrl: string, token: string) => Message> = {

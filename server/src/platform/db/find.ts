@@ -11,6 +11,7 @@ const NOUNS = {
   trials: 'trial',
   assignments: 'assignment',
   attempts: 'attempt',
+  staff: 'member of staff',
   deletionRequests: 'deletion request',
 } as const;
 

@@ -32,4 +32,6 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   staffClasses: ['staffId', 'classId'],
   deskSignIns: ['hash'],
   deeds: ['id'],
+  scriptClaims: ['attemptId'],
+  markedScripts: ['attemptId'],
 };

@@ -304,12 +304,35 @@ export interface Tables {
   mails: { id: string; parentId: string; kind: MailKind; createdAt: number; dueAt: number; tries: number };
   throttles: { id: string; key: string; expiresAt: number };
   deletionRequests: { id: string; parentId: string | null; requestedAt: number };
-  /** `passwordHash` is null until the invitation is accepted. */
-  staff: { id: string; email: string; name: string; role: StaffRole; passwordHash: string | null };
+  staff: {
+    id: string;
+    email: string;
+    name: string;
+    role: StaffRole;
+    /** Null until the invitation is accepted. */
+    passwordHash: string | null;
+    /** Of the latest mailed link, which sets the password. */
+    linkHash?: string | null;
+    linkExpiresAt?: number | null;
+    mailAskedAt?: number | null;
+    /** Null unless a link is waiting to be mailed. */
+    mailDueAt?: number | null;
+    mailTries?: number;
+  };
   /** Only a tutor has any. */
   staffClasses: { staffId: string; classId: string };
-  /** `staffId` is null for a sign-in with the course key. */
-  deskSignIns: { hash: string; staffId: string | null; expiresAt: number };
+  deskSignIns: {
+    hash: string;
+    /** Null for a sign-in with the course key. */
+    staffId: string | null;
+    expiresAt: number;
+    /** A form that the last sign-in's end interrupted, as a query string, until its page has been drawn again. */
+    keptForm?: string | null;
+    keptUrl?: string | null;
+  };
+  scriptClaims: { attemptId: string; signInId: string; claimedAt: number };
+  /** Each attempt with a writing mark, and who gave the latest, so that they are listed without reading `attempts`. */
+  markedScripts: { attemptId: string; childId: string; markedAt: number; staffId: string | null };
   deeds: {
     id: number;
     at: number;

@@ -21,18 +21,22 @@ export interface Asked {
 }
 
 /** What the forms of one place share: who may use them, and how their pages are sent. */
-export interface Frame<Page> {
+export interface Frame<Page, Given = Asked> {
   showing: RouteShorthandOptions;
   taking: RouteShorthandOptions;
   send(reply: FastifyReply, page: Page): FastifyReply;
+  /** What a form's loader is given. */
+  askedOf(request: FastifyRequest): Given;
+  /** What was typed earlier, to show in place of the form's first values. */
+  kept?(request: FastifyRequest): Typed | undefined;
   /** For a frame whose forms may hold files. */
   read?(request: FastifyRequest): Promise<Typed>;
 }
 
-export interface Form<Subject, Page> {
+export interface Form<Subject, Page, Given = Asked> {
   urls: string[];
   /** What the page is about. It is read again for the submission. */
-  load(asked: Asked): Promise<Subject>;
+  load(asked: Given): Promise<Subject>;
   values?(subject: Subject): object | undefined;
   draw(subject: Subject, form: FormState): Page;
   /** Returns the page that follows. A refusal or a `ZodError` shows the form again with what was typed. */
@@ -86,15 +90,19 @@ export function faultyForm(reply: FastifyReply, values: Typed, error: unknown): 
 }
 
 /** Serves a form and takes it back. Showing it changes nothing, since mail scanners open links. */
-export function serveForm<Subject, Page>(app: App, frame: Frame<Page>, form: Form<Subject, Page>): void {
+export function serveForm<Subject, Page, Given>(
+  app: App,
+  frame: Frame<Page, Given>,
+  form: Form<Subject, Page, Given>,
+): void {
   for (const url of form.urls) {
     app.get(url, frame.showing, async (request, reply) => {
-      const subject = await form.load(askedOf(request));
-      return frame.send(reply, form.draw(subject, formState(form.values?.(subject))));
+      const subject = await form.load(frame.askedOf(request));
+      return frame.send(reply, form.draw(subject, formState(frame.kept?.(request) ?? form.values?.(subject))));
     });
     app.post(url, frame.taking, async (request, reply) => {
       const typed = (await frame.read?.(request)) ?? { ...(request.body as object) };
-      const subject = await form.load(askedOf(request));
+      const subject = await form.load(frame.askedOf(request));
       const next = await form
         .submit(subject, typed, reply)
         .catch((error) => form.draw(subject, faultyForm(reply, typed, error)));

@@ -1,19 +1,27 @@
 import { attemptBody, attemptReply, eventsBody, marksBody } from '@tracker/core/contract/attempts';
 import { idParams } from '@tracker/core/contract/common';
 import { paperBody } from '@tracker/core/contract/course';
+import { COURSE_API } from '../../people/staff/deeds';
 import { putRoute } from '../../platform/http/put-route';
 import type { Routes } from '../../platform/http/routes';
 import { createIntake } from './intake';
 import { saveAttempt } from './save-attempt';
 import { saveMarks } from './save-marks';
-import { savePaper } from './save-paper';
+import { recordCorrections, savePaper } from './save-paper';
 
 export const attemptRoutes: Routes = (app, { store }) => {
   const intake = createIntake(store);
   const summary = 'Save a paper; correcting a key marks its attempts again';
-  putRoute(app, store, { url: '/course/papers/:id', summary, body: paperBody }, savePaper);
+  putRoute(app, store, { url: '/course/papers/:id', summary, body: paperBody }, async (write, id, paper) =>
+    recordCorrections(write, COURSE_API, await savePaper(write, id, paper)),
+  );
   putRoute(app, store, { url: '/course/attempts/:id', summary: 'Start an attempt', body: attemptBody }, saveAttempt);
-  putRoute(app, store, { url: '/course/attempts/:id/marks', summary: 'Mark writing', body: marksBody }, saveMarks);
+  putRoute(
+    app,
+    store,
+    { url: '/course/attempts/:id/marks', summary: 'Mark writing', body: marksBody },
+    (write, id, marks) => saveMarks(write, id, marks, COURSE_API),
+  );
 
   for (const caller of ['course', 'student'] as const) {
     app.post(

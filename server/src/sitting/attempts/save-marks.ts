@@ -1,14 +1,16 @@
 import type { MarksBody } from '@tracker/core/contract/attempts';
 import { fromHundredths, toHundredths } from '@tracker/core/rules/marking';
 import { listQuestionKeys } from '../../catalogue/papers/queries';
+import { recordDeed, type Doer } from '../../people/staff/deeds';
 import { findById } from '../../platform/db/find';
+import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 import { conflict, invalid } from '../../platform/http/refusal';
 import { markAndReport } from './mark-attempts';
 
 /** Gives writing its marks and feedback. A mark may be given again to correct it. */
-export async function saveMarks(write: Write, attemptId: string, { marks }: MarksBody): Promise<void> {
+export async function saveMarks(write: Write, attemptId: string, { marks }: MarksBody, marker: Doer): Promise<void> {
   const { db } = write;
   const attempt = await findById(db, 'attempts', attemptId);
   if (attempt.submittedAt === null) throw conflict('not_submitted', 'This attempt has not been submitted');
@@ -25,6 +27,15 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
     seen.add(questionIndex);
     return { attemptId, questionIndex, score: toHundredths(score), feedbackMd };
   });
+  const given = await db.selectFrom('writingMarks').selectAll().where('attemptId', '=', attemptId).execute();
+  // A repeated sync or a double click is no new deed.
+  if (rows.every((row) => given.some((mark) => isUnchanged(mark, row)))) return;
+
+  const { childId, paperId } = attempt;
+  const paper = await findById(db, 'papers', paperId);
   await upsert(db, 'writingMarks', rows);
-  await markAndReport(write, attempt, await findById(db, 'papers', attempt.paperId), { wasAwaited: true });
+  await upsert(db, 'markedScripts', [{ attemptId, childId, markedAt: write.now, staffId: marker.id }]);
+  await db.deleteFrom('scriptClaims').where('attemptId', '=', attemptId).execute();
+  await recordDeed(write, marker, { kind: 'marked', childId, what: paper.title });
+  await markAndReport(write, attempt, paper, { wasAwaited: true });
 }

@@ -2,6 +2,7 @@ import { empty, idParams } from '@tracker/core/contract/common';
 import { reminderBody, reminderReply, waitingRemindersReply } from '@tracker/core/contract/reminders';
 import { iso } from '@tracker/core/rules/time';
 import type { ParentRoutes } from '../../people/access';
+import { COURSE_API } from '../../people/staff/deeds';
 import { completeDeletion } from './complete-deletion';
 import { listWaitingReminders } from './queries';
 import { recordDelivery } from './record-delivery';
@@ -58,7 +59,7 @@ export const reminderRoutes: ParentRoutes = (app, { store, access, clock, config
       schema: { summary: "Erase the parent's account", params: idParams, response: { 200: empty } },
     },
     async ({ params }) => {
-      await store.erase((write) => completeDeletion(write, params.id, config.dataDir));
+      await store.erase((write) => completeDeletion(write, params.id, config.dataDir, COURSE_API));
       return {};
     },
   );

@@ -1,26 +1,24 @@
 import { marksBody, writingMark, type MarksBody } from '@tracker/core/contract/attempts';
-import type { QuestionBody } from '@tracker/core/contract/course';
-import { fromHundredths } from '@tracker/core/rules/marking';
 import { z, type ZodType } from 'zod';
-import { readPaperText } from '../../../catalogue/papers/queries';
-import { findById } from '../../../platform/db/find';
-import type { Db } from '../../../platform/db/tables';
+import type { Write } from '../../../platform/db/store';
+import type { Row } from '../../../platform/db/tables';
 import { field, hidden, textField } from '../../../platform/html/fields';
 import { parseTyped, typedNumber, typedText, type FormState, type Typed } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
-import { notFound } from '../../../platform/http/refusal';
+import { conflict, notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
 import { saveMarks } from '../../../sitting/attempts/save-marks';
 import { richText } from '../papers/question-card';
 import { addForm, formCard } from '../parts/form';
+import { deskAskedOf, type View } from '../parts/layout';
 import { callout } from '../parts/pieces';
 import { assertFresh, seenValues, type Fact } from '../parts/stale';
 import { instantText } from '../parts/words';
-import { oldestUnmarked, QUEUE } from './queue';
-
-type Task = QuestionBody & { index: number; writing: string };
-type Mark = MarksBody['marks'][number];
+import { deskRoute, EVERY_ROLE, type DeskAsked } from '../staff-access';
+import { claimNextScript, putScriptBack, takeScript, type Claim } from './claims';
+import { isClosedTo, listMarks, openScript, type Mark, type Script, type Task } from './open-script';
+import { findScript, isMarker, writerName } from './queries';
+import { nextButton, postButton, QUEUE } from './queue';
 
 const taskFields = ({ index, stemMd, marks, writing, voided }: Task, form: FormState): Content => [
   html`<h2>Question ${index}</h2>
@@ -58,11 +56,6 @@ function parseMarks(tasks: readonly Task[], typed: Typed): MarksBody {
   });
 }
 
-async function listMarks(db: Db, attemptId: string): Promise<Mark[]> {
-  const rows = await db.selectFrom('writingMarks').selectAll().where('attemptId', '=', attemptId).execute();
-  return rows.map((row) => ({ ...row, score: fromHundredths(row.score) }));
-}
-
 const factsOf = (tasks: readonly Task[], marks: readonly Mark[]): Fact[] =>
   tasks.flatMap(({ index, marks: outOf }) => {
     const mark = marks.find(({ questionIndex }) => questionIndex === index);
@@ -79,23 +72,54 @@ const isCounted = ({ voided }: Task): boolean => !voided;
 /** A page that was opened unmarked stays a step in the queue, also at a second click that finds it marked. */
 const isCorrection = (isMarked: boolean, typed: Typed): boolean => isMarked && !typed.fromQueue;
 
+const markCard = (script: Script, form: FormState): Content =>
+  formCard(
+    form,
+    {
+      submit: isCorrection(script.isMarked, form.values) ? 'Save correction' : 'Save and open the next',
+      cancel: script.isMarked ? `${QUEUE}?show=marked` : `${QUEUE}/${script.id}/put-back`,
+      cancelPosts: !script.isMarked,
+    },
+    script.claim && callout(`${heldText(script.claim)} If you save, they will be shown your mark.`, 'warning'),
+    Boolean(form.values.fromQueue) && hidden('fromQueue', 'yes'),
+    script.tasks.map((task) => taskFields(task, form)),
+  );
+
+const heldText = ({ name, claimedAt }: Claim): string => `${name} has had this open since ${instantText(claimedAt)}.`;
+
+const heldCard = (id: string, claim: Claim): Content =>
+  html`<div class="card form">
+    <p>${heldText(claim)} Take it over only if they have stopped.</p>
+    <div class="actions">${nextButton} ${postButton(`${QUEUE}/${id}/take-over`, 'Take it over', 'secondary')}</div>
+  </div>`;
+
+const ALREADY_MARKED = 'Someone else has marked this script.';
+
+function drawScript(script: Script, form: FormState): View {
+  const { id, title, tasks, child, submittedAt, claim, asked } = script;
+  if (script.isClosed) {
+    const body = html`<div class="card form">
+      <p>${ALREADY_MARKED} ${form.fault && 'Your mark is not saved. '}The office can correct it.</p>
+      <div class="actions">${nextButton}</div>
+    </div>`;
+    return { title: 'Already marked', section: 'Marking', body };
+  }
+  const view: Omit<View, 'body'> = {
+    title: `${writerName(asked.staff, child)}: ${title}`,
+    section: 'Marking',
+    lead: `${isMarker(asked.staff) ? 'Handed' : `Student ID ${child.id} · handed`} in ${instantText(submittedAt)}`,
+  };
+  // Someone who had begun before the script changed hands keeps their form.
+  if (claim && form.values.isUntouched) return { ...view, body: heldCard(id, claim) };
+  if (tasks.some(isCounted)) return { ...view, body: markCard(script, form) };
+  return { ...view, body: html`<div class="card form">${tasks.map((task) => taskFields(task, form))}</div>` };
+}
+
 export const markPage: Routes = (app, { store }) => {
-  const { db } = store;
   addForm(app, {
     urls: [`${QUEUE}/:id`],
-    async load({ params: { id = '' } }) {
-      const attempt = await findById(db, 'attempts', id);
-      const { title } = await findById(db, 'papers', attempt.paperId);
-      const { questions } = await readPaperText(db, attempt);
-      const drafts = await readDrafts(db, id, activityOf(attempt));
-      const tasks = questions
-        .map((question, slot) => ({ ...question, index: slot + 1, writing: drafts.get(slot + 1) ?? '' }))
-        .filter(({ correctKey }) => correctKey === null);
-      if (attempt.submittedAt === null || tasks.length === 0) throw notFound('writing to mark here');
-      const given = await listMarks(db, id);
-      const child = await findById(db, 'children', attempt.childId);
-      return { id, title, tasks, given, child, submittedAt: attempt.submittedAt, isMarked: attempt.state === 'marked' };
-    },
+    roles: EVERY_ROLE,
+    load: (asked) => openScript(store, asked),
     values: ({ tasks, given, isMarked }) => ({
       ...Object.fromEntries(
         given.flatMap(({ questionIndex, score, feedbackMd }) => [
@@ -105,37 +129,47 @@ export const markPage: Routes = (app, { store }) => {
       ),
       ...seenValues(factsOf(tasks.filter(isCounted), given)),
       fromQueue: !isMarked,
+      isUntouched: true,
     }),
-    draw: ({ title, tasks, child, submittedAt, isMarked }, form) => ({
-      title: `${child.firstName}: ${title}`,
-      section: 'Marking',
-      lead: `Student ID ${child.id} · handed in ${instantText(submittedAt)}`,
-      body: tasks.some(isCounted)
-        ? formCard(
-            form,
-            {
-              submit: isCorrection(isMarked, form.values) ? 'Save correction' : 'Save and open the next',
-              cancel: QUEUE,
-            },
-            Boolean(form.values.fromQueue) && hidden('fromQueue', 'yes'),
-            tasks.map((task) => taskFields(task, form)),
-          )
-        : html`<div class="card form">${tasks.map((task) => taskFields(task, form))}</div>`,
-    }),
-    async submit({ id, tasks, isMarked }, typed) {
+    draw: drawScript,
+    async submit({ id, tasks, isMarked, asked }, typed) {
       const counted = tasks.filter(isCounted);
       if (counted.length === 0) throw notFound('writing to mark here');
       const body = parseMarks(counted, typed);
-      await store.write(async (write) => {
-        const now = factsOf(counted, await listMarks(write.db, id));
-        assertFresh(typed, now, factsOf(counted, body.marks));
-        await saveMarks(write, id, body);
+      return store.write(async (write) => {
+        const { db } = write;
+        if (await isClosedTo(db, asked.staff, await findScript(db, asked.staff, id))) {
+          throw conflict('already_marked', ALREADY_MARKED);
+        }
+        assertFresh(typed, factsOf(counted, await listMarks(db, id)), factsOf(counted, body.marks));
+        await saveMarks(write, id, body, asked.staff);
+        if (isCorrection(isMarked, typed)) return { to: `${QUEUE}?show=marked`, note: 'The correction is saved.' };
+        const next = await claimNextScript(write, asked);
+        return next
+          ? { to: `${QUEUE}/${next}`, note: 'The mark is saved. Here is the next.' }
+          : { to: QUEUE, note: 'The mark is saved.' };
       });
-      if (isCorrection(isMarked, typed)) return { to: `${QUEUE}?show=marked`, note: 'The correction is saved.' };
-      const next = await oldestUnmarked(db);
-      return next
-        ? { to: `${QUEUE}/${next.id}`, note: 'The mark is saved. Here is the next.' }
-        : { to: QUEUE, note: 'The mark is saved.' };
     },
+  });
+
+  const addClaimButton = (
+    path: string,
+    act: (write: Write, asked: DeskAsked, script: Row<'attempts'>) => Promise<string>,
+  ): void => {
+    app.post(`${QUEUE}/:id/${path}`, deskRoute(EVERY_ROLE), async (request, reply) => {
+      const asked = deskAskedOf(request);
+      const to = await store.write(async (write) =>
+        act(write, asked, await findScript(write.db, asked.staff, asked.params.id ?? '')),
+      );
+      return reply.redirect(to, 303);
+    });
+  };
+  addClaimButton('take-over', async (write, asked, { id, state }) => {
+    if (state === 'marking') await takeScript(write, asked, id);
+    return `${QUEUE}/${id}`;
+  });
+  addClaimButton('put-back', async (write, asked, { id }) => {
+    await putScriptBack(write, asked, id);
+    return QUEUE;
   });
 };

@@ -1,7 +1,7 @@
 import { HOUR } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openFamily } from '../../../testing/college';
-import { openDesk } from '../../../testing/desk';
+import { openDesk, openMarkerDesk, openTutorDesk } from '../../../testing/desk';
 
 it('queues writing oldest first, takes a mark with feedback, and lets it be corrected', async () => {
   const { college, parent } = await openFamily();
@@ -51,4 +51,70 @@ it("refuses a second marker's save once, with the first one's mark, and takes a 
   expect((await parent.get('/attempts/wrote/report')).score).toBe(14.5);
   await desk.submit(path, { ...refused.hidden, ...second });
   expect((await parent.get('/attempts/wrote/report')).score).toBe(10);
+});
+
+async function openQueue(...ids) {
+  const { college, parent } = await openFamily();
+  await college.child('kid', { firstName: 'Wilhelmina', nickname: 'Blue Wren' });
+  await college.writingPaper('essay');
+  for (const id of ids) await college.write(id, { childId: 'kid', paperId: 'essay' }, `Piece ${id}`);
+  return { college, parent, ann: await openMarkerDesk(college, 'Ann'), bob: await openMarkerDesk(college, 'Bob') };
+}
+
+const MARK = { fromQueue: 'yes', score1: '12', feedback1: 'A clear opening.' };
+const scriptAt = (path) => path.split('/').at(-1);
+
+it('never hands two markers the same script, however they ask at once', async () => {
+  const { ann, bob } = await openQueue('a', 'b', 'c', 'd', 'e');
+  const markAll = async (desk) => {
+    const handed = [];
+    for (let path = await desk.submit('/desk/mark-next'); path !== '/desk/marking'; path = await desk.submit(path, MARK))
+      handed.push(scriptAt(path));
+    return handed;
+  };
+  const shares = await Promise.all([ann, bob].map(markAll));
+  expect(shares.flat().sort()).toEqual([...'abcde']);
+  expect(shares).not.toContainEqual([]);
+});
+
+it('holds an opened script until it is put back, taken over or its sign-in ends', async () => {
+  const { college, ann, bob } = await openQueue('a');
+  const path = '/desk/marking/a';
+  const isHandedTo = async (desk) => (await desk.get(path)).text.includes('Piece a');
+  expect([await isHandedTo(ann), await isHandedTo(bob), await isHandedTo(ann)]).toEqual([true, false, true]);
+  expect((await bob.get(path)).text).toContain('Ann has had this open since');
+  expect((await bob.get('/desk/marking')).text).toContain('With Ann');
+  await bob.submit(`${path}/put-back`);
+  expect(await bob.submit('/desk/mark-next')).toBe('/desk/marking');
+
+  await ann.submit(`${path}/put-back`);
+  expect([await isHandedTo(bob), await isHandedTo(ann)]).toEqual([true, false]);
+  await ann.submit(`${path}/take-over`);
+  expect([await isHandedTo(bob), await isHandedTo(ann)]).toEqual([false, true]);
+  expect((await bob.post(path, { ...MARK, score1: '99' })).text).toMatch(/Ann has had this open.*A clear opening/);
+  await ann.submit('/desk/sign-out');
+  expect(await isHandedTo(bob)).toBe(true);
+
+  college.clock.advance(12 * HOUR);
+  expect([await isHandedTo(await openDesk(college)), await isHandedTo(await openDesk(college))]).toEqual([true, false]);
+});
+
+it('shows a marker only nicknames, and lets them correct no mark but their own', async () => {
+  const { college, parent, ann, bob } = await openQueue('a');
+  const path = '/desk/marking/a';
+  const seen = [await ann.get('/desk/marking'), await ann.get(path)];
+  await ann.submit(path, MARK);
+  seen.push(await ann.get('/desk/marking?show=marked'), await ann.get(path));
+  for (const { text, markup } of seen) {
+    expect(text).toContain('Blue Wren');
+    expect(markup).not.toMatch(/Wilhelmina|\bkid\b/);
+  }
+
+  expect((await bob.get('/desk/marking?show=marked')).text).not.toContain('Blue Wren');
+  expect((await bob.get(path)).text).not.toContain('Piece a');
+  const late = await bob.post(path, { ...MARK, score1: '3' });
+  expect([late.status, late.text]).toEqual([409, expect.stringContaining('Your mark is not saved')]);
+  await ann.submit(path, { ...MARK, score1: '13' });
+  expect((await parent.get('/attempts/a/report')).score).toBe(13);
+  expect((await (await openTutorDesk(college, '6a')).get('/desk/marking?show=marked')).text).toContain('Wilhelmina (kid)');
 });

@@ -1,72 +1,125 @@
 import { counted } from '@tracker/core/rules/counted';
 import { resultOf } from '@tracker/core/rules/marking';
-import type { Db } from '../../../platform/db/tables';
+import { sql } from 'kysely';
+import type { Db, Row } from '../../../platform/db/tables';
+import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
-import { addPage } from '../parts/layout';
-import { button, card, emptyCard, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';
+import { addPage, sendDone, type View } from '../parts/layout';
+import { badge, button, card, emptyCard, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';
 import { instantText } from '../parts/words';
+import { deskRoute, EVERY_ROLE, type DeskAsked, type Staff } from '../staff-access';
+import { claimNextScript, readClaims } from './claims';
+import { isMarker, selectMarked, selectWaiting } from './queries';
 
 export const QUEUE = '/desk/marking';
+const NEXT = '/desk/mark-next';
 
-export const oldestUnmarked = (db: Db): Promise<{ id: string } | undefined> =>
-  db
+export const postButton = (url: string, label: string, look = ''): Content =>
+  html`<form method="post" action="${url}"><button class="${look}">${label}</button></form>`;
+
+export const nextButton = postButton(NEXT, 'Mark the next');
+
+type Script = Pick<Row<'attempts'>, 'id' | 'childId' | 'state' | 'submittedAt' | 'score' | 'outOf'> &
+  Pick<Row<'children'>, 'firstName' | 'nickname'> &
+  Pick<Row<'papers'>, 'title' | 'maxScore' | 'passPercent'>;
+
+const TOTAL = sql<number>`count(*)`.as('total');
+
+/** A page's ids are found first, from an index alone, so that only its own attempts are read. */
+async function scriptTable(
+  db: Db,
+  staff: Staff,
+  page: readonly { id: string }[],
+  markCell: (script: Script) => Content,
+): Promise<Content> {
+  const ids = page.map(({ id }) => id);
+  const scripts = await db
     .selectFrom('attempts')
-    .select('id')
-    .where('state', '=', 'marking')
-    .orderBy('submittedAt')
-    .orderBy('id')
-    .limit(1)
-    .executeTakeFirst();
-
-export const queuePage: Routes = (app, { store: { db } }) =>
-  addPage(app, QUEUE, async ({ query }) => {
-    const showsMarked = query.show === 'marked';
-    const found = db
-      .selectFrom('attempts')
-      .where('state', '=', showsMarked ? 'marked' : 'marking')
-      .$if(showsMarked, (all) => all.where('attempts.id', 'in', db.selectFrom('writingMarks').select('attemptId')));
-    const { total } = await found.select(({ fn }) => fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
-    const { offset, pager } = paged(total, query);
-    const items = await found
-      .innerJoin('papers', 'papers.id', 'attempts.paperId')
-      .innerJoin('children', 'children.id', 'attempts.childId')
-      .select([
-        'attempts.id',
-        'childId',
-        'firstName',
-        'title',
-        'submittedAt',
-        'score',
-        'outOf',
-        'maxScore',
-        'passPercent',
-      ])
-      .orderBy('submittedAt', showsMarked ? 'desc' : 'asc')
-      .orderBy('attempts.id')
-      .limit(ROWS_PER_PAGE)
-      .offset(offset)
-      .execute();
-    const list = table(items, {
-      Child: ({ firstName, childId }) => `${firstName} (${childId})`,
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .innerJoin('children', 'children.id', 'attempts.childId')
+    .select(['attempts.id', 'childId', 'state', 'submittedAt', 'score', 'outOf', 'firstName', 'nickname'])
+    .select(['title', 'maxScore', 'passPercent'])
+    .where('attempts.id', 'in', ids)
+    .execute();
+  scripts.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return card(
+    undefined,
+    table(scripts, {
+      Child: ({ firstName, nickname, childId }) => (isMarker(staff) ? nickname : `${firstName} (${childId})`),
       Paper: ({ title }) => title,
       'Handed in': ({ submittedAt }) => instantText(submittedAt ?? 0),
-      Mark(attempt) {
-        const { score, maxScore } = resultOf(attempt);
-        return link(`${QUEUE}/${attempt.id}`, score === null ? 'Mark' : `${score} of ${maxScore}`);
-      },
-    });
-    const none = showsMarked
-      ? 'No writing has been marked yet.'
-      : 'Nothing to mark. Writing appears here when it is handed in.';
-    return {
-      title: showsMarked ? 'Marked writing' : 'Marking',
-      section: 'Marking',
-      lead:
-        total > 0 &&
-        (showsMarked ? 'Newest first. Open one to correct it.' : `${counted(total, 'paper')} waiting, oldest first.`),
-      actions: showsMarked
-        ? button(QUEUE, 'See the queue', 'secondary')
-        : button(`${QUEUE}?show=marked`, 'See marked writing', 'secondary'),
-      body: total > 0 ? [card(undefined, list), pager] : emptyCard(none),
-    };
+      Mark: markCell,
+    }),
+  );
+}
+
+async function waitingView(db: Db, now: number, asked: DeskAsked): Promise<View> {
+  const { staff, query } = asked;
+  const found = selectWaiting(db, staff);
+  const { total } = await found.select(TOTAL).executeTakeFirstOrThrow();
+  const { offset, pager } = paged(total, query);
+  const page = await found
+    .select('id')
+    .orderBy('submittedAt')
+    .orderBy('id')
+    .limit(ROWS_PER_PAGE)
+    .offset(offset)
+    .execute();
+  const claims = await readClaims(db, now, asked);
+  const markCell = ({ id }: Script): Content => {
+    const claim = claims.get(id);
+    if (!claim || claim.isMine) return link(`${QUEUE}/${id}`, claim ? 'Carry on' : 'Mark');
+    return link(`${QUEUE}/${id}`, badge(`With ${claim.name}`, 'neutral'));
+  };
+  return {
+    title: 'Marking',
+    section: 'Marking',
+    lead: total > 0 && `${counted(total, 'paper')} waiting, oldest first.`,
+    actions: [total > 0 && nextButton, button(`${QUEUE}?show=marked`, 'See marked writing', 'secondary')],
+    body:
+      page.length > 0
+        ? [await scriptTable(db, staff, page, markCell), pager]
+        : emptyCard('Nothing to mark. Writing appears here when it is handed in.'),
+  };
+}
+
+async function markedView(db: Db, { staff, query }: DeskAsked): Promise<View> {
+  const found = selectMarked(db, staff);
+  const { total } = await found.select(TOTAL).executeTakeFirstOrThrow();
+  const { offset, pager } = paged(total, query);
+  const page = await found
+    .select('attemptId as id')
+    .orderBy('markedAt', 'desc')
+    .orderBy('attemptId', 'desc')
+    .limit(ROWS_PER_PAGE)
+    .offset(offset)
+    .execute();
+  const markCell = (script: Script): Content => {
+    const { score, maxScore } = resultOf(script);
+    const unscored = script.state === 'held' ? 'Marked, awaiting release' : 'Partly marked';
+    return link(`${QUEUE}/${script.id}`, score === null ? unscored : `${score} of ${maxScore}`);
+  };
+  return {
+    title: isMarker(staff) ? 'Writing that you marked' : 'Marked writing',
+    section: 'Marking',
+    lead: total > 0 && 'The latest mark is first. Open one to correct it.',
+    actions: button(QUEUE, 'See the queue', 'secondary'),
+    body: page.length > 0 ? [await scriptTable(db, staff, page, markCell), pager] : emptyCard('None yet.'),
+  };
+}
+
+export const queuePage: Routes = (app, { store, clock }) => {
+  const { db } = store;
+  addPage(
+    app,
+    QUEUE,
+    (asked) => (asked.query.show === 'marked' ? markedView(db, asked) : waitingView(db, clock(), asked)),
+    EVERY_ROLE,
+  );
+
+  app.post(NEXT, deskRoute(EVERY_ROLE), async (request, reply) => {
+    const id = await store.write((write) => claimNextScript(write, request));
+    if (id) return reply.redirect(`${QUEUE}/${id}`, 303);
+    return sendDone(reply, { to: QUEUE, note: 'There is no other script for you just now.' });
   });
+};

@@ -10,7 +10,7 @@ import { rehearse } from '../../../platform/db/rehearse';
 import type { Store, Write } from '../../../platform/db/store';
 import type { Db } from '../../../platform/db/tables';
 import type { Typed } from '../../../platform/html/form';
-import { savePaper } from '../../../sitting/attempts/save-paper';
+import { savePaper, type Corrections } from '../../../sitting/attempts/save-paper';
 import { assertNameFree } from '../college/names';
 import type { Fact } from '../parts/stale';
 import { blameField, filesIn, IMAGES, noFileChosen } from '../parts/upload';
@@ -70,13 +70,13 @@ export async function savePlan(
   write: Write,
   { draft, stored, paper }: Plan,
   unlinkedIndexes: number[] = [],
-): Promise<void> {
+): Promise<Corrections> {
   const taken = (await listPapers(write.db)).flatMap(({ courseId, title }) =>
     courseId === paper.courseId ? title : [],
   );
   const advice = 'This course has a paper with this title. To replace its questions, open it and choose Edit.';
   assertNameFree({ field: 'title', name: paper.title, was: stored?.paper.title }, taken, advice);
-  await savePaper(write, draft.id, paper, { unlinkedIndexes });
+  return savePaper(write, draft.id, paper, { unlinkedIndexes });
 }
 
 /** Reads the upload form, and refuses whatever the save would. */

@@ -9,7 +9,7 @@ import { invalid, notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { imageIdsIn } from '../../../platform/rich-text/markdown';
 import { quoted } from '../../../platform/spreadsheets/faults';
-import { saveKey } from '../../../sitting/attempts/save-paper';
+import { recordCorrections, saveKey } from '../../../sitting/attempts/save-paper';
 import { addForm, formCard } from '../parts/form';
 import { callout, link, points } from '../parts/pieces';
 import { assertFresh, seenValues } from '../parts/stale';
@@ -119,14 +119,14 @@ export const keyPage: Routes = (app, { store }) =>
         ],
       };
     },
-    submit: ({ params }, typed) =>
+    submit: ({ params }, typed, { request }) =>
       store.write(async (write) => {
         const { shown, index, question, reached } = await readAskedQuestion(write.db, params);
         const now = keyFacts(question, index, shown.text);
         const corrected = parseKey(question, typed);
         assertFresh(typed, now, keyFacts(corrected, index, shown.text));
         await assertNewImagesExist(write.db, question.explanationMd, corrected.explanationMd);
-        await saveKey(write, shown, index, corrected);
+        await recordCorrections(write, request.staff, await saveKey(write, shown, index, corrected));
         return {
           to: shown.url,
           note: `Question ${index} is saved${reached.length > 0 ? ', and the marks follow it' : ''}.`,

@@ -5,6 +5,7 @@ import type { Row } from '../../../platform/db/tables';
 import { faultyForm, formState, type FormState, type Typed } from '../../../platform/html/form';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
+import { recordCorrections } from '../../../sitting/attempts/save-paper';
 import { NO_COURSE } from '../college/classes';
 import { listCourses } from '../college/queries';
 import { addForm, carried } from '../parts/form';
@@ -61,7 +62,8 @@ async function save(
     await store.write(async (write) => {
       const plan = await planOf(write.db, draft);
       assertPlanFresh(typed, plan);
-      await savePlan(write, plan, unlinkedIn(typed, plan.effects));
+      const corrections = await savePlan(write, plan, unlinkedIn(typed, plan.effects));
+      await recordCorrections(write, reply.request.staff, corrections);
     });
   } catch (error) {
     // These are settled on the preview. Any other fault is in the form or its file.

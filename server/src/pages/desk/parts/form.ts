@@ -1,7 +1,6 @@
 import { counted } from '@tracker/core/rules/counted';
-import type { FastifyReply } from 'fastify';
 import { hidden } from '../../../platform/html/fields';
-import { faultyForm, formState, type Form, type FormState } from '../../../platform/html/form';
+import { serveForm, type Form, type FormState, type Frame } from '../../../platform/html/form';
 import { html, type Content, type Html } from '../../../platform/html/html';
 import type { App } from '../../../platform/http/routes';
 import { FileRefusal } from '../../../platform/spreadsheets/faults';
@@ -13,31 +12,18 @@ import { readUpload } from './upload';
 
 const ROW_FAULTS_SHOWN = 1_000;
 
-export interface DeskForm<Subject> extends Omit<Form<Subject, View | Done>, 'load'> {
-  roles?: Roles;
-  load(asked: DeskAsked): Promise<Subject>;
-}
-
-const send = (reply: FastifyReply, page: View | Done): FastifyReply =>
-  'to' in page ? sendDone(reply, page) : sendView(reply, page);
+const frameFor = (roles?: Roles): Frame<View | Done, DeskAsked> => ({
+  showing: deskRoute(roles),
+  taking: deskRoute(roles),
+  askedOf: deskAskedOf,
+  kept: ({ keptForm }) => keptForm,
+  send: (reply, page) => ('to' in page ? sendDone(reply, page) : sendView(reply, page)),
+  read: async (request) => (request.isMultipart() ? readUpload(request) : { ...(request.body as object) }),
+});
 
 /** A submission leads elsewhere, or to a further step such as a preview. */
-export function addForm<Subject>(app: App, form: DeskForm<Subject>): void {
-  for (const url of form.urls) {
-    app.get(url, deskRoute(form.roles), async (request, reply) => {
-      const subject = await form.load(deskAskedOf(request));
-      return send(reply, form.draw(subject, formState(form.values?.(subject))));
-    });
-    app.post(url, deskRoute(form.roles), async (request, reply) => {
-      const typed = request.isMultipart() ? await readUpload(request) : { ...(request.body as object) };
-      const subject = await form.load(deskAskedOf(request));
-      const next = await form
-        .submit(subject, typed, reply)
-        .catch((error) => form.draw(subject, faultyForm(reply, typed, error)));
-      return send(reply, next);
-    });
-  }
-}
+export const addForm = <Subject>(app: App, form: Form<Subject, View | Done, DeskAsked> & { roles?: Roles }): void =>
+  serveForm(app, frameFor(form.roles), form);
 
 export function faultsOf({ fault, errors }: FormState): Content {
   if (fault instanceof StalePage) return staleNotice(fault);
@@ -62,6 +48,8 @@ export function faultsOf({ fault, errors }: FormState): Content {
 export interface FormButtons {
   submit: string;
   cancel: string;
+  /** Cancel posts to its address, for a page that holds something until it is left. */
+  cancelPosts?: boolean;
   isDestructive?: boolean;
   hasFiles?: boolean;
   /** The address of the page that asks before removing the record. */
@@ -81,7 +69,8 @@ export const formCard = (form: FormState, buttons: FormButtons, ...fields: Conte
       <button class="${buttons.isDestructive && 'destructive'}">
         ${form.fault instanceof StalePage ? 'Save mine instead' : buttons.submit}
       </button>
-      ${button(buttons.cancel, 'Cancel', 'secondary')} ${buttons.remove && button(buttons.remove, 'Remove', 'risky')}
+      ${buttons.cancelPosts ? html`<button class="secondary" formaction="${buttons.cancel}">Cancel</button>` : button(buttons.cancel, 'Cancel', 'secondary')}
+      ${buttons.remove && button(buttons.remove, 'Remove', 'risky')}
     </div>
   </form>`;
 

@@ -5,6 +5,7 @@ import { sendPage } from '../../../platform/html/page';
 import type { App } from '../../../platform/http/routes';
 import { COOKIE_SCOPE } from '../session';
 import { deskRoute, OFFICE_ALONE, type DeskAsked, type Roles } from '../staff-access';
+import { withKeptForm } from './kept';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -27,6 +28,8 @@ const SECTIONS = {
   Slips: '/desk/slips',
   Marking: '/desk/marking',
   Deletions: '/desk/deletions',
+  Staff: '/desk/staff',
+  Record: '/desk/record',
 };
 
 export interface View {
@@ -67,11 +70,14 @@ const navigation = (request: FastifyRequest, current: View['section']): Html =>
         ([name, url]) => html`<a href="${url}" aria-current="${name === current ? 'page' : 'false'}">${name}</a>`,
       )}
     </nav>
-    <form method="post" action="/desk/sign-out"><button class="plain">Sign out</button></form>
+    <form class="account" method="post" action="/desk/sign-out">
+      <span>${request.staff.name}</span><button class="plain">Sign out</button>
+    </form>
   </header>`;
 
 export function sendView(reply: FastifyReply, { title, section, lead, actions, body }: View): FastifyReply {
-  const note = reply.request.cookies[NOTE_COOKIE];
+  const { cookies, keptForm, url } = reply.request;
+  const note = cookies[NOTE_COOKIE];
   if (note) reply.clearCookie(NOTE_COOKIE, COOKIE_SCOPE);
   return sendPage(
     reply,
@@ -87,7 +93,7 @@ export function sendView(reply: FastifyReply, { title, section, lead, actions, b
           </div>
           ${actions && html`<div class="actions">${actions}</div>`}
         </div>
-        ${body}
+        ${keptForm ? withKeptForm(body, keptForm, url) : body}
       </main>
     </div>`,
     HEAD,
@@ -97,7 +103,11 @@ export function sendView(reply: FastifyReply, { title, section, lead, actions, b
 export const sendDone = (reply: FastifyReply, { to, note }: Done): FastifyReply =>
   reply.setCookie(NOTE_COOKIE, note, { ...COOKIE_SCOPE, maxAge: 60 }).redirect(to, 303);
 
-export const deskAskedOf = (request: FastifyRequest): DeskAsked => ({ ...askedOf(request), staff: request.staff });
+export const deskAskedOf = (request: FastifyRequest): DeskAsked => ({
+  ...askedOf(request),
+  staff: request.staff,
+  signInId: request.signInId,
+});
 
 export function addPage(app: App, url: string, draw: (asked: DeskAsked) => Promise<View>, roles?: Roles): void {
   app.get(url, deskRoute(roles), async (request, reply) => sendView(reply, await draw(deskAskedOf(request))));

@@ -12,6 +12,7 @@ const FRAME = `
 .side nav a, button.plain { display: flex; align-items: center; min-height: 44px; padding: 0 12px; border-radius: 12px; background: none; color: var(--secondary); font-weight: 600; text-decoration: none; }
 .side nav a:hover, button.plain:hover { background: var(--page); }
 .side nav a[aria-current='page'] { background: var(--accent-tint); color: var(--accent); }
+.account span { display: block; padding: 8px 12px 0; overflow: hidden; color: var(--muted); font-size: 14px; text-overflow: ellipsis; white-space: nowrap; }
 main { width: 100%; max-width: 1080px; padding: 28px 32px 64px; }
 h1 { font-size: 28px; margin-bottom: 4px; }
 h1, td, .callout { overflow-wrap: anywhere; }
@@ -30,6 +31,7 @@ h1, td, .callout { overflow-wrap: anywhere; }
 .callout a { color: inherit; }
 .muted { color: var(--muted); }
 .badge { display: inline-block; }
+.list a .badge { white-space: normal; }
 .button.risky { background: var(--danger-tint); color: var(--danger); }
 button.destructive { background: var(--danger-fill); }
 `;
@@ -120,6 +122,8 @@ const PHONE = `
   .desk { display: block; }
   .side { position: static; display: grid; grid-template-columns: 1fr auto; align-items: center; height: auto; padding: 4px 4px 8px; border-right: 0; border-bottom: 1px solid var(--outline); }
   .side .brand { margin: 0; }
+  .account { display: flex; align-items: center; }
+  .account span { max-width: 22vw; padding: 0; }
   .side nav { grid-area: 2 / 1 / 3 / 3; flex-flow: row wrap; gap: 0; font-size: 14px; }
   .side nav a { flex: 1 0 auto; justify-content: center; padding: 0 8px; }
   main { padding: 20px 16px 48px; }

@@ -71,7 +71,10 @@ export const reportReply = z.object({
 /** A submitted attempt, as a row of a list. */
 export const attemptSummary = reportReply
   .pick({ attemptId: true, title: true, subject: true, score: true, maxScore: true, percent: true, passed: true })
-  .extend({ submittedOn: day.describe('In Sydney.') });
+  .extend({
+    submittedOn: day.describe('In Sydney.'),
+    resultsDueAt: instant.nullable().describe("Its trial's `releaseAt`, for as long as it waits for that release."),
+  });
 
 export type Paragraph = z.infer<typeof paragraph>;
 export type AttemptSummary = z.infer<typeof attemptSummary>;

@@ -7,7 +7,7 @@ const stored = (queryKey, data) => ({
   queryHash: JSON.stringify(queryKey),
   state: { data, dataUpdatedAt: 1 },
 });
-const LATER = /^(stamp|dueAt|lapsesAt|attemptState)$/;
+const LATER = /^(stamp|dueAt|lapsesAt|attemptState|trial|releaseAt|sealedFrom)$/;
 const asReleased = (reply) =>
   JSON.parse(JSON.stringify(reply, (name, value) => (LATER.test(name) ? undefined : value)));
 
@@ -18,6 +18,7 @@ const sitting = {
   ...{ attemptId: 'open', childId: 'mia', paperId: 'trial', assignmentId: null, paper: PAPER, pace: 'on_pace' },
   ...{ startedAt: AT, clockZeroAt: AT, idleFrom: AT, elapsedSeconds: 9, answered: 0, wordCount: 0, currentIndex: 0 },
 };
+const summary = asReleased({ ...sampleReport, submittedOn: '2027-03-10' });
 const task = {
   ...{ ...PAPER, assignmentId: 'tonight', kind: 'homework', type: 'new', opensAt: null, closesAt: null },
   ...{ status: 'to_do', late: false, attemptId: null, attemptState: null, previousPercent: null },
@@ -30,7 +31,7 @@ it.each(
       ...{ id: 'p', email: 'parent@example.com', displayName: 'Sample', tourSeen: true, deletionRequestedAt: null },
       prefs: { paperStarted: true, stalled: true, challengeDeadline: true, challengeReport: true },
     },
-    today: { serverNow: AT, live: [sitting], challenge, otherChallenges: 0, reports: [] },
+    today: { serverNow: AT, live: [sitting], challenge, otherChallenges: 0, reports: [summary] },
     challenges: { serverNow: AT, current: [challenge], past: [] },
     homework: {
       ...{ serverNow: AT, sydneyOffsets: [], earlier: null },

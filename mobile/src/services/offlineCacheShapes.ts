@@ -62,6 +62,13 @@ const LATER_FIELDS: Partial<Record<string, (owner: Fields) => unknown>> = {
   fillsGap: () => false,
   passages: () => [],
   alsoCorrect: () => [],
+  trial: () => null,
+  trials: () => [],
+  sydneyOffsets: () => [],
+  cutOffAt: () => null,
+  releaseAt: () => null,
+  sealedFrom: () => null,
+  resultsDueAt: () => null,
 };
 
 const storedQuery = z.object({

@@ -12,7 +12,7 @@ export const answer = (second, questionIndex) => ({ second, type: 'answer', ques
 /** The live reply that the server's own rules give for these events at `now`. */
 export function liveReply(
   events,
-  { now = Date.now(), state = 'in_progress', paper = {}, typical = [], ...fields } = {},
+  { now = Date.now(), state = 'in_progress', paper = {}, typical = [], cutOffAt = null, ...fields } = {},
 ) {
   const whole = { ...PAPER, ...paper };
   const numbered = events.map(({ second, ...event }, slot) => ({
@@ -22,8 +22,8 @@ export function liveReply(
   const activity = foldEvents(startActivity(START, whole.questionCount), numbered);
   return {
     ...{ revision: events.length, childId: 'mia', startedAt: iso(START), reminders: [], nextReminderAt: null },
-    ...{ contact: 'unknown', heardAt: null },
-    ...liveFigures(activity, { writingIndexes: [], sections: [], ...whole }, state, now, typical),
+    ...{ contact: 'unknown', heardAt: null, trial: null, trialProgress: null },
+    ...liveFigures(activity, { writingIndexes: [], sections: [], ...whole }, state, now, typical, cutOffAt),
     ...fields,
   };
 }

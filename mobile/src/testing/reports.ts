@@ -9,6 +9,7 @@ export const sampleReport = {
   ...{ state: 'marked', startedAt: '2027-03-10T04:57:40Z', submittedAt: '2027-03-10T05:00:00Z', endedOn: '2027-03-10' },
   ...{ score: 1, maxScore: 2, percent: 50, passed: true, passPercent: 50 },
   ...{ activeSeconds: 100, idleSeconds: 40, allowedSeconds: 120, topics: [] },
+  ...{ trial: null, releaseAt: null, sealedFrom: null },
   questions: [sampleAnswer(1), sampleAnswer(2, { correct: false, score: 0, flagged: true })],
 };
 

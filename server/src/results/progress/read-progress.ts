@@ -8,7 +8,7 @@ import { sumTopics } from '@tracker/core/rules/topics';
 import { listTerms } from '../../catalogue/college/queries';
 import type { Db, Row } from '../../platform/db/tables';
 import { notFound } from '../../platform/http/refusal';
-import { summaryOf } from '../reports/attempt-summaries';
+import { RESULTS_DUE_AT, summaryOf } from '../reports/attempt-summaries';
 
 type Terms = readonly Row<'terms'>[];
 
@@ -20,7 +20,7 @@ async function listSubmitted(db: Db, childId: string, terms: Terms): Promise<Pro
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
     .select(['attempts.id', 'score', 'outOf', 'submittedAt', 'activeSeconds', 'idleSeconds'])
-    .select(['title', 'subject', 'maxScore', 'passPercent', 'allowedSeconds'])
+    .select(['title', 'subject', 'maxScore', 'passPercent', 'allowedSeconds', 'ownSeconds', RESULTS_DUE_AT])
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
     .$narrowType<{ submittedAt: number }>()
@@ -30,7 +30,8 @@ async function listSubmitted(db: Db, childId: string, terms: Terms): Promise<Pro
   return rows.map((row) => {
     const summary = summaryOf(row);
     const termId = termIdOn(terms, summary.submittedOn);
-    const { activeSeconds, idleSeconds, allowedSeconds } = row;
+    const { activeSeconds, idleSeconds } = row;
+    const allowedSeconds = row.ownSeconds ?? row.allowedSeconds;
     // Adding fields after a spread is slow in V8, and was the largest cost of this call.
     return Object.assign(summary, { activeSeconds, idleSeconds, allowedSeconds, termId });
   });

@@ -1,15 +1,23 @@
 import type { AttemptSummary } from '@tracker/core/contract/report';
 import { resultOf } from '@tracker/core/rules/marking';
 import { sydneyDay } from '@tracker/core/rules/sydney';
-import type { SelectQueryBuilder } from 'kysely';
+import { isoOrNull } from '@tracker/core/rules/time';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 
 export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score' | 'outOf'> &
-  Pick<Row<'papers'>, 'title' | 'subject' | 'maxScore' | 'passPercent'> & { submittedAt: number };
+  Pick<Row<'papers'>, 'title' | 'subject' | 'maxScore' | 'passPercent'> & {
+    submittedAt: number;
+    resultsDueAt?: number | null;
+  };
+
+export const RESULTS_DUE_AT = sql<number | null>`case when attempts.state = 'held'
+  then (select "releaseAt" from trials where trials.id = attempts."trialId") end`.as('resultsDueAt');
 
 export function summaryOf(row: SummaryRow): AttemptSummary {
   const { id, title, subject, submittedAt } = row;
-  return { attemptId: id, title, subject, submittedOn: sydneyDay(submittedAt), ...resultOf(row) };
+  const resultsDueAt = isoOrNull(row.resultsDueAt ?? null);
+  return { attemptId: id, title, subject, submittedOn: sydneyDay(submittedAt), resultsDueAt, ...resultOf(row) };
 }
 
 /** A child's submitted attempts, newest first, whether marked yet or not. */
@@ -21,6 +29,7 @@ export const selectSubmitted = (
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
     .select(['attempts.id', 'score', 'outOf', 'submittedAt', 'title', 'subject', 'maxScore', 'passPercent'])
+    .select(RESULTS_DUE_AT)
     .where('childId', '=', childId)
     .where('submittedAt', 'is not', null)
     .$narrowType<{ submittedAt: number }>()

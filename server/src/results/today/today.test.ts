@@ -1,6 +1,7 @@
 import { DAY } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openFamily } from '../../testing/college';
+import { openTrial, SUBMIT } from '../../testing/trials';
 
 it('is empty at first, then holds the open paper and the latest three reports', async () => {
   const { college, parent, trial } = await openFamily('AB');
@@ -26,4 +27,18 @@ it.each(['today', 'challenges'])('answers for another family’s %s as for a mis
   const stranger = await college.parent('stranger@example.com');
   const theirs = await stranger.send('GET', `/children/kid/${part}`);
   expect([theirs.status, theirs.text]).toEqual([404, (await stranger.send('GET', `/children/none/${part}`)).text]);
+});
+
+it("says in each list when a trial paper's results are due, until the release", async () => {
+  const { trial, student, ask, send } = await openTrial();
+  await trial.giveTime('kid', 10);
+  await send(await trial.start(student, 'one'), SUBMIT);
+  const rows = async () => [
+    ...(await ask('/children/kid/today')).body.reports,
+    ...(await ask('/children/kid/progress')).body.attempts,
+  ];
+  const waiting = { score: null, resultsDueAt: trial.body.closesAt };
+  expect(await rows()).toMatchObject([waiting, { ...waiting, allowedSeconds: 3000 }]);
+  await trial.release();
+  expect(await rows()).toMatchObject(Array(2).fill({ score: 0, resultsDueAt: null }));
 });

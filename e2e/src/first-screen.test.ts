@@ -9,6 +9,7 @@ const SCRIPTS = join(DIST_DIR, 'app/_expo/static/js/web');
 it.each([
   ['gifted-charts', /referenceLine1Config/],
   ['react-native-svg', /rnsvg/i],
+  ['gesture-handler', /NativeViewGestureHandler/],
   ['Reanimated', /\[Reanimated]/],
 ])('keeps %s out of the first screen’s scripts', (_, trace) => {
   const firstScreen = readFileSync(join(DIST_DIR, 'app/index.html'), 'utf8');

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TourCard, tourStops } from '@/components/tour/TourCard';
+import { TourPager, type TourPagerHandle } from '@/components/tour/TourPager';
 import { Button } from '@/components/ui/Button';
-import { EasedView, useReducedMotion } from '@/components/ui/EasedView';
+import { EasedView } from '@/components/ui/EasedView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { finishTour } from '@/hooks/arrival';
@@ -12,13 +13,11 @@ import { usePalette } from '@/hooks/palette';
 const LAST = tourStops.length - 1;
 
 export default function Tour(): ReactNode {
-  const pager = useRef<ScrollView>(null);
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const pager = useRef<TourPagerHandle>(null);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState(0);
-  const animated = !useReducedMotion();
-
-  const follow = (offset: number): void => setShown(Math.min(LAST, Math.max(0, Math.round(offset / width) || 0)));
-  const next = (): void => pager.current?.scrollTo({ x: (shown + 1) * width, animated });
+  const cards = tourStops.map((stop, index) => <TourCard key={stop.title} {...stop} shown={index === shown} />);
+  const next = (): void => pager.current?.turnTo(shown + 1);
 
   return (
     <Screen white>
@@ -28,24 +27,13 @@ export default function Tour(): ReactNode {
         </Text>
         {shown < LAST && <Button label="Skip" variant="link" compact onPress={finishTour} />}
       </View>
-      <ScrollView
-        ref={pager}
+      <View
         testID="tour-pager"
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
         className="flex-1"
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.x)}
+        onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       >
-        {width > 0 &&
-          tourStops.map((stop, index) => (
-            <View key={stop.title} style={{ width, height }}>
-              <TourCard {...stop} shown={index === shown} />
-            </View>
-          ))}
-      </ScrollView>
+        {size.width > 0 && <TourPager ref={pager} size={size} pages={cards} onShow={setShown} />}
+      </View>
       <View className="gap-6 px-6 pb-6 pt-3">
         <View className="flex-row justify-center gap-2">
           {tourStops.map(({ title }, index) => (

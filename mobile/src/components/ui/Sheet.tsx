@@ -1,11 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, PanResponder, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { COAST_SECONDS } from '@/constants/gestures';
 import { useEntrance } from '@/hooks/motion';
 
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -20,43 +22,40 @@ const DISMISS_DRAG = 80;
 export function Sheet(props: SheetProps): ReactNode {
   return (
     <Overlay label={props.title} visible={props.visible} onClose={props.onClose} className="justify-end">
-      <SheetPanel {...props} />
+      <RisingSheet {...props} />
     </Overlay>
   );
 }
 
-function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+function RisingSheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const entrance = useEntrance();
-  const [drag] = useState(() => new Animated.Value(0));
-  const { panHandlers } = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dy }) => dy > 4,
-    onPanResponderMove: (_, { dy }) => drag.setValue(Math.max(0, dy)),
-    onPanResponderRelease: (_, { dy }) => (dy > DISMISS_DRAG ? onClose() : drag.setValue(0)),
-    onPanResponderTerminate: () => drag.setValue(0),
-  });
-  const translateY = Animated.add(drag, entrance.interpolate({ inputRange: [0, 1], outputRange: [320, 0] }));
+  const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [320, 0] });
+  const release = (distance: number, speed: number): void => {
+    if (distance + speed * COAST_SECONDS > DISMISS_DRAG) onClose();
+  };
+  const grip = (
+    <View className="px-5 pb-2 pt-2">
+      <View className="mb-2 h-1 w-10 self-center rounded-full bg-control" />
+      <View className="flex-row items-center gap-3">
+        <Text role="heading" variant="lead" className="flex-1">
+          {title}
+        </Text>
+        <RoundButton icon="close" label="Close" onPress={onClose} />
+      </View>
+    </View>
+  );
 
   return (
     <Animated.View
       style={{ width: '100%', maxWidth: 560, flexShrink: 1, marginTop: insets.top + 24, transform: [{ translateY }] }}
     >
-      <View className="shrink rounded-t-hero bg-card">
-        <View className="px-5 pb-2 pt-2" {...panHandlers}>
-          <View className="mb-2 h-1 w-10 self-center rounded-full bg-control" />
-          <View className="flex-row items-center gap-3">
-            <Text role="heading" variant="lead" className="flex-1">
-              {title}
-            </Text>
-            <RoundButton icon="close" label="Close" onPress={onClose} />
-          </View>
-        </View>
+      <SheetPanel grip={grip} onRelease={release}>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 20 }}>
             {children}
           </View>
         </ScrollView>
-      </View>
+      </SheetPanel>
     </Animated.View>
   );
 }

@@ -78,6 +78,34 @@ it('zooms the image that was tapped', async () => {
   expect(screen.queryByText('A & B')).toBeNull();
 });
 
+const page = () => screen.getByLabelText('Question 2');
+
+it.each([
+  ['iOS ends its process', 'contentProcessDidTerminate', {}],
+  ['Android ends its process', 'renderProcessGone', { didCrash: false }],
+  ['it fails to load', 'error', { url: 'about:blank' }],
+])('mounts the page again when %s, and offers Try again if that goes on', async (_, event, nativeEvent) => {
+  show(sampleQuestion(2));
+  const { source } = await frame();
+  const first = page();
+  fireEvent(first, event, { nativeEvent });
+  expect(page() === first).toBe(false);
+  fireEvent(page(), event, { nativeEvent });
+  fireEvent(page(), event, { nativeEvent });
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(page().props.source).toEqual(source);
+});
+
+it('mounts the page again each time that Android follows an image’s link without waiting', async () => {
+  show(sampleQuestion(2));
+  await frame();
+  for (let tap = 0; tap < 4; tap += 1) {
+    const before = page();
+    fireEvent(before, 'error', { nativeEvent: { url: 'zoom:0', description: 'net::ERR_UNKNOWN_URL_SCHEME' } });
+    expect(page() === before).toBe(false);
+  }
+});
+
 it('forgets the whole paper when the server tells of a retake, and no other paper', async () => {
   const keys = [
     queryKeys.question('sat', 'trial.1'),

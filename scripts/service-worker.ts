@@ -6,6 +6,17 @@ declare const FILES: PrecacheEntry[];
 /** The address under which `FILES` keeps the page. Nobody navigates to it, so no visit is answered from the cache first. */
 declare const KEPT_PAGE: string;
 declare const SCOPE: string;
+/** TypeScript's own types for a worker cannot share a program with the DOM's. */
+declare const self: {
+  clients: {
+    matchAll(options: { type: 'window' }): Promise<{ postMessage(data: unknown): void; focus(): Promise<unknown> }[]>;
+    openWindow(url: string): Promise<unknown>;
+  };
+  addEventListener(
+    type: 'notificationclick',
+    listener: (event: { notification: Notification; waitUntil(work: Promise<unknown>): void }) => void,
+  ): void;
+};
 
 const SLOW_AFTER_SECONDS = 4;
 
@@ -40,3 +51,15 @@ const networkThenKeptPage = new NetworkOnly({
 const allowlist = [new RegExp(`^${SCOPE}([/?]|$)`)];
 worker.registerRoute(new NavigationRoute(networkThenKeptPage, { allowlist }));
 worker.addEventListeners();
+
+/** An open page goes to the notice's screen without loading again. The one that was last in use comes first. */
+async function openNotice({ message, path }: { message: unknown; path: string }): Promise<unknown> {
+  const [page] = await self.clients.matchAll({ type: 'window' });
+  page?.postMessage({ tapped: message });
+  return page ? page.focus() : self.clients.openWindow(SCOPE + path);
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openNotice(event.notification.data));
+});

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Prefs } from '@tracker/core/contract/accounts';
 import type { ComponentProps, ReactNode } from 'react';
 import { Switch, View } from 'react-native';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { usePrefs } from '@/hooks/me';
 import { useNoticePermission } from '@/hooks/notices';
 import { usePalette } from '@/hooks/palette';
+import { hasBackgroundTask } from '@/services/notices/backgroundTask';
 import { systemNotices } from '@/services/notices/systemNotices';
 
 import { SettingGroup, SettingRow } from './SettingRow';
@@ -22,11 +24,13 @@ const toggles = [
   { pref: 'resultReady', icon: 'star', label: 'Result ready', detail: 'When other writing is marked' },
 ] as const;
 
-const whenClosed = systemNotices.canSchedule
-  ? 'Notifications are prompt only while the app is open. When it is closed, your phone checks every 15 minutes at ' +
-    'best, so they may come late or not at all. Saturday’s reminder is set on your phone ahead of time, once you ' +
-    'have opened the app that week.'
-  : 'In a browser, notifications arrive only while this page is open.';
+const WITH_TASK =
+  'Notifications are prompt only while the app is open. When it is closed, your phone checks every 15 minutes at ' +
+  'best, so they may come late or not at all.';
+const WITHOUT_TASK = 'This copy of the app can’t check for notifications while it is closed.';
+const SCHEDULED_AHEAD =
+  'Saturday’s reminder is set on your phone ahead of time, once you have opened the app that week.';
+const IN_BROWSER = 'In a browser, notifications arrive only while this page is open.';
 
 export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {
   const [prefs, change] = usePrefs(saved);
@@ -45,9 +49,7 @@ export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {
           <SettingRow key={pref} {...row} {...switchFor(pref)} />
         ))}
       </SettingGroup>
-      <Text color="secondary" className="px-1">
-        {whenClosed}
-      </Text>
+      <WhenClosed />
       <SettingGroup>
         <SettingRow
           icon="mail"
@@ -58,6 +60,18 @@ export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {
         />
       </SettingGroup>
     </View>
+  );
+}
+
+function WhenClosed(): ReactNode {
+  const { permission } = useNoticePermission();
+  const task = useQuery({ queryKey: ['background-task'], queryFn: hasBackgroundTask, networkMode: 'always' });
+  if (permission === 'unsupported' || task.isPending) return null;
+  const onPhone = `${task.data ? WITH_TASK : WITHOUT_TASK} ${SCHEDULED_AHEAD}`;
+  return (
+    <Text color="secondary" className="px-1">
+      {systemNotices.canSchedule ? onPhone : IN_BROWSER}
+    </Text>
   );
 }
 
@@ -81,6 +95,16 @@ function PermissionPrompt(): ReactNode {
   const { permission, request, openSettings } = useNoticePermission();
   if (permission === 'undetermined') {
     return <Button label="Allow notifications" variant="tint" icon="bell" onPress={request} />;
+  }
+  if (permission === 'unsupported') {
+    return (
+      <Callout
+        icon="bellOff"
+        tone="info"
+        title="This browser can’t show notifications"
+        message="You’ll still see banners while this page is open. For other times, use e-mail, below."
+      />
+    );
   }
   if (permission !== 'denied') return null;
   return (

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import Settings from '@/app/(parent)/settings';
 import { readTokens } from '@/services/tokens';
+import { scheduler } from '@/testing/backgroundTasks';
 import { system } from '@/testing/notifications';
 import { answerCalls, renderPart, sampleMe } from '@/testing/render';
 
@@ -42,6 +43,17 @@ it('opens system settings when notifications are refused', async () => {
   await screen.findByText('Notifications are off in system settings');
   await press('Open system settings');
   expect(openSettings).toHaveBeenCalled();
+});
+
+it('offers to ask on a fresh install, and promises no background check where there is none', async () => {
+  system.status = 'undetermined';
+  scheduler.restricted = true;
+  answerCalls({ 'GET /me': sampleMe, 'PUT /me/push-token': {} });
+  renderPart(<Settings />);
+  await screen.findByText(/can’t check for notifications while it is closed/);
+  await press('Allow notifications');
+  await waitFor(() => expect(screen.queryByText('Allow notifications')).toBeNull());
+  expect(system.status).toBe('granted');
 });
 
 it('keeps the confirmation open when a deletion request fails', async () => {

@@ -1,4 +1,4 @@
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, BackgroundTaskStatus, getStatusAsync, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { readTokens } from '../tokens';
@@ -21,3 +21,7 @@ defineTask(TASK, async () => {
 
 /** The system decides when it runs: every 15 minutes at best. */
 export const enableBackgroundTask = (): Promise<void> => registerTaskAsync(TASK, { minimumInterval: 15 });
+
+/** False in Expo Go and on a simulator. */
+export const hasBackgroundTask = async (): Promise<boolean> =>
+  (await getStatusAsync()) === BackgroundTaskStatus.Available;

@@ -1,11 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { NoticeMessage } from './message';
 
-export type NoticePermission = 'granted' | 'denied' | 'undetermined';
+/** `unsupported` is a browser that has no notifications. */
+export type NoticePermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 const CHANNEL = 'papers';
+const HAS_ASKED = 'tracker.noticesAsked';
 
 const contentOf = (message: NoticeMessage, scheduled: boolean): Notifications.NotificationContentInput => ({
   title: message.title,
@@ -13,8 +16,12 @@ const contentOf = (message: NoticeMessage, scheduled: boolean): Notifications.No
   data: { message, scheduled },
 });
 
-const permissionOf = ({ granted, status }: Notifications.NotificationPermissionsStatus): NoticePermission =>
-  granted ? 'granted' : status === Notifications.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+async function permission(): Promise<NoticePermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status !== Notifications.PermissionStatus.DENIED) return status;
+  // Android 13 and later reports a fresh install exactly as it does a first refusal.
+  return canAskAgain && (await AsyncStorage.getItem(HAS_ASKED)) === null ? 'undetermined' : 'denied';
+}
 
 // With the app open, a polled notice already has its in-app banner; a scheduled one has none.
 Notifications.setNotificationHandler({
@@ -28,7 +35,7 @@ Notifications.setNotificationHandler({
 export const systemNotices = {
   canSchedule: true as boolean,
 
-  permission: async (): Promise<NoticePermission> => permissionOf(await Notifications.getPermissionsAsync()),
+  permission,
 
   async requestPermission(): Promise<NoticePermission> {
     // Android asks nothing until a channel exists.
@@ -36,7 +43,9 @@ export const systemNotices = {
       const importance = Notifications.AndroidImportance.HIGH;
       await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Papers and challenges', importance });
     }
-    return permissionOf(await Notifications.requestPermissionsAsync());
+    await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(HAS_ASKED, 'true');
+    return permission();
   },
 
   /** False where there is no page to open. */

@@ -1,16 +1,29 @@
+import { noticePath } from '@tracker/core/rules/notice-words';
+
 import type { NoticeMessage } from './message';
 import type { NoticePermission, systemNotices as phoneNotices } from './systemNotices';
 
-const shown = new Set<Notification>();
-const openHandlers = new Set<(message: NoticeMessage) => void>();
+/** Safari on an iPhone has no notifications outside an installed app, and plain HTTP has no service worker. */
+const isSupported = (): boolean => 'Notification' in window && 'serviceWorker' in navigator;
 
 function permission(): NoticePermission {
-  // Safari on an iPhone has no notifications outside an installed app.
-  if (!('Notification' in window)) return 'denied';
+  if (!isSupported()) return 'unsupported';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
-/** A browser raises notices only while the page is open. It cannot schedule one, or open its own settings. */
+/** Not `ready`, which never settles if the worker fails to install. */
+const registration = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  isSupported() ? navigator.serviceWorker.getRegistration() : undefined;
+
+async function closeShown(filter?: GetNotificationOptions): Promise<void> {
+  const shown = await (await registration())?.getNotifications(filter);
+  shown?.forEach((notice) => notice.close());
+}
+
+/**
+ * A browser raises notices only while the page is open, and on a phone only through the service worker, which also
+ * hears the tap. It cannot schedule one, or open its own settings.
+ */
 export const systemNotices: typeof phoneNotices = {
   canSchedule: false,
   permission: async () => permission(),
@@ -20,21 +33,18 @@ export const systemNotices: typeof phoneNotices = {
   },
   openSettings: async () => false,
   async show(message) {
-    const notice = new Notification(message.title, { body: message.body, tag: message.id });
-    shown.add(notice);
-    notice.onclose = () => shown.delete(notice);
-    notice.onclick = () => {
-      window.focus();
-      notice.close();
-      openHandlers.forEach((handler) => handler(message));
-    };
+    const data = { message, path: noticePath(message) };
+    const options = { body: message.body, tag: message.id, icon: '/app/icons/icon-192.png', data };
+    await (await registration())?.showNotification(message.title, options);
   },
   schedule: async () => undefined,
   cancel: async () => undefined,
-  dismiss: async (id) => [...shown].find(({ tag }) => tag === id)?.close(),
-  clear: async () => shown.forEach((notice) => notice.close()),
+  dismiss: (id) => closeShown({ tag: id }),
+  clear: () => closeShown(),
   onOpen(handler) {
-    openHandlers.add(handler);
-    return () => void openHandlers.delete(handler);
+    if (!isSupported()) return () => undefined;
+    const hear = ({ data }: MessageEvent<{ tapped?: NoticeMessage }>): void => data.tapped && handler(data.tapped);
+    navigator.serviceWorker.addEventListener('message', hear);
+    return () => navigator.serviceWorker.removeEventListener('message', hear);
   },
 };

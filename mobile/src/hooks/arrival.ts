@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { router, useIsFocused, type Href } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useIsFocused, usePathname, type Href } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { api } from '@/services/http';
 import { queryClient } from '@/services/queryClient';
@@ -45,6 +45,23 @@ export function useEnterApp(signedIn: boolean): void {
       wanted = false;
     };
   }, [signedIn, focused]);
+}
+
+/** A phone starts afresh on Home, so a tour that was left unfinished is shown again. A link or a notice comes first. */
+export function useUnfinishedTour(): void {
+  const onHome = usePathname() === '/';
+  const hasLeftHome = useRef(false);
+  useEffect(() => {
+    if (!onHome) hasLeftHome.current = true;
+    if (hasLeftHome.current) return;
+    let wanted = true;
+    void isTourDue()
+      .catch(() => false)
+      .then((due) => wanted && due && router.push('/tour'));
+    return () => {
+      wanted = false;
+    };
+  }, [onHome]);
 }
 
 export function finishTour(): void {

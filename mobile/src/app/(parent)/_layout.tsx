@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SendToSignIn } from '@/components/auth/SendToSignIn';
 import { NoticeBanners } from '@/components/notices/NoticeBanners';
 import { PlainStack } from '@/components/shell/PlainStack';
+import { useUnfinishedTour } from '@/hooks/arrival';
 import { useSession } from '@/hooks/session';
 import { useFreshRecords } from '@/hooks/stamps';
 import { preloadScreens } from '@/services/screenScripts';
@@ -25,6 +26,7 @@ export default function SignedInLayout(): ReactNode {
 
 function SignedIn(): ReactNode {
   useFreshRecords();
+  useUnfinishedTour();
   return (
     <View className="flex-1">
       <NoticeBanners />

@@ -1,4 +1,5 @@
-import { DAY, MINUTE } from '@tracker/core/rules/time';
+import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
+import { client } from '@tracker/server/testing/client';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openApp, signIn } from './harness/browser';
@@ -9,15 +10,19 @@ const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage })
 it('check 2: a link code adds the child to the picker, and works only once', async () => {
   const { college } = await openMiasFamily();
   const page = await openApp(college, await college.parent('new@example.com'));
+  await college.child('mia', { firstName: 'Mia'.repeat(20) });
   const code = await college.linkCode('mia');
   const enter = async (text) => {
     await page.getByLabel('Link code').fill(text);
-    await button(page, 'Link child').click();
+    await button(page, 'Link child').dblclick();
   };
 
   await button(page, /No child linked yet/).click();
   await enter(`${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
-  await page.getByRole('radio', { name: /Mia/, checked: true }).waitFor();
+  const row = page.getByRole('radio', { name: /Mia/, checked: true });
+  expect(await row.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+  await page.getByText('Mia is now linked').waitFor();
+  expect(await page.getByText(/Code already used|A link code has/).count()).toBe(0);
 
   await enter(code);
   await page.getByText('Code already used').waitFor();
@@ -34,10 +39,40 @@ it('returns the parent to their place after an expired sign-in, even through a r
   await page.getByText('Your sign-in has ended').waitFor();
   await expect.poll(() => stored(page)).not.toContain('Mia');
 
-  await page.reload();
+  await page.goto(`${college.url}/app`);
   await signIn(page, parent.email);
   await page.getByText('This paper was abandoned').waitFor();
   expect(new URL(page.url()).pathname).toBe('/app/live/sitting');
+});
+
+it('survives a lost reply to its refresh, and ends on the server after a sign-out with no network', async () => {
+  const { college, parent } = await openMiasFamily();
+  const page = await openApp(college, parent);
+  // Two taps, the second before the screen has changed, open it once.
+  await button(page, 'Settings').evaluate((gear) => (gear.click(), setTimeout(() => gear.click())));
+  await button(page, 'Sign out').waitFor();
+  await page.route(
+    '**/auth/refresh',
+    async (route) => {
+      await route.fetch();
+      college.clock.advance(70 * SECOND);
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  college.clock.advance(16 * MINUTE);
+  const [retried] = await Promise.all([page.waitForResponse('**/auth/refresh'), beginSitting(college)]);
+  const { sessionToken, refreshToken } = await retried.json();
+  await page.getByText('Mia has started').waitFor();
+
+  expect(await page.getByText('Sign out').count()).toBe(1);
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await expect.poll(() => stored(page)).not.toContain(refreshToken);
+  const status = async () => (await client(college.url, sessionToken).send('GET', '/me')).status;
+  expect(await status()).toBe(200);
+  await page.context().setOffline(false);
+  await expect.poll(status).toBe(401);
 });
 
 it('shares one refresh between simultaneous 401s', async () => {

@@ -92,5 +92,8 @@ it('records a deletion request only once it is confirmed', async () => {
   await page.getByText('Data deletion requested').waitFor();
 
   await college.course.post(`/course/deletion-requests/${recorded[0].id}/complete`);
-  await page.getByRole('heading', { name: 'Welcome' }).waitFor();
+  await page.getByText('Your account has been deleted').waitFor();
+  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toContain(parent.parentId);
+  await page.reload();
+  await page.getByText('Your account has been deleted').waitFor();
 });

@@ -67,7 +67,7 @@ it('signs in by a mailed link that only a tap spends, and only once', async () =
   await heading(scanner, 'Finish signing in');
 
   await page.goto(link);
-  await button(page, 'Continue in this browser').click();
+  await button(page, 'Continue in this browser').dblclick();
   await page.getByText(parent.email, { exact: true }).waitFor();
   expect(new URL(page.url()).pathname).toBe('/app/settings');
 

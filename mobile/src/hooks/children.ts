@@ -1,12 +1,13 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ChildrenReply, LinkBody, LinkReply } from '@tracker/core/contract/children';
 import { SECOND } from '@tracker/core/rules/time';
 import { create } from 'zustand';
 
-import type { ApiError } from '@/services/apiError';
+import { isPassing, type ApiError } from '@/services/apiError';
 import { api } from '@/services/http';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 
+import { useAction } from './action';
 import { selectChild, useActiveChildStore, useTogether } from './activeChild';
 
 export type LinkedChild = ChildrenReply['children'][number];
@@ -54,9 +55,23 @@ export function useHomeworkChildren(): LinkedChild[] {
   return children.filter((child) => together || child.id === active?.id);
 }
 
+const knownChildren = (): LinkedChild[] | undefined => queryClient.getQueryData(queryKeys.children);
+
+/** If a reply is lost, the link may have been made and the code spent, so the list of children has the last word. */
+async function linkChild(body: LinkBody): Promise<LinkReply> {
+  const before = knownChildren()?.map(({ id }) => id);
+  return api.post<LinkReply>('/children/link', body).catch(async (error: ApiError) => {
+    if (!isPassing(error) && error.status !== 409) throw error;
+    await queryClient.invalidateQueries({ queryKey: queryKeys.children });
+    const child = before && knownChildren()?.find(({ id }) => !before.includes(id));
+    if (!child || error.code === 'already_linked') throw error;
+    return { child };
+  });
+}
+
 export function useLinkChild(): UseMutationResult<LinkReply, ApiError, LinkBody> {
-  return useMutation({
-    mutationFn: (body: LinkBody) => api.post<LinkReply>('/children/link', body),
+  return useAction({
+    mutationFn: linkChild,
     onSuccess: async ({ child }) => {
       await queryClient.invalidateQueries({ queryKey: queryKeys.children });
       selectChild(child.id);

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Live, LiveReminder } from '@tracker/core/contract/live';
 import type { ReminderBody } from '@tracker/core/contract/reminders';
 import { REMINDER_WAIT } from '@tracker/core/rules/reminders';
@@ -8,6 +7,8 @@ import { useRef } from 'react';
 import { isPassing, type ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
 import { queryClient, queryKeys } from '@/services/queryClient';
+
+import { useAction } from './action';
 
 const REPLY_WITHIN = 4 * SECOND;
 const RETRIES = 2;
@@ -38,7 +39,7 @@ async function post(attemptId: string, text: string, { requestId, loggedBefore }
 /** Sends a reminder. Calls after one that failed carry its id, so that the child never gets it twice. */
 export function useSendReminder(attemptId: string): (text: string) => Promise<void> {
   const unconfirmed = useRef<Sending>(undefined);
-  const { mutateAsync } = useMutation({
+  const { mutateAsync } = useAction({
     mutationFn: ({ text, sending }: { text: string; sending: Sending }) => post(attemptId, text, sending),
     retry: (failures, error) => failures < RETRIES && isInDoubt(error),
     retryDelay: SECOND,

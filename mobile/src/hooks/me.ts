@@ -5,6 +5,7 @@ import type { ApiError } from '@/services/apiError';
 import { api } from '@/services/http';
 import { keptOffline, queryClient } from '@/services/queryClient';
 
+import { useAction } from './action';
 import { showToast } from './toast';
 
 export const meQuery = queryOptions({
@@ -47,7 +48,7 @@ export function usePrefs(saved: Prefs): [Prefs, (change: PrefChange) => void] {
 
 /** Makes a new address, which it gives, or ends the calendar. Changes take turns, so the last address is the one in use. */
 export function useCalendarChange(): UseMutationResult<string | undefined, ApiError, 'make' | 'end'> {
-  return useMutation({
+  return useAction({
     scope: { id: 'calendar' },
     mutationFn: async (change) =>
       change === 'make' ? (await api.post<CalendarReply>('/me/calendar')).url : void (await api.delete('/me/calendar')),
@@ -59,8 +60,9 @@ export function useCalendarChange(): UseMutationResult<string | undefined, ApiEr
 }
 
 export function useRequestDeletion(): UseMutationResult<unknown, ApiError, void> {
-  return useMutation({
+  return useAction({
     mutationFn: () => api.post('/deletion-requests'),
-    onSuccess: () => void queryClient.invalidateQueries(meQuery),
+    // The request may have been recorded though its reply was lost.
+    onSettled: () => void queryClient.invalidateQueries(meQuery),
   });
 }

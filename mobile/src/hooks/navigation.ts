@@ -11,9 +11,9 @@ export function goBack(): void {
 }
 
 export function openReport(attemptId: string): void {
-  router.push({ pathname: '/report/[attemptId]', params: { attemptId } });
+  router.navigate({ pathname: '/report/[attemptId]', params: { attemptId } });
 }
 
 export function openLive(attemptId: string): void {
-  router.push({ pathname: '/live/[attemptId]', params: { attemptId } });
+  router.navigate({ pathname: '/live/[attemptId]', params: { attemptId } });
 }

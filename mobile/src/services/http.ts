@@ -4,7 +4,7 @@ import { create, type AxiosRequestConfig } from 'axios';
 import { ApiError, toApiError } from './apiError';
 import { serverOrigin } from './origin';
 import { noteServerTime } from './serverClock';
-import { readTokens, writeTokens } from './tokens';
+import { noteErasure, readTokens, writeTokens } from './tokens';
 
 export const transport = create({ baseURL: serverOrigin, timeout: 15_000 });
 
@@ -29,16 +29,17 @@ async function send<Reply>(config: AxiosRequestConfig, tokens?: Tokens): Promise
 export const postAnonymously = <Reply>(url: string, data: object): Promise<Reply> =>
   send({ method: 'post', url, data });
 
-const exchange = ({ refreshToken }: Tokens): Promise<Tokens> => postAnonymously('/auth/refresh', { refreshToken });
-
-async function rotate(spent: Tokens): Promise<void> {
-  const fresh = await exchange(spent).catch((error: ApiError) => {
+async function rotate({ refreshToken }: Tokens): Promise<void> {
+  const answer = await postAnonymously<Tokens>('/auth/refresh', { refreshToken }).catch((error: ApiError) => {
     // Only a refusal ends the sign-in; a network fault or a busy server does not.
     if (error.status !== 401) throw error;
-    return null;
+    return error;
   });
   // Meanwhile the parent may have signed out, or another tab may have refreshed.
-  if (readTokens()?.refreshToken === spent.refreshToken) writeTokens(fresh);
+  if (readTokens()?.refreshToken !== refreshToken) return;
+  if (!(answer instanceof ApiError)) writeTokens(answer);
+  else if (answer.code === 'account_erased') noteErasure();
+  else writeTokens(null);
 }
 
 /** By spent refresh token, so that simultaneous 401s share one refresh. */
@@ -75,14 +76,6 @@ export const api = {
   put: <Reply>(url: string, data: object = {}): Promise<Reply> => sendSignedIn({ method: 'put', url, data }),
   delete: <Reply>(url: string): Promise<Reply> => sendSignedIn({ method: 'delete', url }),
 };
-
-/** Ends a sign-in on the server, after the phone has already forgotten it. */
-export async function revoke(tokens: Tokens): Promise<void> {
-  const call = { method: 'post', url: '/auth/sign-out', data: {} };
-  await send(call, tokens).catch(async (error: ApiError) => {
-    if (error.status === 401) await send(call, await exchange(tokens));
-  });
-}
 
 /** Builds a path with its values escaped, since ids also arrive in links: path`/attempts/${id}/live`. */
 export const path = (parts: TemplateStringsArray, ...values: string[]): string =>

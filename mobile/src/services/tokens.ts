@@ -19,6 +19,15 @@ export function writeTokens(tokens: Tokens | null): void {
   announce();
 }
 
+/** Takes the tokens' place, where every tab and the next start will find it, even if the background task was told. */
+const ERASED = 'erased';
+export const wasErased = (): boolean => vault.read() === ERASED;
+
+export function noteErasure(): void {
+  vault.write(ERASED);
+  announce();
+}
+
 /** Hears of every sign-in, refresh and sign-out, another browser tab's included. */
 export function onTokensChange(listener: () => void): void {
   if (listeners.size === 0) vault.onOutsideChange(announce);

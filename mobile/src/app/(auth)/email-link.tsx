@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useEnterApp } from '@/hooks/arrival';
-import { useRedeemLink } from '@/hooks/mailedLinks';
+import { isDeadLink, useIsDeadLink, useRedeemLink } from '@/hooks/mailedLinks';
 import { path } from '@/services/http';
 
 export default function EmailLink(): ReactNode {
@@ -29,7 +29,8 @@ export default function EmailLink(): ReactNode {
 function Offer({ token }: { token: string }): ReactNode {
   const redeem = useRedeemLink();
   useEnterApp(redeem.isSuccess);
-  if (redeem.error?.status === 400 || redeem.error?.status === 401) return <DeadLink />;
+  const wasDead = useIsDeadLink(token, redeem.isIdle);
+  if (wasDead || isDeadLink(redeem.error)) return <DeadLink />;
   const onWeb = Platform.OS === 'web';
   return (
     <>

@@ -30,7 +30,7 @@ export default function Settings(): ReactNode {
             <View className="gap-3 pt-2">
               <SectionHead title="Account" />
               <SettingGroup>
-                <SettingRow icon="tour" tone="neutral" label="Replay tour" onPress={() => router.push('/tour')} />
+                <SettingRow icon="tour" tone="neutral" label="Replay tour" onPress={() => router.navigate('/tour')} />
                 <SettingRow icon="signOut" tone="neutral" label="Sign out" onPress={signOut} />
               </SettingGroup>
             </View>

@@ -24,7 +24,6 @@ export function SignInForm(): ReactNode {
     defaultValues: { email: '', password: '' },
   });
   const submit = handleSubmit((body) => {
-    if (signIn.isPending) return;
     mail.reset();
     signIn.mutate(body);
   });

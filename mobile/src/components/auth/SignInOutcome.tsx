@@ -1,3 +1,4 @@
+import { mailLimitText } from '@tracker/core/rules/mail-limit';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -20,6 +21,7 @@ const sentMessages = {
 export function SignInOutcome({ signIn, mail }: SignInOutcomeProps): ReactNode {
   const unconfirmed = signIn.error?.code === 'email_unconfirmed' ? signIn.variables?.email : undefined;
   const failure = mail.error ?? (unconfirmed ? null : signIn.error);
+  const wait = mail.data?.waitSeconds;
   return (
     <>
       {unconfirmed && (
@@ -40,7 +42,16 @@ export function SignInOutcome({ signIn, mail }: SignInOutcomeProps): ReactNode {
           }
         />
       )}
-      {mail.isSuccess && (
+      {wait !== undefined && (
+        <Callout
+          role="alert"
+          icon="timer"
+          tone="warning"
+          title="No new e-mail was sent"
+          message={mailLimitText(wait)}
+        />
+      )}
+      {mail.isSuccess && wait === undefined && (
         <Callout
           icon="checkCircle"
           tone="success"

@@ -30,14 +30,14 @@ it('counts down to this week’s deadline, and opens a past week’s report', as
   for (const text of ['Open', /^4 days \d hours left$/, 'Closes Sun 14 Mar, 11:59 pm (Sydney)', 'Missed']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'sat' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'sat' } });
 });
 
 it('leads to the report of a finished paper, and to Live for an open one', async () => {
   show([{ ...sampleChallenge, assignmentId: 'begun', attemptId: 'open' }, done], []);
   fireEvent.press(await screen.findByRole('button', { name: 'Watch live' }));
   fireEvent.press(screen.getByRole('button', { name: 'View report' }));
-  expect(router.push.mock.calls.map(([{ pathname, params }]) => [pathname, params.attemptId])).toEqual([
+  expect(router.navigate.mock.calls.map(([{ pathname, params }]) => [pathname, params.attemptId])).toEqual([
     ['/live/[attemptId]', 'open'],
     ['/report/[attemptId]', 'sat'],
   ]);

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { useActiveChildStore } from '@/hooks/activeChild';
 import { openChildPicker } from '@/hooks/children';
@@ -43,4 +44,20 @@ it('keeps a refused code in the field, with the reason beside it', async () => {
   enterCode('abcd-2345');
   await screen.findByText('Code already used');
   expect(screen.getByLabelText('Link code')).toHaveDisplayValue('abcd-2345');
+});
+
+it.each([
+  ['its reply is lost', () => Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK'))],
+  ['an earlier reply was lost', () => Promise.reject(refusal(409, 'code_used'))],
+])('finds that a code has worked when %s', async (_, fail) => {
+  let children = [];
+  answerCalls({
+    'GET /children': () => ({ children }),
+    'POST /children/link': () => ((children = [sampleChild]), fail()),
+  });
+  renderPart(<ChildPicker />);
+  await screen.findByText('No child linked yet');
+  enterCode('ABCD2345');
+  await screen.findByDisplayValue('');
+  expect(screen.getByText('Mia is now linked')).toBeOnTheScreen();
 });

@@ -22,7 +22,6 @@ export function LinkCodeForm(): ReactNode {
   });
 
   const submit = handleSubmit((body) => {
-    if (link.isPending) return;
     link.mutate(body, {
       onSuccess: ({ child }) => {
         reset();

@@ -132,7 +132,7 @@ it('leads to Report, to Live even when overdue, or to the details', async () => 
 
   await press(/Finished/);
   await press(/Begun/);
-  expect(router.push.mock.calls.flat()).toEqual([
+  expect(router.navigate.mock.calls.flat()).toEqual([
     { pathname: '/report/[attemptId]', params: { attemptId: 'sat' } },
     { pathname: '/live/[attemptId]', params: { attemptId: 'open' } },
   ]);

@@ -47,9 +47,9 @@ it('shows the standing, the days left, and rows in which ties read "=4"', async 
 it('opens the child’s own row, and no other', async () => {
   open(sampleBoard);
   fireEvent.press(await screen.findByLabelText('Equal 4th, Jolly Gecko, 62 marks'));
-  expect(router.push).not.toHaveBeenCalled();
+  expect(router.navigate).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole('button', { name: `${OWN_ROW}. See how this score is made` }));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia' } });
 });
 
 it('pins the child’s row only while it is out of view', async () => {
@@ -72,7 +72,10 @@ it('takes the class from the term that is chosen, and reads a past term as final
   expect(screen.getByRole('button', { name: 'Class: 6A' })).toBeOnTheScreen();
   expect(screen.getByText('2.5 marks behind 3rd')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'How this score is made' }));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia', class: '6a', term: 't1' } });
+  expect(router.navigate).toHaveBeenCalledWith({
+    pathname: '/score',
+    params: { child: 'mia', class: '6a', term: 't1' },
+  });
 });
 
 it('keeps the selectors offline, so that the saved board can be returned to', async () => {

@@ -43,7 +43,7 @@ export function ChildBoards({ child }: { child: Child }): ReactNode {
           action: { label: 'Show the current board', onPress: () => setChoice(OPENING) },
         }
       : undefined;
-  const openScore = (): void => router.push({ pathname: '/score', params: { child: child.id, ...choice } });
+  const openScore = (): void => router.navigate({ pathname: '/score', params: { child: child.id, ...choice } });
 
   return (
     <>

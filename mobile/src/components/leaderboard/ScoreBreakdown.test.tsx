@@ -31,5 +31,5 @@ it('adds the subjects up, and sets apart what awaits marking and what did not co
 it.each(papers)('leads from a paper that is $status to its Report', ({ title, attemptId }) => {
   renderPart(<ScoreBreakdown breakdown={{ subjects, papers }} />);
   fireEvent.press(screen.getByText(title));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId } });
 });

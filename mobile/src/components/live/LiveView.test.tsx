@@ -128,6 +128,7 @@ describe('a reminder', () => {
     await send('👍🏽'.repeat(81));
     expect(screen.getByText('81 / 80')).toBeOnTheScreen();
     await send('👍🏽'.repeat(80));
+    await pass(400);
     expect(screen.getByText('Reminder sent')).toBeOnTheScreen();
     expect(server.calls.filter(({ route }) => route === SEND).map(({ body }) => body.text)).toEqual(['👍🏽'.repeat(80)]);
   });

@@ -3,7 +3,7 @@ import { LIMITS } from '@tracker/core/contract/limits';
 import { reminderBody } from '@tracker/core/contract/reminders';
 import { countCharacters } from '@tracker/core/rules/reminders';
 import { clockText } from '@tracker/core/rules/time';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -16,14 +16,10 @@ import { Text } from '@/components/ui/Text';
 import { isInDoubt, useSendReminder } from '@/hooks/liveReminders';
 import { showToast } from '@/hooks/toast';
 import type { ApiError } from '@/services/apiError';
-import { pause } from '@/services/pause';
 
 import { silenceLooks } from './silence';
 
 const presets = ['Keep going!', 'Take a breath. You’ve got this.', 'Stuck? Flag it and move on.'];
-
-/** The sheet stays this long after Send, so that a second tap cannot land on the button beneath it. */
-const DOUBLE_TAP_MS = 400;
 
 function failureText(error: ApiError): string {
   const { status, retryAfterSeconds, message } = error;
@@ -59,27 +55,16 @@ export function ReminderSheet({
   const text = useWatch({ control, name: 'text' });
   const length = countCharacters(text.trim());
 
-  const sendForm = handleSubmit(async (body) => {
-    const tapsOver = pause(DOUBLE_TAP_MS);
+  const submit = handleSubmit(async (body) => {
     try {
       await send(body.text);
     } catch (error) {
       return showToast(failureText(error as ApiError), 'danger');
     }
     showToast('Reminder sent');
-    await tapsOver;
     reset();
     onClose();
   });
-
-  // Two taps can both come before the button is redrawn as busy.
-  const isSending = useRef(false);
-  const submit = async (): Promise<void> => {
-    if (isSending.current) return;
-    isSending.current = true;
-    await sendForm();
-    isSending.current = false;
-  };
 
   return (
     <Sheet title={`Remind ${name}`} visible={visible} onClose={onClose}>

@@ -37,7 +37,7 @@ it('shows the result, the times and each question, and opens one', async () => {
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  expect(router.push).toHaveBeenCalledWith(
+  expect(router.navigate).toHaveBeenCalledWith(
     expect.objectContaining({ params: { questionId: 'trial.2', attempt: 'sat' } }),
   );
   await waitFor(() => expect(queryClient.getQueryData(queryKeys.question('sat', 'trial.2'))).toBeDefined());

@@ -61,7 +61,7 @@ function ReportBody({ report, refetch }: { report: Report; refetch: () => Promis
   // A corrected key can leave none.
   const wrongOnly = wantsWrong && wrong.length > 0;
   const open = (questionId: string): void =>
-    router.push({ pathname: '/question/[questionId]', params: { questionId, attempt: attemptId } });
+    router.navigate({ pathname: '/question/[questionId]', params: { questionId, attempt: attemptId } });
 
   return (
     <ScreenList

@@ -15,7 +15,7 @@ export function DataDeletion({ requested }: { requested: boolean }): ReactNode {
       <Callout
         icon="hourglass"
         title="Data deletion requested"
-        message="The course will erase your account. You can use the app until it does."
+        message="The course will erase your account. You can use the app until it does. Stay signed in to be told when it’s done."
       />
     );
   }

@@ -41,7 +41,7 @@ export function TabHeader({ title, together }: TabHeaderProps): ReactNode {
           )}
         </View>
       </View>
-      <RoundButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />
+      <RoundButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
     </View>
   );
 }

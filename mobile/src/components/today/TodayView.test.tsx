@@ -33,14 +33,14 @@ it('shows this week’s challenge, and how many more there are', async () => {
   show({ challenge: sampleChallenge, otherChallenges: 1 });
   fireEvent.press(await screen.findByText('1 more this week'));
   expect(screen.getByText('Due')).toBeOnTheScreen();
-  expect(router.push).toHaveBeenCalledWith('/challenge');
+  expect(router.navigate).toHaveBeenCalledWith('/challenge');
 });
 
 it('lists the latest reports, and keeps past challenges within reach', async () => {
   const report = { ...sampleReport, submittedOn: '2027-03-10' };
   show({ reports: [report, { ...report, attemptId: 'essay', subject: 'writing', score: null }] });
   fireEvent.press(await screen.findByText('Awaiting marking'));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'essay' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'essay' } });
   for (const text of ['Maths · Wed 10 Mar', '1/2 · Pass', 'No challenge this week'])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText(/Nothing yet/)).toBeNull();
@@ -68,7 +68,7 @@ it('says what is overdue or due soon in one card, which leads to Homework', asyn
 it('tells of a first paper from its own reply when the banners cannot be fetched', async () => {
   show({ live: [{ attemptId: 'open', childId: 'mia', paper: { title: 'Trial 1' } }] });
   fireEvent.press(await screen.findByText('Mia was sitting a paper'));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'open' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'open' } });
   expect(screen.queryByText(/Nothing yet/)).toBeNull();
 });
 

@@ -28,7 +28,7 @@ import { LinkCard } from './LinkCard';
 
 export const NOTHING_YET = 'Nothing yet – papers your child starts appear here.';
 
-const openChallenge = (): void => router.push('/challenge');
+const openChallenge = (): void => router.navigate('/challenge');
 
 export function TodayView({ child }: { child: LinkedChild }): ReactNode {
   const query = useToday(child.id);

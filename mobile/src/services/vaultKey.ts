@@ -1,0 +1,1 @@
+export const VAULT_KEY = 'tracker.tokens';

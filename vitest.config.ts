@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-import { chromiumPath } from './e2e/src/harness/chromium.ts';
+import { chromiumPath, findOnPath } from './e2e/src/harness/chromium.ts';
 
 const shared = {
   testTimeout: 120_000,
@@ -11,6 +11,8 @@ const shared = {
 };
 const withoutDatabase = ['server/src/platform/{rich-text,spreadsheets}/*.test.ts', 'server/src/platform/*.test.ts'];
 const server = { include: ['server/src/**/*.test.ts'], exclude: withoutDatabase };
+const browser = { setupFiles: 'e2e/src/harness/each-file.ts', ...shared };
+const behindProxy = ['e2e/src/proxy/*.test.ts'];
 
 const projects = [
   { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts', ...withoutDatabase], ...shared },
@@ -22,12 +24,16 @@ const projects = [
     setupFiles: 'server/src/testing/each-file.ts',
     ...shared,
   },
-  { name: 'browser', include: ['e2e/src/**/*.test.ts'], setupFiles: 'e2e/src/harness/each-file.ts', ...shared },
+  { name: 'browser', include: ['e2e/src/**/*.test.ts'], exclude: behindProxy, ...browser },
+  { name: 'proxy', include: behindProxy, ...browser },
 ];
 
 const missing = {
   postgres: !process.env.TEST_DATABASE_URL && "TEST_DATABASE_URL is not set: the server's tests run on SQLite only.",
   browser: !chromiumPath && 'Chromium is not on PATH or at CHROMIUM_PATH: the browser tests do not run.',
+  proxy:
+    !(chromiumPath && findOnPath('caddy')) &&
+    'Caddy is not on PATH, or Chromium is missing: the HTTPS proxy test does not run.',
 } as Record<string, string | false>;
 
 for (const reason of Object.values(missing)) if (reason) console.warn(reason);

@@ -1,14 +1,16 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+/** The first of these programs that is on `PATH`. */
+export const findOnPath = (...names: string[]): string | undefined =>
+  names
+    .flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+
 /** The headless shell is the same engine without the browser's own windows, and takes a third less time. */
 const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-export const chromiumPath: string | undefined =
-  process.env.CHROMIUM_PATH ??
-  NAMES.flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name))).find(
-    existsSync,
-  );
+export const chromiumPath: string | undefined = process.env.CHROMIUM_PATH ?? findOnPath(...NAMES);
 
 const UNWANTED_FEATURES = [
   // Each profile would draw the address bar's hidden pop-ups as web pages, which costs as much as starting the app.

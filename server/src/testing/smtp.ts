@@ -17,6 +17,8 @@ export async function listenForMail(port, options = {}) {
     },
     ...options,
   });
+  // A sender that distrusts the certificate hangs up, which is an error to the listener.
+  server.on('error', () => {});
   await once(server.listen(port, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((closed) => server.close(closed)));
   return received;

@@ -1,5 +1,6 @@
 import { MINUTE } from '@tracker/core/rules/time';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { loopbackCertificate } from '../../testing/certificate';
 import { openCollege, PASSWORD } from '../../testing/college';
 import { rowsOf } from '../../testing/desk';
 import { freePort } from '../../testing/process';
@@ -29,4 +30,48 @@ it.each([
   await expect.poll(() => rowsOf(college, 'mails')).toEqual([]);
   expect(tries).toBe(expectedTries);
   expect(college.server.log.join()).not.toContain(EMAIL);
+});
+
+describe('with a password, over encryption', () => {
+  const SECRET = 'p@ss:w/rd';
+  const STARTTLS = { scheme: 'smtp', query: { requireTLS: 'true' }, listener: { disabledCommands: [] } };
+  const TLS = { scheme: 'smtps', query: {}, listener: { secure: true } };
+
+  async function registerThrough({ scheme, query, listener }, isTrusted) {
+    const port = await freePort();
+    const { cert, key } = loopbackCertificate();
+    const signIns = [];
+    const received = await listenForMail(port, {
+      ...{ cert, key, authOptional: false, allowInsecureAuth: true, ...listener },
+      onAuth({ username, password }, { secure }, done) {
+        signIns.push({ username, password, secure });
+        done(null, { user: username });
+      },
+    });
+    const settings = new URLSearchParams({ ...query, ...(isTrusted && { 'tls.ca': cert }) });
+    const SMTP_URL = `${scheme}://college:${encodeURIComponent(SECRET)}@127.0.0.1:${port}?${settings}`;
+    const college = await openCollege({ env: { SMTP_URL } });
+    await register(college);
+    return { college, signIns, received };
+  }
+
+  it.each([
+    ['STARTTLS', STARTTLS],
+    ['TLS', TLS],
+  ])('sends a link that works by %s', async (_name, way) => {
+    const { college, signIns, received } = await registerThrough(way, true);
+    await expect.poll(() => received).toHaveLength(1);
+    expect(signIns).toEqual([{ username: 'college', password: SECRET, secure: true }]);
+    await college.anyone.post('/auth/confirm', { token: /token=([\w-]+)/.exec(received[0])[1], password: PASSWORD });
+  });
+
+  it.each([
+    ['an untrusted certificate by STARTTLS', STARTTLS, false],
+    ['an untrusted certificate by TLS', TLS, false],
+    ['a mail server that offers no STARTTLS', { ...STARTTLS, listener: {} }, true],
+  ])('gives neither the password nor the mail to %s, and keeps the mail', async (_name, way, isTrusted) => {
+    const { college, signIns, received } = await registerThrough(way, isTrusted);
+    await expect.poll(() => college.server.log.join()).toContain('will be retried');
+    expect([signIns, received, (await rowsOf(college, 'mails')).length]).toEqual([[], [], 1]);
+  });
 });

@@ -1,10 +1,17 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import type { FastifyInstance } from 'fastify';
+
+interface Route {
+  method: string;
+  url: string;
+  name: string;
+}
 
 /** Runs `start`, and returns its result with every route that the server registered meanwhile. */
-export async function withRouteTable(start) {
-  const routes = [];
-  const record = ({ fastify }) =>
-    fastify.addHook('onRoute', ({ method, url }) => {
+export async function withRouteTable<Started>(start: () => Promise<Started>): Promise<Started & { routes: Route[] }> {
+  const routes: Route[] = [];
+  const record = (message: unknown) =>
+    (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
       for (const each of [method].flat())
         if (each !== 'HEAD') routes.push({ method: each, url, name: `${each} ${url}` });
     });
@@ -14,7 +21,7 @@ export async function withRouteTable(start) {
 }
 
 /** The ids that `openFullCollege` stores, by the word before them in an address. */
-export const storedIds = (reminder) => ({
+export const storedIds = (reminder: { id: string }) => ({
   terms: 't1',
   courses: 'selective',
   classes: '6a',
@@ -27,5 +34,5 @@ export const storedIds = (reminder) => ({
   reminders: reminder.id,
 });
 
-export const fillPath = (url, idAfter) =>
+export const fillPath = (url: string, idAfter: (word: string) => string) =>
   url.replace(/([\w-]+)\/(?::(?!index)\w+|\*)/g, (_all, word) => `${word}/${idAfter(word)}`).replace(/:\w+/g, '1');

@@ -48,27 +48,32 @@ async function listTasksOfEach(
       .where('paperId', 'in', ids)
       .execute(),
   );
-  const set = assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row) }));
-  const attempts = await selectInChunks(
-    assignments.map(({ id }) => id),
-    (ids) =>
-      db
-        .selectFrom('attempts')
-        .select(['id', 'childId', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
-        .where('childId', 'in', childIds)
-        .where('assignmentId', 'in', ids)
-        .execute(),
+  const setFor = groupBy(
+    assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row) })),
+    ({ classId }) => classId,
+  );
+  const attempts = await selectInChunks(paperIds, (ids) =>
+    db
+      .selectFrom('attempts')
+      .select(['id', 'childId', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+      .where('childId', 'in', childIds)
+      .where('paperId', 'in', ids)
+      .execute(),
   );
   for (const attempt of attempts) attempt.state = stateAt(attempt, now);
 
   const [spellsOf, attemptsOf] = [groupBy(spells, (each) => each.childId), groupBy(attempts, (each) => each.childId)];
-  return (childId) =>
-    tasksOf(
-      spellsOf.get(childId) ?? [],
-      // A task is its assignment's own object, added to.
+  return (childId) => {
+    const own = spellsOf.get(childId) ?? [];
+    const set = [...groupBy(own, ({ classId }) => classId).keys()].flatMap((classId) => setFor.get(classId) ?? []);
+    const attemptsAt = groupBy(attemptsOf.get(childId) ?? [], ({ assignmentId }) => assignmentId ?? '');
+    // Copied, since a task is its assignment's own object, added to.
+    return tasksOf(
+      own,
       set.map((work) => ({ ...work })),
-      groupBy(attemptsOf.get(childId) ?? [], ({ assignmentId }) => assignmentId ?? ''),
+      attemptsAt,
     );
+  };
 }
 
 function cellOf(task: Task, terms: readonly TermDays[], now: number): Cell {

@@ -7,6 +7,7 @@ import type { SamplePaper } from './papers/build-paper';
 import { WRITING_MARKS } from './papers/writing';
 import type { Pupil, SampleClass } from './people';
 import { Random } from './random';
+import type { Turn } from './scripted-student';
 import type { Outcome, Task, Timetable } from './timetable';
 
 export interface PastSitting {
@@ -23,7 +24,8 @@ export interface PastSitting {
 const FIXED_SKILL: Partial<Record<Outcome, number>> = { poor: 0.35, improved: 0.95 };
 /** Everyone improves by this much over the last fifty days. */
 const GROWTH = 0.16;
-const EARLY_SITTERS = 8;
+export const EARLY_SITTERS = 8;
+const TRIAL_PAPER_EVERY = 50 * MINUTE;
 
 /** Without an `id`, the paper was not set for the class. */
 type Occasion = Pick<Task, 'paper' | 'dueDate'> & { id?: string };
@@ -57,10 +59,7 @@ export function planHistory({ child, classmates }: SampleClass, timetable: Timet
     .filter(({ outcome }) => outcome !== 'not_sat')
     .map((task) => planSitting(child, task, task.outcome, today));
   // The scripted student's papers take their typical times from classmates who sat them earlier.
-  const watched: Occasion[] = [
-    ...tasks.filter(({ outcome }) => outcome === 'live').map((task) => ({ ...task, dueDate: addDays(today, -1) })),
-    ...spares.map((paper) => ({ paper, dueDate: holiday })),
-  ];
+  const watched: Occasion[] = spares.map((paper) => ({ paper, dueDate: holiday }));
   const early = classmates
     .slice(0, EARLY_SITTERS)
     .flatMap((pupil) => watched.map((occasion) => planSitting(pupil, occasion, 'on_time', today)));
@@ -71,6 +70,17 @@ export function planHistory({ child, classmates }: SampleClass, timetable: Timet
       .map((sitting) => ({ ...sitting, steps: answersOnly(sitting.steps) })),
   );
   return [...own, ...early, ...others].filter(({ startedAt, steps }) => startedAt + durationOf(steps) < now);
+}
+
+/** These children's sittings of a trial's papers, one after another from its start. */
+export function planTrial(pupils: readonly Pupil[], turns: readonly Turn[], day: string, now: number): PastSitting[] {
+  return pupils.flatMap((pupil) =>
+    turns.map(({ paper, assignmentId: id }, slot) => {
+      const sitting = planSitting(pupil, { id, paper, dueDate: day }, 'on_time', sydneyDay(now));
+      const steps = pupil.leanings ? sitting.steps : answersOnly(sitting.steps);
+      return { ...sitting, steps, startedAt: sydneyInstant(day, '09:00') + slot * TRIAL_PAPER_EVERY };
+    }),
+  );
 }
 
 export async function markWriting(

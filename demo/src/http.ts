@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 
 export interface Client {
   get<Reply>(path: string): Promise<Reply>;
-  put(path: string, body: object): Promise<unknown>;
+  put<Reply>(path: string, body: object): Promise<Reply>;
   post<Reply>(path: string, body?: object): Promise<Reply>;
 }
 

@@ -34,7 +34,8 @@ export interface SampleClass {
   newcomer: Pupil;
 }
 
-const CLASSMATES = 18;
+/** With the linked child, enough for a trial's bands and medians. */
+const CLASSMATES = 19;
 const TIES_WITH: Record<number, number> = { 4: 3, 11: 10 };
 
 function sampleClass(

@@ -30,7 +30,7 @@ async function expectHomework(read, today, child) {
     { status: 'to_do', type: 'new', date: addDays(today, 1) },
     { status: 'to_do', opensAt: expect.any(String), date: addDays(today, 9) },
     { status: 'done', late: true },
-    ...(child.yearLevel === 6 ? [{ status: 'in_progress', date: today }, { attemptState: 'marking' }] : []),
+    ...(child.yearLevel === 6 ? [{ status: 'in_progress', date: addDays(today, 1) }, { attemptState: 'marking' }] : []),
   ];
   for (const item of expected) expect(items).toContainEqual(expect.objectContaining(item));
   expect(items.filter(({ status }) => status === 'overdue').length).toBeLessThanOrEqual(2);
@@ -44,7 +44,7 @@ async function expectBoards(read) {
   for (const { id } of terms) {
     const { rows } = await read(`leaderboard?term=${id}`);
     const ranks = rows.flatMap(({ rank }) => rank ?? []);
-    expect(ranks).toHaveLength(19);
+    expect(ranks).toHaveLength(20);
     expect(new Set(ranks).size).toBeLessThan(ranks.length);
   }
 }
@@ -76,7 +76,11 @@ async function expectAlive({ server, sample, parent, today }) {
     await expectBoards(read);
     await expectWeakTopics(read, child);
     await expectReadingTrialReport(parent, read);
-    const { live, challenge, reports } = await read('today');
+    const { live, challenge, reports, trials } = await read('today');
+    expect(trials.map(({ releasedAt, papers }) => [releasedAt !== null, papers[0].status])).toEqual([
+      [true, 'done'],
+      [false, child.yearLevel === 6 ? 'sitting' : 'next'],
+    ]);
     expect([live.length, reports.length]).toEqual([child.yearLevel === 6 ? 1 : 0, 3]);
     expect(['open', 'due']).toContain(challenge.status);
     const { currentTermId } = await read('progress');
@@ -103,9 +107,10 @@ async function expectAlive({ server, sample, parent, today }) {
 }
 
 async function expectScriptedStudent({ server, sample, signIn, parent }) {
-  await parent.post('/attempts/sample-live-1/reminders', { text: 'Keep going!' });
+  const live = (number) => `/attempts/${YEAR_6.child.id}-live-${number}`;
+  await parent.post(`${live(1)}/reminders`, { text: 'Keep going!' });
   await sample.scripted.student.tick();
-  expect((await parent.get('/attempts/sample-live-1/live')).reminders).toMatchObject([{ status: 'shown' }]);
+  expect((await parent.get(`${live(1)}/live`)).reminders).toMatchObject([{ status: 'shown' }]);
 
   const subjects = new Set();
   let watcher = parent;
@@ -119,14 +124,22 @@ async function expectScriptedStudent({ server, sample, signIn, parent }) {
     const [{ attemptId, paper }] = sittings;
     subjects.add(paper.subject);
     if (paper.subject === 'writing') continue;
-    const live = await watcher.get(`/attempts/${attemptId}/live`);
-    expect(live.outlook.isRushing).toBe(false);
-    expectTypicalTimes(live);
+    const view = await watcher.get(`/attempts/${attemptId}/live`);
+    expect(view.outlook.isRushing).toBe(false);
+    expectTypicalTimes(view);
   }
-  expect([...subjects]).toEqual(['maths', 'reading', 'writing', 'thinking']);
-  for (const id of ['sample-live-1', 'sample-live-2', 'sample-live-3']) {
-    expect((await watcher.get(`/attempts/${id}/report`)).state).toBe('marked');
-  }
+  expect([...subjects]).toEqual(['maths', 'thinking', 'reading', 'writing']);
+
+  server.clock.advance(40 * MINUTE);
+  for (const student of [sample.scripted.student, ...sample.scripted.classmates]) await student.tick();
+  watcher = await signIn();
+  expect((await watcher.get(`${live(4)}/report`)).state).toBe('marking');
+  expect((await watcher.get('/sittings')).sittings).toMatchObject([{ trial: null }]);
+  await collegeOf(server).course.post('/course/trials/sample-selective-open/release');
+  server.clock.advance(41 * MINUTE);
+  await server.sweep();
+  watcher = await signIn();
+  for (const number of [1, 2, 3, 4]) expect((await watcher.get(`${live(number)}/report`)).state).toBe('marked');
 }
 
 it.each([

@@ -3,15 +3,17 @@ import type { LinkCodeReply } from '@tracker/core/contract/course';
 import { sydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { iso } from '@tracker/core/rules/time';
 import pLimit from 'p-limit';
-import { loadSitting, planHistory } from './history';
+import { EARLY_SITTERS, loadSitting, planHistory, planTrial } from './history';
 import { createClient, type Client } from './http';
 import { drawDiagrams } from './papers/diagrams';
 import { SAMPLE_PARENT, YEAR_4, YEAR_6, type SampleClass } from './people';
-import { startScriptedStudent, type ScriptedStudent } from './scripted-student';
-import { buildTimetable, sampleTerms, type Timetable } from './timetable';
+import { startScriptedStudent, type Script, type ScriptedStudent } from './scripted-student';
+import { buildTimetable, sampleTerms } from './timetable';
+import { setTrial, startClassmates } from './trials';
 
 /** Sittings that arrive together share a write, which makes loading several times quicker. */
 const CALLS_AT_ONCE = 32;
+const HEAD_START = 0.4;
 
 export interface EmptyServer {
   origin: string;
@@ -24,15 +26,15 @@ export interface EmptyServer {
 export interface SampleCollege {
   parent: { email: string; password: string };
   /** The child who is always sitting a paper. */
-  scripted: { firstName: string; student: ScriptedStudent };
+  scripted: { firstName: string; student: ScriptedStudent; classmates: ScriptedStudent[] };
   /** The child whose papers are left for a person to sit. */
   free: { firstName: string; studentLink: string };
 }
 
-async function loadClass(course: Client, sample: SampleClass, now: number): Promise<Timetable> {
+async function loadClass(course: Client, sample: SampleClass, now: number): Promise<Pick<Script, 'trial' | 'next'>> {
   const { id: classId, track, yearLevel } = sample;
   const timetable = buildTimetable(track, sydneyDay(now));
-  const { tasks, spares } = timetable;
+  const { tasks, spares, pastTrial, openTrial } = timetable;
   const limit = pLimit(CALLS_AT_ONCE);
   const instantOf = (day: string | undefined, time: string): string | undefined => day && iso(sydneyInstant(day, time));
 
@@ -41,14 +43,22 @@ async function loadClass(course: Client, sample: SampleClass, now: number): Prom
   for (const { id, firstName, nickname } of [sample.child, ...sample.classmates, sample.newcomer]) {
     await course.put(`/course/children/${id}`, { firstName, nickname, yearLevel, track, classIds: [classId] });
   }
-  const papers = new Set([...tasks.map(({ paper }) => paper), ...spares]);
+  const papers = new Set([...tasks.map(({ paper }) => paper), ...spares, ...pastTrial.papers, ...openTrial.papers]);
   await limit.map(papers, ({ id, body }) => course.put(`/course/papers/${id}`, body));
   await limit.map(tasks, ({ id, paper, type, dueDate, opensOn, closesOn }) => {
     const window = { opensAt: instantOf(opensOn, '09:00'), closesAt: instantOf(closesOn, '21:00') };
     return course.put(`/course/assignments/${id}`, { paperId: paper.id, classId, type, dueDate, ...window });
   });
-  await limit.map(planHistory(sample, timetable, now), (sitting) => loadSitting(course, sitting));
-  return timetable;
+  const [past, open] = [await setTrial(course, classId, pastTrial), await setTrial(course, classId, openTrial)];
+  await course.post(`/course/trials/${pastTrial.id}/release`);
+  const sittings = [
+    ...planHistory(sample, timetable, now),
+    ...planTrial([sample.child, ...sample.classmates], past, pastTrial.opensOn, now),
+    // The papers that are watched take their typical times from these.
+    ...planTrial(sample.classmates.slice(0, EARLY_SITTERS), open, openTrial.opensOn, now),
+  ];
+  await limit.map(sittings, (sitting) => loadSitting(course, sitting));
+  return { trial: open, next: spares };
 }
 
 async function enrolParent(course: Client, { origin, readMailedToken }: EmptyServer): Promise<void> {
@@ -70,18 +80,21 @@ export async function loadSampleCollege(server: EmptyServer): Promise<SampleColl
   for (const [slot, term] of sampleTerms(sydneyDay(now)).entries())
     await course.put(`/course/terms/sample-term-${slot + 1}`, term);
   for (const { id, png } of drawDiagrams()) await course.put(`/course/images/${id}`, png);
-  const { tasks, spares } = await loadClass(course, YEAR_6, now);
+  const script = await loadClass(course, YEAR_6, now);
   await loadClass(course, YEAR_4, now);
   // Linking comes after the history, or the parent would be sent a notice for every past challenge.
   await enrolParent(course, server);
 
-  const live = tasks.find(({ outcome }) => outcome === 'live');
-  if (!live) throw new Error('The timetable has no paper for the scripted student');
-  const script = { child: YEAR_6.child, first: { paper: live.paper, assignmentId: live.id }, next: spares };
+  const student = await startScriptedStudent(
+    course,
+    { ...script, child: YEAR_6.child, headStart: HEAD_START },
+    server.clock,
+  );
+  const classmates = await startClassmates(course, YEAR_6, script.trial, server.clock);
   const { url } = await course.post<{ url: string }>(`/course/children/${YEAR_4.child.id}/student-link`);
   return {
     parent: SAMPLE_PARENT,
-    scripted: { firstName: YEAR_6.child.firstName, student: await startScriptedStudent(course, script, server.clock) },
+    scripted: { firstName: YEAR_6.child.firstName, student, classmates },
     free: { firstName: YEAR_4.child.firstName, studentLink: url },
   };
 }

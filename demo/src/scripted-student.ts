@@ -15,13 +15,18 @@ const SKILL = 0.8;
  */
 const WATCHED_PACE = 1 / 6;
 const REAL_PACE = 0.7;
-/** The share of the first paper that is already done, at a real child's pace, when the sample college opens. */
-const HEAD_START = 0.4;
+
+export interface Turn {
+  paper: SamplePaper;
+  assignmentId?: string;
+}
 
 export interface Script {
   child: Pupil;
-  first: { paper: SamplePaper; assignmentId: string };
-  /** Sat in turn for ever. Only a first sitting counts on a leaderboard, so the child does not run away with it. */
+  /** The share of the first paper that is already done, at a real child's pace, when the sample college opens. */
+  headStart: number;
+  trial: readonly Turn[];
+  /** Then sat in turn for ever. Only a first sitting counts on a leaderboard, so the child does not run away with it. */
   next: SamplePaper[];
 }
 
@@ -52,8 +57,8 @@ export async function startScriptedStudent(
     if (events.length === 0) await markWriting(course, attemptId, paper, SKILL);
   }
 
-  async function begin(paper: SamplePaper, headStart: number, assignmentId?: string): Promise<Progress> {
-    const attemptId = `sample-live-${(sittings += 1)}`;
+  async function begin({ paper, assignmentId }: Turn, headStart: number): Promise<Progress> {
+    const attemptId = `${script.child.id}-live-${sittings}`;
     const reached = Math.floor(paper.body.questions.length * headStart);
     const thought = (index: number): number => shareOfTime(paper) * (index <= reached ? REAL_PACE : WATCHED_PACE);
     const steps = actOut(paper, {
@@ -80,19 +85,25 @@ export async function startScriptedStudent(
     for (const { id } of reminders) await course.post(`/course/reminders/${id}/delivered`);
   }
 
-  let current = await begin(script.first.paper, HEAD_START, script.first.assignmentId);
+  /** Undefined once the script has run out. */
+  async function beginNext(headStart = 0): Promise<Progress | undefined> {
+    const { trial, next } = script;
+    const turn = trial[sittings] ?? (next.length > 0 && { paper: inTurn(next, sittings - trial.length) });
+    sittings += 1;
+    return turn ? begin(turn, headStart) : undefined;
+  }
+
+  let current = await beginNext(script.headStart);
   return {
     async tick() {
-      try {
-        await readReminders(current.attemptId);
-        await sendWhatIsDue(current);
-      } catch (error) {
-        // Someone has changed the paper or sat it from another screen, so the script no longer fits it.
-        current.events = [];
-        throw error;
-      } finally {
-        if (current.events.length === 0) current = await begin(inTurn(script.next, sittings - 1), 0);
+      // A paper that someone has changed, released or sat from another screen no longer fits the script, and is left.
+      const sitting = current;
+      current = undefined;
+      if (sitting) {
+        await readReminders(sitting.attemptId);
+        await sendWhatIsDue(sitting);
       }
+      current = sitting?.events.length ? sitting : await beginNext();
     },
   };
 }

@@ -9,10 +9,11 @@ const TERM_WEEKS = [
   { first: -19, last: -10 },
   { first: -7, last: 2 },
 ] as const;
+/** In these weeks a subject has no homework, and its paper is in last Saturday's trial. */
 const TRIAL_WEEKS: Record<Subject, number> = { maths: -3, thinking: -3, reading: -1, writing: -3 };
 
 /** What the sample parent's own child does with a task. */
-export type Outcome = 'on_time' | 'late' | 'poor' | 'improved' | 'unmarked' | 'not_sat' | 'live';
+export type Outcome = 'on_time' | 'late' | 'poor' | 'improved' | 'unmarked' | 'not_sat';
 
 export interface Task {
   id: string;
@@ -24,8 +25,20 @@ export interface Task {
   outcome: Outcome;
 }
 
+export interface SampleTrial {
+  id: string;
+  title: string;
+  papers: SamplePaper[];
+  opensOn: string;
+  closesOn: string;
+}
+
 export interface Timetable {
   tasks: Task[];
+  /** Sat by the whole class, and released. */
+  pastTrial: SampleTrial;
+  /** Sat at home over a few days, of which today is one. */
+  openTrial: SampleTrial;
   /** Unassigned papers for the scripted student to go on with. */
   spares: SamplePaper[];
   /** A day between the terms, whose marks are on no leaderboard. */
@@ -77,6 +90,7 @@ export function buildTimetable(track: Track, today: string): Timetable {
     });
   }
 
+  const pastPapers: SamplePaper[] = [];
   for (const week of range(thisTerm.first, -1)) {
     for (const [slot, subject] of subjects.entries()) {
       const dueDate = dayOfWeek(today, week, 1 + slot);
@@ -85,7 +99,8 @@ export function buildTimetable(track: Track, today: string): Timetable {
       else if (week === -2 && subject === 'maths')
         revise(set(paper(subject), dueDate, 'poor'), addDays(today, -3), 'improved');
       else if (week === -1 && subject === 'thinking') set(paper(subject), dueDate, 'late');
-      else set(paper(subject, week === TRIAL_WEEKS[subject] ? 'trial' : 'homework'), dueDate, 'on_time');
+      else if (week === TRIAL_WEEKS[subject]) pastPapers.push(paper(subject, 'trial'));
+      else set(paper(subject), dueDate, 'on_time');
     }
   }
 
@@ -96,7 +111,6 @@ export function buildTimetable(track: Track, today: string): Timetable {
   set(paper('reading'), addDays(today, -2), 'not_sat');
   if (track === 'selective') set(paper('writing'), addDays(today, -1), 'unmarked');
   else set(paper('maths'), addDays(today, -1), 'on_time');
-  set(paper('maths', 'trial'), today, track === 'selective' ? 'live' : 'not_sat');
   revise(thinkingAgain, today, 'not_sat');
   set(paper('thinking'), addDays(today, 1), 'not_sat');
   revise(readingAgain, addDays(today, 1), 'not_sat');
@@ -105,12 +119,26 @@ export function buildTimetable(track: Track, today: string): Timetable {
   set(paper('thinking', 'trial'), addDays(today, 9), 'not_sat', { opensOn: addDays(today, 6) });
   set(paper('maths', 'challenge'), dayOfWeek(today, 1, 6), 'not_sat');
 
+  // A person sits the Year 4 trial, so it is kept short.
+  const openPapers = subjects.slice(0, track === 'oc' ? 2 : 4).map((subject) => paper(subject, 'trial'));
+  const lastSaturday = dayOfWeek(today, -1, 5);
   return {
     tasks,
-    spares:
-      track === 'selective'
-        ? [paper('reading', 'trial'), paper('writing', 'trial'), paper('thinking', 'trial'), paper('maths', 'trial')]
-        : [],
+    pastTrial: {
+      id: `sample-${track}-past`,
+      title: 'Sample Saturday Trial',
+      papers: pastPapers,
+      opensOn: lastSaturday,
+      closesOn: lastSaturday,
+    },
+    openTrial: {
+      id: `sample-${track}-open`,
+      title: 'Sample Home Trial',
+      papers: openPapers,
+      opensOn: addDays(today, -1),
+      closesOn: addDays(today, 1),
+    },
+    spares: track === 'selective' ? [paper('thinking', 'trial'), paper('maths', 'trial')] : [],
     holiday: dayOfWeek(today, lastTerm.last + 1, 3),
   };
 }

@@ -65,6 +65,8 @@ async function examConditions(
   { trialId = null, trialPosition = null }: Partial<Row<'assignments'>> = {},
 ): Promise<Pick<TrialSitting, 'trialId' | 'trialPosition' | 'ownSeconds' | 'cutOffAt'>> {
   if (trialId === null) return OUTSIDE_A_TRIAL;
+  const { closedAt } = await findById(db, 'trials', trialId);
+  if (startedAt >= (closedAt ?? Infinity)) throw conflict('trial_released', 'This trial was closed for its release');
   const sat = await db
     .selectFrom('attempts')
     .select('id')

@@ -15,6 +15,7 @@ it("closes the trial at the office's release, which waits for whoever is sitting
   const id = await trial.start(student, 'one');
   expect(await trial.release()).toEqual({ released: false, sitting: 1 });
   await expect(trial.start(await college.student('late'), 'one')).rejects.toThrow('404');
+  await expect(college.begin('late', trial.attempt('late', 'one'))).rejects.toThrow(/409.*closed/);
   await send(id, pick(1, 'A'), SUBMIT);
   await expect(trial.start(student, 'two')).rejects.toThrow('404');
 

@@ -21,7 +21,9 @@ it('takes a Reading paper from a spreadsheet to a watched sitting on an iPad, an
   await heading(desk, 'Question 38 · 1 mark');
   expect(await desk.getByText('The ferry left at six').count()).toBe(1);
   await press(desk, 'Save paper');
-  await follow(desk, 'Set for a class');
+  await follow(desk, 'Set as a trial');
+  await follow(desk, 'Set this paper as ordinary homework instead');
+  await desk.getByLabel(/^Set as ordinary homework/).check();
   await fillIn(desk, { 'Due day': '2027-03-12' });
   await press(desk, 'Set homework');
   await desk.getByText('The work is set').waitFor();

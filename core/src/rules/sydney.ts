@@ -29,6 +29,10 @@ export function sydneyDay(instant: number): string {
   return instant >= sydneyInstant(latest) ? latest : addDays(latest, -1);
 }
 
+/** As a form's `datetime-local` holds it: "2027-03-13T09:00". */
+export const sydneyWallTime = (instant: number): string =>
+  dayjs(instant).tz('Australia/Sydney').format('YYYY-MM-DDTHH:mm');
+
 const offsetAtMidnight = (day: string): number => Date.parse(day) - sydneyInstant(day);
 
 const offsetsByYear = new LRUCache<number, UtcOffset[]>({

@@ -6,6 +6,7 @@ import type { Routes } from '../../platform/http/routes';
 import { addPage } from './parts/layout';
 import { button, callout, card, tile } from './parts/pieces';
 import { localOnlyCaution } from './slips/slip';
+import { trialsInProgress } from './trials/list';
 
 type Counts = Record<
   'terms' | 'classes' | 'children' | 'papers' | 'assignments' | 'slips' | 'courses' | 'linked' | 'toMark' | 'deletions',
@@ -118,8 +119,8 @@ const cautions = (config: Config): Content => [
     ),
 ];
 
-export const homePage: Routes = (app, { store, config }) =>
-  addPage(app, '/desk', async () => {
+export const homePage: Routes = (app, { store, config, clock }) =>
+  addPage(app, '/desk', async ({ staff }) => {
     const counts = await countRecords(store.db);
     const isSetUp = STEPS.every(({ doneBy }) => counts[doneBy] > 0);
     const tiles = html`<div class="tiles">
@@ -133,6 +134,7 @@ export const homePage: Routes = (app, { store, config }) =>
       section: 'Start',
       lead: !isSetUp && 'Seven steps, in this order. Come back to Start after each one.',
       body: [
+        await trialsInProgress(store.db, staff, clock()),
         (isSetUp || counts.toMark + counts.deletions > 0) && tiles,
         card(undefined, stepList(counts)),
         cautions(config),

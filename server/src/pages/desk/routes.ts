@@ -42,6 +42,7 @@ import { deskRoute, EVERY_ROLE } from './staff-access';
 import { staffFormPages } from './staff/form';
 import { staffListPage } from './staff/list';
 import { STAFF_RESET, staffPasswordPages } from './staff/password-pages';
+import { trialPages } from './trials/routes';
 
 const PAGES: Routes[] = [
   signInPages,
@@ -62,6 +63,7 @@ const PAGES: Routes[] = [
   keyPage,
   homeworkListPage,
   homeworkFormPages,
+  trialPages,
   resultPages,
   slipPages,
   queuePage,

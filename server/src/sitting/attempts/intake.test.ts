@@ -119,7 +119,7 @@ describe("a student's events", () => {
     expect((await fromStudent(answer(1, 1, 'A'), event(3, 'submit'))).error.code).toBe('events_missing');
     await send(event(3, 'submit'));
     expect((await fromStudent(answer(2, 2, 'B'))).error.code).toBe('attempt_ended');
-    expect(await fromStudent(event(3, 'submit'))).toEqual({ lastSeq: 3, submitted: true });
+    expect(await fromStudent(event(3, 'submit'))).toEqual({ lastSeq: 3, submitted: true, takesLateAnswers: false });
     expect((await report()).score).toBe(0);
   });
 });

@@ -16,6 +16,7 @@ import type { Done } from '../parts/layout';
 import { button, callout, emptyCard, link } from '../parts/pieces';
 import { KINDS } from '../parts/words';
 import { isOffice, ownClasses, TUTORS_TOO, type DeskAsked, type Staff } from '../staff-access';
+import { SET_TRIAL } from '../trials/queries';
 import { daysTyped, typedDays } from './days';
 import { choiceFields, LIST, setNote, typedChoice, whenFields, WORDING } from './fields';
 import type { Work } from './queries';
@@ -59,7 +60,7 @@ const paperOptions = ({ papers }: Offer): Option[] =>
   }));
 
 const isTrial = ({ kind }: ListedPaper): boolean => kind === 'trial';
-const trialUrl = ({ id }: ListedPaper): string => `/desk/set-trial?${new URLSearchParams({ paper: id })}`;
+const trialUrl = ({ id }: ListedPaper): string => `${SET_TRIAL}?${new URLSearchParams({ paper: id })}`;
 
 function trialField({ staff, papers }: Offer, form: FormState): Content {
   const hint = isOffice(staff)

@@ -8,6 +8,7 @@ import { addPage, DESK, type View } from '../parts/layout';
 import { button, callout, link, platformId, points } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
 import { analysisUrl } from '../results/addresses';
+import { SET_TRIAL } from '../trials/queries';
 import { readPaper } from './queries';
 import { paperFacts, questionCards } from './question-card';
 import { attemptsAt, readAskedVersion, type AskedVersion, type Version } from './versions';
@@ -44,7 +45,9 @@ function paperView(asked: AskedVersion): View {
     section: 'Papers',
     lead: paperFacts({ ...paper, ...text }),
     actions: isLatest && [
-      button(`/desk/set-homework?paper=${paper.id}`, 'Set for a class'),
+      paper.kind === 'trial'
+        ? button(`${SET_TRIAL}?paper=${paper.id}`, 'Set as a trial')
+        : button(`/desk/set-homework?paper=${paper.id}`, 'Set for a class'),
       button(analysisUrl(paper.id), 'Results', 'secondary'),
       button(`${url}/edit`, 'Edit', 'secondary'),
       button(`${url}/sheet`, 'Download', 'secondary'),

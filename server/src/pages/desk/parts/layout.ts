@@ -24,6 +24,7 @@ const SECTIONS = {
   Children: '/desk/children',
   Papers: '/desk/papers',
   Homework: '/desk/homework',
+  Trials: '/desk/trials',
   Results: '/desk/results',
   Slips: '/desk/slips',
   Marking: '/desk/marking',

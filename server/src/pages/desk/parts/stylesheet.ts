@@ -1,4 +1,5 @@
 import { RESULTS_CSS } from '../results/stylesheet';
+import { SELF_UPDATING_SCRIPT } from './self-updating';
 
 const TONES = ['success', 'warning', 'danger', 'info', 'neutral']
   .map((tone) => `.desk .${tone} { background: var(--${tone}-tint); color: var(--${tone}); }`)
@@ -77,6 +78,11 @@ const LISTS = `
 .tiles .card { margin: 0; padding: 16px 20px; color: var(--secondary); font-size: 14px; text-decoration: none; }
 .tiles strong { display: block; color: var(--ink); font-size: 28px; font-weight: 800; line-height: 1.25; }
 .tiles a strong { color: var(--accent); }
+.tiles [aria-current='true'] { outline: 2px solid var(--accent); }
+.stage { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 24px; margin-bottom: 16px; }
+.stage p { flex: 1 1 320px; margin: 0; }
+.list .actions a { margin: 0; padding: 0 20px; display: inline-flex; }
+.pass { font: 700 20px ui-monospace, monospace; letter-spacing: 1px; white-space: nowrap; }
 .steps { margin: 0; padding: 0; list-style: none; }
 .steps li { display: grid; grid-template-columns: 36px minmax(0, 1fr) auto; align-items: center; gap: 8px 16px; padding: 14px 0; }
 .steps li + li { border-top: 1px solid var(--outline); }
@@ -151,4 +157,4 @@ export const STYLESHEET = [FRAME, TONES, FORMS, LISTS, PAPERS, RESULTS_CSS, SLIP
 export const SCRIPT = `
 document.querySelector('[data-print]')?.addEventListener('click', () => print());
 document.querySelector('[role="alert"]')?.scrollIntoView({ block: 'nearest' });
-`;
+${SELF_UPDATING_SCRIPT}`;

@@ -1,0 +1,45 @@
+import { STALLED_AFTER } from './activity';
+import { contactAt } from './contact';
+import type { PaperTurn } from './trial';
+
+/** In the order in which a tutor should get to them. A short idle spell may be thinking, so it comes after absence. */
+export const ROLL_STATUSES = [
+  'uncounted',
+  'lost',
+  'stalled',
+  'not_started',
+  'missed',
+  'idle',
+  'between',
+  'working',
+  'finished',
+] as const;
+
+export type RollStatus = (typeof ROLL_STATUSES)[number];
+
+export interface OpenPaper {
+  heardAt: number | null;
+  lastWorkAt: number;
+  idleFrom: number;
+}
+
+/** Where one child stands. With contact lost nothing is known of their work, so they are never called idle. */
+export function rollStatusAt(
+  {
+    turns,
+    open,
+    uncountedAnswers,
+  }: { turns: readonly PaperTurn[]; open: OpenPaper | undefined; uncountedAnswers: number },
+  now: number,
+): RollStatus {
+  if (uncountedAnswers > 0) return 'uncounted';
+  if (open) {
+    if (contactAt({ state: 'in_progress', heardAt: open.heardAt }, now) === 'lost') return 'lost';
+    if (now - open.lastWorkAt >= STALLED_AFTER) return 'stalled';
+    return now >= open.idleFrom ? 'idle' : 'working';
+  }
+  const has = (wanted: PaperTurn['status']): boolean => turns.some(({ status }) => status === wanted);
+  if (!has('done')) return 'not_started';
+  if (has('next')) return 'between';
+  return has('missed') ? 'missed' : 'finished';
+}

@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+import { dayInput, id } from '@tracker/core/contract/common';
+import { LIMITS } from '@tracker/core/contract/limits';
+import { trialBody, type TrialBody } from '@tracker/core/contract/trials';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import { sydneyInstant, sydneyWallTime } from '@tracker/core/rules/sydney';
+import { iso } from '@tracker/core/rules/time';
+import { listTrialClassIds, paperIdsOf, type Trial } from '../../../catalogue/trials/queries';
+import { findById } from '../../../platform/db/find';
+import type { Db } from '../../../platform/db/tables';
+import { field, hidden, selectField, tickField } from '../../../platform/html/fields';
+import { parseTyped, type FormState, type Typed } from '../../../platform/html/form';
+import { html, type Content } from '../../../platform/html/html';
+import { invalid } from '../../../platform/http/refusal';
+import type { Routes } from '../../../platform/http/routes';
+import { saveTrial } from '../../../sitting/trials/save-trial';
+import { NO_CLASS } from '../college/classes';
+import { everyClassOptions, isRunning, listClasses, type ClassInCourse } from '../college/queries';
+import { listPapers, type ListedPaper } from '../papers/queries';
+import { addRemoval } from '../parts/confirm';
+import { addForm, formCard } from '../parts/form';
+import { button, emptyCard, link, platformId } from '../parts/pieces';
+import { assertFresh, seenValues, type Fact } from '../parts/stale';
+import { instantText } from '../parts/words';
+import { rollUrl, SET_TRIAL, TRIALS } from './queries';
+
+const PAPER_FIELDS = Array.from({ length: LIMITS.papersPerTrial }, (_each, slot) =>
+  slot ? `paper${slot + 1}` : 'paperIds',
+);
+const TIMES = ['opensAt', 'closesAt', 'releaseAt'] as const;
+const A_TIME = 'must be a real day and time';
+const WORDING = { classIds: 'must have at least one ticked' };
+const NO_PAPER = emptyCard('There is no paper to set yet.', button('/desk/add-paper', 'Upload a paper'));
+
+const planOf = async (db: Db, trial: Trial): Promise<TrialBody> => ({
+  ...{ title: trial.title, classIds: await listTrialClassIds(db, trial.id), paperIds: paperIdsOf(trial) },
+  ...{ opensAt: iso(trial.opensAt), closesAt: iso(trial.closesAt), releaseAt: iso(trial.releaseAt) },
+  reminders: trial.reminders === 1,
+});
+
+const factsOf = ({ title, classIds, paperIds, opensAt, closesAt, releaseAt, reminders }: TrialBody): Fact[] => [
+  { says: `It is now called ${title}.` },
+  { says: 'Its classes have changed.', detail: classIds.toSorted() },
+  { says: 'Its papers have changed.', detail: paperIds },
+  { says: `It now starts ${instantText(Date.parse(opensAt))}.` },
+  { says: `It now closes ${instantText(Date.parse(closesAt))}.` },
+  { says: `Its results are now due ${instantText(Date.parse(releaseAt ?? closesAt))}.` },
+  { says: `Reminders are now ${reminders ? 'allowed' : 'off'}.` },
+];
+
+function valuesOf(plan: TrialBody): Typed {
+  const shown = TIMES.filter((name) => name !== 'releaseAt' || plan.releaseAt !== plan.closesAt);
+  return {
+    ...{ title: plan.title, classIds: plan.classIds, reminders: plan.reminders && 'on', ...seenValues(factsOf(plan)) },
+    ...Object.fromEntries(PAPER_FIELDS.map((name, slot) => [name, plan.paperIds[slot]])),
+    ...Object.fromEntries(shown.map((name) => [name, sydneyWallTime(Date.parse(plan[name] ?? ''))])),
+  };
+}
+
+/** The desk deals in minutes. Seconds that the course API gave are kept while their minute is. */
+function instantTyped(typed: Typed, name: (typeof TIMES)[number], stored: Trial | undefined): string | undefined {
+  const wallTime = String(typed[name] ?? '');
+  if (!wallTime && name === 'releaseAt') return undefined;
+  if (stored && sydneyWallTime(stored[name]) === wallTime) return iso(stored[name]);
+  const [, day, time] = /^(.+)T(\d\d:\d\d)$/.exec(wallTime) ?? [];
+  const instant = day && dayInput.safeParse(day).success ? sydneyInstant(day, time) : NaN;
+  // Sydney's clocks skip an hour each October.
+  return Number.isNaN(instant) || sydneyWallTime(instant) !== wallTime ? '' : iso(instant);
+}
+
+function parsePlan(typed: Typed, stored: Trial | undefined): TrialBody {
+  const times = Object.fromEntries(TIMES.map((name) => [name, instantTyped(typed, name, stored)]));
+  const mistyped = Object.fromEntries(TIMES.flatMap((name) => (times[name] === '' ? [[name, A_TIME]] : [])));
+  const paperIds = PAPER_FIELDS.map((name) => typed[name]).filter(Boolean);
+  const plan = {
+    ...times,
+    title: typed.title,
+    classIds: [typed.classIds ?? []].flat(),
+    paperIds,
+    reminders: typed.reminders === 'on',
+  };
+  return parseTyped(trialBody, plan, { ...WORDING, ...mistyped });
+}
+
+function fieldsOf(classes: ClassInCourse[], papers: ListedPaper[], form: FormState): Content {
+  const options = papers.map(({ id: value, title, subject, allowedSeconds, courseName }) => ({
+    value,
+    label: `${title} · ${SUBJECT_NAMES[subject]} · ${Math.round(allowedSeconds / 60)} min · ${courseName}`,
+  }));
+  const timeField = (name: string, label: string, hint: string): Content =>
+    field({ name, label, hint, type: 'datetime-local' }, form);
+  return [
+    field({ name: 'title', label: 'Name', hint: 'Parents and children see it.' }, form),
+    PAPER_FIELDS.map((name, slot) =>
+      selectField(
+        { name, label: slot ? `Then paper ${slot + 1}` : 'Papers', blank: slot ? 'None' : 'Choose the first…' },
+        options,
+        form,
+      ),
+    ),
+    tickField({ name: 'classIds', label: 'Classes', type: 'checkbox' }, everyClassOptions(classes), form),
+    html`<div class="pair">
+      ${timeField('opensAt', 'Start', 'Sydney time. No paper opens earlier.')}
+      ${timeField('closesAt', 'Closing time', 'The last moment to start the first paper.')}
+    </div>`,
+    timeField(
+      'releaseAt',
+      'Results',
+      'Optional. Left empty, they come after the closing time, once everyone has finished.',
+    ),
+    tickField(
+      { name: 'reminders', label: 'Reminders', type: 'checkbox', hint: 'Untick this for a supervised room.' },
+      [{ value: 'on', label: "Parents may send a message to their child's screen" }],
+      form,
+    ),
+  ];
+}
+
+export const trialFormPages: Routes = (app, { store }) => {
+  const { db } = store;
+
+  addForm(app, {
+    urls: [SET_TRIAL, `${TRIALS}/:id/edit`],
+    async load({ params, query }) {
+      const stored = params.id ? await findById(db, 'trials', params.id) : undefined;
+      const [classes, papers, plan] = await Promise.all([
+        listClasses(db),
+        listPapers(db),
+        stored && planOf(db, stored),
+      ]);
+      const chosen = papers.find((paper) => paper.id === query.paper);
+      const courseId = (stored ?? chosen)?.courseId;
+      const fits = (each: { courseId: string }): boolean => each.courseId === (courseId ?? each.courseId);
+      const usable = papers.filter(
+        (paper) => fits(paper) && (paper.kind !== 'challenge' || plan?.paperIds.includes(paper.id)),
+      );
+      return {
+        ...{ stored, plan, chosen },
+        classes: classes.filter((each) => (fits(each) && isRunning(each)) || plan?.classIds.includes(each.id)),
+        papers: usable.sort((a, b) => Number(b.kind === 'trial') - Number(a.kind === 'trial')),
+      };
+    },
+    // The new trial's id travels in the form, so that a second click saves the same trial again.
+    values: ({ plan, chosen }) => (plan ? valuesOf(plan) : { id: randomUUID(), paperIds: chosen?.id, reminders: 'on' }),
+    draw({ stored, chosen, classes, papers }, form) {
+      const missing = !stored && (classes.length === 0 ? NO_CLASS : papers.length === 0 && NO_PAPER);
+      const buttons = stored
+        ? { submit: 'Save', cancel: rollUrl(stored.id), remove: `${rollUrl(stored.id)}/remove` }
+        : { submit: 'Set the trial', cancel: TRIALS };
+      return {
+        title: stored ? `Change ${stored.title}` : 'Set a trial',
+        section: 'Trials',
+        lead: html`Each paper is sat once, and is handed in when its time is up.
+        ${chosen && link(`/desk/set-homework?paper=${chosen.id}`, 'Set this paper as ordinary homework instead')}`,
+        body: missing || [
+          formCard(form, buttons, hidden('id', String(form.values.id ?? '')), fieldsOf(classes, papers, form)),
+          stored && platformId(stored.id),
+        ],
+      };
+    },
+    async submit({ stored }, typed) {
+      const plan = parsePlan(typed, stored);
+      const trialId = stored?.id ?? id.catch(randomUUID()).parse(typed.id);
+      await store.write(async (write) => {
+        const current = stored && (await findById(write.db, 'trials', trialId));
+        if (current) assertFresh(typed, factsOf(await planOf(write.db, current)), factsOf(plan));
+        // The course API, which loads history, has no such check.
+        const closesAt = Date.parse(plan.closesAt);
+        if (closesAt !== current?.closesAt && closesAt < write.now)
+          throw invalid('That time has passed.').about('closesAt');
+        await saveTrial(write, trialId, plan);
+      });
+      return { to: rollUrl(trialId), note: `The trial is set for ${instantText(Date.parse(plan.opensAt))}.` };
+    },
+  });
+
+  const consequence = "It will leave every child's work. No child has started it, and its papers stay.";
+  addRemoval(
+    app,
+    store,
+    { table: 'trials', url: TRIALS, list: TRIALS, section: 'Trials', consequence },
+    async (trialId) => (await findById(db, 'trials', trialId)).title,
+  );
+};

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { PaperKind } from '@tracker/core/contract/common';
 import type { StoredState } from '@tracker/core/rules/activity';
 import { maxScoreOf, scorePaper } from '@tracker/core/rules/marking';
 import { marksByTopic } from '@tracker/core/rules/topics';
@@ -85,17 +86,17 @@ export async function markAttempts(write: Write, paperId: string, attempts: read
   return marked.flat();
 }
 
-/** Marks one attempt after a change to it. The parents are told of a challenge's result, and of any that they have waited for. */
+/** Marks a paper's attempts after a change to them. Parents are told of a challenge's result, and of any that they have waited for. */
 export async function markAndReport(
   write: Write,
-  attempt: Submitted & Pick<Row<'attempts'>, 'paperId' | 'score'>,
-  paper: Pick<Row<'papers'>, 'kind'>,
+  paper: { id: string; kind: PaperKind | undefined },
+  attempts: readonly (Submitted & Pick<Row<'attempts'>, 'score'>)[],
   { wasAwaited = false } = {},
 ): Promise<void> {
-  const [marked] = await markAttempts(write, attempt.paperId, [attempt]);
-  if (!marked || attempt.score !== null) return;
-  const { childId, paperId } = attempt;
-  const occasions = [{ childId, paperId, attemptId: marked }];
+  const marked = new Set(await markAttempts(write, paper.id, attempts));
+  const occasions = attempts
+    .filter(({ id, score }) => score === null && marked.has(id))
+    .map(({ id, childId }) => ({ childId, paperId: paper.id, attemptId: id }));
   if (paper.kind === 'challenge') await raiseNotices(write, 'challenge_report', occasions);
   else if (wasAwaited) await raiseNotices(write, 'result_ready', occasions);
 }

@@ -2,9 +2,11 @@ import type { AttemptState } from '@tracker/core/contract/common';
 import { stateAt, type Activity } from '@tracker/core/rules/activity';
 import { secondOnClock, timesOf } from '@tracker/core/rules/paper-clock';
 import { sql } from 'kysely';
+import { chunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
+import { groupBy } from '../../platform/group-by';
 import { markAndReport } from './mark-attempts';
 import { listFirstSittings, updateTimings } from './timings';
 
@@ -21,37 +23,19 @@ function stateBeforeMarking(
   return submittedAt === null ? stateAt({ state: 'in_progress', lastWorkAt, cutOffAt }, now) : 'submitted';
 }
 
-async function recordSubmission(
-  write: Write,
-  attempt: Row<'attempts'>,
-  { submittedAt, clock }: Activity,
-): Promise<void> {
-  const { db } = write;
-  await db
-    .updateTable('attempts')
-    .set({ submittedAt, ...timesOf(clock) })
-    .where('id', '=', attempt.id)
-    .execute();
-  await settleFirst(write, attempt);
-}
-
-/** Finds which of a child's submissions of a paper is the one that counts. */
-export async function settleFirst({ db }: Write, attempt: Pick<Row<'attempts'>, 'childId' | 'paperId'>): Promise<void> {
-  const first = db
-    .selectFrom('attempts as sat')
-    .select('sat.id')
-    .where('sat.childId', '=', attempt.childId)
-    .where('sat.paperId', '=', attempt.paperId)
-    .where('sat.submittedAt', 'is not', null)
-    .orderBy('sat.submittedAt')
-    .orderBy('sat.id')
-    .limit(1);
-  await db
-    .updateTable('attempts')
-    .set({ isFirst: sql`case when id = ${first} then 1 else 0 end` })
-    .where('childId', '=', attempt.childId)
-    .where('paperId', '=', attempt.paperId)
-    .execute();
+/** Finds, for each of these children, which submission of a paper is the one that counts. */
+export async function settleFirsts({ db }: Write, paperId: string, childIds: readonly string[]): Promise<void> {
+  const first = sql`(select sat.id from attempts as sat
+    where sat."paperId" = attempts."paperId" and sat."childId" = attempts."childId" and sat."submittedAt" is not null
+    order by sat."submittedAt", sat.id limit 1)`;
+  for (const ids of chunks(childIds)) {
+    await db
+      .updateTable('attempts')
+      .set({ isFirst: sql`case when id = ${first} then 1 else 0 end` })
+      .where('paperId', '=', paperId)
+      .where('childId', 'in', ids)
+      .execute();
+  }
 }
 
 /** A reminder that was sent in a gap that has since come off the clock belongs where the clock stopped. */
@@ -84,6 +68,8 @@ const FOLDED_COLUMNS = [
   'lateAnswers',
   'uncountedAnswers',
 ] as const;
+/** Apart, since setting them rewrites indexes that an open paper's events need not touch. */
+const SUBMITTED_COLUMNS = ['submittedAt', 'activeSeconds', 'idleSeconds'] as const;
 
 /** Stores newly folded activity with all that follows from it: state, marks, typical times and notices. */
 export async function saveActivity(write: Write, folded: readonly Folded[]): Promise<void> {
@@ -96,16 +82,24 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
     await moveRemindersOutOfGap(write, each);
     attempt.activity = JSON.stringify(activity);
     attempt.lastWorkAt = activity.lastWorkAt;
-    attempt.submittedAt = activity.submittedAt;
+    if (activity.submittedAt !== null)
+      Object.assign(attempt, timesOf(activity.clock), { submittedAt: activity.submittedAt });
     attempt.state = stateBeforeMarking(each, write.now);
     attempt.revision += 1;
     write.changed.add(`child/${attempt.childId}`);
   }
-  const rows = folded.map(({ attempt }) => attempt);
-  await upsert(db, 'attempts', rows, { updated: FOLDED_COLUMNS });
-  for (const { attempt, paper, activity } of submitted) {
-    await recordSubmission(write, attempt, activity);
-    await markAndReport(write, attempt, paper);
+  const open = folded.flatMap(({ attempt }) => (attempt.submittedAt === null ? attempt : []));
+  await upsert(db, 'attempts', open, { updated: FOLDED_COLUMNS });
+  await upsert(db, 'attempts', handedIn, { updated: [...FOLDED_COLUMNS, ...SUBMITTED_COLUMNS] });
+  // A whole room hands in together, so each paper is marked once for all of them.
+  for (const [paperId, group] of groupBy(submitted, ({ attempt }) => attempt.paperId)) {
+    const attempts = group.map(({ attempt }) => attempt);
+    await settleFirsts(
+      write,
+      paperId,
+      attempts.map(({ childId }) => childId),
+    );
+    await markAndReport(write, { id: paperId, kind: group[0]?.paper.kind }, attempts);
   }
   await updateTimings(write, firstsBefore, await listFirstSittings(db, handedIn));
 }

@@ -37,5 +37,5 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
   await upsert(db, 'markedScripts', [{ attemptId, childId, markedAt: write.now, staffId: marker.id }]);
   await db.deleteFrom('scriptClaims').where('attemptId', '=', attemptId).execute();
   await recordDeed(write, marker, { kind: 'marked', childId, what: paper.title });
-  await markAndReport(write, attempt, paper, { wasAwaited: true });
+  await markAndReport(write, paper, [attempt], { wasAwaited: true });
 }

@@ -8,7 +8,7 @@ import { upsert } from '../../platform/db/upsert';
 import { conflict, notFound } from '../../platform/http/refusal';
 import { foldAll } from '../attempts/cut-off';
 import { listEvents } from '../attempts/queries';
-import { saveActivity, settleFirst } from '../attempts/save-activity';
+import { saveActivity, settleFirsts } from '../attempts/save-activity';
 import { ownSecondsOf } from '../attempts/save-attempt';
 import { listFirstSittings, updateTimings } from '../attempts/timings';
 import { touchAttempts, touchTrialAttempts } from '../attempts/touch-attempts';
@@ -88,7 +88,7 @@ export async function voidStart(write: Write, seat: Seat, attemptId: string): Pr
   const parents = db.selectFrom('links').select('parentId').where('childId', '=', seat.childId);
   await db.deleteFrom('notices').where('parentId', 'in', parents).where('attemptId', '=', attemptId).execute();
   await db.deleteFrom('attempts').where('id', '=', attemptId).execute();
-  await settleFirst(write, attempt);
+  await settleFirsts(write, attempt.paperId, [attempt.childId]);
   await updateTimings(write, firstsBefore, await listFirstSittings(db, [attempt]));
 }
 

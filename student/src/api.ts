@@ -1,6 +1,14 @@
 import type { AttemptReply, EventBody } from '@tracker/core/contract/attempts';
 import type { ErrorReply } from '@tracker/core/contract/common';
-import type { Pulse, PulseQuery, Sheet, StartReply, WholePaper, WorkReply } from '@tracker/core/contract/student';
+import type {
+  CodeReply,
+  Pulse,
+  PulseQuery,
+  Sheet,
+  StartReply,
+  WholePaper,
+  WorkReply,
+} from '@tracker/core/contract/student';
 import { SECOND } from '@tracker/core/rules/time';
 
 const TIMEOUT = 15 * SECOND;
@@ -22,6 +30,11 @@ export class Refused extends Error {
     super(message);
   }
 }
+
+/** The server's "not just now", with its reason. */
+export class Busy extends Error {}
+
+export const isMissing = (error: unknown): boolean => error instanceof Refused && error.status === 404;
 
 /** The link or the attempt is gone, so no later call can succeed. */
 export const isFinal = (error: unknown): boolean => error instanceof Refused && [401, 404].includes(error.status);
@@ -50,6 +63,23 @@ function imageUri(image: Blob): Promise<string> {
   });
 }
 
+async function failureOf(reply: Response): Promise<Error> {
+  const { error }: ErrorReply = await reply.json();
+  if (reply.status === TOO_BUSY) return new Busy(error.message);
+  return reply.status >= 500 ? new Error(error.message) : new Refused(reply.status, error.code, error.message);
+}
+
+export async function redeemCode(origin: string, code: string): Promise<CodeReply> {
+  const reply = await fetch(`${origin}/student/sign-in`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ code }),
+    signal: AbortSignal.timeout(TIMEOUT),
+  });
+  if (!reply.ok) throw await failureOf(reply);
+  return reply.json();
+}
+
 export interface Api {
   work(): Promise<WorkReply>;
   start(assignmentId: string): Promise<StartReply>;
@@ -75,10 +105,9 @@ export function createApi(origin: string, token: string, onUnauthorised: () => v
       signal: firstOf(AbortSignal.timeout(timeout), signal),
     });
     if (reply.ok) return reply;
-    const { error }: ErrorReply = await reply.json();
+    const failure = await failureOf(reply);
     if (reply.status === 401) onUnauthorised();
-    const mayPass = reply.status >= 500 || reply.status === TOO_BUSY;
-    throw mayPass ? new Error(error.message) : new Refused(reply.status, error.code, error.message);
+    throw failure;
   }
 
   const call = async <Reply>(path: string, options?: Call): Promise<Reply> =>
@@ -88,8 +117,14 @@ export function createApi(origin: string, token: string, onUnauthorised: () => v
     work: () => call('/work'),
     start: (assignmentId) => call('/attempts', { payload: { assignmentId } }),
     sheet: (attemptId) => call(`/attempts/${attemptId}`),
-    pulse(attemptId, { wait, after = 0, reminder }, signal) {
-      const query = new URLSearchParams({ wait: `${wait}`, page, after: `${after}`, ...(reminder && { reminder }) });
+    pulse(attemptId, { wait, after = 0, reminder, cutOffAt }, signal) {
+      const query = new URLSearchParams({
+        wait: `${wait}`,
+        page,
+        after: `${after}`,
+        ...(reminder && { reminder }),
+        ...(cutOffAt && { cutOffAt }),
+      });
       return call(`/attempts/${attemptId}/pulse?${query}`, { timeout: wait * SECOND + PULSE_TIMEOUT, signal });
     },
     paper: (attemptId) => call(`/attempts/${attemptId}/questions`, { timeout: DOWNLOAD_TIMEOUT }),

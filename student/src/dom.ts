@@ -1,5 +1,7 @@
 type Child = Node | string | false | null;
 
+const present = (children: Child[]): (Node | string)[] => children.filter((child) => child !== false && child !== null);
+
 /** Set as attributes, because older browsers do not reflect these properties. Null removes one. */
 const ARIA = /^(role$|aria)/;
 
@@ -20,7 +22,7 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   ...children: Child[]
 ): HTMLElementTagNameMap[Tag] {
   const made = assign(document.createElement(tag), properties);
-  made.append(...children.filter((child) => child !== false && child !== null));
+  made.append(...present(children));
   return made;
 }
 
@@ -33,6 +35,16 @@ export const button = (label: string, className: string, onclick: () => void): H
 /** Rewriting the same words would make a screen reader say them again. */
 export function setText(node: Node, text: string): void {
   if (node.textContent !== text) node.textContent = text;
+}
+
+/** Draws again only for new data, so that a refresh takes nobody's focus. */
+export function redrawn<Data>(node: HTMLElement, draw: (data: Data) => Child[]): (data: Data) => void {
+  let drawn: string | undefined;
+  return (data) => {
+    if (JSON.stringify([data]) === drawn) return;
+    drawn = JSON.stringify([data]);
+    node.replaceChildren(...present(draw(data)));
+  };
 }
 
 export function showScreen(title: string, screen: HTMLElement): void {

@@ -1,6 +1,9 @@
+import type { CodeReply } from '@tracker/core/contract/student';
 import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { MINUTE } from '@tracker/core/rules/time';
-import { forgetQuestions, forgetSheets } from './copies';
+import { forgetSheets } from './copies';
+import { forgetQuestions } from './question-stores';
+import { currentSeat, keepSeat } from './seat';
 
 // Computers are shared, so a child's token lives in this tab alone, leaves the address bar at once, and lapses.
 // A child may ask their own computer to remember it; signing out, or another child's link, ends that.
@@ -13,20 +16,27 @@ export const addressPart = (name: 'token' | 'paper'): string | undefined =>
 
 const touch = (): void => sessionStorage.setItem(TOUCHED_AT, String(Date.now()));
 
-function forgetIn(storage: Storage): void {
-  storage.removeItem(TOKEN);
-  forgetSheets(storage);
+function forgetRemembered(): void {
+  localStorage.removeItem(TOKEN);
+  forgetSheets(localStorage);
+}
+
+function forgetInTab(): Promise<void> {
+  // A code puts nothing in the database, where the questions of someone's own link may be.
+  const usedDatabase = currentSeat() === null;
+  for (const key of Object.keys(sessionStorage)) if (key.startsWith('sit.')) sessionStorage.removeItem(key);
+  return usedDatabase ? forgetQuestions() : Promise.resolve();
 }
 
 export const isRemembered = (): boolean => hasToken() && localStorage.getItem(TOKEN) === sessionStorage.getItem(TOKEN);
 
 export function setRemembered(isOn: boolean): void {
-  forgetIn(localStorage);
+  forgetRemembered();
   if (isOn) localStorage.setItem(TOKEN, sessionStorage.getItem(TOKEN) ?? '');
 }
 
 const hasLapsed = (): boolean =>
-  !isRemembered() && Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
+  hasToken() && !isRemembered() && Date.now() - Number(sessionStorage.getItem(TOUCHED_AT)) >= ABANDONED_AFTER;
 
 export const hasToken = (): boolean => sessionStorage.getItem(TOKEN) !== null;
 
@@ -35,23 +45,26 @@ export const tokenHomes = (): Storage[] =>
 
 /** Only the questions' removal needs waiting for. Unsent answers stay, for the child's next visit. */
 export function forgetToken(): Promise<void> {
-  for (const home of tokenHomes()) forgetIn(home);
-  return forgetQuestions();
+  if (isRemembered()) forgetRemembered();
+  return forgetInTab();
+}
+
+export function keepPass(pass: CodeReply): void {
+  sessionStorage.setItem(TOKEN, pass.token);
+  keepSeat(pass);
+  touch();
 }
 
 export function takeToken(): string | null {
   const given = addressPart('token') ?? (hasToken() ? null : localStorage.getItem(TOKEN));
-  if (given && hasToken() && given !== sessionStorage.getItem(TOKEN)) {
-    forgetIn(sessionStorage);
-    void forgetQuestions();
-  }
+  if (given && hasToken() && given !== sessionStorage.getItem(TOKEN)) void forgetInTab();
   if (given) {
     sessionStorage.setItem(TOKEN, given);
     touch();
     if (!isRemembered()) setRemembered(false);
   }
   if (addressPart('token')) history.replaceState(null, '', location.pathname);
-  if (hasToken() && hasLapsed()) void forgetToken();
+  if (hasLapsed()) void forgetToken();
   return sessionStorage.getItem(TOKEN);
 }
 
@@ -62,7 +75,7 @@ export function signOut(): void {
 
 export function signOutWhenUnattended(): void {
   for (const type of ['pointerdown', 'keydown', 'input', 'wheel']) {
-    addEventListener(type, () => (hasLapsed() ? signOut() : touch()), { capture: true, passive: true });
+    addEventListener(type, () => (hasLapsed() ? signOut() : hasToken() && touch()), { capture: true, passive: true });
   }
   setInterval(() => hasLapsed() && signOut(), MINUTE);
 }

@@ -1,4 +1,5 @@
-@import './work.css';
+@import './work/work.css';
+@import './work/trial.css';
 @import './paper/paper.css';
 @import './paper/question.css';
 @import './paper/reading.css';
@@ -24,6 +25,16 @@
 }
 .message > * + :is(button, .button) {
   margin-top: 8px;
+}
+.code-form {
+  padding-top: 20px;
+  border-top: 1px solid var(--outline);
+}
+.code {
+  font-size: 22px;
+  font-weight: 700;
+  letter-spacing: 0.12em;
+  text-transform: uppercase;
 }
 .pair {
   display: flex;

@@ -1,11 +1,14 @@
 import type { WorkReply } from '@tracker/core/contract/student';
-import type { Api } from './api';
+import { ServerClock } from '@tracker/core/rules/server-clock';
+import { isMissing, type Api } from './api';
 import type { Copies } from './copies';
+import { endingOf, voided, type Ending } from './endings';
 import { PaperLoader } from './paper/paper-loader';
 import { freshOrKept, retryNow } from './retry';
 import { Heartbeat } from './saving/heartbeat';
-import { attemptsOnShelves, openShelf } from './saving/shelf';
+import { discard, holdsAnswers, listShelved, openShelf } from './saving/shelf';
 import { Sitting } from './saving/sitting';
+import type { Seat } from './seat';
 
 export interface OpenPaper {
   sitting: Sitting;
@@ -15,14 +18,38 @@ export interface OpenPaper {
 
 /** One child's papers on this page. They outlast their screens, so that they go on sending. */
 export class Papers {
+  readonly clock = new ServerClock();
   private readonly sittings = new Map<string, Sitting>();
   private readonly opened = new Map<string, OpenPaper>();
   private childId: string | undefined;
+  private untold: Ending | undefined;
 
   constructor(
     private readonly api: Api,
     private readonly copies: Copies,
-  ) {}
+    private readonly seat: Seat | null,
+  ) {
+    this.childId = seat?.childId;
+  }
+
+  get hasUnsentAnswers(): boolean {
+    return [...this.sittings.values()].some(({ hasUnsentAnswers }) => hasUnsentAnswers);
+  }
+
+  get isSending(): boolean {
+    return [...this.sittings.values()].some(({ isOver }) => !isOver) || (this.seat !== null && holdsAnswers(this.seat));
+  }
+
+  get hasEnding(): boolean {
+    return this.untold !== undefined;
+  }
+
+  /** How a trial paper last ended, once. */
+  takeEnding(): Ending | undefined {
+    const ending = this.untold;
+    this.untold = undefined;
+    return ending;
+  }
 
   /** Those that can be carried on with no network. */
   get loaded(): { attemptId: string; title: string }[] {
@@ -34,8 +61,8 @@ export class Papers {
 
   async listWork(): Promise<WorkReply> {
     // What a closed tab left unsent goes first, so that a paper submitted offline is not listed as unfinished.
-    const shelved = attemptsOnShelves(await this.owner());
-    await Promise.allSettled(shelved.map(async (attemptId) => (await this.sitting(attemptId)).send()));
+    const shelved = new Set(listShelved(await this.owner(), this.seat?.trialId).map(({ attemptId }) => attemptId));
+    await Promise.allSettled([...shelved].map(async (attemptId) => (await this.sitting(attemptId)).send()));
     return this.fetchWork();
   }
 
@@ -59,6 +86,7 @@ export class Papers {
   private async fetchWork(): Promise<WorkReply> {
     const reply = await this.api.work();
     this.childId = reply.child.id;
+    this.clock.note(Date.parse(reply.serverNow));
     // Also clears the questions that another child's closed tab left.
     this.copies.forget((id) => !this.sittings.has(id) && !reply.work.some(({ attemptId }) => attemptId === id));
     return reply;
@@ -75,12 +103,41 @@ export class Papers {
     const start = await freshOrKept(
       this.api.sheet(attemptId).then((sheet) => ({ sheet })),
       () => this.copies.list().find((copy) => copy.attemptId === attemptId),
-    );
+    ).catch((error: unknown) => {
+      if (isMissing(error)) this.forgetVoided(childId, attemptId);
+      throw error;
+    });
     const sitting =
-      this.sittings.get(attemptId) ?? new Sitting(attemptId, start, this.api, openShelf(childId, attemptId));
-    if (!this.sittings.has(attemptId)) this.keepCopied(childId, sitting);
+      this.sittings.get(attemptId) ??
+      new Sitting(attemptId, start, this.api, openShelf(childId, attemptId, start.sheet.trialId));
+    if (!this.sittings.has(attemptId)) {
+      this.keepCopied(childId, sitting);
+      if (sitting.sheet.trialId) this.noteEnd(sitting);
+    }
     this.sittings.set(attemptId, sitting);
     return sitting;
+  }
+
+  /** A trial paper that this browser knows, and the server does not. */
+  private forgetVoided(childId: string, attemptId: string): void {
+    const shelved = listShelved(childId, this.seat?.trialId).filter((each) => each.attemptId === attemptId);
+    const copy = this.copies.list().find((each) => each.attemptId === attemptId);
+    const trialId = copy?.sheet.trialId ?? shelved[0]?.trialId;
+    if (!trialId) return;
+    discard(shelved);
+    this.copies.forget((id) => id === attemptId);
+    this.untold = voided({ attemptId, trialId });
+  }
+
+  private noteEnd(sitting: Sitting): void {
+    const check = (): void => {
+      if (!sitting.isOver) return;
+      sitting.removeEventListener('change', check);
+      this.untold = endingOf(sitting);
+      retryNow();
+    };
+    sitting.addEventListener('change', check);
+    check();
   }
 
   private keepCopied(childId: string, sitting: Sitting): void {

@@ -1,8 +1,8 @@
 import { SECOND } from '@tracker/core/rules/time';
 import { button, showMessage } from './dom';
-import { signOut } from './link';
 import type { Papers } from './papers';
 import { keepTrying, retryNow } from './retry';
+import { signOutButton } from './sign-out';
 
 const SLOW = SECOND;
 
@@ -23,9 +23,9 @@ export async function loadScreen<Data>(load: () => Promise<Data>, papers: Papers
   const onFailure = (): void =>
     show(
       'No connection',
-      'Your answers so far are safe. This page keeps trying by itself.',
+      'Keep this page open. It keeps trying by itself.',
       button('Try again', 'secondary', retryNow),
-      button('Sign out', 'secondary', signOut),
+      signOutButton(),
     );
   const data = await keepTrying(load, { signal, onFailure }).finally(() => clearTimeout(slow));
   signal.throwIfAborted();

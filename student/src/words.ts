@@ -1,4 +1,7 @@
+import type { StudentPaper } from '@tracker/core/contract/student';
+import { counted } from '@tracker/core/rules/counted';
 import { daysBetween } from '@tracker/core/rules/days';
+import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 
 export const FOLLOWED = 'A parent can follow along while you work.';
 
@@ -24,4 +27,22 @@ export function dueText(dueDate: string, today: string): string {
   if (days === 1) return 'Due tomorrow';
   const format = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
   return `${days < 0 ? 'Was due' : 'Due'} ${new Date(dueDate).toLocaleDateString('en-AU', format)}`;
+}
+
+const unbroken = (text: string): string => text.replace(/\s/g, '\u00a0');
+
+/** "Reading · 30 questions · 40 minutes". */
+export function paperFacts(paper: Pick<StudentPaper, 'subject' | 'questionCount' | 'allowedSeconds'>): string {
+  const length = [counted(paper.questionCount, 'question'), counted(Math.ceil(paper.allowedSeconds / 60), 'minute')];
+  return [SUBJECT_NAMES[paper.subject], ...length.map(unbroken)].join(' · ');
+}
+
+const timeZone = 'Australia/Sydney';
+const SYDNEY_DAY = new Intl.DateTimeFormat('en-AU', { weekday: 'long', day: 'numeric', month: 'long', timeZone });
+const SYDNEY_TIME = new Intl.DateTimeFormat('en-AU', { hour: 'numeric', minute: '2-digit', timeZone });
+
+/** "9:00 am on Saturday 13 March", in Sydney. */
+export function momentText(instant: string): string {
+  const moment = new Date(instant);
+  return `${unbroken(SYDNEY_TIME.format(moment))} on ${SYDNEY_DAY.format(moment).replace(',', '')}`;
 }

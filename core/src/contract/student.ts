@@ -38,6 +38,8 @@ export const codeBody = linkBody;
 export const codeReply = z.object({
   token: z.string().describe("A student's token for that trial alone."),
   expiresAt: instant,
+  trialId: z.string(),
+  childId: z.string(),
 });
 
 export const startBody = z.object({ assignmentId: id });
@@ -59,6 +61,7 @@ const sheetProgress = z.object({
   lastWorkAt: instant,
   ...attemptReply.shape,
   cutOffAt: instant.nullable().describe("A trial paper's time up, or a tutor's hand-in. Nothing stamped later counts."),
+  handedInBy: z.enum(['server', 'tutor']).nullable().describe('Null unless it was handed in for the child.'),
 });
 
 export const sheetReply = sheetProgress.extend({

@@ -37,6 +37,22 @@ export async function openStudentPage(college, childId, options = {}) {
   return page;
 }
 
+/** The student page with no link, as on a college computer. */
+export async function openCollegeComputer(college, options = {}) {
+  const page = await openPage(options);
+  await page.addInitScript(asOnOldIpad);
+  await page.goto(`${college.url}/sit`);
+  return page;
+}
+
+export async function enterCode(page, code) {
+  await page.getByLabel('Code from your tutor').fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Makes the page call the server at once, where it would wait for its next turn or for the clock's jump to reach it. */
+export const nudge = (page) => page.evaluate(() => dispatchEvent(new Event('online')));
+
 /** Waits until the server has everything that was done on the page. */
 export const untilSaved = (page) => expect.poll(() => page.locator('.saved').textContent()).toBe('Saved');
 
@@ -68,6 +84,8 @@ export const flagQuestion = (page) => page.getByRole('button', { name: 'Flag', e
 
 export const writingBox = (page) => page.getByLabel('Your writing');
 
+export const timeNoticeOn = (page) => page.getByRole('status', { name: 'Time' });
+
 export const reminderOn = (page) => page.getByRole('status', { name: 'Reminder' });
 
 /** Presses Submit and confirms, without waiting for the server. */
@@ -87,6 +105,6 @@ export async function submitPaper(page) {
 
 /** After `college.clock.advance`, waits until the page stamps its events by the new time. */
 export async function untilClockCaughtUp(page) {
-  // The page calls at once when its network returns, and holds its next call only after that reply.
-  await Promise.all([page.waitForRequest(/\/pulse\?wait=25/), page.evaluate(() => dispatchEvent(new Event('online')))]);
+  // The page holds its next call only after that reply.
+  await Promise.all([page.waitForRequest(/\/pulse\?wait=25/), nudge(page)]);
 }

@@ -1,13 +1,20 @@
 import type { WholePaper } from '@tracker/core/contract/student';
 import { hasMaths } from '@tracker/core/design/question-html';
 import { MATHS_FONT_FAMILY } from '@tracker/core/design/rich-css';
-import type { Api } from '../api';
+import { Refused, type Api } from '../api';
 import type { Copies } from '../copies';
 import { freshOrKept, keepTrying, type Trying } from '../retry';
 import type { Sitting } from '../saving/sitting';
 import { Images } from './images';
 
 const TEXT = 'text';
+
+const isSealed = (error: unknown): error is Refused => error instanceof Refused && error.code === 'sealed';
+
+interface Getting extends Trying {
+  /** The paper is now in a trial. A slow server may say so after the browser's copy has been given. */
+  onSealed(): void;
+}
 
 /** Fetches the whole paper and then its images, and keeps them, so that a dropped connection does not stop the child. */
 export class PaperLoader {
@@ -23,10 +30,16 @@ export class PaperLoader {
     this.images = new Images(sitting, api, copies);
   }
 
-  async get(trying: Trying): Promise<WholePaper> {
-    if (this.ready) return this.ready;
-    const kept = (): Promise<WholePaper | undefined> => this.copies.part(this.sitting.attemptId, TEXT);
-    const paper = await keepTrying(() => freshOrKept(this.ask(), kept), trying);
+  /** The server is asked at every opening, since a trial may have sealed the paper since the last. */
+  async get({ onSealed, ...trying }: Getting): Promise<WholePaper> {
+    const kept = async (): Promise<WholePaper | undefined> =>
+      this.ready ?? this.copies.part(this.sitting.attemptId, TEXT);
+    const ask = (): Promise<WholePaper> => {
+      const asked = this.ask();
+      asked.catch((error: unknown) => isSealed(error) && onSealed());
+      return asked;
+    };
+    const paper = await keepTrying(() => freshOrKept(ask(), kept), trying);
     return (this.ready ??= this.prepare(paper));
   }
 
@@ -55,8 +68,16 @@ export class PaperLoader {
     const { attemptId } = this.sitting;
     this.asked = this.api.paper(attemptId);
     this.asked.then(
-      (paper) => this.copies.keepPart(attemptId, TEXT, paper),
-      () => (this.asked = undefined),
+      (paper) => {
+        this.asked = undefined;
+        this.copies.keepPart(attemptId, TEXT, paper);
+      },
+      (error: unknown) => {
+        this.asked = undefined;
+        if (!isSealed(error)) return;
+        this.ready = undefined;
+        this.copies.forgetParts((id) => id === attemptId);
+      },
     );
     return this.asked;
   }

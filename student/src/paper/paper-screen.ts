@@ -1,8 +1,7 @@
 import type { WholePaper } from '@tracker/core/contract/student';
-import { clockText, SECOND } from '@tracker/core/rules/time';
-import { button, element, every, setText, showScreen } from '../dom';
+import { button, element, setText, showScreen } from '../dom';
 import type { OpenPaper } from '../papers';
-import type { SaveState, Sitting } from '../saving/sitting';
+import type { SaveState } from '../saving/sitting';
 import { otherVersionText } from '../words';
 import { tameArrowKeys } from './arrow-keys';
 import { confirmSubmit } from './confirm-submit';
@@ -11,9 +10,8 @@ import { passagePane, type PassagePane } from './passage-pane';
 import { questionCard, type QuestionCard } from './question-card';
 import { questionGrid } from './question-grid';
 import { reminderStrip } from './reminder-strip';
+import { timer } from './timer';
 import { watchPresence } from './watch-presence';
-
-const TICK_EVERY = SECOND / 4;
 
 const SAVE_WARNINGS: Partial<Record<SaveState, string>> = {
   offline: 'No connection. Keep going: your answers are kept here and will be sent later.',
@@ -22,20 +20,8 @@ const SAVE_WARNINGS: Partial<Record<SaveState, string>> = {
   full: 'Your answers are kept here and will be sent when you submit.',
 };
 
-function timerPill(sitting: Sitting, signal: AbortSignal): HTMLElement {
-  const pill = element('span', { role: 'timer' });
-  const tick = (): void => {
-    const left = sitting.sheet.paper.allowedSeconds - sitting.elapsedSeconds;
-    setText(pill, `${clockText(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`);
-    pill.className = left < 0 ? 'timer over' : 'timer';
-  };
-  tick();
-  every(TICK_EVERY, signal, tick);
-  return pill;
-}
-
 /** Runs until `signal` aborts. */
-export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: AbortSignal): void {
+export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: AbortSignal, onSealed: () => void): void {
   const { title, questionCount } = sitting.sheet.paper;
   let index = sitting.currentIndex || 1;
   let card: QuestionCard | undefined;
@@ -102,15 +88,18 @@ export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: Abo
     }
     showQuestion();
     bringIntoSight();
+    // Not before, or a paper that cannot be opened would have its clock started again.
+    watchPresence(sitting.presence, () => index, signal);
   }
 
+  const { pill, notice } = timer(sitting, signal);
   const back = element('a', { className: 'back', href: '#', ariaLabel: 'Back to your papers' });
   const heading = element('div', { className: 'paper-title' }, element('h1', {}, title), saved);
   const header = element(
     'header',
     {},
-    element('div', { className: 'bar' }, back, heading, timerPill(sitting, signal)),
-    reminderStrip(heartbeat, signal),
+    element('div', { className: 'bar' }, back, heading, pill),
+    reminderStrip(heartbeat, notice, signal),
   );
   const footer = element('footer', {}, warning, element('div', { className: 'pair' }, previous, next));
   const screen = element('div', { className: questionCount === 1 ? 'paper single' : 'paper' }, header, body, footer);
@@ -120,8 +109,7 @@ export function showPaper({ sitting, heartbeat, loader }: OpenPaper, signal: Abo
   showQuestion();
   loader.images.watch(body, signal);
   loader
-    .get({ signal, onFailure: () => setText(waiting, 'The paper will appear when the connection is back.') })
+    .get({ signal, onSealed, onFailure: () => setText(waiting, 'The paper will appear when the connection is back.') })
     .then(begin, () => setText(waiting, 'This paper could not be opened. Please tell your teacher.'));
   tameArrowKeys(signal);
-  watchPresence(sitting.presence, () => index, signal);
 }

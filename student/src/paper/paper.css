@@ -89,7 +89,21 @@ body {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
-.timer.over {
+.time-notice {
+  font-weight: 700;
+}
+.time-notice.news {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.timer.soon,
+.time-notice.soon {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+.timer.over,
+.timer.last,
+.time-notice.last {
   background: var(--danger-tint);
   color: var(--danger);
 }

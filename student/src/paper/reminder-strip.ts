@@ -14,8 +14,8 @@ function shrinkToFit(message: HTMLElement): void {
   }
 }
 
-/** A row of one height that is always in sight, so a reminder neither covers the question nor moves it. */
-export function reminderStrip(heartbeat: Heartbeat, signal: AbortSignal): HTMLElement {
+/** A row of one height that is always in sight, so a reminder or a warning neither covers the question nor moves it. */
+export function reminderStrip(heartbeat: Heartbeat, timeNotice: HTMLElement, signal: AbortSignal): HTMLElement {
   const slot = element('div', { role: 'status', ariaLabel: 'Reminder' });
 
   function show(text: string): boolean {
@@ -36,5 +36,5 @@ export function reminderStrip(heartbeat: Heartbeat, signal: AbortSignal): HTMLEl
   document.addEventListener(MODAL_CLOSED, watch, { signal });
   signal.addEventListener('abort', watch);
   watch();
-  return element('div', { className: 'strip' }, element('p', {}, FOLLOWED), slot);
+  return element('div', { className: 'strip' }, element('p', {}, FOLLOWED), timeNotice, slot);
 }

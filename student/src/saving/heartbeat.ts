@@ -11,11 +11,11 @@ const UNWATCHED_EVERY = 20 * SECOND;
 /** False when the reminder cannot be shown just now. */
 export type ShowReminder = (text: string) => boolean;
 
-const hasNews = ({ lastSeq, reminders }: Pulse, { after = 0, reminder }: PulseQuery): boolean =>
-  lastSeq > after || (reminders.at(-1)?.id ?? reminder) !== reminder;
+const hasNews = ({ lastSeq, reminders, cutOffAt }: Pulse, { after = 0, reminder, ...known }: PulseQuery): boolean =>
+  lastSeq > after || (cutOffAt ?? undefined) !== known.cutOffAt || (reminders.at(-1)?.id ?? reminder) !== reminder;
 
 /**
- * Tells the server that this page is there, and hears of reminders and other screens, until the paper is over.
+ * Tells the server that this page is there, and hears of reminders, the tutor and other screens, until the paper is over.
  * Only a paper in sight has its call held, because all of a browser's tabs share six connections.
  */
 export class Heartbeat {
@@ -49,7 +49,8 @@ export class Heartbeat {
       // After any break the first call is answered at once, which shows that the server is back.
       const wait = last && this.showReminder ? LIMITS.waitSeconds : 0;
       const after = Math.max(this.sitting.sheet.lastSeq, last?.lastSeq ?? 0);
-      const query = { wait, after, reminder: last?.reminders.at(-1)?.id };
+      const cutOffAt = this.sitting.sheet.cutOffAt ?? undefined;
+      const query = { wait, after, cutOffAt, reminder: last?.reminders.at(-1)?.id };
       const heldUntil = performance.now() + (wait * SECOND) / 2;
       last = await this.call(query, signal);
 
@@ -73,7 +74,7 @@ export class Heartbeat {
       this.showNext(pulse.reminders);
       return pulse;
     } catch (error) {
-      if (isFinal(error)) this.sitting.noteGone();
+      if (isFinal(error)) this.sitting.noteGone(error);
       return undefined;
     }
   }

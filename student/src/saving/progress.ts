@@ -3,12 +3,14 @@ import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { iso } from '@tracker/core/rules/time';
 import type { Unsent } from './unsent';
 
-const offTheClock = (gap: number): number => (gap >= ABANDONED_AFTER ? gap : 0);
+/** A trial paper is never abandoned. */
+export const abandons = (gap: number, { cutOffAt }: Sheet): boolean => !cutOffAt && gap >= ABANDONED_AFTER;
 
 export const isWork = ({ type }: Pick<Unsent, 'type'>): boolean => type !== 'idle';
 
 /** The paper's clock as the server will have it after work at these times, so that it is right with no network too. */
 export function afterWork(sheet: Sheet, times: readonly string[]): Sheet {
+  const offTheClock = (gap: number): number => (abandons(gap, sheet) ? gap : 0);
   let lastWorkAt = Date.parse(sheet.lastWorkAt);
   let zeroAt = Date.parse(sheet.clockZeroAt) - offTheClock(Date.parse(sheet.serverNow) - lastWorkAt);
   for (const at of times.map(Date.parse)) {

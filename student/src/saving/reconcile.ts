@@ -1,6 +1,7 @@
 import type { Sheet, SheetAnswer } from '@tracker/core/contract/student';
+import { isClosed, isPastCutOff } from './cut-off';
 import { mergeDrafts } from './merge-drafts';
-import { answerTo, asWork, isDraft, withEvents, type Unsent } from './unsent';
+import { answerTo, asWork, essentials, isDraft, withEvents, type Unsent } from './unsent';
 
 /** Writing that could not be merged with what stands, and is the child's to take or leave. */
 export interface OtherVersion {
@@ -39,8 +40,6 @@ const asVersion = ({ questionIndex, at, writtenText }: Unsent): OtherVersion => 
   text: writtenText ?? '',
 });
 
-const tooLate = (event: Unsent): Outcome => ({ event, otherVersion: event.writtenText ? asVersion(event) : undefined });
-
 function meetDrafts(event: Unsent, theirs: SheetAnswer, theirAt: string, isFinal: boolean): Outcome {
   const mine = event.writtenText ?? '';
   const merged = mergeDrafts(event.base, theirs.writtenText, mine);
@@ -64,20 +63,29 @@ function meet(event: Unsent, theirs: SheetAnswer | undefined, events: readonly U
 /**
  * What is left to send, now that the server's sheet is known. Events that arrived though their reply was lost
  * are dropped. Where another screen answered the same question, the later choice stands and writing is merged.
+ * `tooLate` holds each question's last answer, where that came after the paper's end.
  */
 export function reconcile(
   events: readonly Unsent[],
   sheet: Sheet,
-): { events: Unsent[]; otherVersions: OtherVersion[] } {
+): { events: Unsent[]; tooLate: Unsent[]; otherVersions: OtherVersion[] } {
   let { answers } = sheet;
-  const outcomes = events.slice(countArrived(events, sheet)).map((event) => {
-    const outcome = sheet.submitted ? tooLate(event) : meet(event, answerTo(event, answers), events);
+  const arrived = countArrived(events, sheet);
+  const isLate = (event: Unsent): boolean => isClosed(sheet) || isPastCutOff(event, sheet);
+  const inTime = events.filter((event, slot) => slot < arrived || !isLate(event));
+  const tooLate = essentials(events.slice(arrived).filter(isLate)).filter(({ type }) => type === 'answer');
+  const outcomes = inTime.slice(arrived).map((event) => {
+    const outcome = meet(event, answerTo(event, answers), inTime);
     // Two tabs may each have left a draft, and the second must then meet the first.
     if (isDraft(outcome.event)) answers = withEvents(answers, [outcome.event]);
     return outcome;
   });
   return {
     events: outcomes.map(({ event }) => ({ ...event, base: undefined })),
-    otherVersions: outcomes.flatMap(({ otherVersion }) => otherVersion ?? []),
+    tooLate,
+    otherVersions: [
+      ...outcomes.flatMap(({ otherVersion }) => otherVersion ?? []),
+      ...tooLate.filter(({ writtenText }) => writtenText).map(asVersion),
+    ],
   };
 }

@@ -1,3 +1,4 @@
+import { currentSeat, type Seat } from '../seat';
 import type { OtherVersion } from './reconcile';
 import type { Unsent } from './unsent';
 
@@ -10,6 +11,9 @@ export interface Shelf {
   /** The time of this tab's latest event, by which it knows after a reload that it was the page in use. */
   ownLastAt(): string | null;
   keepOwnLastAt(at: string): void;
+  /** Likewise, by which it knows that a trial paper is its to hand in. */
+  workedAt(): string | null;
+  keepWorkedAt(at: string): void;
   /** Writing that waits for the child to choose. */
   versions(): OtherVersion[];
   keepVersion(version: OtherVersion): void;
@@ -19,12 +23,14 @@ export interface Shelf {
 const UNSENT = 'sit.unsent';
 const VERSION = 'sit.version';
 const OWN_LAST = 'sit.ownLastAt';
+const WORKED = 'sit.workedAt';
 
 const keyOf = (...parts: string[]): string => parts.join(' ');
-const keysUnder = (...parts: string[]): string[] =>
-  Object.keys(localStorage).filter((key) => key.startsWith(keyOf(...parts, '')));
+const keysUnder = (prefix: string, storage = localStorage): string[] =>
+  Object.keys(storage).filter((key) => key.startsWith(`${prefix} `));
+const eventsAt = (key: string): Unsent[] => JSON.parse(localStorage.getItem(key) ?? '[]');
 
-function store(key: string, value: unknown, storage = localStorage): boolean {
+function store(key: string, value: unknown, storage: Storage): boolean {
   try {
     storage.setItem(key, JSON.stringify(value));
     return true;
@@ -33,30 +39,60 @@ function store(key: string, value: unknown, storage = localStorage): boolean {
   }
 }
 
-export const attemptsOnShelves = (childId: string): string[] => [
-  ...new Set([UNSENT, VERSION].flatMap((kind) => keysUnder(kind, childId)).map((key) => key.split(' ')[2] ?? '')),
-];
+export interface Shelved {
+  key: string;
+  attemptId: string;
+  trialId: string | undefined;
+}
 
-export function openShelf(childId: string, attemptId: string): Shelf {
+/** With a trial's id, only what is for that trial. */
+export function listShelved(childId: string, onlyTrialId?: string): Shelved[] {
+  const keys = [UNSENT, VERSION].flatMap((kind) => keysUnder(keyOf(kind, childId)));
+  return keys
+    .map((key) => {
+      const [, , attemptId = '', , trialId] = key.split(' ');
+      return { key, attemptId, trialId };
+    })
+    .filter(({ trialId }) => !onlyTrialId || trialId === onlyTrialId);
+}
+
+export const holdsAnswers = ({ childId, trialId }: Seat): boolean =>
+  listShelved(childId, trialId).some(({ key }) => eventsAt(key).some(({ type }) => type === 'answer'));
+
+export function discard(shelved: readonly Shelved[]): void {
+  for (const { key } of shelved) localStorage.removeItem(key);
+}
+
+/** On a college computer only unsent answers outlast the tab, and nothing is written once the child has signed out. */
+export function openShelf(childId: string, attemptId: string, trialId: string | null): Shelf {
+  const isAtCollege = currentSeat() !== null;
+  const hasLeft = (): boolean => isAtCollege && currentSeat() === null;
+  const put = (key: string, value: unknown, storage: Storage): boolean => !hasLeft() && store(key, value, storage);
+  const inTab = (kind: string): string | null => JSON.parse(sessionStorage.getItem(keyOf(kind, attemptId)) ?? 'null');
+  const unsentKey = keyOf(UNSENT, childId, attemptId);
   // Each page writes under a key of its own, so that two tabs never overwrite each other.
-  const ownKey = keyOf(UNSENT, childId, attemptId, String(Math.random()));
-  const versionKey = ({ at }: OtherVersion): string => keyOf(VERSION, childId, attemptId, at);
+  const ownKey = keyOf(unsentKey, String(Math.random()), ...(trialId ? [trialId] : []));
+  const versionsKey = keyOf(VERSION, childId, attemptId);
+  const versionsHome = isAtCollege ? sessionStorage : localStorage;
   return {
     take() {
-      const keys = keysUnder(UNSENT, childId, attemptId);
-      const events = keys.flatMap((key): Unsent[] => JSON.parse(localStorage.getItem(key) ?? '[]'));
+      const keys = hasLeft() ? [] : keysUnder(unsentKey);
+      const events = keys.flatMap(eventsAt);
       for (const key of keys) localStorage.removeItem(key);
       return keys.length > 1 ? events.sort((a, b) => a.at.localeCompare(b.at)) : events;
     },
     keep(events) {
-      if (events.length > 0) return store(ownKey, events);
+      const isWorthKeeping = !isAtCollege || events.some(({ type }) => type === 'answer' || type === 'submit');
+      if (events.length > 0 && isWorthKeeping) return put(ownKey, events, localStorage);
       localStorage.removeItem(ownKey);
       return true;
     },
-    ownLastAt: () => JSON.parse(sessionStorage.getItem(keyOf(OWN_LAST, attemptId)) ?? 'null'),
-    keepOwnLastAt: (at) => store(keyOf(OWN_LAST, attemptId), at, sessionStorage),
-    versions: () => keysUnder(VERSION, childId, attemptId).map((key) => JSON.parse(localStorage.getItem(key) ?? '')),
-    keepVersion: (version) => store(versionKey(version), version),
-    dropVersion: (version) => localStorage.removeItem(versionKey(version)),
+    ownLastAt: () => inTab(OWN_LAST),
+    keepOwnLastAt: (at) => put(keyOf(OWN_LAST, attemptId), at, sessionStorage),
+    workedAt: () => inTab(WORKED),
+    keepWorkedAt: (at) => put(keyOf(WORKED, attemptId), at, sessionStorage),
+    versions: () => keysUnder(versionsKey, versionsHome).map((key) => JSON.parse(versionsHome.getItem(key) ?? '')),
+    keepVersion: (version) => put(keyOf(versionsKey, version.at), version, versionsHome),
+    dropVersion: ({ at }) => versionsHome.removeItem(keyOf(versionsKey, at)),
   };
 }

@@ -1,12 +1,12 @@
 import type { Pulse, Sheet, SheetAnswer } from '@tracker/core/contract/student';
-import { ABANDONED_AFTER } from '@tracker/core/rules/activity';
 import { backOff } from '@tracker/core/rules/back-off';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { ServerClock } from '@tracker/core/rules/server-clock';
 import { iso, SECOND } from '@tracker/core/rules/time';
-import { isFinal, Refused, type Api } from '../api';
+import { isFinal, isMissing, Refused, type Api } from '../api';
+import { CutOff, isClosed } from './cut-off';
 import { Presence } from './presence';
-import { afterWork, workTimes } from './progress';
+import { abandons, afterWork, workTimes } from './progress';
 import { reconcile, type OtherVersion } from './reconcile';
 import type { Shelf } from './shelf';
 import {
@@ -31,10 +31,13 @@ export type SaveState = 'saved' | 'saving' | 'offline' | 'offline_unkept' | 'ref
 export class Sitting extends EventTarget {
   /** Changes that the server would not take, such as those made after a submit on another screen. */
   answersRefused = 0;
+  /** The server no longer has the attempt. In a trial, a tutor has voided it. */
+  isRemoved = false;
   sheet: Sheet;
   otherVersions: OtherVersion[];
   readonly clock = new ServerClock();
   readonly presence: Presence;
+  readonly cutOff: CutOff;
   private queue: Unsent[] = [];
   /** The latest keystrokes, waiting for their turn to be sent. */
   private draft: Unsent | undefined;
@@ -45,6 +48,8 @@ export class Sitting extends EventTarget {
   private isStale = false;
   /** The last event that a pulse has told of. */
   private heardSeq = 0;
+  /** A pulse has told of a hand-in, or of a new cut-off. */
+  private hasHeardOfEnd = false;
   private isGone = false;
   private failures = 0;
   private isKept = true;
@@ -63,10 +68,13 @@ export class Sitting extends EventTarget {
     this.queue = shelf.take();
     this.otherVersions = shelf.versions();
     this.sheet = sheet;
+    this.cutOff = new CutOff(this, shelf);
+    this.cutOff.noteOwn(this.queue);
     this.clock.offset = clockOffset ?? 0;
     this.isStale = clockOffset !== undefined;
     if (!this.isStale) this.adopt(sheet, 0);
     void this.send();
+    this.cutOff.watch();
   }
 
   private get unsent(): Unsent[] {
@@ -81,23 +89,41 @@ export class Sitting extends EventTarget {
     return indexAfter(this.unsent, this.sheet);
   }
 
+  get hasUnsentAnswers(): boolean {
+    return this.unsent.some(({ type }) => type === 'answer');
+  }
+
+  /** Nothing more is recorded. */
   get isHandedIn(): boolean {
-    return this.sheet.submitted || this.queue.some(({ type }) => type === 'submit');
+    return (
+      this.sheet.submitted ||
+      this.isRemoved ||
+      this.cutOff.isReached ||
+      this.queue.some(({ type }) => type === 'submit')
+    );
   }
 
   /** Nothing more will be sent or asked. */
   get isOver(): boolean {
-    return this.sheet.submitted || this.isGone;
+    if (this.isGone || isClosed(this.sheet)) return true;
+    return this.sheet.submitted && !this.isStale && this.unsent.length === 0 && !this.cutOff.owesSubmit;
   }
 
   get isAbandoned(): boolean {
-    return this.clock.now() - Date.parse(afterWork(this.sheet, workTimes(this.unsent)).lastWorkAt) >= ABANDONED_AFTER;
+    const { lastWorkAt } = afterWork(this.sheet, workTimes(this.unsent));
+    return abandons(this.clock.now() - Date.parse(lastWorkAt), this.sheet);
   }
 
   get elapsedSeconds(): number {
     const now = this.clock.now();
     const { clockZeroAt } = afterWork(this.sheet, [...workTimes(this.unsent), iso(now)]);
     return secondOnClock(Date.parse(clockZeroAt), now);
+  }
+
+  /** Negative past the allowed time, which only a trial enforces. */
+  get secondsLeft(): number {
+    const { cutOffAt, paper } = this.sheet;
+    return cutOffAt ? Math.ceil(this.cutOff.timeLeft / SECOND) : paper.allowedSeconds - this.elapsedSeconds;
   }
 
   get saveState(): SaveState {
@@ -133,18 +159,29 @@ export class Sitting extends EventTarget {
     this.changed();
   }
 
-  notePulse({ serverNow, clockZeroAt, lastWorkAt, lastSeq }: Pulse): void {
+  notePulse({ serverNow, clockZeroAt, lastWorkAt, lastSeq, cutOffAt, handedInBy, submitted }: Pulse): void {
     this.clock.note(Date.parse(serverNow));
     if (lastSeq === this.sheet.lastSeq) this.sheet = { ...this.sheet, serverNow, clockZeroAt, lastWorkAt };
     this.heardSeq = lastSeq;
-    if (lastSeq > this.sheet.lastSeq || this.fault === 'offline') void this.send();
+    if (cutOffAt && !this.sheet.submitted && (submitted || cutOffAt !== this.sheet.cutOffAt)) {
+      this.cutOff.noteServer({ cutOffAt, submitted });
+      this.sheet = { ...this.sheet, cutOffAt, handedInBy };
+      this.hasHeardOfEnd = true;
+    }
+    if (this.isBehind || this.fault === 'offline') void this.send();
     else this.changed();
   }
 
-  /** The server no longer knows the link or the attempt. What is unsent stays on the shelf. */
-  noteGone(): void {
+  /** The server no longer knows the link or the attempt. What is unsent stays on the shelf, unless it was voided. */
+  noteGone(cause?: unknown): void {
     this.isGone = true;
+    this.isRemoved ||= isMissing(cause);
     this.fault = 'refused';
+    if (this.isRemoved && this.sheet.trialId) {
+      this.releaseDraft();
+      this.queue = [];
+      for (const version of this.otherVersions.splice(0)) this.shelf.dropVersion(version);
+    }
     this.changed();
   }
 
@@ -163,6 +200,10 @@ export class Sitting extends EventTarget {
     return this.sending;
   }
 
+  private get isBehind(): boolean {
+    return this.hasHeardOfEnd || this.heardSeq > this.sheet.lastSeq;
+  }
+
   private stamp(action: Action): Unsent {
     const now = this.clock.now();
     const knownTimes = [this.sheet.lastSentAt, this.queue.at(-1)?.at].map((at) => (at ? Date.parse(at) : 0));
@@ -172,14 +213,16 @@ export class Sitting extends EventTarget {
     this.presence.noteOwn(action);
     this.shelf.keepOwnLastAt(iso(this.lastAt));
     const replaces = action.type === 'answer' ? answerTo(action, this.answers)?.answeredAt : undefined;
-    return { ...action, at: iso(this.lastAt), replaces };
+    const event = { ...action, at: iso(this.lastAt), replaces };
+    this.cutOff.noteOwn([event]);
+    return event;
   }
 
   private releaseDraft(): void {
     clearTimeout(this.draftTimer);
     this.draftTimer = undefined;
     if (!this.draft) return;
-    this.queue = [...withoutOlderDrafts(this.queue, this.draft), this.draft];
+    this.queue = [...withoutOlderDrafts(this.queue, this.draft, this.sheet), this.draft];
     this.draft = undefined;
     this.lastDraftAt = performance.now();
   }
@@ -195,12 +238,13 @@ export class Sitting extends EventTarget {
     this.clock.note(Date.parse(sheet.serverNow));
     const ownTimes = [this.shelf.ownLastAt(), ...this.queue.map(({ at }) => at)];
     const isFromElsewhere = sheet.lastSeq > knownSeq && !ownTimes.includes(sheet.lastSentAt);
-    const { events, otherVersions } = reconcile(this.queue, sheet);
+    const { events, tooLate, otherVersions } = reconcile(this.queue, sheet);
+    this.cutOff.noteServer(sheet);
     this.sheet = sheet;
     this.queue = isFromElsewhere ? this.presence.noteOther(sheet, events) : events;
     this.otherVersions.push(...otherVersions);
     for (const version of otherVersions) this.shelf.keepVersion(version);
-    if (sheet.submitted) this.giveUp(this.queue);
+    this.answersRefused += tooLate.length;
   }
 
   private giveUp(events: Unsent[]): void {
@@ -216,11 +260,13 @@ export class Sitting extends EventTarget {
   private async deliver(events: Unsent[]): Promise<void> {
     const expected = this.sheet.lastSeq + events.length;
     const numbered = events.map((event, slot) => toBody(event, this.sheet.lastSeq + slot + 1));
-    const { lastSeq, submitted } = await this.api.sendEvents(this.attemptId, numbered);
+    const { lastSeq, submitted, takesLateAnswers } = await this.api.sendEvents(this.attemptId, numbered);
+    if (takesLateAnswers && !this.sheet.submitted) this.isStale = true;
     this.sheet = {
       ...afterWork(this.sheet, workTimes(events)),
       lastSeq: expected,
       submitted,
+      takesLateAnswers,
       currentIndex: indexAfter(events, this.sheet),
       answers: withEvents(this.sheet.answers, events),
     };
@@ -245,6 +291,7 @@ export class Sitting extends EventTarget {
   private async catchUp(): Promise<void> {
     this.isStale = true;
     this.heardSeq = 0;
+    this.hasHeardOfEnd = false;
     const sheet = await this.api.sheet(this.attemptId);
     this.releaseDraft();
     this.queue = withBases(this.queue, this.sheet);
@@ -253,21 +300,36 @@ export class Sitting extends EventTarget {
     this.changed();
   }
 
+  /** Only once the server agrees that time is up, and after whatever this browser's other tabs hold. */
+  private async submitAtCutOff(): Promise<void> {
+    const shelved = this.shelf.take().filter(({ at }) => !this.queue.some((own) => own.at === at));
+    this.queue.push(...shelved);
+    this.cutOff.noteOwn(shelved);
+    this.changed();
+    await this.catchUp();
+    if (!this.cutOff.owesSubmit) return;
+    this.queue.push(this.stamp({ type: 'submit' }));
+    this.cutOff.noteSubmit();
+  }
+
   private async drain(): Promise<void> {
     try {
       for (;;) {
-        while (this.isStale || this.heardSeq > this.sheet.lastSeq) await this.catchUp();
+        while (this.isStale || this.isBehind) await this.catchUp();
         if (roomLeft(this.sheet) === 0) this.queue = essentials(this.queue);
         const events = nextCall(this.queue, this.sheet);
-        if (events.length === 0) break;
-        await this.deliverOrRecover(events);
+        if (events.length > 0) await this.deliverOrRecover(events);
+        else if (this.cutOff.owesSubmit) await this.submitAtCutOff();
+        else break;
         this.changed();
       }
       this.fault = undefined;
       this.failures = 0;
     } catch (error) {
       this.fault = error instanceof Refused ? 'refused' : 'offline';
-      if (isFinal(error)) this.noteGone();
+      // A tutor may end the paper while this page is away, and what came after must not be sent.
+      if (this.sheet.cutOffAt) this.isStale = true;
+      if (isFinal(error)) this.noteGone(error);
       else this.retryTimer = setTimeout(() => void this.send(), backOff((this.failures += 1)));
     }
     this.sending = undefined;

@@ -1,6 +1,7 @@
 import type { EventBody } from '@tracker/core/contract/attempts';
 import { LIMITS } from '@tracker/core/contract/limits';
 import type { Sheet, SheetAnswer } from '@tracker/core/contract/student';
+import { MINUTE } from '@tracker/core/rules/time';
 
 export interface Action extends Omit<EventBody, 'seq' | 'at'> {
   /** Caused by the paper coming into sight, with no input from the child. */
@@ -54,9 +55,17 @@ export const asWork = ({ at, questionIndex, replaces }: Unsent): Unsent => ({
   replaces,
 });
 
-/** Drops the text of drafts that `draft` outdates, so that an hour offline does not fill the browser's storage. */
-export const withoutOlderDrafts = (events: readonly Unsent[], draft: Unsent): Unsent[] =>
-  events.map((event) => (isDraft(event) && event.questionIndex === draft.questionIndex ? asWork(event) : event));
+const minuteOf = ({ at }: Unsent): number => Math.floor(Date.parse(at) / MINUTE);
+
+/**
+ * Drops the text of drafts that `draft` outdates, so that an hour offline does not fill the browser's storage.
+ * A trial keeps one a minute, since a tutor may have handed it in meanwhile, and only an earlier draft then counts.
+ */
+export function withoutOlderDrafts(events: readonly Unsent[], draft: Unsent, { cutOffAt }: Sheet): Unsent[] {
+  const isOutdated = (event: Unsent): boolean =>
+    isDraft(event) && event.questionIndex === draft.questionIndex && (!cutOffAt || minuteOf(event) === minuteOf(draft));
+  return events.map((event) => (isOutdated(event) ? asWork(event) : event));
+}
 
 /** How many more events may be sent, keeping room under the attempt's limit for a last answer to every question. */
 export const roomLeft = (sheet: Sheet): number =>

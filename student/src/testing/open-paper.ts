@@ -30,6 +30,8 @@ export async function openPaper() {
       keep: (events) => Boolean((shelved.events = asStored(events))),
       ownLastAt: () => shelved.ownLastAt ?? null,
       keepOwnLastAt: (at) => (shelved.ownLastAt = at),
+      workedAt: () => shelved.workedAt ?? null,
+      keepWorkedAt: (at) => (shelved.workedAt = at),
       versions: () => asStored(shelved.versions),
       keepVersion: (version) => (shelved.versions = [...shelved.versions, version]),
       dropVersion: ({ at }) => (shelved.versions = shelved.versions.filter((version) => version.at !== at)),

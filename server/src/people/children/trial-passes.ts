@@ -71,5 +71,6 @@ export async function redeemTrialCode(
   if (now < sydneyInstant(sydneyDay(seat.opensAt))) {
     throw new Refusal(409, 'code_early', 'That code works only on the day of its trial.');
   }
-  return { token: passOf(config.courseKey, seat.trialId, seat.childId), expiresAt: iso(passEndsAt(seat)) };
+  const { trialId, childId } = seat;
+  return { token: passOf(config.courseKey, trialId, childId), expiresAt: iso(passEndsAt(seat)), trialId, childId };
 }

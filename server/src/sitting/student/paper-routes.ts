@@ -108,6 +108,8 @@ export const wholePaperRoutes: Routes = (app, services) => {
         if (stamp === undefined || (passTrialId && attempt.trialId !== passTrialId) || (await isWithheld(attempt)))
           continue;
         const { mediaType, bytes } = await images.forceFetch(`${id} ${stamp}`, { context: id });
+        // A code is for a college's computer, on which nothing may be left.
+        if (passTrialId) return reply.type(mediaType).header('cache-control', 'no-store').send(bytes);
         // The address holds the stamp. A shared computer's next child has another token, and so no use of this copy.
         return reply
           .type(mediaType)

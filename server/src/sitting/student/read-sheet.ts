@@ -15,6 +15,7 @@ function progressOf(attempt: OwnAttempt, now: number): Omit<Pulse, 'reminders'> 
     clockZeroAt: iso(clock.zeroAt + offTheClock),
     lastWorkAt: iso(lastWorkAt),
     cutOffAt: isoOrNull(attempt.cutOffAt),
+    handedInBy: attempt.handedInBy,
     ...receiptOf(attempt, activity),
   };
 }

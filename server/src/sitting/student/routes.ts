@@ -97,7 +97,7 @@ export const studentRoutes: Routes = (app, services) => {
           (state.waiting.length > 0 && state.waiting.at(-1)?.id !== reminder) ||
           (state.lastSeq > (after ?? first.lastSeq) && state.attempt.lastPage !== page) ||
           state.attempt.cutOffAt !== (cutOffAt ? Date.parse(cutOffAt) : first.attempt.cutOffAt) ||
-          state.attempt.handedInBy !== first.attempt.handedInBy,
+          state.attempt.handedInBy !== null,
       });
       return describePulse(attempt, waiting, clock());
     },

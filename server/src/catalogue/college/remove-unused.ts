@@ -27,8 +27,11 @@ export type Removable = keyof typeof USES;
 
 export async function assertUnused(db: Db, table: Removable, id: string): Promise<void> {
   for (const [user, column, reason] of USES[table]) {
-    const use = await db.selectFrom(user).select(column).where(column, '=', id).limit(1).executeTakeFirst();
-    if (use) throw conflict('in_use', `This cannot be removed, because ${reason}.`);
+    let uses = db.selectFrom(user).select(column).where(column, '=', id);
+    // No index leads with the assignment, so this spares reading every attempt of the college.
+    if (table === 'assignments')
+      uses = uses.where('paperId', 'in', db.selectFrom(table).select('paperId').where('id', '=', id));
+    if (await uses.limit(1).executeTakeFirst()) throw conflict('in_use', `This cannot be removed, because ${reason}.`);
   }
 }
 

@@ -5,7 +5,8 @@ import type { TermDays } from '@tracker/core/rules/terms';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row } from '../../platform/db/tables';
 
-export type ClassWork = Pick<Row<'assignments'>, 'id' | 'paperId' | 'type' | 'dueDate'> & Pick<Row<'papers'>, 'title'>;
+export type ClassWork = Pick<Row<'assignments'>, 'id' | 'paperId' | 'type' | 'dueDate' | 'trialPosition'> &
+  Pick<Row<'papers'>, 'title'>;
 export type Pupil = Pick<Row<'children'>, 'id' | 'firstName'> & { hasLeft: boolean };
 
 /** A class's assignments that Homework files under the term at `slot`, with the due days that are in force. */
@@ -19,7 +20,7 @@ export async function listClassWork(
   let query = db
     .selectFrom('assignments')
     .innerJoin('papers', 'papers.id', 'assignments.paperId')
-    .select(['assignments.id', 'paperId', 'type', 'dueDate', 'opensAt', 'closesAt', 'title', 'kind'])
+    .select(['assignments.id', 'paperId', 'type', 'dueDate', 'opensAt', 'closesAt', 'trialPosition', 'title', 'kind'])
     .where('classId', '=', classId);
   // A challenge may be stored under any day of the week that ends on its due day.
   if (before) query = query.where('dueDate', '>=', mondayOf(before.endsOn));

@@ -48,13 +48,13 @@ it("lists submitted attempts by class and paper, and pages past an erased child'
     expect((await course.send('GET', `/course/results?${query}`)).status, query).toBe(status);
 
   const { store } = college.server.services;
-  const first = await listResults(store.db, {}, 2);
+  const first = await listResults(store.db, {}, college.clock(), 2);
   expect(idsIn(first)).toEqual(['ann-first', 'ann-story']);
   const rest = () => course.get(`/course/results?after=${first.next}`);
   expect(idsIn(await rest())).toEqual(['ann-elsewhere', 'mover-first', 'mover-again']);
   await store.write(({ db }) => db.deleteFrom('children').where('id', '=', 'ann').execute());
   expect(idsIn(await rest())).toEqual(['mover-first', 'mover-again']);
-  expect((await listResults(store.db, {}, 2)).next).toBeNull();
+  expect((await listResults(store.db, {}, college.clock(), 2)).next).toBeNull();
 });
 
 it('analyses first sittings, marked or not, and follows a corrected key and a new version', async () => {

@@ -1,4 +1,5 @@
 import { RESULTS_PER_PAGE, type ResultsQuery, type ResultsReply } from '@tracker/core/contract/results';
+import { stateAt } from '@tracker/core/rules/activity';
 import { resultOf } from '@tracker/core/rules/marking';
 import { iso } from '@tracker/core/rules/time';
 import { findById } from '../../platform/db/find';
@@ -6,7 +7,12 @@ import type { Db } from '../../platform/db/tables';
 import { attemptsOf } from './queries';
 
 /** The cursor is the last row's place in the order, not its id, so it still works once that child has been erased. */
-export async function listResults(db: Db, query: ResultsQuery, limit = RESULTS_PER_PAGE): Promise<ResultsReply> {
+export async function listResults(
+  db: Db,
+  query: ResultsQuery,
+  now: number,
+  limit = RESULTS_PER_PAGE,
+): Promise<ResultsReply> {
   const classIds = query.class ? [(await findById(db, 'classes', query.class)).id] : undefined;
   let found = attemptsOf(db, classIds).where('submittedAt', 'is not', null);
   if (query.paper) found = found.where('paperId', '=', (await findById(db, 'papers', query.paper)).id);
@@ -18,6 +24,7 @@ export async function listResults(db: Db, query: ResultsQuery, limit = RESULTS_P
   }
   const page = found
     .select(['id', 'childId', 'paperId', 'assignmentId', 'isFirst', 'state', 'score', 'outOf', 'submittedAt'])
+    .select(['lastWorkAt', 'cutOffAt'])
     .$narrowType<{ submittedAt: number }>()
     .orderBy('childId')
     .orderBy('submittedAt')
@@ -36,11 +43,11 @@ export async function listResults(db: Db, query: ResultsQuery, limit = RESULTS_P
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     results: rows.slice(0, limit).map((row) => {
-      const { id, childId, paperId, assignmentId, state } = row;
+      const { id, childId, paperId, assignmentId } = row;
       const { score, maxScore, percent } = resultOf(row);
       return {
         ...{ attemptId: id, childId, paperId, assignmentId, isFirst: row.isFirst === 1 },
-        ...{ state, score, maxScore, percent, submittedAt: iso(row.submittedAt) },
+        ...{ state: stateAt(row, now), score, maxScore, percent, submittedAt: iso(row.submittedAt) },
       };
     }),
     next: last ? [last.childId, last.submittedAt, last.id].join('~') : null,

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { stateAt } from '@tracker/core/rules/activity';
 import { assignmentTimes, hasOpened } from '@tracker/core/rules/assignment-window';
 import { isLate, isMissed, statusAt } from '@tracker/core/rules/homework';
@@ -7,7 +8,7 @@ import type { TermDays } from '@tracker/core/rules/terms';
 import { chunks, selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import type { Task } from '../../sitting/work/list-tasks';
+import { addTurns, type Task } from '../../sitting/work/list-tasks';
 import { factsOf } from '../../sitting/work/task-facts';
 import type { ClassWork, Pupil } from './class-work';
 
@@ -52,15 +53,16 @@ async function listTasksOfEach(
     assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row) })),
     ({ classId }) => classId,
   );
-  const attempts = await selectInChunks(paperIds, (ids) =>
+  const stored = await selectInChunks(paperIds, (ids) =>
     db
       .selectFrom('attempts')
       .select(['id', 'childId', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+      .select('cutOffAt')
       .where('childId', 'in', childIds)
       .where('paperId', 'in', ids)
       .execute(),
   );
-  for (const attempt of attempts) attempt.state = stateAt(attempt, now);
+  const attempts = stored.map((attempt) => ({ ...attempt, state: stateAt(attempt, now) }));
 
   const [spellsOf, attemptsOf] = [groupBy(spells, (each) => each.childId), groupBy(attempts, (each) => each.childId)];
   return (childId) => {
@@ -98,10 +100,20 @@ export async function readGrid(
   const paperIds = work.map(({ paperId }) => paperId);
   const rows: GridRow[] = [];
   for (const some of chunks(pupils, CHILDREN_PER_READ)) {
+    // SQLite never yields, so a very large class would hold up every live paper until its download was ready.
+    await setImmediate();
     const childIds = some.map(({ id }) => id);
     const tasksFor = await listTasksOfEach(db, childIds, paperIds, now);
     for (const pupil of some) {
-      const taskAt = new Map(tasksFor(pupil.id).flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
+      const tasks = tasksFor(pupil.id);
+      // When a trial's paper closes matters only while it is unsat.
+      await addTurns(
+        db,
+        pupil.id,
+        tasks.filter(({ attempt }) => !attempt),
+        now,
+      );
+      const taskAt = new Map(tasks.flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
       const cells = work.map(({ id }) => taskAt.get(id)).map((task) => task && cellOf(task, terms, now));
       rows.push({
         ...pupil,

@@ -5,7 +5,7 @@ import type { Routes } from '../../platform/http/routes';
 import { analysePaper } from './analyse-paper';
 import { listResults } from './list-results';
 
-export const collegeResultRoutes: Routes = (app, { store: { db } }) => {
+export const collegeResultRoutes: Routes = (app, { store: { db }, clock }) => {
   app.get(
     '/course/results',
     {
@@ -16,7 +16,7 @@ export const collegeResultRoutes: Routes = (app, { store: { db } }) => {
         response: { 200: resultsReply },
       },
     },
-    ({ query }) => listResults(db, query),
+    ({ query }) => listResults(db, query, clock()),
   );
 
   app.get(

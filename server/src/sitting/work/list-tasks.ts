@@ -155,7 +155,7 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
 }
 
 /** A trial's paper closes by the child's own way through that trial. */
-async function addTurns(db: Db, childId: string, tasks: Task[], now: number): Promise<void> {
+export async function addTurns(db: Db, childId: string, tasks: Task[], now: number): Promise<void> {
   const turns = await readTurns(
     db,
     childId,

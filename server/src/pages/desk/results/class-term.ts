@@ -40,7 +40,11 @@ export async function readClassTerm(
   const period = periods[slot];
   if (!period) throw missing('terms', asked);
   const work = (await listClassWork(db, classId, terms, slot)).sort(
-    (a, b) => inOrder(b.dueDate, a.dueDate) || inOrder(a.title, b.title) || inOrder(a.id, b.id),
+    (a, b) =>
+      inOrder(b.dueDate, a.dueDate) ||
+      (a.trialPosition ?? 0) - (b.trialPosition ?? 0) ||
+      inOrder(a.title, b.title) ||
+      inOrder(a.id, b.id),
   );
   return { terms, periods, period, work, pupils: (await listPupils(db, classId, work)).sort(byFirstName) };
 }

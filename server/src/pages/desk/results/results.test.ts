@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { readWorkbook } from '../../../platform/spreadsheets/read-workbook';
 import { choiceQuestions, openCollege } from '../../../testing/college';
 import { openDesk, openTutorDesk } from '../../../testing/desk';
+import { setTrial } from '../../../testing/trials';
 
 const plain = (markup) =>
   markup
@@ -70,6 +71,29 @@ it("shows a class's term as each parent's Homework does", async () => {
   expect(rowsIn(await desk.get('/desk/results?class=6a&term=t2'))[0].slice(3)).toEqual(['later Thu 15 Apr 2027']);
   expect(rowsIn(await desk.get('/desk/results?class=6a&term=~later'))[0].slice(3)).toEqual(['closed Sun 1 Aug 2027']);
   expect((await desk.get('/desk/results?term=none')).status).toBe(404);
+});
+
+it("holds a trial's scores until its release, and follows each child's way through it", async () => {
+  const college = await openCollege();
+  for (const id of ['absent', 'kid']) await college.child(id);
+  for (const id of ['one', 'two']) await college.paper(id, 'AB');
+  const trial = await setTrial(college, ['one', 'two'], { releaseAt: '2027-03-11T05:00:00Z' });
+  college.clock.advance(25 * MINUTE);
+  await college.sit('first', trial.attempt('kid', 'one'), 'AA');
+  college.clock.advance(10 * MINUTE);
+  const desk = await openDesk(college);
+  const cells = async () => rowsIn(await desk.get('/desk/results')).map((row) => row.slice(3));
+  const listed = async () => (await college.course.get('/course/results')).results;
+
+  expect((await cells()).slice(1)).toEqual([
+    ['Missed', 'Missed'],
+    ['Waiting', 'To do'],
+  ]);
+  expect(await listed()).toMatchObject([{ state: 'marking', score: null }]);
+  expect((await desk.get('/desk/results/attempts/first')).text).toContain('Waiting');
+  await trial.release();
+  expect((await cells())[2]).toEqual(['50%', 'Missed']);
+  expect(await listed()).toMatchObject([{ state: 'marked', score: 1 }]);
 });
 
 it('downloads the grid with text as text and scores as numbers', async () => {

@@ -90,9 +90,11 @@ const SIGNED_OUT = {
     await tap('Sign in', 'Confirm your e-mail first');
     await tap('Resend', 'Check your e-mail');
   },
-  async '/email-link'({ open, tap }) {
-    await open('/email-link?token=spent', 'Finish signing in');
-    await tap('Continue in this browser', 'This link no longer works');
+  async '/email-link'({ college, open }) {
+    const { email } = await college.parent('linked@example.com');
+    const { token } = await college.nextMail(email, () => college.anyone.post('/auth/email-link', { email }));
+    await open(`/email-link?token=${token}`, 'Finish signing in');
+    await open('/email-link?token=spent', 'This link no longer works');
   },
   '/*': ({ open }) => open('/no/such/page', 'We couldn’t find that'),
 };

@@ -1,16 +1,15 @@
-import { PASSWORD } from '@tracker/server/testing/college';
 import { freePort } from '@tracker/server/testing/process';
 import { startTestServer } from '@tracker/server/testing/server';
 import { listenForMail } from '@tracker/server/testing/smtp';
 import QRCode from 'qrcode';
 import { expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { openPage, signIn } from '../harness/browser';
+import { openPage } from '../harness/browser';
 import { csvFile, fillIn, follow, heading, openDeskPage, press } from '../harness/desk';
+import { joinAsParent } from '../harness/join';
 import { button, cells } from '../harness/sitting';
 import { choose, openQuestion, pickWork, submitPaper } from '../harness/student';
 
-const EMAIL = 'parent@example.com';
 const TITLE = 'Sample maths trial';
 
 const ROSTER = [
@@ -86,24 +85,6 @@ async function setUpCollege(desk) {
   };
 }
 
-async function joinAsParent(app, { registerAt, code }, mail) {
-  await app.goto(registerAt);
-  await fillIn(app, { 'Your name': 'Sample Parent', 'E-mail': EMAIL, Password: PASSWORD });
-  await press(app, 'Create account');
-  await expect.poll(() => mail.length).toBe(1);
-  expect(mail[0]).toContain(`To: ${EMAIL}`);
-  await app.goto(/http\S+token=[\w-]+/.exec(mail[0])[0]);
-  await fillIn(app, { Password: PASSWORD });
-  await press(app, 'Confirm');
-  await follow(app, 'Sign in');
-  await signIn(app, EMAIL);
-  await press(app, 'Skip');
-  await press(app, 'Enter a link code');
-  await fillIn(app, { 'Link code': code });
-  await press(app, 'Link child');
-  await app.getByRole('radio', { name: /Zoë/, checked: true }).click();
-}
-
 it(
   'goes the whole way from an empty server to a watched paper, its report and the leaderboard',
   { timeout: 300_000 },
@@ -114,6 +95,7 @@ it(
     const slip = await setUpCollege(await openDeskPage(server));
     const app = await openPage();
     await joinAsParent(app, slip, mail);
+    await button(app, /Choose a child: Zoë/).waitFor();
 
     const student = await openPage();
     await student.goto(slip.studentLink);

@@ -4,13 +4,13 @@ import { PASSWORD } from '@tracker/server/testing/college';
 import { freePort } from '@tracker/server/testing/process';
 import { listenForMail } from '@tracker/server/testing/smtp';
 import { expect, it } from 'vitest';
-import { openPage, openRunningCollege, signIn } from '../harness/browser';
+import { openPage, openRunningCollege } from '../harness/browser';
 import { startCaddy } from '../harness/caddy';
-import { fillIn, follow, openDeskPage, press } from '../harness/desk';
+import { fillIn, openDeskPage, press } from '../harness/desk';
+import { joinAsParent } from '../harness/join';
 import { button } from '../harness/sitting';
 import { choose, openQuestion, pickWork, reminderOn, submitPaper } from '../harness/student';
 
-const EMAIL = 'parent@example.com';
 const UNTRUSTED = { ignoreHTTPSErrors: true };
 
 async function openBehindCaddy() {
@@ -57,20 +57,7 @@ it('goes the whole way behind an HTTPS proxy, held polls included', async () => 
     page.on('response', (response) => response.status() >= 500 && strays.push(response.url()));
   }
 
-  await app.goto(`${origin}/register`);
-  await fillIn(app, { 'Your name': 'Sample Parent', 'E-mail': EMAIL, Password: PASSWORD });
-  await press(app, 'Create account');
-  await expect.poll(() => mail.length).toBe(1);
-  await app.goto(/http\S+token=[\w-]+/.exec(mail[0])[0]);
-  await fillIn(app, { Password: PASSWORD });
-  await press(app, 'Confirm');
-  await follow(app, 'Sign in');
-  await signIn(app, EMAIL);
-  await press(app, 'Skip');
-  await press(app, 'Enter a link code');
-  await fillIn(app, { 'Link code': await college.linkCode('mia') });
-  await press(app, 'Link child');
-  await app.getByRole('radio', { name: /Mia/, checked: true }).click();
+  await joinAsParent(app, { registerAt: `${origin}/register`, code: await college.linkCode('mia') }, mail);
 
   await student.goto((await college.student('mia')).link);
   await pickWork(student, 'Sample trial');

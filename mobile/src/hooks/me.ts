@@ -1,4 +1,10 @@
-import { queryOptions, useMutation, useMutationState, type UseMutationResult } from '@tanstack/react-query';
+import {
+  mutationOptions,
+  queryOptions,
+  useMutation,
+  useMutationState,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import type { CalendarReply, Me, Prefs } from '@tracker/core/contract/accounts';
 
 import type { ApiError } from '@/services/apiError';
@@ -17,8 +23,7 @@ export const meQuery = queryOptions({
 type PrefChange = Partial<Prefs>;
 const PREF_CHANGES = 'pref-changes';
 
-async function savePrefs(change: PrefChange): Promise<void> {
-  await api.put('/prefs', change);
+async function noteSaved(change: PrefChange): Promise<void> {
   await queryClient.cancelQueries(meQuery);
   queryClient.setQueryData(
     meQuery.queryKey,
@@ -27,18 +32,20 @@ async function savePrefs(change: PrefChange): Promise<void> {
 }
 
 /** Saves only what has changed, after any change before it. */
-export function useSavePrefs(): UseMutationResult<void, ApiError, PrefChange> {
-  return useMutation({
-    mutationKey: [PREF_CHANGES],
-    scope: { id: PREF_CHANGES },
-    mutationFn: savePrefs,
-    onError: (error) => showToast(`Not saved. ${error.message}`, 'danger'),
-  });
-}
+const savingPrefs = mutationOptions({
+  mutationKey: [PREF_CHANGES],
+  scope: { id: PREF_CHANGES },
+  mutationFn: (change: PrefChange) => api.put('/prefs', change),
+  onSuccess: (_reply, change) => noteSaved(change),
+  onError: (error) => showToast(`Not saved. ${error.message}`, 'danger'),
+});
+
+export const useSavePrefs = (): UseMutationResult<unknown, ApiError, PrefChange> => useAction(savingPrefs);
 
 /** A change shows at once, and is taken back if it cannot be saved. */
 export function usePrefs(saved: Prefs): [Prefs, (change: PrefChange) => void] {
-  const { mutate } = useSavePrefs();
+  // A second tap on a switch is meant.
+  const { mutate } = useMutation(savingPrefs);
   const unsaved = useMutationState({
     filters: { mutationKey: [PREF_CHANGES], status: 'pending' },
     select: ({ state }) => state.variables as PrefChange,

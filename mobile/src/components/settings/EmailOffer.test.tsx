@@ -19,11 +19,12 @@ async function show(replies) {
 it.each([
   ['Turn on e-mail', true],
   ['No thanks', false],
-])('saves “%s” and goes', async (label, byEmail) => {
+])('saves “%s” once for two taps, and goes', async (label, byEmail) => {
   const calls = await show({ 'PUT /prefs': {} });
   fireEvent.press(screen.getByText(label));
-  await settle();
-  expect(calls.at(-1).body).toEqual({ byEmail });
+  fireEvent.press(screen.getByText(label));
+  await act(() => jest.advanceTimersByTimeAsync(450));
+  expect(calls.filter(({ method }) => method === 'put').map(({ body }) => body)).toEqual([{ byEmail }]);
   expect(offer()).toBeNull();
 });
 

@@ -6,8 +6,8 @@
  * A loader gets `{ params, query, staff }`; elsewhere it is `request.staff`.
  *
  * A route that lets tutors in must then hold them to their classes. Look up an id that was sent, in the address or in a
- * form, with `findClass`, `findChild`, `findAssignment` or `findAttempt`, and narrow a list with `ownClasses`, `inOwnClasses`
- * or `ofOwnChildren`. Draw a link to an office page only if `isOffice`.
+ * form, with `findClass` or `findChild`, and narrow a list with `ownClasses` or `inOwnClasses`, or for attempts with
+ * `attemptsOf`. Draw a link to an office page only if `isOffice`. `roles.test.ts` tries every route for all of this.
  *
  * A write that the office may ask about later calls `recordDeed(write, staff, deed)`, from `people/staff/deeds.ts`.
  */
@@ -59,20 +59,16 @@ export function inOwnClasses(staff: Staff, column: string): Expression<SqlBool> 
   return eb(sql.ref(column), 'in', staff.classIds);
 }
 
-/** For a `where`, on a column of children's ids. A tutor's children are those who are in one of their classes now. */
-export function ofOwnChildren(staff: Staff, column: string): Expression<SqlBool> {
-  if (isOffice(staff)) return eb.lit(true);
-  const members = eb
-    .selectFrom('memberships as own')
-    .select('own.childId')
-    .where('own.leftAt', 'is', null)
-    .where(inOwnClasses(staff, 'own.classId'));
-  return eb(sql.ref(column), 'in', members);
-}
-
+/** A tutor's children are those who are in one of their classes now. */
 export async function maySeeChild(db: Db, staff: Staff, childId: string): Promise<boolean> {
-  const found = db.selectFrom('children').select('id').where('id', '=', childId).where(ofOwnChildren(staff, 'id'));
-  return Boolean(await found.executeTakeFirst());
+  if (isOffice(staff)) return true;
+  const spell = db
+    .selectFrom('memberships')
+    .select('classId')
+    .where('childId', '=', childId)
+    .where('leftAt', 'is', null)
+    .where(inOwnClasses(staff, 'classId'));
+  return Boolean(await spell.executeTakeFirst());
 }
 
 // Each of these answers for another tutor's record exactly as `findById` does for a missing one.
@@ -85,16 +81,4 @@ export async function findClass(db: Db, staff: Staff, id: string): Promise<Row<'
 export async function findChild(db: Db, staff: Staff, id: string): Promise<Row<'children'>> {
   if (!(await maySeeChild(db, staff, id))) throw missing('children', id);
   return findById(db, 'children', id);
-}
-
-export async function findAssignment(db: Db, staff: Staff, id: string): Promise<Row<'assignments'>> {
-  const assignment = await findById(db, 'assignments', id);
-  if (!maySeeClass(staff, assignment.classId)) throw missing('assignments', id);
-  return assignment;
-}
-
-export async function findAttempt(db: Db, staff: Staff, id: string): Promise<Row<'attempts'>> {
-  const attempt = await findById(db, 'attempts', id);
-  if (!(await maySeeChild(db, staff, attempt.childId))) throw missing('attempts', id);
-  return attempt;
 }

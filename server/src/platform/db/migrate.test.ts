@@ -83,6 +83,10 @@ it.each([
     expect(after[table], table).toMatchObject(rows);
   }
 
+  expect(Object.keys(after.markedScripts)).toEqual(
+    Object.values(before.writingMarks).map(({ attemptId }) => attemptId),
+  );
+
   const server = await startTestServer({ at: recorded.at, env });
   const college = collegeOf(server);
   const parent = client(server.url, recorded.sessionToken);

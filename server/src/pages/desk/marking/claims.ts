@@ -50,9 +50,6 @@ export async function claimScript(write: Write, claimant: Claimant, attemptId: s
 export async function claimNextScript(write: Write, claimant: Claimant): Promise<string | undefined> {
   const claims = await readClaims(write.db, write.now, claimant);
   const oldest = await selectWaiting(write.db, claimant.staff)
-    .select('attempts.id')
-    .orderBy('submittedAt')
-    .orderBy('attempts.id')
     .limit(claims.size + 1)
     .execute();
   const next = oldest.find(({ id }) => claims.get(id)?.isMine !== false);

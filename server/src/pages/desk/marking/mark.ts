@@ -17,7 +17,7 @@ import { instantText } from '../parts/words';
 import { deskRoute, EVERY_ROLE, type DeskAsked } from '../staff-access';
 import { claimNextScript, putScriptBack, takeScript, type Claim } from './claims';
 import { isClosedTo, listMarks, openScript, type Mark, type Script, type Task } from './open-script';
-import { findScript, isMarker, writerName } from './queries';
+import { findScript, isMarker } from './queries';
 import { nextButton, postButton, QUEUE } from './queue';
 
 const taskFields = ({ index, stemMd, marks, writing, voided }: Task, form: FormState): Content => [
@@ -105,7 +105,7 @@ function drawScript(script: Script, form: FormState): View {
     return { title: 'Already marked', section: 'Marking', body };
   }
   const view: Omit<View, 'body'> = {
-    title: `${writerName(asked.staff, child)}: ${title}`,
+    title: `${isMarker(asked.staff) ? child.nickname : child.firstName}: ${title}`,
     section: 'Marking',
     lead: `${isMarker(asked.staff) ? 'Handed' : `Student ID ${child.id} · handed`} in ${instantText(submittedAt)}`,
   };

@@ -1,27 +1,35 @@
-import type { Expression, SelectQueryBuilder, SqlBool } from 'kysely';
-import { findById } from '../../../platform/db/find';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { missing } from '../../../platform/db/find';
 import type { Db, Row, Tables } from '../../../platform/db/tables';
-import { findAttempt, ofOwnChildren, type Staff } from '../staff-access';
+import { attemptsOf } from '../../../results/college/queries';
+import { inOwnClasses, isOffice, type Staff } from '../staff-access';
 
 type Select<Table extends keyof Tables> = SelectQueryBuilder<Tables, Table, object>;
 
 export const isMarker = ({ role }: Staff): boolean => role === 'marker';
 
-/** A marker has every class's queue, and is never told whose script it is. */
-export const writerName = (staff: Staff, child: Pick<Row<'children'>, 'firstName' | 'nickname'>): string =>
-  isMarker(staff) ? child.nickname : child.firstName;
+/** A tutor marks what counts among their classes' results. A marker has every class's queue. */
+const selectScripts = (db: Db, { role, classIds }: Staff): Select<'attempts'> =>
+  attemptsOf(db, role === 'tutor' ? classIds : undefined);
 
-export const findScript = (db: Db, staff: Staff, id: string): Promise<Row<'attempts'>> =>
-  isMarker(staff) ? findById(db, 'attempts', id) : findAttempt(db, staff, id);
+export async function findScript(db: Db, staff: Staff, id: string): Promise<Row<'attempts'>> {
+  const script = await selectScripts(db, staff).selectAll().where('id', '=', id).executeTakeFirst();
+  if (!script) throw missing('attempts', id);
+  return script;
+}
 
-export const selectWaiting = (db: Db, staff: Staff): Select<'attempts'> =>
-  db
-    .selectFrom('attempts')
-    .where('state', '=', 'marking')
-    .where((eb): Expression<SqlBool> => (isMarker(staff) ? eb.lit(true) : ofOwnChildren(staff, 'attempts.childId')));
+/** The queue's ids, oldest first. */
+export const selectWaiting = (db: Db, staff: Staff): SelectQueryBuilder<Tables, 'attempts', { id: string }> =>
+  selectScripts(db, staff).select('id').where('state', '=', 'marking').orderBy('submittedAt').orderBy('id');
 
 /** The marked scripts that someone may correct: for a marker, only those whose marks are their own. */
-export const selectMarked = (db: Db, staff: Staff): Select<'markedScripts'> =>
-  db
-    .selectFrom('markedScripts')
-    .where((eb) => (isMarker(staff) ? eb('staffId', '=', staff.id) : ofOwnChildren(staff, 'markedScripts.childId')));
+export function selectMarked(db: Db, staff: Staff): Select<'markedScripts'> {
+  const all = db.selectFrom('markedScripts');
+  if (isOffice(staff)) return all;
+  if (isMarker(staff)) return all.where('staffId', '=', staff.id);
+  const itsAttempt = selectScripts(db, staff).select('id').where('id', '=', sql.ref<string>('markedScripts.attemptId'));
+  // The first condition follows from the second, but lets both engines start from the children.
+  return all
+    .where('childId', 'in', db.selectFrom('memberships').select('childId').where(inOwnClasses(staff, 'classId')))
+    .where(({ exists }) => exists(itsAttempt));
+}

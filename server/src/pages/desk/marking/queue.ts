@@ -1,11 +1,11 @@
 import { counted } from '@tracker/core/rules/counted';
 import { resultOf } from '@tracker/core/rules/marking';
-import { sql } from 'kysely';
-import type { Db, Row } from '../../../platform/db/tables';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../../../platform/db/tables';
 import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { addPage, sendDone, type View } from '../parts/layout';
-import { badge, button, card, emptyCard, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';
+import { badge, button, card, emptyCard, link, paged, pageOf, ROWS_PER_PAGE, table } from '../parts/pieces';
 import { instantText } from '../parts/words';
 import { deskRoute, EVERY_ROLE, type DeskAsked, type Staff } from '../staff-access';
 import { claimNextScript, readClaims } from './claims';
@@ -22,8 +22,6 @@ export const nextButton = postButton(NEXT, 'Mark the next');
 type Script = Pick<Row<'attempts'>, 'id' | 'childId' | 'state' | 'submittedAt' | 'score' | 'outOf'> &
   Pick<Row<'children'>, 'firstName' | 'nickname'> &
   Pick<Row<'papers'>, 'title' | 'maxScore' | 'passPercent'>;
-
-const TOTAL = sql<number>`count(*)`.as('total');
 
 /** A page's ids are found first, from an index alone, so that only its own attempts are read. */
 async function scriptTable(
@@ -53,18 +51,27 @@ async function scriptTable(
   );
 }
 
-async function waitingView(db: Db, now: number, asked: DeskAsked): Promise<View> {
-  const { staff, query } = asked;
-  const found = selectWaiting(db, staff);
-  const { total } = await found.select(TOTAL).executeTakeFirstOrThrow();
+/** A tutor's list is short but costly to filter, so it is read once and not counted first. */
+async function pageOfIds<Table extends keyof Tables>(
+  ordered: SelectQueryBuilder<Tables, Table, { id: string }>,
+  { staff, query }: DeskAsked,
+): Promise<{ total: number; items: { id: string }[]; pager: Content }> {
+  if (staff.role === 'tutor') {
+    const all = await ordered.execute();
+    return { total: all.length, ...pageOf(all, query) };
+  }
+  const counting = ordered
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql<number>`count(*)`.as('total'));
+  const { total } = await counting.executeTakeFirstOrThrow();
   const { offset, pager } = paged(total, query);
-  const page = await found
-    .select('id')
-    .orderBy('submittedAt')
-    .orderBy('id')
-    .limit(ROWS_PER_PAGE)
-    .offset(offset)
-    .execute();
+  return { total, pager, items: await ordered.limit(ROWS_PER_PAGE).offset(offset).execute() };
+}
+
+async function waitingView(db: Db, now: number, asked: DeskAsked): Promise<View> {
+  const { staff } = asked;
+  const { total, items, pager } = await pageOfIds(selectWaiting(db, staff), asked);
   const claims = await readClaims(db, now, asked);
   const markCell = ({ id }: Script): Content => {
     const claim = claims.get(id);
@@ -77,23 +84,19 @@ async function waitingView(db: Db, now: number, asked: DeskAsked): Promise<View>
     lead: total > 0 && `${counted(total, 'paper')} waiting, oldest first.`,
     actions: [total > 0 && nextButton, button(`${QUEUE}?show=marked`, 'See marked writing', 'secondary')],
     body:
-      page.length > 0
-        ? [await scriptTable(db, staff, page, markCell), pager]
+      items.length > 0
+        ? [await scriptTable(db, staff, items, markCell), pager]
         : emptyCard('Nothing to mark. Writing appears here when it is handed in.'),
   };
 }
 
-async function markedView(db: Db, { staff, query }: DeskAsked): Promise<View> {
-  const found = selectMarked(db, staff);
-  const { total } = await found.select(TOTAL).executeTakeFirstOrThrow();
-  const { offset, pager } = paged(total, query);
-  const page = await found
+async function markedView(db: Db, asked: DeskAsked): Promise<View> {
+  const { staff } = asked;
+  const latestFirst = selectMarked(db, staff)
     .select('attemptId as id')
     .orderBy('markedAt', 'desc')
-    .orderBy('attemptId', 'desc')
-    .limit(ROWS_PER_PAGE)
-    .offset(offset)
-    .execute();
+    .orderBy('attemptId', 'desc');
+  const { total, items, pager } = await pageOfIds(latestFirst, asked);
   const markCell = (script: Script): Content => {
     const { score, maxScore } = resultOf(script);
     const unscored = script.state === 'held' ? 'Marked, awaiting release' : 'Partly marked';
@@ -104,7 +107,7 @@ async function markedView(db: Db, { staff, query }: DeskAsked): Promise<View> {
     section: 'Marking',
     lead: total > 0 && 'The latest mark is first. Open one to correct it.',
     actions: button(QUEUE, 'See the queue', 'secondary'),
-    body: page.length > 0 ? [await scriptTable(db, staff, page, markCell), pager] : emptyCard('None yet.'),
+    body: items.length > 0 ? [await scriptTable(db, staff, items, markCell), pager] : emptyCard('None yet.'),
   };
 }
 

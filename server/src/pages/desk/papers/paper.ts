@@ -8,6 +8,7 @@ import { addPage, DESK, type View } from '../parts/layout';
 import { button, callout, link, platformId, points } from '../parts/pieces';
 import { sendWorkbook } from '../parts/upload';
 import { analysisUrl } from '../results/addresses';
+import { deskRoute, EVERY_ROLE } from '../staff-access';
 import { SET_TRIAL } from '../trials/queries';
 import { readPaper } from './queries';
 import { paperFacts, questionCards } from './question-card';
@@ -74,7 +75,7 @@ export const paperPages: Routes = (app, { store }) => {
 
   app.get(PAPER_TEMPLATE, DESK, async (_request, reply) => sendWorkbook(reply, 'paper', await writePaperTemplate()));
 
-  app.get('/desk/images/:id', DESK, async (request, reply) => {
+  app.get('/desk/images/:id', deskRoute(EVERY_ROLE), async (request, reply) => {
     const { mediaType, bytes } = await findById(db, 'images', askedOf(request).params.id ?? '');
     return reply.type(mediaType).send(bytes);
   });

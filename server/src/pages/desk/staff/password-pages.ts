@@ -14,7 +14,7 @@ export const staffPasswordPages: Routes = (app, { store, clock }) =>
     account: 'a course desk account',
     url: '/desk/password',
     title: 'Choose your password',
-    lead: "It is for the course desk alone, and signs you out of the desk everywhere. A parent's account keeps its own.",
+    lead: "It is for the course desk alone: a parent's account keeps its own. Any sign-in that you have at the desk ends.",
     checkToken: (token) => checkStaffLink({ db: store.db, now: clock() }, token),
     submit: (body) => setStaffPassword(store, body),
     done: () => ({

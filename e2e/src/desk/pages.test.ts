@@ -5,6 +5,7 @@ import { csvFile, fillIn, follow, heading, LAPTOP, openDeskPage, press } from '.
 
 const PATHS = `. terms terms/t1 classes classes/6a add-course children children/kid children/kid/edit children/kid/erase
   papers papers/trial papers/trial/questions/1 papers/trial/placing homework set-homework
+  results results/children/kid results/attempts/wrote results/papers/essay
   move-homework?day=2027-03-12 repeat-homework slips marking marking/wrote deletions missing`;
 
 async function openBusyDesk() {

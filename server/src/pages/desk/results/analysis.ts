@@ -35,7 +35,7 @@ function drawPicks({ picks, blank }: QuestionAnalysis, { correctKey, alsoCorrect
   const letters = Object.entries(picks).map(([letter, count]) =>
     rightKeys.includes(letter)
       ? badge(`✓ ${letter} ${number(count)}`, 'success')
-      : html`<span>${letter} ${number(count)}</span>`,
+      : html`<span><b>${letter}</b> ${number(count)}</span>`,
   );
   return html`<span class="picks">${letters}${blank > 0 && html`<span>Blank ${number(blank)}</span>`}</span>`;
 }

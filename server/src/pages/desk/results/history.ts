@@ -2,11 +2,12 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { counted } from '@tracker/core/rules/counted';
 import { resultOf } from '@tracker/core/rules/marking';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
+import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { Routes } from '../../../platform/http/routes';
 import { attemptsOf } from '../../../results/college/queries';
 import { addPage } from '../parts/layout';
 import { badge, button, card, emptyCard, link, paged, ROWS_PER_PAGE, table } from '../parts/pieces';
-import { instantText } from '../parts/words';
+import { dayText } from '../parts/words';
 import { findChild, isOffice, TUTORS_TOO } from '../staff-access';
 import { attemptUrl, historyUrl } from './addresses';
 import { reachOf } from './reach';
@@ -35,7 +36,7 @@ export const historyPage: Routes = (app, { store: { db }, clock }) =>
       const list = table(items, {
         Paper: (attempt) => link(attemptUrl(attempt.id), attempt.title),
         Subject: ({ subject }) => SUBJECT_NAMES[subject],
-        Started: ({ startedAt }) => instantText(startedAt),
+        Started: ({ startedAt }) => dayText(sydneyDay(startedAt)),
         Result: (attempt) => [
           resultText(stateAt(attempt, now), resultOf(attempt)),
           attempt.submittedAt !== null && !attempt.isFirst && [' ', badge('Retake', 'neutral')],

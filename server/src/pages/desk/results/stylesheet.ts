@@ -1,6 +1,7 @@
-/** The grid scrolls within its card, both ways, so that its names and headings stay in sight. */
+/** The grid scrolls within its card, both ways, so that its names and headings stay in sight. A shade shows that there is more. */
 export const RESULTS_CSS = `
-.grid { max-height: 75vh; margin-bottom: 12px; overflow: auto; scroll-padding: 96px 0 0 140px; }
+.grid { max-height: max(420px, 100vh - 260px); margin-bottom: 12px; overflow: auto; scroll-padding: 96px 0 0 140px; }
+.grid { background: linear-gradient(var(--card) 0 0) right / 16px 100% no-repeat local, linear-gradient(to left, var(--outline), transparent) right / 16px 100% no-repeat; }
 .grid table { border-collapse: separate; border-spacing: 0; min-width: 100%; font-size: 15px; font-variant-numeric: tabular-nums; }
 .grid :is(th, td) { height: 52px; padding: 0 16px 0 0; border-bottom: 1px solid var(--outline); text-align: left; }
 .grid td { color: var(--secondary); white-space: nowrap; }

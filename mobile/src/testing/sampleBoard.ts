@@ -31,6 +31,9 @@ export const sampleBoard = {
     { id: 'club', name: 'Writing Club', courseName: 'Writers' },
   ],
   terms: sampleTerms,
+  trials: [],
+  subject: null,
+  trial: null,
   rows: sampleRows(
     [1, 'Calm Koala', 90],
     [2, 'Bold Bilby', 80],
@@ -47,5 +50,5 @@ export const sampleBoard = {
       { startsOn: '2027-05-10', rank: 4 },
     ],
   },
-  breakdown: { subjects: [], papers: [] },
+  breakdown: { subjects: [], papers: [], unsat: [] },
 };

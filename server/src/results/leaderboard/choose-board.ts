@@ -40,7 +40,7 @@ function describeTerm(term: Row<'terms'>, classIds: string[], today: string): Bo
  * The board asked for, or the one to open on. A parent may read any board that the child is on, and any of a
  * class that the child is in now. Every other class answers as a missing one does, a former class's later terms too.
  */
-export function chooseBoard(history: History, query: LeaderboardQuery, today: string): Choice {
+export function chooseBoard(history: History, query: Pick<LeaderboardQuery, 'class' | 'term'>, today: string): Choice {
   const present = history.spells.filter(({ leftAt }) => leftAt === null).map(({ classId }) => classId);
   const described = history.terms.map((term) => describeTerm(term, ownBoards(history, term), today));
   const mayRead = (term: BoardTerm | undefined, classId: string): boolean =>

@@ -3,10 +3,11 @@ import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import type { TermDays } from '@tracker/core/rules/terms';
 import type { Db, Row } from '../../platform/db/tables';
 import { selectSubmitted, type SummaryRow } from '../reports/attempt-summaries';
+import type { Scope } from './totals';
 
-export type OwnSpell = Spell & { name: string; courseId: string; courseName: string };
+export type OwnSpell = Spell & { name: string; courseId: string; courseName: string; membersStamp: string | undefined };
 export type MemberSpell = Spell & { childId: string; nickname: string; marksStamp: string | undefined };
-export type Submission = SummaryRow & Pick<Row<'attempts'>, 'isFirst'>;
+export type Submission = SummaryRow & Pick<Row<'attempts'>, 'isFirst' | 'state'> & { unreleasedTrialId: string | null };
 export type MarkedWork = { courseId: string; submittedAt: number };
 
 export const listOwnSpells = (db: Db, childId: string): Promise<OwnSpell[]> =>
@@ -14,7 +15,7 @@ export const listOwnSpells = (db: Db, childId: string): Promise<OwnSpell[]> =>
     .selectFrom('memberships')
     .innerJoin('classes', 'classes.id', 'memberships.classId')
     .innerJoin('courses', 'courses.id', 'classes.courseId')
-    .select(['classId', 'joinedAt', 'leftAt', 'classes.name', 'courseId', 'courses.name as courseName'])
+    .select(['classId', 'joinedAt', 'leftAt', 'classes.name', 'courseId', 'courses.name as courseName', 'membersStamp'])
     .where('childId', '=', childId)
     .orderBy('joinedAt')
     .orderBy('classId')
@@ -49,10 +50,28 @@ export const listWorkBeforeJoining = (db: Db, childId: string): Promise<MarkedWo
     .execute();
 
 /** Newest first. */
-export const listSubmissions = (db: Db, childId: string, courseId: string, term: TermDays): Promise<Submission[]> =>
+export const listSubmissions = (db: Db, childId: string, { courseId, term }: Scope): Promise<Submission[]> =>
   selectSubmitted(db, childId)
-    .select('isFirst')
+    .select(['isFirst', 'state'])
+    .select(({ selectFrom }) =>
+      selectFrom('trials')
+        .select('trials.id')
+        .whereRef('trials.id', '=', 'attempts.trialId')
+        .where('releasedAt', 'is', null)
+        .as('unreleasedTrialId'),
+    )
     .where('courseId', '=', courseId)
     .where('submittedAt', '>=', sydneyInstant(term.startsOn))
     .where('submittedAt', '<', endOfSydneyDay(term.endsOn))
     .execute();
+
+/** The papers that had their one chance to count by the end of this term. */
+export async function listSpentPapers(db: Db, childId: string, term: TermDays): Promise<Set<string>> {
+  const firsts = await db
+    .selectFrom('attempts')
+    .select('paperId')
+    .where('childId', '=', childId)
+    .where('submittedAt', '<', endOfSydneyDay(term.endsOn))
+    .execute();
+  return new Set(firsts.map(({ paperId }) => paperId));
+}

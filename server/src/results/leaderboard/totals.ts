@@ -1,3 +1,4 @@
+import type { Subject } from '@tracker/core/contract/common';
 import type { Total } from '@tracker/core/rules/ranking';
 import { endOfSydneyDay, sydneyInstant } from '@tracker/core/rules/sydney';
 import { termWeekStarts, type TermDays } from '@tracker/core/rules/terms';
@@ -9,13 +10,22 @@ import type { MemberSpell } from './queries';
 
 type Member = Pick<MemberSpell, 'childId' | 'marksStamp'>;
 
-/** By child, the running total at the end of each week of the term; empty with no marked work. */
-export type Totals = (members: readonly Member[], courseId: string, term: TermDays) => Promise<Map<string, Total[]>>;
+/** Which papers a board counts. */
+export interface Scope {
+  courseId: string;
+  term: TermDays;
+  subject?: Subject;
+}
 
-/** About 10 MB: one term of a college with this many children. */
+/** By child, the running total at the end of each week of the term; empty with no marked work. */
+export type Totals = (members: readonly Member[], scope: Scope) => Promise<Map<string, Total[]>>;
+
+/** About 10 MB: a term's five boards for a college of 4,000. */
 const REMEMBERED = 20_000;
 
-async function sumWeeks(db: Db, childIds: string[], courseId: string, term: TermDays): Promise<Map<string, Total[]>> {
+async function sumWeeks(db: Db, childIds: string[], { courseId, term, subject }: Scope): Promise<Map<string, Total[]>> {
+  const ofCourse = db.selectFrom('papers').select('id').where('courseId', '=', courseId);
+  const papers = subject ? ofCourse.where('subject', '=', subject) : ofCourse;
   const endsAt = endOfSydneyDay(term.endsOn);
   const mondays = termWeekStarts(term).slice(1);
   const weekEnds = [...mondays.map((monday) => sydneyInstant(monday)), endsAt];
@@ -29,7 +39,7 @@ async function sumWeeks(db: Db, childIds: string[], courseId: string, term: Term
       .where('submittedAt', '<', endsAt)
       .where('isFirst', '=', 1)
       // As an expression, the column cannot tempt either planner into walking every paper for every child.
-      .where(sql`"paperId" || ''`, 'in', db.selectFrom('papers').select('id').where('courseId', '=', courseId))
+      .where(sql`"paperId" || ''`, 'in', papers)
       .groupBy('childId')
       .execute(),
   );
@@ -43,8 +53,9 @@ async function sumWeeks(db: Db, childIds: string[], courseId: string, term: Term
  */
 export function createTotals(db: Db): Totals {
   const remembered = new LRUCache<string, { marksStamp: Member['marksStamp']; totals: Total[] }>({ max: REMEMBERED });
-  return async (members, courseId, term) => {
-    const keyOf = (childId: string): string => `${courseId} ${term.startsOn} ${term.endsOn} ${childId}`;
+  return async (members, scope) => {
+    const { courseId, term, subject = 'all' } = scope;
+    const keyOf = (childId: string): string => `${courseId} ${term.startsOn} ${term.endsOn} ${subject} ${childId}`;
     const byChild = new Map<string, Total[]>();
     const changed: Member[] = [];
     for (const member of members) {
@@ -53,7 +64,7 @@ export function createTotals(db: Db): Totals {
       else changed.push(member);
     }
     const changedIds = changed.map(({ childId }) => childId);
-    const sums = await sumWeeks(db, changedIds, courseId, term);
+    const sums = await sumWeeks(db, changedIds, scope);
     for (const { childId, marksStamp } of changed) {
       const totals = sums.get(childId) ?? [];
       remembered.set(keyOf(childId), { marksStamp, totals });

@@ -1,6 +1,8 @@
 import { ctx as routes } from 'expo-router/_ctx';
 
+import { loadChartLibrary } from './chartScript';
+
 /** On the web each screen is a script of its own. Fetching the rest early lets them open once the network has gone. */
 export function preloadScreens(): void {
-  void Promise.allSettled(routes.keys().map((file) => routes(file)));
+  void Promise.allSettled([...routes.keys().map((file) => routes(file)), loadChartLibrary()]);
 }

@@ -12,7 +12,7 @@ import { usePullToRefresh } from '@/hooks/refresh';
 
 export default function Score(): ReactNode {
   const params = useLocalSearchParams<{ child?: string } & LeaderboardQuery>();
-  const query = useLeaderboard(params.child ?? '', { class: params.class, term: params.term });
+  const query = useLeaderboard(params.child ?? '', { class: params.class, term: params.term, subject: params.subject });
   const refresh = usePullToRefresh(query.refetch);
   return (
     <Screen>

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, RefreshControl, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { SectionHead } from '@/components/ui/SectionHead';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/palette';
 import type { PullToRefresh } from '@/hooks/refresh';
@@ -15,7 +16,8 @@ interface BoardListProps {
   places: Place[];
   header: ReactElement;
   refresh: PullToRefresh;
-  onExplain: () => void;
+  /** Opens the child's own row. */
+  onExplain?: () => void;
 }
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 90, minimumViewTime: 0 };
@@ -33,6 +35,21 @@ function PrivacyNote(): ReactNode {
   );
 }
 
+/** Ends a header: the rows' title, and what their scores are. */
+export function RowsHead({ title, places: [first] }: { title: string; places: readonly Place[] }): ReactNode {
+  if (!first) return null;
+  return (
+    <SectionHead
+      title={title}
+      trailing={
+        <Text variant="caption" weight="semibold" color="secondary" className="pr-3.5">
+          {first.unit === 'percent' ? 'Combined' : 'Marks'}
+        </Text>
+      }
+    />
+  );
+}
+
 /** The rows. While the child's own is out of view it is pinned to the edge that it lies beyond. */
 export function BoardList({ places, header, refresh, onExplain }: BoardListProps): ReactNode {
   const palette = usePalette();
@@ -47,7 +64,8 @@ export function BoardList({ places, header, refresh, onExplain }: BoardListProps
     const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
     await list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.5, animated });
   };
-  const explain = { label: 'See how this score is made', icon: 'chevronRight', onPress: onExplain } as const;
+  const explain =
+    onExplain && ({ label: 'See how this score is made', icon: 'chevronRight', onPress: onExplain } as const);
 
   return (
     <View className="flex-1">
@@ -62,7 +80,7 @@ export function BoardList({ places, header, refresh, onExplain }: BoardListProps
           </View>
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={PrivacyNote}
+        ListFooterComponent={places.length > 0 ? PrivacyNote : null}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         maintainVisibleContentPosition={HOLD_SCROLL_POSITION}
         viewabilityConfig={MOSTLY_IN_VIEW}

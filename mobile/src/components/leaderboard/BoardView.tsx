@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll } from '@/components/ui/Screen';
-import { SectionHead } from '@/components/ui/SectionHead';
-import { Text } from '@/components/ui/Text';
 import type { PullToRefresh } from '@/hooks/refresh';
 
-import { BoardList } from './BoardList';
+import { BoardList, RowsHead } from './BoardList';
 import { HeadCard } from './HeadCard';
+import { termHead, trialHead } from './heads';
 import { StandingCard } from './StandingCard';
+import { TrialStandingCard } from './TrialStandingCard';
 import { placesOf } from './wording';
 
 interface BoardViewProps {
@@ -22,8 +22,9 @@ interface BoardViewProps {
 }
 
 export function BoardView({ child, board, refresh, onExplain }: BoardViewProps): ReactNode {
-  const term = board.terms.find(({ id }) => id === board.termId);
-  if (!term) {
+  const { trial, subject, standing, classId } = board;
+  const term = trial ? undefined : board.terms.find(({ id }) => id === board.termId);
+  if (!term && !trial) {
     const message =
       board.classes.length === 0
         ? `${child.firstName} will appear here as ${child.nickname} once the course places them in a class.`
@@ -35,26 +36,20 @@ export function BoardView({ child, board, refresh, onExplain }: BoardViewProps):
     );
   }
 
-  const places = placesOf(board.rows);
+  const places = placesOf(board.rows, trial ? 'percent' : 'marks');
+  const card = { child, standing, onExplain, own: places.find(({ isOwnChild }) => isOwnChild) };
   const header = (
     <View className="gap-4 pb-3 pt-1">
-      <HeadCard term={term} places={places} />
-      <StandingCard child={child} board={board} term={term} onExplain={onExplain} />
-      {places.length > 0 && (
-        <SectionHead
-          title={term.state === 'final' ? 'Final standings' : 'Standings'}
-          trailing={
-            <Text variant="caption" weight="semibold" color="secondary" className="pr-3.5">
-              Marks
-            </Text>
-          }
-        />
-      )}
+      {term && <HeadCard head={termHead(term, subject)} places={places} />}
+      {term && <StandingCard {...card} board={board} term={term} />}
+      {trial && classId !== null && <HeadCard head={trialHead(trial)} places={places} />}
+      {trial && <TrialStandingCard {...card} trial={trial} />}
+      <RowsHead title={term?.state === 'final' ? 'Final standings' : 'Standings'} places={places} />
     </View>
   );
   return (
     <BoardList
-      key={`${board.classId} ${term.id}`}
+      key={[classId, term?.id, subject, trial?.id].join()}
       places={places}
       header={header}
       refresh={refresh}

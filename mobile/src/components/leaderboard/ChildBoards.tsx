@@ -32,8 +32,10 @@ export function ChildBoards({ child }: { child: Child }): ReactNode {
   const known = query.data ?? opening;
 
   // The opening board has one cache entry however it is reached, so it can be returned to offline.
-  const choose = (next: LeaderboardQuery): void =>
-    setChoice(next.class === opening?.classId && next.term === opening?.termId ? OPENING : next);
+  const choose = (next: LeaderboardQuery): void => {
+    const isOpening = next.class === opening?.classId && next.term === opening?.termId && !next.subject;
+    setChoice(isOpening ? OPENING : next);
+  };
   const explainGone = ({ status }: ApiError): EmptyStateProps | undefined =>
     status === 404 && choice !== OPENING
       ? {
@@ -43,7 +45,11 @@ export function ChildBoards({ child }: { child: Child }): ReactNode {
           action: { label: 'Show the current board', onPress: () => setChoice(OPENING) },
         }
       : undefined;
-  const openScore = (): void => router.navigate({ pathname: '/score', params: { child: child.id, ...choice } });
+  const openScore = (): void => {
+    const { trial: trialId, ...rest } = choice;
+    if (trialId) router.navigate({ pathname: '/trial/[trialId]', params: { trialId, child: child.id, ...rest } });
+    else router.navigate({ pathname: '/score', params: { child: child.id, ...rest } });
+  };
 
   return (
     <>

@@ -1,4 +1,3 @@
-import type { BoardTerm } from '@tracker/core/contract/leaderboard';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,35 +5,38 @@ import { Badge } from '@/components/ui/Badge';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/constants/icons';
 
 import { Podium } from './Podium';
-import { termStatus, type Place } from './wording';
+import type { Place } from './wording';
 
-const EMPTY_BOARD = {
-  upcoming: ['A fresh start', 'The board opens with the term. Everyone begins level.'],
-  running: ['Everyone starts level', 'The first marked paper of the term will open the board.'],
-  final: ['A quiet term', 'No papers were marked for this class, so nobody was ranked.'],
-} as const;
+export interface BoardHead {
+  /** What the board is of, where it is not the whole term. */
+  name?: string;
+  icon: IconName;
+  status: { icon: IconName; label: string };
+  whenEmpty: readonly [title: string, message: string];
+}
 
-export function HeadCard({ term, places }: { term: BoardTerm; places: readonly Place[] }): ReactNode {
-  const isFinal = term.state === 'final';
+export function HeadCard({ head, places }: { head: BoardHead; places: readonly Place[] }): ReactNode {
+  const { name, icon, status, whenEmpty } = head;
   const rankedCount = places.filter(({ rank }) => rank !== null).length;
-  const [title, message] = EMPTY_BOARD[term.state];
+  const topThree = name ? `${name} top three` : 'Top three';
   return (
     <FeatureCard
-      eyebrow={rankedCount >= 3 ? 'Top three' : 'Term board'}
-      trailing={<Badge tone="glass" icon={isFinal ? 'checkCircle' : 'clock'} label={termStatus(term)} />}
+      eyebrow={rankedCount >= 3 ? topThree : `${name ?? 'Term'} board`}
+      trailing={<Badge tone="glass" {...status} />}
     >
       {rankedCount > 0 ? (
         <Podium places={places} />
       ) : (
         <View className="flex-row items-center gap-4 pt-1">
-          <IconTile icon="leaderboard" tone="glass" size={56} />
+          <IconTile icon={icon} tone="glass" size={56} />
           <View className="flex-1 gap-0.5">
             <Text variant="section" color="on-fill">
-              {title}
+              {whenEmpty[0]}
             </Text>
-            <Text color="on-fill-soft">{message}</Text>
+            <Text color="on-fill-soft">{whenEmpty[1]}</Text>
           </View>
         </View>
       )}

@@ -1,4 +1,3 @@
-import { counted } from '@tracker/core/rules/counted';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +9,7 @@ import type { IconName } from '@/constants/icons';
 
 import { Emblem } from './Emblem';
 import { RankMark } from './RankMark';
-import { figure, placeText, rankMark, type Place } from './wording';
+import { placeText, rankMark, scoreFigure, scoreText, unrankedText, type Place } from './wording';
 
 interface PlaceRowProps {
   place: Place;
@@ -23,8 +22,8 @@ interface PlaceRowProps {
 }
 
 export function PlaceRow({ place, rankWidth, action, compact }: PlaceRowProps): ReactNode {
-  const { nickname, isOwnChild, rank, score } = place;
-  const note = [isOwnChild && 'Your child', rank === null && 'No marked work'].filter(Boolean).join(' · ');
+  const { nickname, isOwnChild, rank } = place;
+  const note = [isOwnChild && 'Your child', rank === null && unrankedText(place)].filter(Boolean).join(' · ');
   const row = (
     <View
       className={clsx(
@@ -55,13 +54,13 @@ export function PlaceRow({ place, rankWidth, action, compact }: PlaceRowProps): 
       </View>
       {rank !== null && (
         <Text variant="label" weight="extrabold" color={isOwnChild ? 'accent' : 'ink'} tabular>
-          {figure(score)}
+          {scoreFigure(place)}
         </Text>
       )}
     </View>
   );
   // Voice control finds a button by the words that it shows, so its name starts with them.
-  const shown = rank === null ? [nickname, note] : [rankMark(place), nickname, note, counted(score, 'mark')];
+  const shown = rank === null ? [nickname, note] : [rankMark(place), nickname, note, scoreText(place)];
   return action ? (
     <Tappable aria-label={`${shown.join(' ')}. ${action.label}`} onPress={action.onPress}>
       {row}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 
 import { Emblem } from './Emblem';
 import { RankMark } from './RankMark';
-import { figure, ordinal, placeText, type Place } from './wording';
+import { figure, ordinal, placeText, scoreFigure, type Place } from './wording';
 
 const STEPS = 3;
 /** By rank, so that equals stand level. */
@@ -42,7 +42,7 @@ function Step({ place }: { place: Place }): ReactNode {
         style={{ height: STEP_HEIGHTS[(place.rank ?? STEPS) - 1] }}
       >
         <Text variant="label" weight="extrabold" color="on-fill" tabular maxFontSizeMultiplier={1.2}>
-          {figure(place.score)}
+          {scoreFigure(place)}
         </Text>
       </View>
     </View>

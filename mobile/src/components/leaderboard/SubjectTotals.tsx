@@ -9,11 +9,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 
-import { figure } from './wording';
+import { figure, paperOf } from './wording';
 
 export function SubjectTotals({ subjects }: Pick<Breakdown, 'subjects'>): ReactNode {
   const total = fromHundredths(subjects.reduce((sum, { score }) => sum + toHundredths(score), 0));
   const papers = subjects.reduce((sum, { paperCount }) => sum + paperCount, 0);
+  const only = subjects.length === 1 ? (subjects[0]?.subject ?? null) : null;
   return (
     <Card className="gap-4">
       <View className="gap-1">
@@ -21,7 +22,8 @@ export function SubjectTotals({ subjects }: Pick<Breakdown, 'subjects'>): ReactN
           {papers === 0 ? 'No marks counted' : `${counted(total, 'mark')} from ${counted(papers, 'paper')}`}
         </Text>
         <Text color="secondary">
-          The score adds up the marks from this course’s papers submitted during the term. Holiday work isn’t counted.
+          The score adds up the marks from this course’s {paperOf(only)}s submitted during the term. Holiday work isn’t
+          counted.
         </Text>
       </View>
       {subjects.map(({ subject, score, maxScore, paperCount }) => {

@@ -1,7 +1,7 @@
 import { runningAverage } from '@tracker/core/rules/progress';
 import type { ReactNode } from 'react';
-import { LineChart } from 'react-native-gifted-charts';
 
+import { LineChart } from '@/components/ui/Charts';
 import { usePalette } from '@/hooks/palette';
 
 import { ChartCard, LegendKey, type Axes, type Charted } from './ChartCard';

@@ -1,8 +1,8 @@
 import { inRuns, totalTime, type TimeSpent } from '@tracker/core/rules/progress';
 import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
-import { BarChart } from 'react-native-gifted-charts';
 
+import { BarChart } from '@/components/ui/Charts';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/palette';
 

@@ -21,22 +21,27 @@ interface SelectProps<Value> {
   icon?: IconName;
   /** Fills the pill, for a filter that is narrowing a list. */
   highlighted?: boolean;
+  /** Beside another pill, that one's label is shortened first. */
+  keepsRoom?: boolean;
 }
 
 /** A pill that shows the present choice and opens a sheet of the others. */
-export function Select<Value>({ title, options, value, onChange, icon, highlighted }: SelectProps<Value>): ReactNode {
+export function Select<Value>(props: SelectProps<Value>): ReactNode {
+  const { title, options, value, onChange, icon, highlighted, keepsRoom } = props;
   const [open, setOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
     <>
-      <Pill
-        role="button"
-        label={label}
-        aria-label={`${title}: ${label}`}
-        icon={icon}
-        selected={highlighted}
-        onPress={() => setOpen(true)}
-      />
+      <View className={keepsRoom ? 'max-w-[62%] shrink-0' : 'shrink'}>
+        <Pill
+          role="button"
+          label={label}
+          aria-label={`${title}: ${label}`}
+          icon={icon}
+          selected={highlighted}
+          onPress={() => setOpen(true)}
+        />
+      </View>
       <Sheet title={title} visible={open} onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label={title} className="gap-2">
           {options.map((option) => (

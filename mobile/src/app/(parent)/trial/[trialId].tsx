@@ -1,14 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NotFound } from '@/components/query/NotFound';
+import { TrialPage } from '@/components/trialResults/TrialPage';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
 export default function TrialRoute(): ReactNode {
+  const params = useLocalSearchParams<{ trialId: string; child?: string; class?: string }>();
+  const { trialId, child = '' } = params;
   return (
     <Screen>
-      <ScreenHeader title="Trial results" />
-      <NotFound />
+      <TrialPage key={`${child} ${trialId}`} childId={child} trialId={trialId} classId={params.class} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
-import { DAY, MINUTE } from '@tracker/core/rules/time';
+import { DAY, iso, MINUTE } from '@tracker/core/rules/time';
 import { readBuiltPages } from '@tracker/server/pages/web-app/built-pages';
 import { answerEvents, choiceQuestions } from '@tracker/server/testing/college';
 import { uploadImage } from '@tracker/server/testing/images';
 import { DIST_DIR } from '@tracker/server/testing/process';
+import { setTrial } from '@tracker/server/testing/trials';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openPage, openRunningCollege, openSignedInPage } from './harness/browser';
@@ -137,6 +138,14 @@ const SIGNED_IN = {
     await sheet(/^Term:/);
   },
   '/score': ({ open }) => open('/score?child=mia', 'Sample essay'),
+  async '/trial/:trialId'({ college, open, tap }) {
+    await college.paper('sealed', 'AAAA');
+    const trial = await setTrial(college, ['sealed'], { opensAt: iso(college.clock() - MINUTE) });
+    await college.sit('sealed', trial.attempt('mia', 'sealed'), 'AAAB');
+    await trial.release();
+    await open('/trial/sat?child=mia', 'Paper by paper');
+    await tap('Show the board for 6A', 'Trial board');
+  },
   '/challenge': ({ open }) => open('/challenge', 'Past weeks'),
   async '/live/:attemptId'({ college, page, open, see, sheet }) {
     await college.begin('writing', { ...MIA, paperId: 'essay' });

@@ -1,5 +1,6 @@
 import { openBoard } from '@tracker/server/testing/board';
 import { openClassOfFive, SECRET } from '@tracker/server/testing/classmates';
+import { openTrialBoard } from '@tracker/server/testing/trial-board';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
 import { openApp } from './harness/browser';
@@ -109,4 +110,30 @@ it('shows a classmate’s new mark when the parent comes back to the tab', async
   await page.getByRole('tab', { name: 'Leaderboard' }).click();
   await page.getByText('3 marks to reach 1st').waitFor();
   expect(await standing(page, '2nd of 2').isVisible()).toBe(true);
+});
+
+it('leads from a trial’s board to its page and a report, under a class name too long to fit', async () => {
+  const { college, parent, trial, sitTrial, score } = await openTrialBoard(['Rival'], RUNNING);
+  const longName = 'Saturday Morning Selective Extension, Parramatta';
+  await college.course.put('/course/classes/6a', { name: longName, courseId: 'selective' });
+  await score('kid', 'one', 10, '2027-03-01T00:00:00Z');
+  await sitTrial('kid', [9, 6]);
+  await sitTrial('Rival', [10, 10]);
+  await trial.release();
+  const page = await openApp(college, parent, '/leaderboard', { viewport: { width: 320, height: 900 } });
+  await page
+    .getByRole('img', { name: /^Rank week by week/ })
+    .locator('svg circle')
+    .nth(1)
+    .waitFor();
+  const isCut = (text) =>
+    page.getByText(text, { exact: true }).evaluate((label) => label.scrollWidth > label.clientWidth);
+  expect([await isCut(longName), await isCut('Term 1 2027')]).toEqual([true, false]);
+
+  await page.getByRole('radio', { name: 'Trials' }).click();
+  await standing(page, '2nd of 2').waitFor();
+  await page.getByRole('button', { name: 'See the result of each paper' }).click();
+  await standing(page, '75%').waitFor();
+  await page.getByRole('button', { name: /^Paper maths/ }).click();
+  await page.waitForURL('**/report/kid-maths');
 });

@@ -22,6 +22,11 @@ export const samplePaper = (attemptId, status, score) => ({
   ...{ maxScore: 30, percent: null, passed: null },
 });
 
+export const sampleUnsat = (assignmentId, status, attemptId = null) => ({
+  ...{ assignmentId, status, attemptId, title: `Paper ${assignmentId}` },
+  ...{ subject: 'reading', dueDate: '2027-05-10', maxScore: 30 },
+});
+
 export const sampleBoard = {
   classId: '6b',
   termId: 't2',
@@ -51,4 +56,27 @@ export const sampleBoard = {
     ],
   },
   breakdown: { subjects: [], papers: [], unsat: [] },
+};
+
+const trialPaper = (subject, percent, median, band) => ({
+  ...{ subject, percent, median, band, title: `Sample ${subject}` },
+  ...{ attemptId: `sat-${subject}`, sat: 142, satBefore: false },
+});
+
+export const sampleTrial = {
+  ...{ id: 'may', title: 'May trial', heldOn: '2027-05-08', classIds: ['6b'] },
+  ...{ sat: 140, percent: 74.2, median: 62, band: 'next_15', awaiting: 0 },
+  papers: [
+    trialPaper('reading', 90, 63.3, 'top_10'),
+    trialPaper('maths', 60, 60, 'next_25'),
+    trialPaper('writing', 72.5, 75, 'lower_50'),
+  ],
+};
+
+export const sampleTrialBoard = {
+  ...sampleBoard,
+  trials: [sampleTrial],
+  trial: sampleTrial,
+  rows: sampleRows([1, 'Calm Koala', 91], [2, 'Swift Wombat', 74.2], [null, 'Cosy Quoll', 0]),
+  standing: { rank: 2, isShared: false, rankedCount: 2, move: null, next: { rank: 1, marks: 16.8 }, weeks: [] },
 };

@@ -4,7 +4,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
-import { sampleBoard, samplePaper, sampleRows } from '@/testing/sampleBoard';
+import {
+  sampleBoard,
+  samplePaper,
+  sampleRows,
+  sampleTrial,
+  sampleTrialBoard,
+  sampleUnsat,
+} from '@/testing/sampleBoard';
 
 import { ChildBoards } from './ChildBoards';
 
@@ -78,6 +85,47 @@ it('takes the class from the term that is chosen, and reads a past term as final
   });
 });
 
+it('says how many papers are counted, and which can still be sat', async () => {
+  const papers = [80, 76].map((percent) => ({ ...samplePaper(`got-${percent}`, 'counted', 20), percent }));
+  const unsat = [sampleUnsat('gone', 'missed'), sampleUnsat('poems', 'open')];
+  open({ ...sampleBoard, breakdown: { subjects: [], papers: [...papers, samplePaper('again', 'retake', 30)], unsat } });
+  await screen.findByText('2 of 4 papers counted');
+  for (const text of [
+    'Averaging 78%',
+    '1 not sat',
+    '1 can still be sat',
+    'Paper poems can still add up to 30 marks.',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('keeps a subject through a change of term, and leads to that subject’s score', async () => {
+  const calls = open((call) => ({ ...asChosen(call), subject: call.params.subject ?? null }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Reading' }));
+  await screen.findByText('Reading top three');
+  expect(screen.queryByRole('radio', { name: 'Trials' })).toBeNull();
+  await choose('Term', 'Term 1 2027');
+  await screen.findByText('Final standings');
+  const chosen = { class: '6a', term: 't1', subject: 'reading' };
+  expect(calls.at(-1).params).toEqual(chosen);
+  fireEvent.press(screen.getByRole('button', { name: 'How this score is made' }));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia', ...chosen } });
+});
+
+it('shows the latest trial’s board in percents, and leads to its page', async () => {
+  const calls = open(({ params }) => (params.trial ? sampleTrialBoard : { ...sampleBoard, trials: [sampleTrial] }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Trials' }));
+  await screen.findByText('Swift Wombat · 74.2%');
+  expect(calls.at(-1).params).toEqual({ trial: 'may', class: '6b' });
+  expect(await screen.findByLabelText('Cosy Quoll, not ranked')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'See the result of each paper' }));
+  const params = { trialId: 'may', child: 'mia', class: '6b' };
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/trial/[trialId]', params });
+  fireEvent.press(screen.getByRole('radio', { name: 'Overall' }));
+  expect(await screen.findByText('Equal 4th of 5')).toBeOnTheScreen();
+});
+
 it('keeps the selectors offline, so that the saved board can be returned to', async () => {
   open(asChosen);
   await screen.findByText('Equal 4th of 5');
@@ -105,9 +153,15 @@ it.each([
   ['a past term without any', { ...unranked, termId: 't1', classId: '6a' }, /Each term starts afresh/],
   [
     'writing that awaits its mark',
-    { ...unranked, breakdown: { subjects: [], papers: [samplePaper('a', 'awaiting_marking', null)] } },
+    { ...unranked, breakdown: { subjects: [], papers: [samplePaper('a', 'awaiting_marking', null)], unsat: [] } },
     /writing is with the marker/,
   ],
+  [
+    'a trial that awaits its release',
+    { ...unranked, breakdown: { subjects: [], papers: [samplePaper('a', 'awaiting_results', null)], unsat: [] } },
+    /once the college releases them/,
+  ],
+  ['a subject that is still unsat', { ...unranked, subject: 'thinking' }, /One marked Thinking paper this term/],
   ['a child who joined later', { ...unranked, rows: unranked.rows.slice(0, 1) }, /joined after this term ended/],
   ['a child with no class', { ...noBoard, classes: [] }, /once the course places them in a class/],
   ['a college with no terms', noBoard, /has set its term dates/],

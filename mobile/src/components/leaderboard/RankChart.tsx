@@ -11,24 +11,24 @@ import { ordinal } from './wording';
 
 const PLOT_HEIGHT = 76;
 /** The line keeps to this part of the plot, in points from its foot, which leaves room for a label on either side. */
-const [LOWEST, HIGHEST] = [24, 60];
+const [LOWEST, HIGHEST] = [22, 56];
 const LABEL_WIDTH = 48;
 /** Room for a label is its digits' width and a gap. */
 const DIGIT_WIDTH = 9;
 
 function Label({ text, strong }: { text: number; strong: boolean }): ReactNode {
   return (
-    <Text
-      variant="caption"
-      weight={strong ? 'extrabold' : 'regular'}
-      color={strong ? 'accent' : 'secondary'}
-      tabular
-      allowFontScaling={false}
-      className="text-center"
-      style={{ width: LABEL_WIDTH }}
-    >
-      {text}
-    </Text>
+    <View className="items-center" style={{ width: LABEL_WIDTH }}>
+      <Text
+        variant="caption"
+        weight={strong ? 'extrabold' : 'regular'}
+        color={strong ? 'accent' : 'secondary'}
+        tabular
+        allowFontScaling={false}
+      >
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -51,11 +51,12 @@ export function RankChart({ weeks, weekCount }: RankChartProps): ReactNode {
   const isLabelled = (week: number): boolean => (latest - week) % labelEvery === 0;
   const points = ranked.map(({ rank, week }, index) => {
     // In a dip the line would run through a label above the point.
-    const isDip = [ranked[index - 1], ranked[index + 1]].every((beside) => beside && beside.rank < rank);
+    const beside = [ranked[index - 1], ranked[index + 1]].map((point) => point?.rank ?? rank);
+    const isDip = beside.every((other) => other <= rank) && beside.some((other) => other < rank);
     return {
       value: LOWEST + (HIGHEST - LOWEST) * (worst === best ? 0.5 : (worst - rank) / (worst - best)),
       dataPointRadius: week === latest ? 5 : 3.5,
-      dataPointLabelShiftY: isDip ? 16 : -12,
+      dataPointLabelShiftY: isDip ? 14 : -14,
       dataPointLabelComponent: () => isLabelled(week) && <Label text={rank} strong={week === latest} />,
     };
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderPart } from '@/testing/render';
-import { samplePaper } from '@/testing/sampleBoard';
+import { samplePaper, sampleUnsat } from '@/testing/sampleBoard';
 
 import { ScoreBreakdown } from './ScoreBreakdown';
 
@@ -14,11 +14,13 @@ const subjects = [
 const papers = [
   samplePaper('again', 'retake', 30),
   samplePaper('story', 'awaiting_marking', null),
+  samplePaper('held', 'awaiting_results', null),
   samplePaper('first', 'counted', 20.1),
 ];
+const unsat = [sampleUnsat('gone', 'missed'), sampleUnsat('begun', 'in_progress', 'live')];
 
 it('adds the subjects up, and sets apart what awaits marking and what did not count', () => {
-  renderPart(<ScoreBreakdown breakdown={{ subjects, papers }} />);
+  renderPart(<ScoreBreakdown breakdown={{ subjects, papers, unsat }} />);
   for (const text of ['32.3 marks from 2 papers', '20.1 of 30', 'No papers']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
@@ -26,10 +28,14 @@ it('adds the subjects up, and sets apart what awaits marking and what did not co
   expect(rowUnder('Papers counted')).toHaveTextContent(/^Paper first.*\+20\.1of 30$/);
   expect(rowUnder('Still to come')).toHaveTextContent(/^Paper story.*Awaiting marking$/);
   expect(rowUnder('Retakes, not counted')).toHaveTextContent(/^Paper again[^+]*30of 30$/);
+  expect(rowUnder('Waiting for the trial’s results')).toHaveTextContent(/^Paper held.*Awaiting results$/);
+  expect(screen.getByLabelText('Not sat in time')).toHaveTextContent(/Paper gone.*Due 10 MayNot sat$/);
+  fireEvent.press(rowUnder('Can still be sat'));
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'live' } });
 });
 
 it.each(papers)('leads from a paper that is $status to its Report', ({ title, attemptId }) => {
-  renderPart(<ScoreBreakdown breakdown={{ subjects, papers }} />);
+  renderPart(<ScoreBreakdown breakdown={{ subjects, papers, unsat }} />);
   fireEvent.press(screen.getByText(title));
   expect(router.navigate).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId } });
 });

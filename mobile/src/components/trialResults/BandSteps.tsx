@@ -36,7 +36,7 @@ export function BandSteps({ band }: { band: Band }): ReactNode {
               weight={each === band ? 'extrabold' : 'regular'}
               color={each === band ? 'on-fill' : 'on-fill-soft'}
               maxFontSizeMultiplier={1.3}
-              className="text-center"
+              className="-mx-1 text-center"
             >
               {BAND_NAMES[each]}
             </Text>

@@ -28,7 +28,8 @@ function Score({ paper: { attemptId, percent, band } }: { paper: TrialPaper }): 
       <Text variant="section" weight="extrabold" tabular>
         {percent}%
       </Text>
-      {band && <Badge tone={band === 'lower_50' ? 'neutral' : 'accent'} label={BAND_NAMES[band]} />}
+      {/* The median's line below says as much of the lower band, without a label on every paper. */}
+      {band && band !== 'lower_50' && <Badge label={BAND_NAMES[band]} />}
     </>
   );
 }

@@ -41,13 +41,13 @@ export function TrialResults({ firstName, board, trial, refresh }: TrialResultsP
         <Button
           variant="tint"
           icon="leaderboard"
-          label={showsBoard ? 'Hide the class’s board' : 'Show the class’s board'}
+          label={`${showsBoard ? 'Hide' : 'Show'} the board for ${classNameOf(board)}`}
           aria-expanded={showsBoard}
           onPress={() => setShowsBoard(!showsBoard)}
         />
       )}
       {showsBoard && <HeadCard head={trialHead(trial)} places={places} />}
-      <RowsHead title={classNameOf(board) ?? 'Standings'} places={places} />
+      <RowsHead title="Standings" places={places} />
     </View>
   );
   return <BoardList places={places} header={header} refresh={refresh} />;

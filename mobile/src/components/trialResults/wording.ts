@@ -12,7 +12,10 @@ export const BAND_NAMES: Record<Band, string> = {
   top_10: 'Top 10%',
 };
 
-const BAND_IN_WORDS = { top_10: 'the top tenth', next_15: 'the top quarter', next_25: 'the top half' };
+/** How many are higher, which stays true however many are level. */
+const FEWER_THAN = { top_10: '1 in 10', next_15: 'a quarter', next_25: 'half' };
+
+const resultsOf = ({ sat }: TrialResult): string => counted(sat, 'result');
 
 /** Percentage points above the median, exact to the tenth; null where either is missing. */
 const leadOf = ({ percent, median }: ComparedResult): number | null =>
@@ -51,14 +54,14 @@ export function extremesOf(trial: TrialResult): { strongest: string; weakest: st
   return { strongest: papersAt(Math.max(...leads)), weakest: papersAt(Math.min(...leads)) };
 }
 
-/** The lower half is told plainly, and then given whatever is true and hopeful. */
+/** The lower half is given whatever is true and hopeful first, and then told plainly. */
 function lowerHalfText(trial: TrialResult, firstName: string): string {
   const atOrAbove = trial.papers.filter((paper) => (leadOf(paper) ?? -1) >= 0);
   const hope =
     atOrAbove.length > 0
       ? `${firstName} reached the median in ${namesOf(atOrAbove, trial)}.`
       : 'A trial is practice, and this one shows where there are marks to gain.';
-  return `${leadText(trial)} this time, in the band that about half of all children share. ${hope}`;
+  return `${hope} The combined result is below the median this time, as about half of this college’s ${resultsOf(trial)} are.`;
 }
 
 export interface Verdict {
@@ -103,8 +106,6 @@ export function verdictOf(trial: TrialResult, firstName: string): Verdict {
     return { title, message: `A band takes ${FEWEST_COMPARED} combined results, and this trial has ${has}.` };
   }
   if (band === 'lower_50') return { title, message: lowerHalfText(trial, firstName) };
-  return {
-    title,
-    message: `${firstName} is in ${BAND_IN_WORDS[band]} of the ${counted(sat, 'child', 'children')} compared.`,
-  };
+  const message = `Of this college’s ${resultsOf(trial)}, fewer than ${FEWER_THAN[band]} are higher than ${firstName}’s.`;
+  return { title, message };
 }

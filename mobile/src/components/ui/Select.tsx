@@ -32,7 +32,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactNode {
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
     <>
-      <View className={keepsRoom ? 'max-w-[62%] shrink-0' : 'shrink'}>
+      <View className={keepsRoom ? 'max-w-[58%] shrink-0' : 'shrink'}>
         <Pill
           role="button"
           label={label}

@@ -59,10 +59,11 @@ it('gives a parent no id or name of a classmate, by any route, error or notice',
   expect(new Set(notifications.map(({ type }) => type))).toEqual(new Set(noticeType.options));
 
   // One body that suits every route, since each drops the fields that it does not know.
+  await college.child('sibling', { classIds: [] });
   const spentCode = await college.linkCode('zzyzx-2');
   await (await college.signIn('zzyzx@example.com')).post('/children/link', { code: spentCode });
   const body = { ...PREFS, text: 'Keep going!', token: null };
-  const bodies = [{ ...body, code: await college.linkCode('kid') }, { ...body, code: spentCode }, { text: 7 }];
+  const bodies = [{ ...body, code: await college.linkCode('sibling') }, { ...body, code: spentCode }, { text: 7 }];
 
   const leaks = [];
   const answered = new Set();

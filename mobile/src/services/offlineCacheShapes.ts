@@ -53,8 +53,6 @@ const LATER_FIELDS: Partial<Record<string, (owner: Fields) => unknown>> = {
   lapsesAt: () => null,
   attemptState: challengeAttemptState,
   abandoned: () => [],
-  trials: () => [],
-  trial: () => null,
   subject: () => null,
   unsat: () => [],
   stamp: () => null,

@@ -110,7 +110,7 @@ it('keeps a subject through a change of term, and leads to that subject’s scor
   const chosen = { class: '6a', term: 't1', subject: 'reading' };
   expect(calls.at(-1).params).toEqual(chosen);
   fireEvent.press(screen.getByRole('button', { name: 'How this score is made' }));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia', ...chosen } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/score', params: { child: 'mia', ...chosen } });
 });
 
 it('shows the latest trial’s board in percents, and leads to its page', async () => {
@@ -121,7 +121,7 @@ it('shows the latest trial’s board in percents, and leads to its page', async 
   expect(await screen.findByLabelText('Cosy Quoll, not ranked')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'See the result of each paper' }));
   const params = { trialId: 'may', child: 'mia', class: '6b' };
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/trial/[trialId]', params });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/trial/[trialId]', params });
   fireEvent.press(screen.getByRole('radio', { name: 'Overall' }));
   expect(await screen.findByText('Equal 4th of 5')).toBeOnTheScreen();
 });

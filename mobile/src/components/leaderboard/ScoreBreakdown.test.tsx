@@ -31,7 +31,7 @@ it('adds the subjects up, and sets apart what awaits marking and what did not co
   expect(rowUnder('Waiting for the trial’s results')).toHaveTextContent(/^Paper held.*Awaiting results$/);
   expect(screen.getByLabelText('Not sat in time')).toHaveTextContent(/Paper gone.*Due 10 MayNot sat$/);
   fireEvent.press(rowUnder('Can still be sat'));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'live' } });
+  expect(router.navigate).toHaveBeenCalledWith({ pathname: '/live/[attemptId]', params: { attemptId: 'live' } });
 });
 
 it.each(papers)('leads from a paper that is $status to its Report', ({ title, attemptId }) => {

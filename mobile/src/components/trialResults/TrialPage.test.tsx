@@ -32,7 +32,10 @@ it('leads with the result and band, sets each paper against its median, and show
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   fireEvent.press(screen.getByText('2.5 points below the median of 75%'));
-  expect(router.push).toHaveBeenCalledWith({ pathname: '/report/[attemptId]', params: { attemptId: 'sat-writing' } });
+  expect(router.navigate).toHaveBeenCalledWith({
+    pathname: '/report/[attemptId]',
+    params: { attemptId: 'sat-writing' },
+  });
 
   expect(screen.queryByText('Calm Koala')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Show the board for 6B' }));

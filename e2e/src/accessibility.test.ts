@@ -144,7 +144,7 @@ const SIGNED_IN = {
     await college.sit('sealed', trial.attempt('mia', 'sealed'), 'AAAB');
     await trial.release();
     await open('/trial/sat?child=mia', 'Paper by paper');
-    await tap('Show the board for 6A', 'Trial board');
+    await tap('Show the board for 6A', 'Standings');
   },
   '/challenge': ({ open }) => open('/challenge', 'Past weeks'),
   async '/live/:attemptId'({ college, page, open, see, sheet }) {

@@ -103,7 +103,7 @@ it('says how many papers are counted, and which can still be sat', async () => {
 it('keeps a subject through a change of term, and leads to that subject’s score', async () => {
   const calls = open((call) => ({ ...asChosen(call), subject: call.params.subject ?? null }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Reading' }));
-  await screen.findByText('Reading top three');
+  await screen.findByText('Reading board');
   expect(screen.queryByRole('radio', { name: 'Trials' })).toBeNull();
   await choose('Term', 'Term 1 2027');
   await screen.findByText('Final standings');

@@ -21,10 +21,9 @@ export interface BoardHead {
 export function HeadCard({ head, places }: { head: BoardHead; places: readonly Place[] }): ReactNode {
   const { name, icon, status, whenEmpty } = head;
   const rankedCount = places.filter(({ rank }) => rank !== null).length;
-  const topThree = name ? `${name} top three` : 'Top three';
   return (
     <FeatureCard
-      eyebrow={rankedCount >= 3 ? topThree : `${name ?? 'Term'} board`}
+      eyebrow={name ?? (rankedCount >= 3 ? 'Top three' : 'Term board')}
       trailing={<Badge tone="glass" {...status} />}
     >
       {rankedCount > 0 ? (

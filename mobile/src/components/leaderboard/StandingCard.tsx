@@ -66,7 +66,7 @@ export function StandingCard(props: StandingCardProps): ReactNode {
       {standing ? <Movement standing={standing} term={term} /> : <Text color="secondary">{unrankedMessage}</Text>}
       <PapersCounted breakdown={board.breakdown} />
       {standing && standing.weeks.filter(({ rank }) => rank !== null).length > 1 && (
-        <View>
+        <View className="gap-1">
           <Text variant="caption" weight="semibold" color="secondary">
             Rank by week of term
           </Text>

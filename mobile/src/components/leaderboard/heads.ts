@@ -14,15 +14,15 @@ export function termHead(term: BoardTerm, subject: Subject | null): BoardHead {
     final: ['A quiet term', `No ${paper}s were marked for this class, so nobody was ranked.`],
   } as const;
   return {
-    name: subject ? subjectLooks[subject].shortLabel : undefined,
+    name: subject ? `${subjectLooks[subject].shortLabel} board` : undefined,
     icon: subject ? subjectLooks[subject].icon : 'leaderboard',
     status: { icon: term.state === 'final' ? 'checkCircle' : 'clock', label: termStatus(term) },
     whenEmpty: whenEmpty[term.state],
   };
 }
 
-export const trialHead = ({ heldOn }: TrialResult): BoardHead => ({
-  name: 'Trial',
+export const trialHead = ({ title, heldOn }: TrialResult): BoardHead => ({
+  name: title,
   icon: 'timer',
   status: { icon: 'calendar', label: dayAndMonth(heldOn) },
   whenEmpty: ['Nobody is ranked', 'A rank takes a mark for every paper of the trial, writing included.'],

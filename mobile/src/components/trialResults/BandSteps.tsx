@@ -36,9 +36,9 @@ export function BandSteps({ band }: { band: Band }): ReactNode {
               weight={each === band ? 'extrabold' : 'regular'}
               color={each === band ? 'on-fill' : 'on-fill-soft'}
               maxFontSizeMultiplier={1.3}
-              className="-mx-1 text-center"
+              className="text-center"
             >
-              {BAND_NAMES[each]}
+              {BAND_NAMES[each].replace(' ', '\n')}
             </Text>
           </View>
         ))}

@@ -11,6 +11,7 @@ import { openDesk, openTutorDesk } from '../testing/desk';
 import { openFullCollege } from '../testing/full-college';
 import { emptyServerEnv, scratchDir } from '../testing/server';
 import { dumpTables } from '../testing/tables';
+import { setTrial } from '../testing/trials';
 
 const envOf = ({ config }) => ({ DATA_DIR: config.dataDir, DATABASE_URL: config.databaseUrl });
 
@@ -26,6 +27,8 @@ it('carries every table of a running server to SQLite, and from there to this en
   await (await openDesk(college)).submit('/desk/children/leaver/erase');
   await college.write('unmarked', { childId: 'kid', paperId: 'writing' }, 'A second story');
   await (await openTutorDesk(college, '6a')).get('/desk/marking/unmarked');
+  await college.paper('exam', 'A');
+  await (await setTrial(college, ['exam'])).giveTime('kid', 5);
   const { store } = college.server.services;
   const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
   await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());

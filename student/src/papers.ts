@@ -37,7 +37,9 @@ export class Papers {
   }
 
   get isSending(): boolean {
-    return [...this.sittings.values()].some(({ isOver }) => !isOver) || (this.seat !== null && holdsAnswers(this.seat));
+    const isBusy = ({ isOver, saveState, cutOff }: Sitting): boolean =>
+      !isOver && (saveState !== 'saved' || cutOff.owesSubmit);
+    return [...this.sittings.values()].some(isBusy) || (this.seat !== null && holdsAnswers(this.seat));
   }
 
   get hasEnding(): boolean {

@@ -44,5 +44,5 @@ const SYDNEY_TIME = new Intl.DateTimeFormat('en-AU', { hour: 'numeric', minute: 
 /** "9:00 am on Saturday 13 March", in Sydney. */
 export function momentText(instant: string): string {
   const moment = new Date(instant);
-  return `${unbroken(SYDNEY_TIME.format(moment))} on ${SYDNEY_DAY.format(moment).replace(',', '')}`;
+  return `${unbroken(SYDNEY_TIME.format(moment))} on ${unbroken(SYDNEY_DAY.format(moment).replace(',', ''))}`;
 }

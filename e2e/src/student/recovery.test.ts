@@ -127,10 +127,13 @@ describe('a shared computer', () => {
     await heading(page, 'Open your own link');
   });
 
-  it('stops at once when the link is replaced', async () => {
+  it('stops at once when the link is replaced, and promises nothing, since the child may have been erased', async () => {
     const { college, page } = await openClassroom();
     await pickWork(page, 'Paper trial');
+    await blockEvents(page);
+    await choose(page, 'A');
     await college.student('kid');
     await heading(page, 'This link no longer works');
+    expect(await page.locator('.message > p').innerText()).toMatch(/^Some of your answers were not sent/);
   });
 });

@@ -26,15 +26,15 @@ interface Timed {
 export class CutOff {
   /** The last change that a tutor made to the child's time, and when this page heard of it. */
   change: { by: number; heardAt: number } | undefined;
-  /** When this page last took an answer, or opened a question of a paper with no events yet. */
-  private workedAt: string | null;
+  /** When this page last took an answer. Null once the hand-in is not, or no longer, this page's to make. */
+  private answeredAt: string | null;
   private wasReached = false;
 
   constructor(
     private readonly sitting: Timed,
     private readonly shelf: Shelf,
   ) {
-    this.workedAt = shelf.workedAt();
+    this.answeredAt = shelf.ownAnswerAt();
   }
 
   /** Infinite outside a trial. */
@@ -48,11 +48,14 @@ export class CutOff {
     return Boolean(handedInBy) || this.timeLeft === 0;
   }
 
-  /** A `submit` shuts out whatever another screen has held back, so it is left to the one that the child worked on. */
+  /**
+   * A `submit` shuts out whatever another screen has held back, so it is left to the one that took the last answer.
+   * Where there is no such screen the server hands in, and goes on taking answers.
+   */
   get owesSubmit(): boolean {
-    const { workedAt } = this;
-    if (workedAt === null || !this.isReached || isClosed(this.sitting.sheet)) return false;
-    return this.sitting.answers.every(({ answeredAt }) => (answeredAt ?? workedAt) <= workedAt);
+    const own = this.answeredAt;
+    if (own === null || !this.isReached || isClosed(this.sitting.sheet)) return false;
+    return this.sitting.answers.every(({ answeredAt }) => (answeredAt ?? own) <= own);
   }
 
   /** Looks at the clock every second, because a long timer stands still while a laptop sleeps. */
@@ -65,20 +68,28 @@ export class CutOff {
 
   /** Events that this page made, or took over from a closed tab. */
   noteOwn(events: readonly Unsent[]): void {
-    const { cutOffAt, lastSeq } = this.sitting.sheet;
-    const last = events.findLast(({ type }) => type === 'answer' || (lastSeq === 0 && type === 'question_view'));
-    if (!cutOffAt || !last || last.at < (this.workedAt ?? '')) return;
-    this.workedAt = last.at;
-    this.shelf.keepWorkedAt(last.at);
+    const last = events.findLast(({ type }) => type === 'answer');
+    if (this.sitting.sheet.cutOffAt && last && last.at > (this.answeredAt ?? '')) this.setAnsweredAt(last.at);
+  }
+
+  /** Another screen has sent the sheet's last event, and the child may have moved to it. */
+  noteOther({ lastWorkAt }: Sheet): void {
+    const { answeredAt } = this;
+    if (answeredAt && lastWorkAt > answeredAt && lastWorkAt > (this.shelf.ownLastAt() ?? '')) this.setAnsweredAt(null);
   }
 
   noteSubmit(): void {
-    this.workedAt = null;
+    this.answeredAt = null;
   }
 
   /** Before the sheet takes the server's cut-off. */
   noteServer({ cutOffAt, submitted }: Pick<Sheet, 'cutOffAt' | 'submitted'>): void {
     const by = Date.parse(cutOffAt ?? '') - Date.parse(this.sitting.sheet.cutOffAt ?? '');
     if (by && !submitted) this.change = { by, heardAt: this.sitting.clock.now() };
+  }
+
+  private setAnsweredAt(at: string | null): void {
+    this.answeredAt = at;
+    this.shelf.keepOwnAnswerAt(at);
   }
 }

@@ -11,9 +11,9 @@ export interface Shelf {
   /** The time of this tab's latest event, by which it knows after a reload that it was the page in use. */
   ownLastAt(): string | null;
   keepOwnLastAt(at: string): void;
-  /** Likewise, by which it knows that a trial paper is its to hand in. */
-  workedAt(): string | null;
-  keepWorkedAt(at: string): void;
+  /** The time of its latest answer, by which it knows that a trial paper is its to hand in. */
+  ownAnswerAt(): string | null;
+  keepOwnAnswerAt(at: string | null): void;
   /** Writing that waits for the child to choose. */
   versions(): OtherVersion[];
   keepVersion(version: OtherVersion): void;
@@ -23,7 +23,10 @@ export interface Shelf {
 const UNSENT = 'sit.unsent';
 const VERSION = 'sit.version';
 const OWN_LAST = 'sit.ownLastAt';
-const WORKED = 'sit.workedAt';
+const OWN_ANSWER = 'sit.ownAnswerAt';
+
+/** This page's keys whose events the browser had no room for. */
+const unkept = new Set<string>();
 
 const keyOf = (...parts: string[]): string => parts.join(' ');
 const keysUnder = (prefix: string, storage = localStorage): string[] =>
@@ -57,6 +60,7 @@ export function listShelved(childId: string, onlyTrialId?: string): Shelved[] {
 }
 
 export const holdsAnswers = ({ childId, trialId }: Seat): boolean =>
+  unkept.size > 0 ||
   listShelved(childId, trialId).some(({ key }) => eventsAt(key).some(({ type }) => type === 'answer'));
 
 export function discard(shelved: readonly Shelved[]): void {
@@ -83,14 +87,15 @@ export function openShelf(childId: string, attemptId: string, trialId: string | 
     },
     keep(events) {
       const isWorthKeeping = !isAtCollege || events.some(({ type }) => type === 'answer' || type === 'submit');
-      if (events.length > 0 && isWorthKeeping) return put(ownKey, events, localStorage);
-      localStorage.removeItem(ownKey);
-      return true;
+      unkept.delete(ownKey);
+      if (events.length === 0 || !isWorthKeeping) localStorage.removeItem(ownKey);
+      else if (!put(ownKey, events, localStorage)) unkept.add(ownKey);
+      return !unkept.has(ownKey);
     },
     ownLastAt: () => inTab(OWN_LAST),
     keepOwnLastAt: (at) => put(keyOf(OWN_LAST, attemptId), at, sessionStorage),
-    workedAt: () => inTab(WORKED),
-    keepWorkedAt: (at) => put(keyOf(WORKED, attemptId), at, sessionStorage),
+    ownAnswerAt: () => inTab(OWN_ANSWER),
+    keepOwnAnswerAt: (at) => put(keyOf(OWN_ANSWER, attemptId), at, sessionStorage),
     versions: () => keysUnder(versionsKey, versionsHome).map((key) => JSON.parse(versionsHome.getItem(key) ?? '')),
     keepVersion: (version) => put(keyOf(versionsKey, version.at), version, versionsHome),
     dropVersion: ({ at }) => versionsHome.removeItem(keyOf(versionsKey, at)),

@@ -240,6 +240,7 @@ export class Sitting extends EventTarget {
     const isFromElsewhere = sheet.lastSeq > knownSeq && !ownTimes.includes(sheet.lastSentAt);
     const { events, tooLate, otherVersions } = reconcile(this.queue, sheet);
     this.cutOff.noteServer(sheet);
+    if (isFromElsewhere) this.cutOff.noteOther(sheet);
     this.sheet = sheet;
     this.queue = isFromElsewhere ? this.presence.noteOther(sheet, events) : events;
     this.otherVersions.push(...otherVersions);

@@ -1,4 +1,5 @@
 import { choiceQuestions, openFamily, WRITING_TASK } from '@tracker/server/testing/college';
+import { setTrial } from '@tracker/server/testing/trials';
 import { onTestFinished } from 'vitest';
 import { createApi } from '../api';
 import { Sitting } from '../saving/sitting';
@@ -6,7 +7,7 @@ import { Sitting } from '../saving/sitting';
 const asStored = (value) => JSON.parse(JSON.stringify(value));
 
 /** A paper of three choices and a writing task, on the real server, and screens whose network can be broken. */
-export async function openPaper() {
+export async function openPaper({ isInTrial = false } = {}) {
   const { college, parent, trial } = await openFamily('ABC', { running: true });
   await college.paper('trial', '', { questions: [...choiceQuestions('ABC'), WRITING_TASK] });
   const { token } = await college.student('kid');
@@ -30,8 +31,8 @@ export async function openPaper() {
       keep: (events) => Boolean((shelved.events = asStored(events))),
       ownLastAt: () => shelved.ownLastAt ?? null,
       keepOwnLastAt: (at) => (shelved.ownLastAt = at),
-      workedAt: () => shelved.workedAt ?? null,
-      keepWorkedAt: (at) => (shelved.workedAt = at),
+      ownAnswerAt: () => shelved.ownAnswerAt ?? null,
+      keepOwnAnswerAt: (at) => (shelved.ownAnswerAt = at),
       versions: () => asStored(shelved.versions),
       keepVersion: (version) => (shelved.versions = [...shelved.versions, version]),
       dropVersion: ({ at }) => (shelved.versions = shelved.versions.filter((version) => version.at !== at)),
@@ -66,7 +67,8 @@ export async function openPaper() {
     };
   }
 
-  await college.begin('sat', trial);
+  const exam = isInTrial && (await setTrial(college, ['trial']));
+  await college.begin('sat', exam ? exam.attempt('kid', 'trial') : trial);
   const picks = async (id = 'sat') => (await api.sheet(id)).answers.slice(0, 3).map(({ chosenKey }) => chosenKey);
   const writing = async () => (await api.sheet('sat')).answers[3].writtenText;
   /** Moves the server's clock on, and these screens' with it. */
@@ -74,5 +76,5 @@ export async function openPaper() {
     college.clock.advance(milliseconds);
     for (const { sitting } of screens) sitting.clock.note(college.clock());
   };
-  return { college, parent, trial, api, openScreen, picks, writing, pass };
+  return { college, parent, trial, exam, api, openScreen, picks, writing, pass };
 }

@@ -24,7 +24,7 @@ function paperRow(paper: TrialPaper, slot: number, state: PaperState, start: Sta
     : Object.assign(startButton(paper, start, fault), { disabled: state === 'waiting' });
   const position = element('span', { className: 'position' }, String(slot + 1));
   const about = element('div', {}, element('h3', {}, paper.title), facts, fault);
-  return element('li', { className: state }, position, about, end);
+  return element('li', { className: state === 'done' ? 'done' : '' }, position, about, end);
 }
 
 export function trialCard(start: Start): TrialCard {

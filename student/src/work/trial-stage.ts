@@ -45,7 +45,7 @@ export function stageAt(trial: ChildTrial, now: number): TrialStage {
   const paper = papers.length > 1 ? `Paper ${slot + 1} of ${papers.length}` : 'Your paper';
 
   if (kind === undefined || trial.releasedAt) {
-    const headline = kind ? 'This trial is over.' : 'You have finished the trial. Well done!';
+    const headline = kind ? 'This trial is over.' : 'You have finished the trial.';
     return { states, kind: 'done', headline, detail: resultsText(trial, now) };
   }
   if (kind === 'waiting') {

@@ -93,3 +93,10 @@
   background: var(--neutral-tint);
   color: var(--neutral);
 }
+
+/* Here a badge falls under its paper's title. */
+@media (max-width: 359px) {
+  .trial li > .badge {
+    margin-left: 44px;
+  }
+}

@@ -2,6 +2,7 @@ import { iso, MINUTE, SECOND } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openFamily } from '../../testing/college';
 import { holding } from '../../testing/held-polls';
+import { openTrial } from '../../testing/trials';
 
 async function openSitting() {
   const { college, parent, trial } = await openFamily();
@@ -71,4 +72,14 @@ it("holds a pulse through the page's own events, until another page's or a new r
   const third = await holding(college.server, () => pulse(`wait=25&page=mine&after=2&reminder=${id}`));
   await college.student('kid');
   expect((await third.reply).status).toBe(401);
+});
+
+it('does not hold a pulse that arrives just after the server has handed the paper in', async () => {
+  const { trial, student, pass } = await openTrial();
+  const path = `/student/attempts/${await trial.start(student, 'one')}/pulse`;
+  const { cutOffAt } = await student.get(path);
+  await pass(41 * MINUTE);
+  let reply;
+  void student.get(`${path}?wait=25&cutOffAt=${cutOffAt}`).then((pulse) => (reply = pulse));
+  await expect.poll(() => reply?.handedInBy, { timeout: 10_000 }).toBe('server');
 });

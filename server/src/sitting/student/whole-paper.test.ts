@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
+import { client } from '../../testing/client';
 import { choiceQuestions, openFamily, WRITING_TASK } from '../../testing/college';
 import { noise, uploadImage } from '../../testing/images';
+import { setTrial } from '../../testing/trials';
 
 const [QUESTION] = choiceQuestions('A');
 const about = (passageIds, more?) => ({ ...QUESTION, passageIds, ...more });
@@ -72,6 +74,18 @@ it('serves an image only to a child who is sitting a paper that shows it, at an 
   expect(await statusFor(await college.student('classmate'), first)).toBe(404);
   await college.record('sat', { type: 'submit' });
   expect(await statusFor(student, first)).toBe(404);
+});
+
+it('lets no browser keep an image that was fetched with a code', async () => {
+  const { college } = await openFamily();
+  await uploadImage(college, 'map');
+  await college.paper('trial', '', READING);
+  const trial = await setTrial(college, ['trial']);
+  const { token } = await college.anyone.post('/student/sign-in', { code: await trial.code('kid') });
+  const atCollege = client(college.url, token);
+  await trial.start(atCollege, 'trial');
+  const { status, headers } = await atCollege.send('GET', '/student/images/map');
+  expect([status, headers.get('cache-control')]).toEqual([200, 'no-store']);
 });
 
 it('refuses passages, gaps and questions that do not fit together, and names the cause', async () => {

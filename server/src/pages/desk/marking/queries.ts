@@ -18,9 +18,16 @@ export async function findScript(db: Db, staff: Staff, id: string): Promise<Row<
   return script;
 }
 
-/** The queue's ids, oldest first. */
+/** The queue's ids, oldest first. The state is written into the query, so that both engines use the queue's own index. */
 export const selectWaiting = (db: Db, staff: Staff): SelectQueryBuilder<Tables, 'attempts', { id: string }> =>
-  selectScripts(db, staff).select('id').where('state', '=', 'marking').orderBy('submittedAt').orderBy('id');
+  selectScripts(db, staff)
+    .select('id')
+    .where('state', '=', sql.lit('marking' as const))
+    .orderBy('submittedAt')
+    .orderBy('id');
+
+/** Telling whose class a script is costs too much to do for years of them, so a tutor's list looks only this far back. */
+export const TUTORS_LATEST = 500;
 
 /** The marked scripts that someone may correct: for a marker, only those whose marks are their own. */
 export function selectMarked(db: Db, staff: Staff): Select<'markedScripts'> {
@@ -28,8 +35,11 @@ export function selectMarked(db: Db, staff: Staff): Select<'markedScripts'> {
   if (isOffice(staff)) return all;
   if (isMarker(staff)) return all.where('staffId', '=', staff.id);
   const itsAttempt = selectScripts(db, staff).select('id').where('id', '=', sql.ref<string>('markedScripts.attemptId'));
-  // The first condition follows from the second, but lets both engines start from the children.
-  return all
+  const latest = all
+    .select('attemptId')
     .where('childId', 'in', db.selectFrom('memberships').select('childId').where(inOwnClasses(staff, 'classId')))
-    .where(({ exists }) => exists(itsAttempt));
+    .orderBy('markedAt', 'desc')
+    .orderBy('attemptId', 'desc')
+    .limit(TUTORS_LATEST);
+  return all.where('attemptId', 'in', latest).where(({ exists }) => exists(itsAttempt));
 }

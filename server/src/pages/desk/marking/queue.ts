@@ -9,7 +9,7 @@ import { badge, button, card, emptyCard, link, paged, pageOf, ROWS_PER_PAGE, tab
 import { instantText } from '../parts/words';
 import { deskRoute, EVERY_ROLE, type DeskAsked, type Staff } from '../staff-access';
 import { claimNextScript, readClaims } from './claims';
-import { isMarker, selectMarked, selectWaiting } from './queries';
+import { isMarker, selectMarked, selectWaiting, TUTORS_LATEST } from './queries';
 
 export const QUEUE = '/desk/marking';
 const NEXT = '/desk/mark-next';
@@ -105,7 +105,10 @@ async function markedView(db: Db, asked: DeskAsked): Promise<View> {
   return {
     title: isMarker(staff) ? 'Writing that you marked' : 'Marked writing',
     section: 'Marking',
-    lead: total > 0 && 'The latest mark is first. Open one to correct it.',
+    lead: total > 0 && [
+      'The latest mark is first. Open one to correct it.',
+      staff.role === 'tutor' && ` At most ${TUTORS_LATEST} are listed; the office has them all.`,
+    ],
     actions: button(QUEUE, 'See the queue', 'secondary'),
     body: items.length > 0 ? [await scriptTable(db, staff, items, markCell), pager] : emptyCard('None yet.'),
   };

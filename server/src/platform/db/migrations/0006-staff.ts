@@ -27,6 +27,7 @@ export const staff: Migration = ({ run }) =>
     `create table "markedScripts" ("attemptId" ${ATTEMPT}, "childId" text not null, "markedAt" bigint not null, "staffId" text)`,
     `insert into "markedScripts" select id, "childId", "submittedAt", null from attempts
       where id in (select "attemptId" from "writingMarks")`,
+    `create index attempts_to_mark on attempts ("childId", "submittedAt", id) where state = 'marking'`,
     'create index marked_scripts_by_time on "markedScripts" ("markedAt", "attemptId")',
     'create index marked_scripts_by_child on "markedScripts" ("childId", "markedAt", "attemptId")',
     'create index marked_scripts_by_staff on "markedScripts" ("staffId", "markedAt", "attemptId")',

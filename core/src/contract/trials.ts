@@ -61,6 +61,7 @@ export const trialPlace = z.object({
 
 const trialPaper = z.object({
   assignmentId: z.string(),
+  paperId: z.string(),
   title: z.string(),
   subject,
   questionCount: z.number(),

@@ -52,6 +52,23 @@ it('leads a past day with its late work, and pins newly missed work under the ov
   ]);
 });
 
+it("keeps a trial's papers together and in order, wherever its day is put", () => {
+  const paper = (position, fields) => ({ trial: { id: 'sat', position }, ...fields });
+  const place = (closed) => {
+    const days = [day('2027-03-09', paper(1, DONE), paper(2, closed), DONE, {})];
+    const { overdue, past } = arrange(agendaOf(days, NOW), '2027-03-10', NO_FILTER);
+    return [overdue, past].map((part) =>
+      idsOf(part)
+        .map((id) => id.at(-1))
+        .join(''),
+    );
+  };
+  expect([place({ closesAt: iso(NOW - HOUR) }), place(CLOSED)]).toEqual([
+    ['3012', ''],
+    ['32', '01'],
+  ]);
+});
+
 it("puts siblings' work under one day, even where they share an assignment", () => {
   const pages = ['mia', 'leo', 'mia'].map((childId) => ({ childId, days: [day('2027-03-12', {})] }));
   expect(agendaAt(pages, NOW)).toMatchObject([{ tasks: [{ childId: 'mia' }, { childId: 'leo' }] }]);

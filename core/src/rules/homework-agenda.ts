@@ -16,6 +16,8 @@ export interface AgendaTask extends HomeworkItem {
   outstanding: boolean;
   newlyMissed: boolean;
   availability: 'unopened' | 'open' | 'closed';
+  /** A trial's paper that follows one not yet handed in. Its `closesAt` is then that earlier paper's. */
+  waitsItsTurn: boolean;
 }
 
 export interface AgendaDay {
@@ -35,6 +37,9 @@ function taskAt(childId: string, item: HomeworkItem, day: HomeworkDay, now: numb
   };
   const [status, missed, opened] = [statusAt(facts, now), isMissed(facts, now), hasOpened(facts, now)];
   const isUnstarted = status !== 'done' && item.attemptState !== 'in_progress';
+  const { trial } = item;
+  const previous =
+    trial && day.items.find((each) => each.trial?.id === trial.id && each.trial.position === trial.position - 1);
   return {
     ...item,
     childId,
@@ -45,6 +50,7 @@ function taskAt(childId: string, item: HomeworkItem, day: HomeworkDay, now: numb
     outstanding: isOutstanding(facts, now),
     newlyMissed: isNewlyMissed(facts, now),
     availability: hasClosed(facts, now) ? 'closed' : opened ? 'open' : 'unopened',
+    waitsItsTurn: isUnstarted && !missed && Boolean(previous) && previous?.status !== 'done',
   };
 }
 
@@ -117,10 +123,22 @@ export interface Arrangement {
   past: AgendaDay[];
 }
 
-const urgencyOf = (task: AgendaTask): number => (task.outstanding ? 2 : Number(task.newlyMissed));
-const isLongMissed = (task: AgendaTask): boolean => task.missed && !task.newlyMissed;
+/** A child's papers of one trial make a group, and any other task is a group of one. The order is kept. */
+export function inGroups(tasks: readonly AgendaTask[]): [AgendaTask, ...AgendaTask[]][] {
+  const groups = new Map<unknown, [AgendaTask, ...AgendaTask[]]>();
+  for (const task of tasks) {
+    const key = task.trial ? `${task.childId} ${task.trial.id}` : task;
+    groups.set(key, [...(groups.get(key) ?? []), task] as [AgendaTask, ...AgendaTask[]]);
+  }
+  return [...groups.values()];
+}
 
-/** Puts each matching task in exactly one place. A day left with none is dropped, unless it is among `kept`. */
+const urgencyOf = (tasks: readonly AgendaTask[]): number =>
+  Math.max(0, ...tasks.map((task) => (task.outstanding ? 2 : Number(task.newlyMissed))));
+const isLongMissed = (group: readonly AgendaTask[]): boolean =>
+  urgencyOf(group) === 0 && group.some(({ missed }) => missed);
+
+/** Puts each matching task in exactly one place, and a trial's together. A day left with none is dropped, unless it is among `kept`. */
 export function arrange(
   agenda: readonly AgendaDay[],
   today: string,
@@ -133,11 +151,12 @@ export function arrange(
     const tasks = tasksOn.get(date) ?? [];
     if (tasks.length === 0 && !kept.includes(date)) continue;
     if (date >= today) upcoming.push({ date, tasks });
-    else if (tasks.every((task) => urgencyOf(task) === 0)) past.push({ date, tasks });
+    else if (urgencyOf(tasks) === 0) past.push({ date, tasks });
     else {
-      const pinned = tasks.filter((task) => !isLongMissed(task)).sort((a, b) => urgencyOf(b) - urgencyOf(a));
-      (tasks.some((task) => task.outstanding) ? overdue : missed).push({ date, tasks: pinned });
-      if (tasks.some(isLongMissed)) past.push({ date, tasks: tasks.filter(isLongMissed) });
+      const groups = inGroups(tasks);
+      const pinned = groups.filter((group) => !isLongMissed(group)).sort((a, b) => urgencyOf(b) - urgencyOf(a));
+      (tasks.some((task) => task.outstanding) ? overdue : missed).push({ date, tasks: pinned.flat() });
+      if (groups.some(isLongMissed)) past.push({ date, tasks: groups.filter(isLongMissed).flat() });
     }
   }
   return { overdue, missed, upcoming, past: past.reverse() };

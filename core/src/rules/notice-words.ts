@@ -29,9 +29,25 @@ export function noticeWords(notice: Wordable, timeText: (instant: number) => str
   }
 }
 
-/** The app's screen that a notice leads to. It names the child, since the tabs may be showing a sibling. */
-export function noticePath(notice: Pick<Notice, 'type' | 'childId' | 'attemptId'> & Pick<Wordable, 'trial'>): string {
+/** It is scheduled days ahead, and the trial may be moved while the phone is out of reach, so it promises nothing. */
+export const trialReminderWords = (
+  name: string,
+  trialTitle: string,
+  start: string,
+): { title: string; body: string } => ({
+  title: `Reminder: ${name}’s trial`,
+  body: `${trialTitle}, set for ${start} (Sydney). Tap for the latest.`,
+});
+
+/** What a tap needs. A `trial_reminder` is the phone's own, and the server never raises one. */
+export interface Destination extends Pick<Notice, 'childId' | 'attemptId'>, Pick<Wordable, 'trial'> {
+  type: Notice['type'] | 'trial_reminder';
+}
+
+/** The app's screen that a notice leads to. Outside the tabs it names the child, since they may be showing a sibling. */
+export function noticePath(notice: Destination): string {
   const { type, childId, attemptId, trial } = notice;
+  if (type === 'trial_reminder') return '/';
   if (trial && type === 'result_ready') return `/trial/${trial.id}?child=${childId}`;
   if (attemptId === null) return `/challenge?child=${childId}`;
   return `/${type === 'paper_started' || type === 'stalled' ? 'live' : 'report'}/${attemptId}`;

@@ -13,3 +13,9 @@ export function wallClock(offsets: readonly UtcOffset[], instant: number): WallC
   const shown = iso(instant + (offset?.minutes ?? 0) * MINUTE);
   return { day: shown.slice(0, 10), time: shown.slice(11, 16) };
 }
+
+/** "16:05" is "4:05 pm". Not through dayjs, which would move a time that the phone's own zone skips. */
+export function timeText(time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
+}

@@ -4,6 +4,9 @@ import { isFinished } from '@tracker/core/rules/activity';
 import { advanceLive, type LiveFigures } from '@tracker/core/rules/live';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
 import { SECOND } from '@tracker/core/rules/time';
+import { stageAt } from '@tracker/core/rules/trial-stage';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
@@ -27,7 +30,11 @@ const isFresh = (live: Live, now: number): boolean => now - Date.parse(live.serv
 
 function nextPollIn({ data, error, fetchStatus }: QueryState<Live, ApiError>): number | false {
   // A failed poll is repeated as any other query is.
-  if (!data || error || fetchStatus !== 'idle' || isFinished(data.state)) return false;
+  if (!data || error || fetchStatus !== 'idle') return false;
+  if (isFinished(data.state)) {
+    // Results can be days away, so once no paper is to come the parent's poll is left to tell of them.
+    return data.trialProgress && stageAt(data.trialProgress, Date.parse(data.serverNow)).name === 'between' ? 1 : false;
+  }
   // The server does the waiting while a paper is open. An abandoned one is watched in case it reopens.
   return data.state === 'in_progress' ? 1 : POLL;
 }
@@ -49,6 +56,14 @@ export function useLive(attemptId: string): UseQueryResult<Live> {
     refetchInterval: ({ state }) => nextPollIn(state),
     gcTime: 0,
   });
+}
+
+/** Puts another attempt's Live in place of this screen, as soon as there is one and the screen is in view. */
+export function useMoveOn(attemptId: string | null): void {
+  const inView = useScreenInView();
+  useEffect(() => {
+    if (inView && attemptId !== null) router.replace({ pathname: '/live/[attemptId]', params: { attemptId } });
+  }, [inView, attemptId]);
 }
 
 /** The figures at the last whole second of the paper's clock before `now`. */

@@ -17,3 +17,7 @@ export function openReport(attemptId: string): void {
 export function openLive(attemptId: string): void {
   router.navigate({ pathname: '/live/[attemptId]', params: { attemptId } });
 }
+
+export function openTrialResults(trialId: string, childId: string): void {
+  router.navigate({ pathname: '/trial/[trialId]', params: { trialId, child: childId } });
+}

@@ -7,13 +7,14 @@ import { create } from 'zustand';
 
 import { api } from '@/services/http';
 import { enableBackgroundTask } from '@/services/notices/backgroundTask';
-import { scheduleDeadlineReminders } from '@/services/notices/deadlineReminders';
 import { askForNotices, onFamilyNews } from '@/services/notices/familyPoll';
 import { toMessage, type NoticeMessage } from '@/services/notices/message';
+import { planReminders, wantedKinds } from '@/services/notices/plannedReminders';
 import { pushGateway } from '@/services/notices/pushGateway';
 import { systemNotices, type NoticePermission } from '@/services/notices/systemNotices';
 import { queryClient, queryKeys } from '@/services/queryClient';
 
+import { selectChild } from './activeChild';
 import { useChildren } from './children';
 import { meQuery } from './me';
 import { showToast } from './toast';
@@ -29,6 +30,7 @@ export function dismissNotice(id: string): void {
 
 export function openNotice(message: NoticeMessage): void {
   dismissNotice(message.id);
+  if (message.type === 'trial_reminder') selectChild(message.childId);
   router.navigate(noticePath(message) as Href);
 }
 
@@ -83,13 +85,13 @@ export function useNoticeDelivery(): void {
   const hasChild = Boolean(useChildren().data?.length);
   const { permission } = useNoticePermission();
   const denied = permission === 'denied';
-  const wantsDeadline = useQuery({ ...meQuery, select: (me) => me.prefs.challengeDeadline }).data;
+  const wanted = useQuery({ ...meQuery, select: (me) => wantedKinds(me).map(({ pref }) => pref) }).data;
 
-  // Under the children's key, it runs again when one is linked or ends a paper, and when the app returns.
+  // Under the children's key, it runs again when one is linked, is set work or ends a paper, and when the app returns.
   useQuery({
-    queryKey: [...queryKeys.children, 'deadline-reminders', permission, wantsDeadline],
-    queryFn: () => scheduleDeadlineReminders().then(() => null),
-    enabled: permission !== undefined && wantsDeadline !== undefined,
+    queryKey: [...queryKeys.children, 'planned-reminders', permission, wanted],
+    queryFn: () => planReminders().then(() => null),
+    enabled: permission !== undefined && wanted !== undefined,
   });
 
   useEffect(() => {

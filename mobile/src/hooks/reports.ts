@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
+import { forgetQuestion } from '@/services/sealedPapers';
 
 import { useOnline } from './presence';
 import { questionsOfPaper } from './sittings';
@@ -40,13 +41,10 @@ export const reportQuery = (attemptId: string): UseQueryOptions<Report> => ({
 
 export const useReport = (attemptId: string): UseQueryResult<Report> => useQuery(reportQuery(attemptId));
 
-/** Empties the cached questions in place. Resetting them would ask again, and be refused again, for ever. */
 function forgetQuestions(attemptId: string): void {
   const report = queryClient.getQueryData<Report>(queryKeys.report(attemptId));
   const filter = report ? questionsOfPaper(report) : { queryKey: queryKeys.attempt(attemptId, 'question') };
-  for (const query of queryClient.getQueryCache().findAll(filter)) {
-    if (query.state.data !== undefined) query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
-  }
+  queryClient.getQueryCache().findAll(filter).forEach(forgetQuestion);
 }
 
 export const questionQuery = (attemptId: string, questionId: string): UseQueryOptions<Question> => ({
@@ -55,15 +53,17 @@ export const questionQuery = (attemptId: string, questionId: string): UseQueryOp
     api
       .get<Question>(path`/questions/${questionId}`, { signal, params: { attempt: attemptId } })
       .catch((error: ApiError) => {
-        if (error.code === 'retake') forgetQuestions(attemptId);
+        if (error.code === 'retake' || error.code === 'sealed') forgetQuestions(attemptId);
+        // Its marks must go too.
+        if (error.code === 'sealed') void queryClient.refetchQueries({ queryKey: queryKeys.report(attemptId) });
         throw error;
       }),
   ...keptOffline,
   meta: { ...keptOffline.meta, spare: true },
 });
 
-export function useQuestion(attemptId: string, questionId: string): UseQueryResult<Question> {
-  return useQuery(questionQuery(attemptId, questionId));
+export function useQuestion(attemptId: string, questionId: string, sealed: boolean): UseQueryResult<Question> {
+  return useQuery({ ...questionQuery(attemptId, questionId), enabled: !sealed });
 }
 
 async function prefetchQuestions({ attemptId, questions }: Report, signal: AbortSignal): Promise<void> {

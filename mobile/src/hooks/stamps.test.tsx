@@ -123,3 +123,14 @@ it('waits as long as a busy server asks, then catches up', async () => {
   await pass(5000);
   expect(isStale(queryKeys.child('mia', 'progress'))).toBe(true);
 });
+
+it('leaves Live to its own poll, unless it is of a trial’s paper that is in', async () => {
+  await open();
+  const keys = [null, { id: 'sat' }].map((trialProgress, slot) => {
+    queryClient.setQueryData(queryKeys.attempt(`a${slot}`, 'live'), { trialProgress });
+    return queryKeys.attempt(`a${slot}`, 'live');
+  });
+  family.stamps.mia = { sittings: 1, records: 2 };
+  await pass(500);
+  expect(keys.map(isStale)).toEqual([false, true]);
+});

@@ -1,4 +1,5 @@
 import type { Query, QueryFilters } from '@tanstack/react-query';
+import type { Live } from '@tracker/core/contract/live';
 import type { ChildStamps, NoticesReply } from '@tracker/core/contract/notices';
 import type { Report } from '@tracker/core/contract/report';
 import { useEffect } from 'react';
@@ -20,10 +21,12 @@ async function markStale(filters: QueryFilters): Promise<void> {
 /** All that is fetched about these children. A report or question counts unless it is known to be a sibling's. */
 function recordsOf(childIds: unknown[]): QueryFilters {
   return {
-    predicate: ({ queryKey: [scope, id, part] }) => {
+    predicate: ({ queryKey: [scope, id, part], state }) => {
       if (scope !== 'attempt') return scope === 'children' || (scope === 'child' && childIds.includes(id));
+      // Live has its own poll, except while a trial's paper waits for its results.
+      if (part === 'live') return Boolean((state.data as Live | undefined)?.trialProgress);
       const report = queryClient.getQueryData<Report>(queryKeys.report(String(id)));
-      return part !== 'live' && (!report || childIds.includes(report.childId));
+      return !report || childIds.includes(report.childId);
     },
   };
 }

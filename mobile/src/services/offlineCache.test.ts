@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY, MINUTE } from '@tracker/core/rules/time';
+import { onlineManager } from '@tanstack/react-query';
+import { DAY, iso, MINUTE } from '@tracker/core/rules/time';
 
 import { sampleChild } from '@/testing/render';
+import { sampleQuestion, sampleReport } from '@/testing/reports';
+import { childTrial } from '@/testing/trials';
 
 import { ApiError } from './apiError';
 import { MAX_CACHE_CHARACTERS, openOfflineCache, wipeOfflineCache } from './offlineCache';
-import { keptOffline, queryClient } from './queryClient';
+import { keptOffline, queryClient, queryKeys } from './queryClient';
 
 const KEY = 'tracker.offlineCache';
 const settle = () => jest.advanceTimersByTimeAsync(1500);
@@ -127,4 +130,54 @@ it('frees the memory of what it has no room to store, after a while', async () =
   await load('homework', () => 'tasks');
   await settle();
   expect(cachedNames().sort()).toEqual(['homework', 'small']);
+});
+
+describe('a paper that is set in a trial', () => {
+  const keep = (queryKey, reply) => queryClient.prefetchQuery({ queryKey, queryFn: () => reply, ...keptOffline });
+  async function keepSitting(attemptId, fields) {
+    await keep(queryKeys.report(attemptId), { ...sampleReport, attemptId, ...fields });
+    await keep(queryKeys.question(attemptId, 'trial.1'), sampleQuestion(1, fields));
+  }
+  /** The attempts whose stored replies give away a key or a mark. */
+  async function telling() {
+    await settle();
+    const { queries } = JSON.parse(await AsyncStorage.getItem(KEY)).clientState;
+    const told = queries.filter(({ state }) =>
+      /"(correctKey|stamp)":"|"correct":(true|false)/.test(JSON.stringify(state)),
+    );
+    return [...new Set(told.map(({ queryKey }) => queryKey[1]))];
+  }
+
+  let opensAt;
+  beforeEach(async () => {
+    opensAt = Date.now() + MINUTE;
+    await keepSitting('old', { paperId: 'maths' });
+    await keepSitting('other', { paperId: 'other' });
+  });
+
+  it('leaves storage at the start, through every sitting of it, while a fetch waits for a network', async () => {
+    await keepSitting('sibling', { paperId: 'maths', childId: 'leo', sealedFrom: iso(opensAt) });
+    onlineManager.setOnline(false);
+    for (const query of queryClient.getQueryCache().findAll({ queryKey: ['attempt'] }))
+      void query.fetch().catch(() => undefined);
+    await jest.advanceTimersByTimeAsync(MINUTE - 2000);
+    expect((await telling()).sort()).toEqual(['old', 'other', 'sibling']);
+    expect(await telling()).toEqual(['other']);
+    expect(queryClient.getQueryData(queryKeys.report('old')).score).toBe(1);
+  });
+
+  it('is sealed as the app opens, though only Today named it and the start passed while it was closed', async () => {
+    await keep(queryKeys.question('unreported', 'trial.1'), sampleQuestion(1, { paperId: 'maths' }));
+    await keep(queryKeys.child('mia', 'today'), { trials: [childTrial(opensAt)] });
+    await restart('parent-1', (stored) => (jest.setSystemTime(opensAt), stored));
+    expect(queryClient.getQueryData(queryKeys.question('old', 'trial.1'))).toBeUndefined();
+    expect(await telling()).toEqual(['other']);
+  });
+
+  it('stays when the trial is put off', async () => {
+    for (const at of [opensAt, opensAt + DAY])
+      await keep(queryKeys.child('mia', 'today'), { trials: [childTrial(at)] });
+    await jest.advanceTimersByTimeAsync(2 * MINUTE);
+    expect((await telling()).sort()).toEqual(['old', 'other']);
+  });
 });

@@ -11,6 +11,7 @@ import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
 import { isWithdrawn, type ApiError } from './apiError';
 import { makeFit, type StoredQuery } from './offlineCacheShapes';
 import { queryClient } from './queryClient';
+import { sealPapersOnTime } from './sealedPapers';
 
 const KEY = 'tracker.offlineCache';
 /** At three bytes a character at worst, this stays under the 2 MB that Android can read back. */
@@ -111,13 +112,18 @@ export async function openOfflineCache(parentId: string): Promise<void> {
   };
 
   // The library's own subscription would rewrite the cache on every live poll.
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    const changed = type === 'removed' || (type === 'updated' && query.state.fetchStatus === 'idle');
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const { type, query } = event;
+    // What the app itself takes out must leave storage at once, even while that query waits for a network.
+    const isEdited = type === 'updated' && event.action.type === 'setState';
+    const changed = isEdited || type === 'removed' || (type === 'updated' && query.state.fetchStatus === 'idle');
     if (!changed || !query.meta?.offline) return;
     if (type === 'updated' && query.meta.spare && isKept(query)) waiting ??= setTimeout(save, SPARE_SAVED_AFTER);
     else save();
   });
+  let stopSealing: (() => void) | undefined = undefined;
   stopSaving = () => {
+    stopSealing?.();
     clearTimeout(waiting);
     open = false;
     unsubscribe();
@@ -125,6 +131,7 @@ export async function openOfflineCache(parentId: string): Promise<void> {
 
   const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
   await persistQueryClientRestore({ ...options, maxAge: MAX_AGE, hydrateOptions }).catch(() => queryClient.clear());
+  if (open) stopSealing = sealPapersOnTime();
 }
 
 export async function wipeOfflineCache(): Promise<void> {

@@ -15,6 +15,7 @@ import { HomeworkFilters } from './HomeworkFilters';
 import { EarlierButton, FoldButton, NothingDue } from './ListNotes';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
+import { TrialGroup } from './TrialGroup';
 import { WeekStrip } from './WeekStrip';
 
 /** On a shorter screen, or with large text, the strip scrolls away to leave room for the work. */
@@ -81,6 +82,8 @@ export function HomeworkList({ agenda, owners, refresh }: HomeworkListProps): Re
         return <ChildHead firstName={item.firstName} />;
       case 'task':
         return <TaskRow task={item.task} startsGroup={item.startsGroup} sydney={sydney} onPress={open} />;
+      case 'trial':
+        return <TrialGroup trial={item.trial} tasks={item.tasks} sydney={sydney} onPress={open} />;
       case 'nothing':
         return <NothingDue onClearFilters={item.filtered ? () => setFilter(NO_FILTER) : undefined} />;
       case 'past':

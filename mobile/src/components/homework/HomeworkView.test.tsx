@@ -10,6 +10,7 @@ import { selectChild } from '@/hooks/activeChild';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { done, homeworkReply as reply, task } from '@/testing/homework';
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+import { trialPlace } from '@/testing/trials';
 
 // Nothing is laid out in a test, so the list is told that it is tall enough to draw every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -266,4 +267,34 @@ it('shows no part of the family’s work while one child’s cannot be read', as
   await pass();
   expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
   expect(screen.queryByText('Up to date')).toBeNull();
+});
+
+it('lists a trial’s papers as one group, each by the child’s own way through it', async () => {
+  const paper = (position, fields) =>
+    task(`Part ${position}`, {
+      trial: trialPlace(position, { isReleased: false }),
+      opensAt: '2027-03-10T04:00:00Z',
+      ...fields,
+    });
+  const waiting = { closesAt: '2027-03-10T05:10:00Z' };
+  await show({
+    '2027-03-10': [
+      paper(1, { status: 'done', attemptId: 'a1', attemptState: 'marking' }),
+      ...[2, 3, 4].map((place) => paper(place, waiting)),
+      task('Poems'),
+    ],
+  });
+  expect(screen.getByTestId('trial-group')).toHaveTextContent(
+    /Sample trialOpened Wed 10 Mar, 3:00 pm \(Sydney\)Part 1.*Part 2.*Part 3.*Part 4/,
+  );
+  expect(rowOf('Part 1')).toMatch(/Awaiting results.*Paper 1 of 4.*Done/);
+  expect(rowOf('Part 2')).toMatch(/Start by 4:10 pm.*To do/);
+  expect(rowOf('Part 3')).toMatch(/After paper 2.*To do/);
+  await press(/Part 3/);
+  expect(screen.getByText(/for 30 minutes after the paper before it/)).toBeOnTheScreen();
+  expect(screen.queryByText(/midnight|^Closes$|^Start by$/)).toBeNull();
+
+  jest.setSystemTime(Date.parse(NOW) + 11 * MINUTE);
+  await pass(1100);
+  expect(rows().filter((row) => row.includes('Missed'))).toHaveLength(3);
 });

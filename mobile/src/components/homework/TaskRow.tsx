@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { progressText } from '@/components/live/wording';
 import { PaperHeading } from '@/components/report/PaperHeading';
 import { ScoreTag } from '@/components/report/ScoreTag';
+import { awaitsRelease } from '@/components/report/sealing';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -15,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import type { SydneyTime } from '@/hooks/homework';
 import { useSittings } from '@/hooks/sittings';
 
-import { stateLooks, typeLooks } from './looks';
+import { kindLook, stateLooks } from './looks';
 import { taskNotes, taskSize } from './wording';
 
 interface TaskRowProps {
@@ -27,7 +28,6 @@ interface TaskRowProps {
 }
 
 export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): ReactNode {
-  const notes = taskNotes(task, sydney);
   return (
     <View className={clsx('px-4 pb-2', startsGroup ? 'pt-2' : 'pt-0')}>
       <Tappable
@@ -36,24 +36,38 @@ export function TaskRow({ task, startsGroup, sydney, onPress }: TaskRowProps): R
         className="gap-2.5 rounded-row bg-card p-3"
         style={shadows.card}
       >
-        <PaperHeading paper={task} detail={taskSize(task)}>
-          {task.status === 'done' ? <ScoreTag result={task} /> : <Icon name="chevronRight" color="control" />}
-        </PaperHeading>
-        {task.attemptState === 'in_progress' && <AnsweredSoFar attemptId={task.attemptId} />}
-        <View className="flex-row flex-wrap items-center gap-2">
-          <Badge {...typeLooks[task.type]} />
-          {notes.length > 0 && (
-            <Text variant="caption" weight="semibold" color="secondary" tabular className="min-w-20 flex-1">
-              {notes.join('\n')}
-            </Text>
-          )}
-          <View className="ml-auto flex-row gap-2">
-            {task.late && <Badge tone="warning" label="Late" />}
-            <Badge {...stateLooks[task.standing]} />
-          </View>
-        </View>
+        <TaskFacts task={task} sydney={sydney} />
       </Tappable>
     </View>
+  );
+}
+
+/** What a row holds, on its own card or within a trial's. */
+export function TaskFacts({ task, sydney }: Pick<TaskRowProps, 'task' | 'sydney'>): ReactNode {
+  const notes = taskNotes(task, sydney);
+  return (
+    <>
+      <PaperHeading paper={task} detail={taskSize(task)}>
+        {task.status === 'done' ? (
+          <ScoreTag result={task} awaitsRelease={awaitsRelease(task)} />
+        ) : (
+          <Icon name="chevronRight" color="control" />
+        )}
+      </PaperHeading>
+      {task.attemptState === 'in_progress' && <AnsweredSoFar attemptId={task.attemptId} />}
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Badge {...kindLook(task)} />
+        {notes.length > 0 && (
+          <Text variant="caption" weight="semibold" color="secondary" tabular className="min-w-20 flex-1">
+            {notes.join('\n')}
+          </Text>
+        )}
+        <View className="ml-auto flex-row gap-2">
+          {task.late && <Badge tone="warning" label="Late" />}
+          <Badge {...stateLooks[task.standing]} />
+        </View>
+      </View>
+    </>
   );
 }
 

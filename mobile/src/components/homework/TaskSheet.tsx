@@ -1,5 +1,7 @@
 import { counted } from '@tracker/core/rules/counted';
 import type { AgendaTask } from '@tracker/core/rules/homework-agenda';
+import { MINUTE } from '@tracker/core/rules/time';
+import { BREAK_BETWEEN_PAPERS } from '@tracker/core/rules/trial';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,12 +12,21 @@ import { Text } from '@/components/ui/Text';
 import { subjectLooks } from '@/constants/subjects';
 import type { SydneyTime } from '@/hooks/homework';
 
-import { stateLooks, typeLooks } from './looks';
+import { kindLook, stateLooks } from './looks';
 import { allowedText, longDate, momentText } from './wording';
+
+function trialAdvice({ missed, availability, waitsItsTurn }: AgendaTask): string {
+  if (missed) return 'This wasn’t started in time.';
+  if (waitsItsTurn)
+    return `This can be started for ${BREAK_BETWEEN_PAPERS / MINUTE} minutes after the paper before it is handed in.`;
+  if (availability === 'unopened') return 'This can’t be started until the trial opens.';
+  return 'Once it’s started, you can watch it live from here.';
+}
 
 function advice(task: AgendaTask): string {
   if (task.status === 'done') return 'This has just been handed in.';
   if (task.attemptId !== null) return 'This has just been started.';
+  if (task.trial) return trialAdvice(task);
   if (task.availability === 'closed') return 'This closed before it was done. Ask the course if it can be reopened.';
   if (task.availability === 'unopened') return 'This can’t be started until it opens.';
   if (task.missed) return 'This is from an earlier term, so it no longer counts as outstanding.';
@@ -23,18 +34,30 @@ function advice(task: AgendaTask): string {
   return 'Once it’s started, you can watch it live from here.';
 }
 
+type Fact = [name: string, value: string | null | undefined];
+
 function factsOf(task: AgendaTask, { today, at }: SydneyTime): [name: string, value: string][] {
-  const { opensAt, closesAt, availability, previousPercent } = task;
-  const facts: [string, string | null][] = [
-    ['Due', longDate(task.date, today)],
-    [availability === 'unopened' ? 'Opens' : 'Opened', opensAt && momentText(at(opensAt), today)],
-    [availability === 'closed' ? 'Closed' : 'Closes', closesAt && momentText(at(closesAt), today)],
+  const { trial, availability, waitsItsTurn, missed, previousPercent } = task;
+  const [opens, closes] = [task.opensAt, task.closesAt].map((instant) => instant && momentText(at(instant), today));
+  const times: Fact[] = trial
+    ? [
+        ['Trial', trial.title],
+        [availability === 'unopened' ? 'Trial opens' : 'Trial opened', opens],
+        ['Start by', waitsItsTurn || missed ? null : closes],
+      ]
+    : [
+        ['Due', longDate(task.date, today)],
+        [availability === 'unopened' ? 'Opens' : 'Opened', opens],
+        [availability === 'closed' ? 'Closed' : 'Closes', closes],
+      ];
+  const facts: Fact[] = [
+    ...times,
     ['Subject', subjectLooks[task.subject].label],
     ['Length', `${counted(task.questionCount, 'question')}, ${counted(task.maxScore, 'mark')}`],
     ['Time allowed', allowedText(task)],
     ['Last time', previousPercent === null ? null : `${previousPercent}%`],
   ];
-  return facts.filter((fact): fact is [string, string] => fact[1] !== null);
+  return facts.filter((fact): fact is [string, string] => typeof fact[1] === 'string');
 }
 
 interface TaskSheetProps {
@@ -53,7 +76,7 @@ export function TaskSheet({ task, childName, sydney, onOpen, onClose }: TaskShee
       <View className="flex-row flex-wrap gap-2">
         {childName !== undefined && <Badge tone="neutral" icon="child" label={childName} />}
         <Badge {...stateLooks[task.standing]} />
-        <Badge {...typeLooks[task.type]} />
+        <Badge {...kindLook(task)} />
         {task.kind === 'challenge' && <Badge tone="warning" icon="challenge" label="Weekly challenge" />}
       </View>
       <Text color="secondary">{advice(task)}</Text>
@@ -72,7 +95,8 @@ export function TaskSheet({ task, childName, sydney, onOpen, onClose }: TaskShee
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Work is due by midnight. Days and times are Sydney’s.
+        {task.trial ? 'It is sat once, and handed in at time up.' : 'Work is due by midnight.'} Days and times are
+        Sydney’s.
       </Text>
       {task.attemptId !== null && (
         <Button label={task.status === 'done' ? 'Open report' : 'Watch live'} onPress={() => onOpen(task)} />

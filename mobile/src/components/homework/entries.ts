@@ -1,5 +1,6 @@
 import {
   arrange,
+  inGroups,
   type AgendaDay,
   type AgendaTask,
   type Arrangement,
@@ -14,6 +15,7 @@ export type Entry = { key: string } & (
   | { kind: 'day'; day: AgendaDay; place: keyof Arrangement }
   | { kind: 'child'; firstName: string }
   | { kind: 'task'; task: AgendaTask; startsGroup: boolean }
+  | { kind: 'trial'; trial: NonNullable<AgendaTask['trial']>; tasks: [AgendaTask, ...AgendaTask[]] }
   | { kind: 'nothing'; filtered: boolean }
   | { kind: 'past'; tasks: AgendaTask[] }
   | { kind: 'fold'; dayCount: number }
@@ -37,12 +39,12 @@ export function arrangeFor({ days, sydney: { today } }: Agenda, { filter, picked
 export const taskKey = ({ childId, assignmentId }: AgendaTask): string => `task ${childId} ${assignmentId}`;
 
 const rowsOf = (tasks: AgendaTask[]): Entry[] =>
-  tasks.map((task, slot) => ({
-    kind: 'task',
-    key: `${taskKey(task)} ${task.date}`,
-    task,
-    startsGroup: slot > 0 && tasks[slot - 1]?.type !== task.type,
-  }));
+  inGroups(tasks).map((group, slot, groups) => {
+    const [task] = group;
+    const key = `${taskKey(task)} ${task.date}`;
+    if (task.trial) return { kind: 'trial', key, trial: task.trial, tasks: group };
+    return { kind: 'task', key, task, startsGroup: slot > 0 && groups[slot - 1]?.[0].type !== task.type };
+  });
 
 /** The children come in the order of their first tasks, so whoever is late leads. */
 const rowsByChild = (tasks: AgendaTask[], children: LinkedChild[], sectionKey: string): Entry[] =>

@@ -1,7 +1,7 @@
 import { counted } from '@tracker/core/rules/counted';
 import { addDays, daysBetween } from '@tracker/core/rules/days';
 import type { AgendaTask, Dues, Load } from '@tracker/core/rules/homework-agenda';
-import type { WallClock } from '@tracker/core/rules/wall-clock';
+import { timeText, type WallClock } from '@tracker/core/rules/wall-clock';
 import dayjs from 'dayjs';
 
 import type { SydneyTime } from '@/hooks/homework';
@@ -24,14 +24,12 @@ export function weekRange(monday: string, today: string): string {
   return `${first} – ${withYear('D MMM', sunday, today)}`;
 }
 
-/** Not through dayjs, which would move a time that the phone's own zone skips. */
-function timeText(time: string): string {
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`;
-}
-
 export const momentText = ({ day, time }: WallClock, today: string): string =>
   `${shortDate(day, today)}, ${timeText(time)}`;
+
+/** The same, without the day when it is today. */
+export const nearMomentText = (moment: WallClock, today: string): string =>
+  moment.day === today ? timeText(moment.time) : momentText(moment, today);
 
 /** "Opens at 4:00 pm", "Opens tomorrow", "Opens Thursday", or from a week ahead "Opens Thu 25 Mar". */
 export function opensText({ day, time }: WallClock, today: string): string {
@@ -46,7 +44,8 @@ export function minutesText(minutes: number): string {
   return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
 }
 
-export const allowedText = (task: AgendaTask): string => minutesText(Math.ceil(task.allowedSeconds / 60));
+export const allowedText = (task: Pick<AgendaTask, 'allowedSeconds'>): string =>
+  minutesText(Math.ceil(task.allowedSeconds / 60));
 
 /** "2 of 3 done, about 40 min left", or with nothing left "3 of 3 done, average 75%". */
 export function loadText({ done, total, minutesLeft, average }: Load): string {
@@ -72,9 +71,20 @@ export function headline({ outstanding, overdue, today, newlyMissed: missed }: D
 export const taskSize = (task: AgendaTask): string =>
   dotted([counted(task.questionCount, 'question'), allowedText(task)]);
 
+/** The start is said once, over the trial's rows. */
+function trialNotes(
+  { trial, standing, attemptId, missed, closesAt, waitsItsTurn }: AgendaTask,
+  { today, at }: SydneyTime,
+): string[] {
+  if (!trial || attemptId !== null || missed) return [];
+  if (waitsItsTurn) return [`After paper ${trial.position - 1}`];
+  return standing === 'unopened' || closesAt === null ? [] : [`Start by ${nearMomentText(at(closesAt), today)}`];
+}
+
 /** What a row adds to its status, where it applies. */
 export function taskNotes(task: AgendaTask, { today, at }: SydneyTime): string[] {
   const { kind, standing, opensAt, percent, previousPercent } = task;
+  if (task.trial) return trialNotes(task, { today, at });
   return [
     kind === 'challenge' && 'Weekly challenge',
     standing === 'unopened' && opensAt !== null && opensText(at(opensAt), today),

@@ -4,6 +4,7 @@ import { clockText } from '@tracker/core/rules/time';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { placeInText } from '@/components/trialDay/wording';
 import { Badge } from '@/components/ui/Badge';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
@@ -74,7 +75,7 @@ function LiveBanner({ heard }: { heard: Sitting }): ReactNode {
           <IconTile {...tile} size={40} />
           <View className="flex-1">
             <Text weight="bold" color="on-fill">
-              {`${name} ${frozen ? 'was' : 'is'} sitting a paper`}
+              {`${name} ${frozen ? 'was' : 'is'} sitting ${live.trial ? placeInText(live.trial) : 'a paper'}`}
             </Text>
             <Text color="on-fill-soft" numberOfLines={1}>
               {live.paper.title}

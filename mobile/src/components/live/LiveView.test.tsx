@@ -4,8 +4,11 @@ import { iso } from '@tracker/core/rules/time';
 import { AxiosError } from 'axios';
 import { router } from 'expo-router';
 
+import { queryClient, queryKeys } from '@/services/queryClient';
+import { timeOfDay } from '@/services/timeOfDay';
 import { answer, liveReply, START, view } from '@/testing/live';
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
+import { childTrial, trialPlace } from '@/testing/trials';
 
 import { LiveView } from './LiveView';
 import * as wording from './wording';
@@ -191,4 +194,80 @@ it('groups the cells by passage', async () => {
   await watch(30, () => liveReply([view(0, 1)], { paper: { sections } }));
   expect(screen.getByTestId('question-strip')).toHaveTextContent(/^The lighthouse1–81.*8–Questions 9–309–/);
   expect(screen.getAllByLabelText(/^Question \d+:/)).toHaveLength(30);
+});
+
+describe('a trial’s paper', () => {
+  const CUT_OFF = START + 2_400_000;
+  const HANDED_IN = START + 31_000;
+  const inTrial = (fields?) => ({ cutOffAt: CUT_OFF, trial: trialPlace(1, { reminders: true }), ...fields });
+  const handedIn = (handIns, trialFields?, fields?) => () =>
+    liveReply(
+      [view(0, 1), { second: 31, type: 'submit' }],
+      inTrial({ state: 'marking', trialProgress: childTrial(START, handIns, trialFields), ...fields }),
+    );
+  const liveOf = (attemptId) => [{ pathname: '/live/[attemptId]', params: { attemptId } }];
+
+  it('says which it is and that reminders are off, and stops at time up', async () => {
+    const silent = { contact: 'lost', heardAt: iso(START), trial: trialPlace(2, { reminders: false }) };
+    await watch(2398, () => liveReply([view(0, 1)], inTrial(silent)));
+    expect(screen.getByText('Paper 2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('The college has switched reminders off for this trial.')).toBeOnTheScreen();
+    await pass(5000);
+    expect(screen.getByTestId('outlook')).toHaveTextContent(/^Time is up/);
+    expect(screen.getByText('0:00 left')).toBeOnTheScreen();
+    expect(screen.queryByText(/Send reminder| over$|may still be working/)).toBeNull();
+  });
+
+  it('says what comes next once it is in, and moves on to that paper by itself', async () => {
+    const server = await watch(30, () => liveReply([view(0, 1)], inTrial()));
+    server.reply = handedIn([HANDED_IN]);
+    await pass(8000);
+    expect(screen.getByText('Paper 1 of 4 is in')).toBeOnTheScreen();
+    const startBy = timeOfDay(HANDED_IN + 1_800_000, START);
+    expect(screen.getByText(`Paper 2 must be started by ${startBy}.`)).toBeOnTheScreen();
+    expect(router.replace).not.toHaveBeenCalled();
+    server.reply = handedIn([HANDED_IN, null]);
+    await pass(2500);
+    expect(router.replace.mock.calls).toEqual([liveOf('a2')]);
+  });
+
+  it('goes to the latest paper when it is opened late', async () => {
+    await watch(90, handedIn([HANDED_IN, HANDED_IN, HANDED_IN]));
+    expect(router.replace.mock.calls).toEqual([liveOf('a3')]);
+  });
+
+  it('stops polling when no paper is to come, says when results are, and then leads to them', async () => {
+    const server = await watch(3600, handedIn([HANDED_IN]));
+    await pass(5000);
+    expect(screen.getByText(/^Results are expected from /)).toBeOnTheScreen();
+    expect(screen.queryByText(/marking|finished$/)).toBeNull();
+    expect(server.polls()).toBe(1);
+    server.reply = handedIn([HANDED_IN], { releasedAt: iso(Date.now()) }, { state: 'marked' });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.attempt('a1') });
+    await pass(2500);
+    fireEvent.press(screen.getByText('See trial results'));
+    expect(router.navigate).toHaveBeenCalledWith({
+      pathname: '/trial/[trialId]',
+      params: { trialId: 'sat', child: 'mia' },
+    });
+  });
+
+  it('says that a start was voided, and follows the next', async () => {
+    const sittings = [];
+    const server = await watch(30, () => liveReply([], inTrial()), {
+      'GET /sittings': () => ({ sittings: [...sittings] }),
+    });
+    server.reply = () => Promise.reject(refusal(404));
+    await pass(2500);
+    expect(screen.getByText('The college voided this start')).toBeOnTheScreen();
+    sittings.push({ ...liveReply([], inTrial()), attemptId: 'again' });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.sittings });
+    await pass(100);
+    expect(router.replace.mock.calls).toEqual([liveOf('again')]);
+  });
+
+  it('does not claim to know why an attempt that it never saw is missing', async () => {
+    await watch(30, () => Promise.reject(refusal(404)));
+    expect(screen.getByText(/may have voided a false start/)).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { ATTEMPT_NOT_FOUND } from '@/components/query/NotFound';
 import { QueryState } from '@/components/query/QueryState';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useChild } from '@/hooks/children';
 import { useLive } from '@/hooks/live';
 import { isWithdrawn } from '@/services/apiError';
 
 import { LiveSitting } from './LiveSitting';
+import { VoidedStart } from './VoidedStart';
 
 const skeleton = (
   <>
@@ -18,12 +21,23 @@ const skeleton = (
 
 export function LiveView({ attemptId }: { attemptId: string }): ReactNode {
   const query = useLive(attemptId);
+  const child = useChild(query.data?.childId);
+  const voidedIn = query.error?.status === 404 && query.data?.trial;
   return (
     <>
       {(!query.data || isWithdrawn(query.error)) && <ScreenHeader title="Live" />}
-      <QueryState query={query} skeleton={skeleton} quiet>
-        {(reply) => <LiveSitting attemptId={attemptId} reply={reply} failing={query.isError} />}
-      </QueryState>
+      {voidedIn && child ? (
+        <VoidedStart attemptId={attemptId} trial={voidedIn} child={child} />
+      ) : (
+        <QueryState
+          query={query}
+          skeleton={skeleton}
+          explain={({ status }) => (status === 404 ? ATTEMPT_NOT_FOUND : undefined)}
+          quiet
+        >
+          {(reply) => <LiveSitting attemptId={attemptId} reply={reply} failing={query.isError} />}
+        </QueryState>
+      )}
     </>
   );
 }

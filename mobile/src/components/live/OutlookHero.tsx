@@ -4,6 +4,7 @@ import { clockText } from '@tracker/core/rules/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { TrialSteps } from '@/components/trialDay/TrialSteps';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
 
@@ -18,6 +19,7 @@ export function OutlookHero({ live, name, frozen }: { live: Live; name: string; 
   const running = live.state === 'in_progress';
   return (
     <Hero className="gap-3">
+      {live.trial && <TrialSteps trial={live.trial} />}
       {running && <HeadlineText {...headlineOf(live, name)} />}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text testID="elapsed" variant="heading" color="on-fill" tabular maxFontSizeMultiplier={1.3}>

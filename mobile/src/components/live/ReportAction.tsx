@@ -11,7 +11,14 @@ const LINGER_MS = 3000;
 const openReport = (attemptId: string): void =>
   router.replace({ pathname: '/report/[attemptId]', params: { attemptId } });
 
-export function ReportAction({ attemptId, automatic }: { attemptId: string; automatic: boolean }): ReactNode {
+interface ReportActionProps {
+  attemptId: string;
+  automatic: boolean;
+  /** Takes the place of the button, where something better than the report is on offer. */
+  children?: ReactNode;
+}
+
+export function ReportAction({ attemptId, automatic, children }: ReportActionProps): ReactNode {
   const leaving = useScreenInView() && automatic;
   useEffect(() => {
     if (!leaving) return;
@@ -21,7 +28,7 @@ export function ReportAction({ attemptId, automatic }: { attemptId: string; auto
 
   return (
     <ScreenFooter className="bg-card">
-      <Button label="View report" icon="report" onPress={() => openReport(attemptId)} />
+      {children ?? <Button label="View report" icon="report" onPress={() => openReport(attemptId)} />}
     </ScreenFooter>
   );
 }

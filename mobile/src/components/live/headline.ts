@@ -4,7 +4,7 @@ import { isDone } from '@tracker/core/rules/outlook';
 import { isAllWriting } from '@tracker/core/rules/pace';
 
 import { isLost, lostText, type Figures } from './silence';
-import { isOver, progressText, remainingText } from './wording';
+import { isCutOff, isOver, progressText, remainingText } from './wording';
 
 export interface Headline {
   title: string;
@@ -22,6 +22,7 @@ function forecastText({ status, finishSeconds, questionsLeft }: Outlook, allowed
 /** What Live and Today's banner lead with while a paper is being sat. */
 export function headlineOf(live: Figures, name: string): Headline {
   const { paper, outlook, questions } = live;
+  if (isCutOff(live)) return { title: 'Time is up', note: 'Nothing after this moment counts.' };
   if (isLost(live)) {
     return { title: lostText(live, name), note: `${name} may still be working. This catches up when it reconnects.` };
   }
@@ -42,5 +43,9 @@ export function headlineOf(live: Figures, name: string): Headline {
   if (toDo === 0) return { title: 'Every question is answered', note: 'The paper isn’t handed in yet.' };
   if (outlook.status === 'too_early')
     return { title: 'Early in the paper', note: 'It’s too soon to estimate a finish.' };
-  return { title: forecastText(outlook, paper.allowedSeconds) };
+  const mayBeCutShort = live.cutOffAt !== null && (outlook.finishSeconds ?? 0) > paper.allowedSeconds;
+  return {
+    title: forecastText(outlook, paper.allowedSeconds),
+    note: mayBeCutShort ? 'A trial paper is handed in at time up, finished or not.' : undefined,
+  };
 }

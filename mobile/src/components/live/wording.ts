@@ -15,9 +15,13 @@ export function progressText({ paper, answered, wordCount }: Pick<Live, 'paper' 
 
 export const isOver = ({ paper, elapsedSeconds }: Figures): boolean => elapsedSeconds > paper.allowedSeconds;
 
+/** A trial's paper never runs over: its clock stops at the child's own time, and it is handed in. */
+export const isCutOff = ({ cutOffAt, paper, elapsedSeconds }: Figures): boolean =>
+  cutOffAt !== null && elapsedSeconds >= paper.allowedSeconds;
+
 /** Pace means nothing for writing, after time, or while answers may be waiting on a device that is out of reach. */
 export const hasPace = (live: Figures): boolean =>
-  live.state === 'in_progress' && !isAllWriting(live.paper) && !isOver(live) && !isLost(live);
+  live.state === 'in_progress' && !isAllWriting(live.paper) && !isOver(live) && !isCutOff(live) && !isLost(live);
 
 /** "10 of 30 answered, 2:40 behind". An early gap would only alarm, and one made by rushing is no credit. */
 export function paceText(live: Figures): string {

@@ -56,6 +56,8 @@ it.each([
   ['challenge_deadline', { attemptId: null }, 'Leo’s weekly challenge closes on Sunday', '/challenge?child=leo'],
   ['challenge_report', {}, 'Leo’s challenge report is ready', '/report/a1'],
   ['result_ready', {}, 'Leo’s result is ready', '/report/a1'],
+  ['paper_started', { trial: { id: 'sat', title: 'Sample' } }, 'Leo has started a trial', '/live/a1'],
+  ['result_ready', { trial: { id: 'sat', title: 'Sample' } }, 'Leo’s trial results are out', '/trial/sat?child=leo'],
 ])('raises %s %j in the app and the tray, and opens its screen', async (type, fields, title, destination) => {
   await openApp();
   raise(type, fields);
@@ -143,4 +145,12 @@ it('opens the notice whose tap launched the app', async () => {
   tapNotice(system.shown[0]);
   await openApp();
   expect(router.navigate).toHaveBeenCalledWith('/report/a1');
+});
+
+it('opens Today on the child whose trial reminder was tapped', async () => {
+  await openApp();
+  const message = { id: 'trial/leo', type: 'trial_reminder', childId: 'leo', attemptId: null };
+  act(() => tapNotice({ identifier: message.id, content: { data: { message } } }));
+  expect(router.navigate).toHaveBeenCalledWith('/');
+  expect(useActiveChildStore.getState().childId).toBe('leo');
 });

@@ -1,4 +1,3 @@
-import type { NoticeType } from '@tracker/core/contract/notices';
 import { shadows, type Tone } from '@tracker/core/design/tokens';
 import { useEffect, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
@@ -18,12 +17,13 @@ import type { NoticeMessage } from '@/services/notices/message';
 const SHOWN_MS = 8000;
 const SHOWN_AT_ONCE = 2;
 
-const looks: Record<NoticeType, { icon: IconName; tone: Tone }> = {
+const looks: Record<NoticeMessage['type'], { icon: IconName; tone: Tone }> = {
   paper_started: { icon: 'live', tone: 'accent' },
   stalled: silenceLooks.stalled,
   challenge_deadline: { icon: 'clock', tone: 'warning' },
   challenge_report: { icon: 'report', tone: 'success' },
   result_ready: { icon: 'report', tone: 'success' },
+  trial_reminder: { icon: 'clock', tone: 'warning' },
 };
 
 /** Receives the parent's notices, and shows them in a strip of their own above the screen, so that they cover nothing. */

@@ -1,6 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { iso } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 
+import { openOfflineCache, wipeOfflineCache } from '@/services/offlineCache';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { answerCalls, refusal, renderPart, sampleChild } from '@/testing/render';
 import { sampleQuestion, sampleReport } from '@/testing/reports';
@@ -106,7 +109,10 @@ it('mounts the page again each time that Android follows an image’s link witho
   }
 });
 
-it('forgets the whole paper when the server tells of a retake, and no other paper', async () => {
+it.each([
+  ['retake', 'Hidden during a retake'],
+  ['sealed', 'Hidden during a trial'],
+])('forgets the whole paper when the server answers %s, and no other paper', async (code, words) => {
   const keys = [
     queryKeys.question('sat', 'trial.1'),
     queryKeys.question('sat', 'trial.2'),
@@ -115,7 +121,26 @@ it('forgets the whole paper when the server tells of a retake, and no other pape
   for (const key of keys) queryClient.setQueryData(key, sampleQuestion(2));
   queryClient.setQueryData(queryKeys.report('sat'), sampleReport);
   queryClient.setQueryData(queryKeys.report('other'), { ...sampleReport, paperId: 'other' });
-  show(() => Promise.reject(refusal(409, 'retake')));
-  await screen.findByText('Hidden during a retake');
+  show(() => Promise.reject(refusal(409, code)));
+  await screen.findByText(words);
   expect(keys.map((key) => queryClient.getQueryData(key) !== undefined)).toEqual([false, false, true]);
+});
+
+it('closes an open question at its trial’s start with no network, and opens it after the release', async () => {
+  jest.useFakeTimers();
+  await openOfflineCache('parent-1');
+  let report = { ...sampleReport, sealedFrom: iso(Date.now() + 10_000) };
+  answerCalls({ 'GET /attempts/sat/report': () => report, 'GET /questions/trial.2': sampleQuestion(2) });
+  renderPart(<QuestionView attemptId="sat" questionId="trial.2" />);
+  await frame();
+  act(() => onlineManager.setOnline(false));
+  await act(() => jest.advanceTimersByTimeAsync(10_100));
+  expect(screen.getByText('Hidden during a trial')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Question 2')).toBeNull();
+
+  report = sampleReport;
+  act(() => onlineManager.setOnline(true));
+  expect((await frame()).source.html).toContain('Sample explanation');
+  screen.unmount();
+  await wipeOfflineCache();
 });

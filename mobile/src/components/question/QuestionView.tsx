@@ -4,14 +4,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { QueryState } from '@/components/query/QueryState';
+import { sealWords } from '@/components/report/sealing';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import { ScreenFooter } from '@/components/ui/Screen';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useQuestion, useReport } from '@/hooks/reports';
 import { useRetakeWatch } from '@/hooks/sittings';
-import { isWithdrawn } from '@/services/apiError';
+import { isWithdrawn, type ApiError } from '@/services/apiError';
+import { isSealed } from '@/services/sealedPapers';
 
 import { QuestionBody } from './QuestionBody';
 
@@ -25,12 +27,13 @@ const CLOSED: Partial<Record<string, EmptyStateProps>> = {
 };
 
 export function QuestionView({ attemptId, questionId }: { attemptId: string; questionId: string }): ReactNode {
-  const query = useQuestion(attemptId, questionId);
   const reportQuery = useReport(attemptId);
   // So that a retake is seen while an answer is on the screen.
   useRetakeWatch();
 
   const report = isWithdrawn(reportQuery.error) ? undefined : reportQuery.data;
+  const sealed = report !== undefined && isSealed(report);
+  const query = useQuestion(attemptId, questionId, sealed);
   const questions = report?.questions ?? [];
   const slot = questions.findIndex(({ id }) => id === questionId);
   const shown = questions[slot];
@@ -38,7 +41,11 @@ export function QuestionView({ attemptId, questionId }: { attemptId: string; que
     disabled: id === undefined,
     onPress: () => router.setParams({ questionId: id }),
   });
-  const tryAgain = { label: 'Check again', onPress: () => void query.refetch() };
+  const tryAgain = { label: 'Check again', onPress: () => void (sealed ? reportQuery : query).refetch() };
+  const explain = ({ code }: ApiError): EmptyStateProps | undefined => {
+    const words = code === 'sealed' ? sealWords(report) : CLOSED[code];
+    return words && { ...words, action: tryAgain };
+  };
 
   return (
     <>
@@ -48,9 +55,15 @@ export function QuestionView({ attemptId, questionId }: { attemptId: string; que
         trailing={shown && <Badge icon="timer" label={clockText(shown.secondsSpent)} />}
       />
       <View className="flex-1">
-        <QueryState query={query} explain={({ code }) => CLOSED[code] && { ...CLOSED[code], action: tryAgain }}>
-          {(question) => <QuestionBody key={question.id} question={question} />}
-        </QueryState>
+        {sealed ? (
+          <ScreenScroll>
+            <EmptyState {...sealWords(report)} action={tryAgain} />
+          </ScreenScroll>
+        ) : (
+          <QueryState query={query} explain={explain}>
+            {(question) => <QuestionBody key={question.id} question={question} />}
+          </QueryState>
+        )}
       </View>
       {shown && questions.length > 1 && (
         <ScreenFooter className="flex-row">

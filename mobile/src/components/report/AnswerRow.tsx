@@ -12,7 +12,7 @@ import { verdictOf } from './verdict';
 
 export interface AnswerProps {
   question: ReportQuestion;
-  /** Absent on a paper that was never submitted, whose questions stay closed. */
+  /** Absent while the paper's questions are closed: it was never submitted, or a trial has sealed it. */
   onOpen?: () => void;
 }
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { answerCalls, refusal, renderPart } from '@/testing/render';
 import { sampleAnswer, sampleQuestion, sampleReport } from '@/testing/reports';
+import { trialPlace } from '@/testing/trials';
 
 import { ReportView } from './ReportView';
 
@@ -89,4 +90,30 @@ it('shows marks by topic and a voided question, and narrows to the wrong answers
   fireEvent.press(screen.getByRole('checkbox', { name: 'Wrong only (1)' }));
   await waitFor(() => expect(screen.getAllByRole('button', { name: /Question \d/ })).toHaveLength(1));
   expect(screen.getByRole('button', { name: /Question 2/ })).toBeOnTheScreen();
+});
+
+it('shows a trial paper’s times and no mark until the release, and then leads to the trial', async () => {
+  jest.setSystemTime(Date.parse(sampleReport.submittedAt));
+  const sealed = { correct: null, score: null, stamp: null };
+  let report = {
+    ...{ ...sampleReport, ...UNSCORED, state: 'marking', trial: trialPlace(2, { isReleased: false }) },
+    ...{ sealedFrom: sampleReport.startedAt, releaseAt: '2027-03-10T05:02:00Z' },
+    questions: [sampleAnswer(1, { ...sealed, chosenKey: null }), sampleAnswer(2, { ...sealed, isWriting: true })],
+  };
+  show(() => report);
+  await screen.findByText(/Results are expected from/);
+  for (const text of ['Awaiting results', 'Paper 2 of 4', '1:40', 'Questions open with the results'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.queryByText(/Awaiting marking|wrong|blank|%/i)).toBeNull();
+  expect(screen.queryByRole('button', { name: /Question 1|See the task/ })).toBeNull();
+  jest.setSystemTime(Date.parse(report.releaseAt));
+  await screen.findByText(/Results follow once everyone has finished/);
+
+  report = { ...sampleReport, trial: trialPlace(2, { isReleased: true }) };
+  await queryClient.invalidateQueries({ queryKey: queryKeys.report('sat') });
+  fireEvent.press(await screen.findByText('See the whole trial'));
+  expect(router.navigate).toHaveBeenCalledWith({
+    pathname: '/trial/[trialId]',
+    params: { trialId: 'sat', child: 'mia' },
+  });
 });

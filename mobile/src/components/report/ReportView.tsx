@@ -3,7 +3,10 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { ATTEMPT_NOT_FOUND } from '@/components/query/NotFound';
 import { QueryState } from '@/components/query/QueryState';
+import { LinkCard } from '@/components/today/LinkCard';
+import { Callout } from '@/components/ui/Callout';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -11,13 +14,16 @@ import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { subjectLooks } from '@/constants/subjects';
 import { useChild } from '@/hooks/children';
+import { openTrialResults } from '@/hooks/navigation';
 import { usePullToRefresh } from '@/hooks/refresh';
 import { usePrefetchedQuestions, useReport } from '@/hooks/reports';
 import { useRetakeWatch } from '@/hooks/sittings';
 import { isWithdrawn } from '@/services/apiError';
+import { isSealed } from '@/services/sealedPapers';
 
 import { AnswerRow } from './AnswerRow';
 import { ResultHero } from './ResultHero';
+import { sealWords } from './sealing';
 import { TimeCard } from './TimeCard';
 import { TopicsCard } from './TopicsCard';
 import { WritingCard } from './WritingCard';
@@ -46,7 +52,12 @@ export function ReportView({ attemptId }: { attemptId: string }): ReactNode {
   return (
     <>
       <ScreenHeader title="Report" subtitle={facts?.filter(Boolean).join(' · ')} />
-      <QueryState query={query} explain={({ code }) => (code === 'in_progress' ? stillSitting : undefined)}>
+      <QueryState
+        query={query}
+        explain={({ code, status }) =>
+          code === 'in_progress' ? stillSitting : status === 404 ? ATTEMPT_NOT_FOUND : undefined
+        }
+      >
         {(shown) => <ReportBody report={shown} refetch={query.refetch} />}
       </QueryState>
     </>
@@ -55,7 +66,8 @@ export function ReportView({ attemptId }: { attemptId: string }): ReactNode {
 
 function ReportBody({ report, refetch }: { report: Report; refetch: () => Promise<unknown> }): ReactNode {
   usePrefetchedQuestions(report);
-  const { attemptId, questions, submittedAt } = report;
+  const { attemptId, childId, questions, submittedAt, trial } = report;
+  const sealed = isSealed(report);
   const [wantsWrong, setWantsWrong] = useState(false);
   const wrong = questions.filter(({ correct }) => correct === false);
   // A corrected key can leave none.
@@ -72,6 +84,15 @@ function ReportBody({ report, refetch }: { report: Report; refetch: () => Promis
       header={
         <>
           <ResultHero report={report} />
+          {trial?.isReleased && (
+            <LinkCard
+              icon="star"
+              tone="accent"
+              title="See the whole trial"
+              detail={trial.title}
+              onPress={() => openTrialResults(trial.id, childId)}
+            />
+          )}
           <TimeCard report={report} />
           <TopicsCard title="Marks by topic" topics={report.topics} />
           <SectionHead
@@ -87,12 +108,15 @@ function ReportBody({ report, refetch }: { report: Report; refetch: () => Promis
               )
             }
           />
+          {sealed && <Callout tone="neutral" {...sealWords(report)} />}
         </>
       }
     >
       {(question) => {
         const Answer = question.isWriting ? WritingCard : AnswerRow;
-        return <Answer question={question} onOpen={submittedAt === null ? undefined : () => open(question.id)} />;
+        return (
+          <Answer question={question} onOpen={submittedAt === null || sealed ? undefined : () => open(question.id)} />
+        );
       }}
     </ScreenList>
   );

@@ -1,10 +1,38 @@
+import type { AttemptSummary } from '@tracker/core/contract/report';
 import type { Result } from '@tracker/core/rules/marking';
 import type { ReactNode } from 'react';
 
+import { AWAITING_RESULTS } from '@/components/trialDay/wording';
 import { Text } from '@/components/ui/Text';
+import { useServerMinute } from '@/hooks/clock';
+import { timeOfDay } from '@/services/timeOfDay';
+
+interface ScoreTagProps {
+  result: Result & Partial<Pick<AttemptSummary, 'resultsDueAt'>>;
+  /** For a row that knows of its trial's release, but not of the time. */
+  awaitsRelease?: boolean;
+}
+
+function AwaitingResults({ dueAt }: { dueAt: string | null }): ReactNode {
+  const now = useServerMinute();
+  return (
+    <>
+      <Text variant="caption" weight="semibold" color="info" className="text-right">
+        {AWAITING_RESULTS}
+      </Text>
+      {dueAt !== null && now < Date.parse(dueAt) && (
+        <Text variant="caption" color="secondary" className="text-right">
+          {`from ${timeOfDay(Date.parse(dueAt), now)}`}
+        </Text>
+      )}
+    </>
+  );
+}
 
 /** A row's percent, with the marks and the verdict under it. */
-export function ScoreTag({ result: { score, maxScore, percent, passed } }: { result: Result }): ReactNode {
+export function ScoreTag({ result, awaitsRelease }: ScoreTagProps): ReactNode {
+  const { score, maxScore, percent, passed, resultsDueAt = null } = result;
+  if (awaitsRelease || resultsDueAt !== null) return <AwaitingResults dueAt={resultsDueAt} />;
   if (score === null) {
     return (
       <Text variant="caption" weight="semibold" color="warning" className="max-w-20 text-right">

@@ -16,12 +16,19 @@ import { systemNotices } from '@/services/notices/systemNotices';
 
 import { SettingGroup, SettingRow } from './SettingRow';
 
+const startedDetail = `When your child begins a paper${systemNotices.canSchedule ? ', and 15 minutes before a trial' : ''}`;
+
 const toggles = [
-  { pref: 'paperStarted', icon: 'live', label: 'Paper started', detail: 'When your child begins a paper' },
+  { pref: 'paperStarted', icon: 'live', label: 'Paper started', detail: startedDetail },
   { pref: 'stalled', icon: 'pause', label: 'Paper stalled', detail: 'After five minutes with no activity' },
   { pref: 'challengeDeadline', icon: 'clock', label: 'Challenge deadline', detail: 'Saturday 5 pm, Sydney time' },
   { pref: 'challengeReport', icon: 'report', label: 'Challenge report', detail: 'When the challenge is marked' },
-  { pref: 'resultReady', icon: 'star', label: 'Result ready', detail: 'When other writing is marked' },
+  {
+    pref: 'resultReady',
+    icon: 'star',
+    label: 'Result ready',
+    detail: 'When a trial’s results are out, or other writing is marked',
+  },
 ] as const;
 
 const WITH_TASK =

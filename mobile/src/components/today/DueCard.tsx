@@ -24,7 +24,7 @@ const GROUPS = [
 ] as const;
 
 /** The card counts one child's work, so it leads to that child's list. */
-function openHomework(): void {
+export function openHomework(): void {
   showTogether(false);
   router.navigate('/homework');
 }

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { MINUTE } from '@tracker/core/rules/time';
+import { sydneyOffsets } from '@tracker/core/rules/sydney';
+import { DAY, HOUR, iso, MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 
 import { queryClient, queryKeys } from '@/services/queryClient';
@@ -8,17 +9,29 @@ import { timeOfDay } from '@/services/timeOfDay';
 import { done, homeworkReply, task } from '@/testing/homework';
 import { answerCalls, renderPart, sampleChild } from '@/testing/render';
 import { sampleChallenge, sampleReport } from '@/testing/reports';
+import { childTrial } from '@/testing/trials';
 
 import { TodayView } from './TodayView';
 
 /** Saturday 13 March, 4 pm in Sydney. */
 const NOW = '2027-03-13T05:00:00Z';
-const NOTHING = { changesAt: '2027-03-14T13:00:00Z', live: [], challenge: null, otherChallenges: 0, reports: [] };
+const NOTHING = {
+  changesAt: '2027-03-14T13:00:00Z',
+  live: [],
+  challenge: null,
+  otherChallenges: 0,
+  trials: [],
+  reports: [],
+};
 
 function show(fields, homework = {}, at = NOW) {
   jest.useFakeTimers({ now: new Date(at) });
   answerCalls({
-    'GET /children/mia/today': () => ({ ...NOTHING, serverNow: new Date().toISOString(), ...fields }),
+    'GET /children/mia/today': () => ({
+      ...NOTHING,
+      serverNow: new Date().toISOString(),
+      ...(typeof fields === 'function' ? fields() : fields),
+    }),
     'GET /children/mia/homework': () => homeworkReply(homework),
   });
   renderPart(<TodayView child={sampleChild} />);
@@ -90,4 +103,72 @@ it('asks for the new week’s challenge when Monday comes, and not before', asyn
   expect(screen.queryByText('Next')).toBeNull();
   await act(() => jest.advanceTimersByTimeAsync(MINUTE + 1000));
   expect(await screen.findByText('Next')).toBeOnTheScreen();
+});
+
+describe('a trial', () => {
+  const now = Date.parse(NOW);
+  const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  const card = () => screen.getByTestId('trial-card');
+  /** `trialsNow` is asked at each call, as the server would be. */
+  async function showTrials(trialsNow, fields?) {
+    show(() => ({ sydneyOffsets: sydneyOffsets([now]), trials: trialsNow(), ...fields }));
+    await pass(10);
+  }
+
+  it('counts down to the next one, opens, and is missed, with no word from the poll', async () => {
+    await showTrials(() => [
+      childTrial(now + 5000, [], { extraMinutes: 10 }),
+      childTrial(now + DAY, [], { id: 'later' }),
+    ]);
+    expect(card()).toHaveTextContent(
+      /Starts 4:00 pm \(Sydney\)0hours0minutes5seconds.*Sample reading.*Sample writing.*10 minutes of extra time/,
+    );
+    await pass(5100);
+    await pass(10);
+    expect(screen.getByText('It can be started until 4:30 pm (Sydney).')).toBeOnTheScreen();
+    jest.setSystemTime(now + 31 * MINUTE);
+    await pass(1100);
+    await pass(10);
+    expect(screen.getByText('Mia didn’t start before it closed')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [now + 5000, [], 'Was set for 4:00 pm \\(Sydney\\)'],
+    [now, [], 'Mia hadn’t startedAs of the last update'],
+    [now - HOUR, [now], 'Mia was between papersAs of the last update'],
+  ])('is never called missed by a phone that lost touch: %#', async (opensAt, handIns, words) => {
+    await showTrials(() => [childTrial(opensAt, handIns)]);
+    act(() => onlineManager.setOnline(false));
+    jest.setSystemTime(now + HOUR);
+    await pass(1100);
+    expect(card()).toHaveTextContent(new RegExp(words));
+    expect(card()).not.toHaveTextContent(/missed|Next/i);
+  });
+
+  const live = { pathname: '/live/[attemptId]', params: { attemptId: 'a2' } };
+  const results = { pathname: '/trial/[trialId]', params: { trialId: 'sat', child: 'mia' } };
+  it.each([
+    ['Mia is on paper 2 of 4', [now, null], {}, live],
+    ['Paper 3 must be started by 4:30 pm (Sydney).', [now, now], {}, live],
+    ['1 of 4 papers was sat', [now - HOUR], {}, '/homework'],
+    ['Results are expected from 6:00 pm (Sydney).', [now, now, now, now], {}, '/homework'],
+    ['Results follow once everyone has finished.', [now, now, now, now], { releaseAt: NOW }, '/homework'],
+    ['Mia’s results are out', [now, now, now, now], { releasedAt: NOW }, results],
+  ])('says “%s”, and leads on', async (words, handIns, fields, destination) => {
+    await showTrials(() => [childTrial(now - 2 * HOUR, handIns, fields)]);
+    fireEvent.press(screen.getByText(words));
+    expect(router.navigate).toHaveBeenCalledWith(destination);
+  });
+
+  it('has one line while it is weeks away, and its papers await results, not marking', async () => {
+    const report = { ...sampleReport, score: null, submittedOn: '2027-03-13', resultsDueAt: iso(now + HOUR) };
+    await showTrials(() => [childTrial(now + 28 * DAY)], { reports: [report] });
+    for (const text of [
+      'Starts Sat 10 Apr, 3:00 pm (Sydney)',
+      'Awaiting results',
+      `from ${timeOfDay(now + HOUR, now)}`,
+    ])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.queryByTestId('trial-card')).toBeNull();
+  });
 });

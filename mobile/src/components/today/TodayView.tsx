@@ -10,11 +10,9 @@ import { QueryState } from '@/components/query/QueryState';
 import { AttemptRow } from '@/components/report/AttemptRow';
 import { EmailOffer } from '@/components/settings/EmailOffer';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { SectionHead } from '@/components/ui/SectionHead';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import type { LinkedChild } from '@/hooks/children';
 import { useServerMinute } from '@/hooks/clock';
 import { hasWork, useHomeworkSummary, type HomeworkSummary } from '@/hooks/homework';
@@ -23,8 +21,10 @@ import { usePullToRefresh } from '@/hooks/refresh';
 import { useSittings } from '@/hooks/sittings';
 import { useToday } from '@/hooks/today';
 
+import { CardLink } from './CardLink';
 import { DueCard } from './DueCard';
 import { LinkCard } from './LinkCard';
+import { TodayTrials } from './TodayTrials';
 
 export const NOTHING_YET = 'Nothing yet – papers your child starts appear here.';
 
@@ -38,7 +38,11 @@ export function TodayView({ child }: { child: LinkedChild }): ReactNode {
     <QueryState query={query} alsoShown={homework.query}>
       {(today) => (
         <ScreenScroll refresh={refresh}>
-          <Cards child={child} today={today} homework={homework} />
+          <Cards child={child} today={today} homework={homework}>
+            {today.trials.length > 0 && (
+              <TodayTrials child={child} today={today} failing={query.isError} refetch={query.refetch} />
+            )}
+          </Cards>
         </ScreenScroll>
       )}
     </QueryState>
@@ -49,12 +53,14 @@ interface CardsProps {
   child: LinkedChild;
   today: TodayReply;
   homework: HomeworkSummary;
+  /** Sits under the papers being sat. */
+  children: ReactNode;
 }
 
-function Cards({ child: { id, firstName }, today, homework }: CardsProps): ReactNode {
+function Cards({ child: { id, firstName }, today, homework, children }: CardsProps): ReactNode {
   const sittings = useSittings().data;
   const open = sittings ?? today.live;
-  const hasHistory = today.reports.length > 0 || homework.pages?.some(hasWork);
+  const hasHistory = today.reports.length + today.trials.length > 0 || homework.pages?.some(hasWork);
   const isEmpty = hasHistory === false && !today.challenge && open.every(({ childId }) => childId !== id);
   return (
     <>
@@ -71,6 +77,7 @@ function Cards({ child: { id, firstName }, today, homework }: CardsProps): React
             onPress={() => openLive(attemptId)}
           />
         ))}
+      {children}
       <DueCard homework={homework} />
       {(today.challenge || hasHistory) && <ThisWeek today={today} />}
       <EmailOffer />
@@ -106,12 +113,11 @@ function ThisWeek({ today: { challenge, otherChallenges, changesAt } }: { today:
         challenge={challenge}
         eyebrow={isPast ? `Challenge · ${weekOfText(challenge.weekOf)}` : 'Weekly challenge'}
       >
-        <View className="flex-row items-center justify-end gap-1">
-          <Text weight="bold" color="on-fill">
-            {otherChallenges > 0 && now < Date.parse(changesAt) ? `${otherChallenges} more this week` : 'See all weeks'}
-          </Text>
-          <Icon name="chevronRight" size={18} color="on-fill" />
-        </View>
+        <CardLink
+          label={
+            otherChallenges > 0 && now < Date.parse(changesAt) ? `${otherChallenges} more this week` : 'See all weeks'
+          }
+        />
       </ChallengeCard>
     </Tappable>
   );

@@ -2,7 +2,7 @@ import { BackgroundTaskResult, BackgroundTaskStatus, getStatusAsync, registerTas
 import { defineTask } from 'expo-task-manager';
 
 import { readTokens } from '../tokens';
-import { scheduleDeadlineReminders } from './deadlineReminders';
+import { planReminders } from './plannedReminders';
 import { collectNotices } from './pushGateway';
 
 const TASK = 'collect-notices';
@@ -12,7 +12,7 @@ defineTask(TASK, async () => {
   if (!readTokens()) return BackgroundTaskResult.Success;
   try {
     await collectNotices();
-    await scheduleDeadlineReminders();
+    await planReminders();
     return BackgroundTaskResult.Success;
   } catch {
     return BackgroundTaskResult.Failed;

@@ -8,7 +8,7 @@ const KEY = 'tracker.notices';
 export interface Ledger {
   parentId: string;
   cursor: number | null;
-  /** The deadline reminders handed to the system: when each falls due, by id. */
+  /** The reminders handed to the system: when each falls due, by id. */
   scheduled: Record<string, number>;
 }
 

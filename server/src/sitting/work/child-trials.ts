@@ -55,6 +55,7 @@ export async function readTurns(
 
 type TrialTask = Pick<Row<'papers'>, 'title' | 'subject' | 'questionCount' | 'allowedSeconds'> & {
   assignmentId: string;
+  paperId: string;
   turn?: TrialTurn;
 };
 
@@ -72,7 +73,7 @@ export function describeTrials(tasks: readonly TrialTask[]): ChildTrial[] {
       ...{ id: trial.id, title: trial.title, opensAt: iso(trial.opensAt), closesAt: iso(trial.closesAt) },
       ...{ releaseAt: iso(trial.releaseAt), releasedAt: isoOrNull(trial.releasedAt), extraMinutes },
       papers: own.map(({ task, attempt, status, startBy }) => ({
-        ...{ assignmentId: task.assignmentId, title: task.title, subject: task.subject },
+        ...{ assignmentId: task.assignmentId, paperId: task.paperId, title: task.title, subject: task.subject },
         ...{ questionCount: task.questionCount, allowedSeconds: allowedFor(task) },
         ...{ attemptId: attempt?.id ?? null, status, startBy: isoOrNull(startBy) },
       })),

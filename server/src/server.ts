@@ -1,3 +1,4 @@
+import { SECOND } from '@tracker/core/rules/time';
 import type { FastifyServerOptions } from 'fastify';
 import { buildApp } from './app';
 import { JOBS } from './features';
@@ -10,6 +11,7 @@ import { startJobs } from './platform/jobs';
 
 /** Node's default of 511 drops connections when a cohort's parents all arrive at once. */
 const BACKLOG = 8_192;
+const FINISH_WITHIN = 5 * SECOND;
 
 export async function openServices(config: Config, clock: Clock, distDir: string): Promise<ParentServices> {
   const store = await openStore(config, clock);
@@ -23,11 +25,15 @@ export async function startServer(services: ParentServices, logger: FastifyServe
   const stopJobs = startJobs(JOBS, services, app.log);
   // Node closes only the connections that are idle when closing begins, not those that finish afterwards.
   let closingIdle: NodeJS.Timeout | undefined;
+  // Nor is one that has sent nothing, or half a request, ever idle.
+  let closingAll: NodeJS.Timeout | undefined;
   app.addHook('preClose', async () => {
+    closingAll = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN);
     closingIdle = setInterval(() => app.server.closeIdleConnections(), 100);
   });
   app.addHook('onClose', async () => {
     clearInterval(closingIdle);
+    clearTimeout(closingAll);
     await stopJobs();
     await store.close();
   });

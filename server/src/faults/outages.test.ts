@@ -70,7 +70,18 @@ it('says that the disk is full, stores nothing by halves, and carries on when th
 /** The tests share one cluster, so this one's server reaches it through a relay that can go away. */
 async function relayTo(databaseUrl) {
   const { hostname, port, pathname } = new URL(databaseUrl);
-  const relay = createServer((socket) => pipeline(socket, connect(Number(port), hostname), socket, () => {}));
+  const sockets = [];
+  let isFrozen = false;
+  const relay = createServer((socket) => {
+    pipeline(socket, connect(Number(port), hostname), socket, () => {});
+    sockets.push(socket);
+    if (isFrozen) socket.pause();
+  });
+  /** As a paused process is: connections are accepted and kept, and nothing is read from them. */
+  const freeze = (isOn) => {
+    isFrozen = isOn;
+    for (const socket of sockets) socket[isOn ? 'pause' : 'resume']();
+  };
   const url = new URL(databaseUrl);
   url.port = String(await freePort());
   const start = () => once(relay.listen(Number(url.port), '127.0.0.1'), 'listening');
@@ -81,7 +92,7 @@ async function relayTo(databaseUrl) {
     const sessions = `from pg_stat_activity where datname = '${pathname.slice(1)}' and pid <> pg_backend_pid()`;
     await runOnPostgres(databaseUrl, `select pg_terminate_backend(pid, 5000) ${sessions}`);
   };
-  return { url: url.href, start, stop };
+  return { url: url.href, start, stop, freeze };
 }
 
 it.runIf(onPostgres)('answers 503 while PostgreSQL restarts, then recovers, held polls included', async () => {
@@ -107,4 +118,46 @@ it.runIf(onPostgres)('answers 503 while PostgreSQL restarts, then recovers, held
   college.server.services.store.changes.watch(['child/kid'], woken);
   const announce = () => runOnPostgres(DATABASE_URL, `notify changed, 'another-server child/kid'`);
   await expect.poll(() => announce().then(() => woken.mock.calls.length)).toBeGreaterThan(0);
+});
+
+it.runIf(onPostgres)(
+  'answers every waiting call with 503 while PostgreSQL is paused, and stores none by halves',
+  async () => {
+    const postgres = await relayTo((await emptyServerEnv()).DATABASE_URL);
+    const { college, parent } = await openFamily('ABCD', { env: { DATABASE_URL: postgres.url } });
+    const { store } = college.server.services;
+    const cutShort = store.write(async ({ db }) => {
+      await db.updateTable('children').set({ firstName: 'Half' }).execute();
+      postgres.freeze(true);
+      await db.updateTable('children').set({ yearLevel: 5 }).execute();
+    });
+    const rename = (name) => college.course.send('PUT', '/course/courses/selective', { name, track: 'selective' });
+    const calls = [...'abcdef'].map(rename);
+    await expect(cutShort).rejects.toThrow();
+    for (const { status, headers } of await Promise.all(calls))
+      expect([status, headers.has('retry-after')]).toEqual([503, true]);
+    expect(college.server.log).toEqual([expect.not.stringContaining('stack')]);
+
+    postgres.freeze(false);
+    await expect.poll(async () => (await rename('Back')).status).toBe(200);
+    expect((await parent.get('/children')).children).toMatchObject([{ firstName: 'Sample', yearLevel: 6 }]);
+  },
+);
+
+it('stops though a connection has sent nothing, and logs no fault for a poll that outlives it', async () => {
+  const { college, parent } = await openFamily();
+  const { app, services, config } = college.server;
+  const read = services.access.attempt;
+  const closed = once(app.server, 'close').then(() => college.server.stop());
+  const reads = vi.spyOn(services.access, 'attempt').mockImplementation((...ids) => closed.then(() => read(...ids)));
+  const poll = parent.send('GET', '/attempts/any/live').catch(() => 'cut off');
+  await once(
+    connect(config.port, '127.0.0.1').on('error', () => {}),
+    'connect',
+  );
+  await expect.poll(() => reads.mock.calls).toHaveLength(1);
+
+  await app.close();
+  await expect(reads.mock.results[0].value).rejects.toThrow();
+  expect([await poll, college.server.log]).toEqual(['cut off', []]);
 });

@@ -14,6 +14,8 @@ const WRITE_LOCK = 7_414_220;
 const TOPICS_PER_NOTIFICATION = 100;
 
 const TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
+/** A frozen database drops no connection. This is well inside the time that a client waits for a reply. */
+const LONGEST_STATEMENT = 6 * SECOND;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -79,9 +81,14 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
 
 export function openPostgres(connectionString: string, changes: Changes): Engine {
   const options = { connectionString, types, ...TIMEOUTS };
-  const db = openPool({ ...options, query_timeout: 15 * SECOND });
+  const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT });
   // A server that freezes in a write would otherwise keep the lock from the others for ever.
-  const writer = openPool({ ...options, max: 1, idle_in_transaction_session_timeout: 60 * SECOND });
+  const writer = openPool({
+    ...options,
+    max: 1,
+    query_timeout: LONGEST_STATEMENT,
+    idle_in_transaction_session_timeout: 60 * SECOND,
+  });
   const thisServer = randomUUID();
   const stopListening = listen(
     options,

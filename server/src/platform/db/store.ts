@@ -4,6 +4,7 @@ import { type Storage } from '../config';
 import { Changes, type Topic } from './changes';
 import { migrate } from './migrate';
 import { openEngine, unopenable } from './open-engine';
+import { outageOf } from './outage';
 import type { Db } from './tables';
 
 /** What an action is given. Its queries must use this `db`: on SQLite the store's own would wait for ever. */
@@ -38,18 +39,29 @@ async function createStore(storage: Storage, clock: Clock): Promise<Store> {
   });
   // Waiting here, not for the one writing connection, means that a long write times no other out.
   const inTurn = pLimit(1);
+  /** The latest error by which a write found the database unreachable. */
+  let outage: unknown;
   const store: Store = {
     db: engine.db,
     async write(action) {
       const changed = new Set<Topic>();
-      const result = await inTurn(() =>
-        engine.writer.transaction().execute(async (db) => {
-          await engine.lockWrites(db);
-          const outcome = await action({ db, now: clock(), changed });
-          await engine.announce(db, [...changed]);
-          return outcome;
-        }),
-      );
+      const outageBefore = outage;
+      const result = await inTurn(async () => {
+        // Each would otherwise wait out its own time limit, one after another.
+        if (outage !== outageBefore) throw outage;
+        return engine.writer
+          .transaction()
+          .execute(async (db) => {
+            await engine.lockWrites(db);
+            const outcome = await action({ db, now: clock(), changed });
+            await engine.announce(db, [...changed]);
+            return outcome;
+          })
+          .catch((error) => {
+            if (outageOf(error) === 'unavailable') outage = error;
+            throw error;
+          });
+      });
       changes.announce(changed);
       return result;
     },

@@ -1,15 +1,15 @@
+import { MINUTE } from '@tracker/core/rules/time';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodError } from 'zod';
+import { outageOf } from '../db/outage';
 import { invalid, Refusal, tooLarge } from './refusal';
 
 const ISSUES_SHOWN = 5;
 const RETRY_SECONDS = 2;
 
-/** Codes by which SQLite, PostgreSQL and the network say "not now". */
-const OUT_OF_SPACE = /^(SQLITE_FULL|53100)$/;
-const UNAVAILABLE = /^(SQLITE_(BUSY|IOERR|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|08|53|57P)/;
-/** `pg` gives no code for these. */
-const CONNECTION_LOST = /^Connection terminated|not queryable$|^timeout exceeded when trying to connect/;
+/** Every request fails in an outage, and one line says all that thousands would. */
+const OUTAGE_LOGGED_EVERY = MINUTE;
+const outageLoggedAt = new WeakMap<FastifyBaseLogger, number>();
 
 export function refusalOfIssues({ issues }: ZodError, part: string): Refusal {
   const message = issues
@@ -22,8 +22,11 @@ export function refusalOfIssues({ issues }: ZodError, part: string): Refusal {
 
 /** A database error's other fields can quote a row, and so a child's name; they stay out of the log. */
 export function logFault(log: FastifyBaseLogger, error: unknown, during: string): void {
-  const { code, stack } = error as NodeJS.ErrnoException;
-  log.error({ code, stack }, `${during} failed`);
+  const { code, message, stack } = error as NodeJS.ErrnoException;
+  if (!outageOf(error)) return log.error({ code, stack }, `${during} failed`);
+  if (performance.now() - (outageLoggedAt.get(log) ?? -Infinity) < OUTAGE_LOGGED_EVERY) return;
+  outageLoggedAt.set(log, performance.now());
+  log.error({ code }, `${during} failed: ${message}`);
 }
 
 const sizeText = (bytes: number): string => (bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`);
@@ -33,11 +36,14 @@ export function asRefusal(error: FastifyError, request: FastifyRequest): Refusal
   if (error.statusCode === 413) return tooLarge(`A body may hold at most ${sizeText(request.routeOptions.bodyLimit)}`);
   if (error.statusCode && error.statusCode < 500) return invalid(error.message);
 
-  logFault(request.log, error, `${request.method} ${request.routeOptions.url}`);
-  if (OUT_OF_SPACE.test(error.code)) {
+  // Its caller has gone, and the server stopped without waiting for it.
+  if (!request.server.server.listening) return new Refusal(503, 'stopping', 'The server is stopping', RETRY_SECONDS);
+
+  logFault(request.server.log, error, `${request.method} ${request.routeOptions.url}`);
+  if (outageOf(error) === 'full') {
     return new Refusal(503, 'storage_full', "The server's disk is full, so nothing was saved", RETRY_SECONDS);
   }
-  if (UNAVAILABLE.test(error.code) || CONNECTION_LOST.test(error.message)) {
+  if (outageOf(error)) {
     return new Refusal(503, 'storage_unavailable', 'The database cannot be reached just now', RETRY_SECONDS);
   }
   return new Refusal(500, 'server_error', 'The server met an unexpected fault');

@@ -21,7 +21,7 @@ const projects = [
     name: 'postgres',
     ...server,
     env: { TEST_ENGINE: 'postgres' },
-    setupFiles: 'server/src/testing/each-file.ts',
+    globalSetup: 'server/src/testing/whole-run.ts',
     ...shared,
   },
   { name: 'browser', include: ['e2e/src/**/*.test.ts'], exclude: behindProxy, ...browser },

@@ -3,6 +3,9 @@ import { createRequire } from 'node:module';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
+/** A theme changes nothing that the other rules look at. */
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
 /** Fading text would be measured at the wrong contrast, so this waits until the page's styles hold still. */
 async function settle() {
   await document.fonts.ready;
@@ -26,7 +29,12 @@ export async function axeFaults(page) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(settle);
     // No script runs in a question's frame, so axe would wait for it in vain.
-    const { violations } = await page.evaluate(() => window.axe.run({ iframes: false, resultTypes: ['violations'] }));
+    const options = {
+      iframes: false,
+      resultTypes: ['violations'],
+      ...(colorScheme === 'dark' && { runOnly: COLOUR_RULES }),
+    };
+    const { violations } = await page.evaluate((asked) => window.axe.run(asked), options);
     for (const { id, impact, nodes } of violations) {
       if (impact !== 'serious' && impact !== 'critical') continue;
       faults.push(...nodes.map((node) => `${colorScheme} ${id}: ${node.html.slice(0, 300)} ${node.failureSummary}`));

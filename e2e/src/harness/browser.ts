@@ -35,7 +35,7 @@ export async function signIn(page, email) {
 /** A page whose profile holds a sign-in of its own, as the app keeps it, for a parent who has seen the tour. */
 export async function openSignedInPage(college, parent, options = {}) {
   await parent.put('/me/tour-seen');
-  const tokens = await college.anyone.post('/auth/sign-in', { email: parent.email, password: PASSWORD });
+  const tokens = await college.newTokens(parent);
   const page = await openPage(options);
   await page.goto(`${college.url}/health`);
   await page.evaluate((stored) => localStorage.setItem('tracker.tokens', stored), JSON.stringify(tokens));

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import { FORMAT_VERSION } from '../platform/db/migrate';
+import { TABLE_KEYS } from '../platform/db/table-keys';
 
 export interface ScratchDatabase {
   /** Undefined means SQLite. */
@@ -12,48 +14,61 @@ const projectUrl = process.env.TEST_ENGINE === 'postgres' ? process.env.TEST_DAT
 
 export const onPostgres = projectUrl !== undefined;
 
-export async function runOnPostgres(url: string, statement: string): Promise<void> {
+export async function runOnPostgres(url: string, statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
+
+const runPrefix = (): string => `test_${process.env.TEST_RUN ?? ''}_`;
 
 /** An empty PostgreSQL database where there is a cluster to make it in. */
 export async function createDatabase(adminUrl = projectUrl): Promise<ScratchDatabase> {
   if (!adminUrl) return { url: undefined, drop: async () => {} };
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const name = `${runPrefix()}${randomUUID().replaceAll('-', '')}`;
   await runOnPostgres(adminUrl, `create database ${name}`);
   return {
     url: new URL(`/${name}`, adminUrl).href,
-    drop: () => runOnPostgres(adminUrl, `drop database ${name} with (force)`),
+    drop: async () => void (await runOnPostgres(adminUrl, `drop database ${name} with (force)`)),
   };
 }
 
-const spares: ScratchDatabase[] = [];
+const spares: Record<'empty' | 'migrated', ScratchDatabase[]> = { empty: [], migrated: [] };
 
-const EMPTY_IT = `
+const DISCONNECT = `
   select pg_terminate_backend(pid) from pg_stat_activity
-  where datname = current_database() and usename = current_user and pid <> pg_backend_pid();
-  drop schema public cascade;
-  create schema public`;
+  where datname = current_database() and usename = current_user and pid <> pg_backend_pid();`;
+
+const RESETS = {
+  empty: 'drop schema public cascade; create schema public',
+  // A twentieth of the cost of migrating again.
+  migrated: Object.keys(TABLE_KEYS).reduce(
+    (later, table) => `delete from "${table}"; ${later}`,
+    `delete from migrations where version > ${FORMAT_VERSION}`,
+  ),
+};
 
 /**
- * An empty database on this project's engine, which `drop` empties for the next test to borrow. Really dropping one
- * makes the whole cluster write to disk, and stalls every other worker.
+ * A database with no rows on this project's engine, which `drop` resets for the next test to borrow. Really dropping one
+ * makes the whole cluster write to disk, and stalls every other worker. A `migrated` one may already have its tables.
  */
-export async function borrowDatabase(): Promise<ScratchDatabase> {
-  const database = spares.pop() ?? (await createDatabase());
+export async function borrowDatabase(kind: keyof typeof spares): Promise<ScratchDatabase> {
+  const database = spares[kind].pop() ?? (await createDatabase());
   const { url } = database;
   if (!url) return database;
   return {
     url,
     async drop() {
-      await runOnPostgres(url, EMPTY_IT);
-      spares.push(database);
+      await runOnPostgres(url, DISCONNECT + RESETS[kind]);
+      spares[kind].push(database);
     },
   };
 }
 
-export async function dropSpareDatabases(): Promise<void> {
-  await Promise.all(spares.splice(0).map((database) => database.drop()));
+export async function dropDatabasesOfRun(adminUrl: string): Promise<void> {
+  const { rows } = await runOnPostgres(
+    adminUrl,
+    `select datname from pg_database where starts_with(datname, '${runPrefix()}')`,
+  );
+  await Promise.all(rows.map(({ datname }) => runOnPostgres(adminUrl, `drop database ${datname} with (force)`)));
 }

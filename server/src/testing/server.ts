@@ -1,9 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { JOBS } from '../features';
 import { loadConfig } from '../platform/config';
+import { sqliteFile } from '../platform/db/sqlite';
+import { openStore } from '../platform/db/store';
 import { openServices, startServer } from '../server';
 import { borrowDatabase } from './database';
 import { DIST_DIR, freePort } from './process';
@@ -27,15 +29,34 @@ export function testClock(at, running = false) {
 }
 
 /** Settings for an empty server on this project's engine, cleaned up when the test ends. */
-export async function emptyServerEnv() {
-  const database = await borrowDatabase();
+export const emptyServerEnv = () => serverEnv('empty');
+
+async function serverEnv(kind) {
+  const database = await borrowDatabase(kind);
   onTestFinished(database.drop);
   return { PORT: String(await freePort()), DATA_DIR: scratchDir(), DATABASE_URL: database.url, COURSE_KEY };
 }
 
+let migratedFile;
+
+/** Migrating is a fifth of a short test, so a worker does it once, and its tests start from a copy. */
+async function migratedServerEnv() {
+  const env = await serverEnv('migrated');
+  if (env.DATABASE_URL) return env;
+  const file = sqliteFile(env.DATA_DIR);
+  if (migratedFile) {
+    writeFileSync(file, migratedFile);
+  } else {
+    await (await openStore({ dataDir: env.DATA_DIR }, Date.now)).close();
+    migratedFile = readFileSync(file);
+  }
+  return env;
+}
+
 /** The real server on loopback, with its jobs running, until the test ends. */
 export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = false, env = {} } = {}) {
-  const config = loadConfig({ ...(await emptyServerEnv()), ...env });
+  const hasOwnStorage = 'DATA_DIR' in env || 'DATABASE_URL' in env;
+  const config = loadConfig({ ...(await (hasOwnStorage ? emptyServerEnv() : migratedServerEnv())), ...env });
   const clock = testClock(at, running);
   const server = {
     url: `http://127.0.0.1:${config.port}`,

@@ -6,7 +6,7 @@ import { queueMail, withinMailLimit } from '../mail/queue-mail';
 import { hashPassword } from './passwords';
 import { findParentByEmail } from './queries';
 
-const NEW_PARENT = {
+export const NEW_PARENT = {
   confirmedAt: null,
   tourSeen: 0,
   pushToken: null,

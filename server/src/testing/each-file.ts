@@ -1,4 +1,0 @@
-import { afterAll } from 'vitest';
-import { dropSpareDatabases } from './database';
-
-afterAll(dropSpareDatabases);

@@ -16,6 +16,9 @@ const UNWANTED_FEATURES = [
   // Each profile would draw the address bar's hidden pop-ups as web pages, which costs as much as starting the app.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each would start a further process: one in reserve for every profile, and one for every question's frame.
+  'SpareRendererForSitePerProcess',
+  'IsolateSandboxedIframes',
   // This list replaces Playwright's own, so it repeats those that steady a test or keep the browser off the network.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

@@ -5,12 +5,12 @@ import { analyseQuestion, standingOn } from './question-analysis';
 const LETTERS = ['A', 'B', 'C'];
 const question = (more?) => ({ kind: 'choice', rightKeys: ['A'], voided: false, marks: 100, ...more });
 /** Best first, with no ties; `-` is a blank. */
-const ranked = (picks) => [...picks].map((pick, place) => ({ pick: pick === '-' ? null : pick, standing: -place }));
-const rivalOf = (picks, more?) => analyseQuestion(question(more), LETTERS, ranked(picks)).rivalKey;
+const ranked = (picks) => [...picks].map((pick, place) => ({ picks: [pick === '-' ? null : pick], standing: -place }));
+const rivalOf = (picks, more?) => analyseQuestion(question(more), LETTERS, ranked(picks), 0).rivalKey;
 const REST = 'A'.repeat(15);
 
 it('counts a blank as wrong, and any right answer as right', () => {
-  expect(analyseQuestion(question({ rightKeys: ['A', 'C'] }), LETTERS, ranked('AAC-BB-'))).toEqual({
+  expect(analyseQuestion(question({ rightKeys: ['A', 'C'] }), LETTERS, ranked('AAC-BB-'), 0)).toEqual({
     sat: 7,
     correctPercent: 42.9,
     picks: { A: 2, B: 2, C: 1 },
@@ -30,12 +30,13 @@ it('doubts a key that the top quarter of 20 chose less often than one other lett
 });
 
 it('gives the same figures whatever the order of children who tie', () => {
-  const answer = fc.record({ pick: fc.constantFrom(null, ...LETTERS), standing: fc.nat(3) });
+  const answer = fc.record({ picks: fc.tuple(fc.constantFrom(null, ...LETTERS)), standing: fc.nat(3) });
   const analyse = (answers) =>
     analyseQuestion(
       question(),
       LETTERS,
       answers.toSorted((a, b) => b.standing - a.standing),
+      0,
     );
   const property = fc.property(fc.array(answer, { minLength: 20, maxLength: 40 }), (answers) => {
     expect(analyse(answers.toReversed())).toEqual(analyse(answers));

@@ -6,9 +6,9 @@ export const LEAST_RESULTS_TO_DOUBT = 20;
 
 export type Picks = readonly (ChoiceKey | null)[];
 
-/** One child's answer to one question, with how well they did on the whole paper. */
-export interface Answer {
-  pick: ChoiceKey | null;
+/** One child's answers, with how well they did on the whole paper. */
+export interface RankedSitting {
+  picks: Picks;
   standing: number;
 }
 
@@ -29,14 +29,21 @@ export function standingOn(questions: readonly QuestionKey[]): (picks: Picks) =>
 }
 
 /** Whoever ties with the last of them is among them, so that the order of equal children decides nothing. */
-function topQuarter(bestFirst: readonly Answer[]): Answer[] {
+function topQuarter(bestFirst: readonly RankedSitting[]): RankedSitting[] {
   const least = bestFirst[Math.ceil(bestFirst.length / 4) - 1]?.standing ?? 0;
   return bestFirst.filter(({ standing }) => standing >= least);
 }
 
-function countPicks(letters: readonly ChoiceKey[], answers: readonly Answer[]): Map<ChoiceKey, number> {
+function countPicks(
+  letters: readonly ChoiceKey[],
+  sittings: readonly RankedSitting[],
+  slot: number,
+): Map<ChoiceKey, number> {
   const counts = new Map(letters.map((letter) => [letter, 0]));
-  for (const { pick } of answers) if (pick) counts.set(pick, (counts.get(pick) ?? 0) + 1);
+  for (const { picks } of sittings) {
+    const pick = picks[slot];
+    if (pick) counts.set(pick, (counts.get(pick) ?? 0) + 1);
+  }
   return counts;
 }
 
@@ -48,14 +55,15 @@ function rivalOf(rightKeys: readonly ChoiceKey[], counts: Map<ChoiceKey, number>
   return favourite && favourite[1] > sumOf(counts, rightKeys) ? favourite[0] : null;
 }
 
-/** How one question went, given its answers in falling order of standing. A blank is wrong, as it is in marking. */
+/** How the question at `slot` went, given its sittings in falling order of standing. A blank is wrong, as it is in marking. */
 export function analyseQuestion(
   { kind, voided, rightKeys }: QuestionKey,
   letters: readonly ChoiceKey[],
-  bestFirst: readonly Answer[],
+  bestFirst: readonly RankedSitting[],
+  slot: number,
 ): QuestionFigures {
   const sat = bestFirst.length;
-  const counts = countPicks(letters, bestFirst);
+  const counts = countPicks(letters, bestFirst, slot);
   const hasKey = kind === 'choice' && !voided;
   const canDoubt = hasKey && sat >= LEAST_RESULTS_TO_DOUBT;
   return {
@@ -63,6 +71,6 @@ export function analyseQuestion(
     correctPercent: hasKey && sat > 0 ? percentInTenths(sumOf(counts, rightKeys), sat) / 10 : null,
     picks: Object.fromEntries(counts),
     blank: kind === 'choice' ? sat - sumOf(counts, letters) : 0,
-    rivalKey: canDoubt ? rivalOf(rightKeys, countPicks(letters, topQuarter(bestFirst))) : null,
+    rivalKey: canDoubt ? rivalOf(rightKeys, countPicks(letters, topQuarter(bestFirst), slot)) : null,
   };
 }

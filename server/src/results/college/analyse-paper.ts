@@ -1,5 +1,5 @@
 import type { Analysis } from '@tracker/core/contract/results';
-import { analyseQuestion, standingOn, type Picks } from '@tracker/core/rules/question-analysis';
+import { analyseQuestion, standingOn, type Picks, type RankedSitting } from '@tracker/core/rules/question-analysis';
 import { typicalTimes } from '@tracker/core/rules/typical-times';
 import { bodyOf, keyOf, selectQuestions } from '../../catalogue/papers/queries';
 import type { Db, Row } from '../../platform/db/tables';
@@ -7,9 +7,7 @@ import { groupBy } from '../../platform/group-by';
 import { timingsOf } from '../../sitting/attempts/timings';
 import { attemptsOf } from './queries';
 
-interface Sitting {
-  picks: Picks;
-  standing: number;
+interface Sitting extends RankedSitting {
   /** Of each question, in the version that was sat. */
   lines: number[];
 }
@@ -48,11 +46,9 @@ export async function analysePaper(
   return {
     sat: bestFirst.length,
     questions: questions.map((question, slot) => {
-      const answers = bestFirst
-        .filter(({ lines }) => lines[slot] === question.line)
-        .map(({ picks, standing }) => ({ pick: picks[slot] ?? null, standing }));
+      const sittings = bestFirst.filter(({ lines }) => lines[slot] === question.line);
       const letters = bodyOf(question).choices.map(({ key }) => key);
-      const figures = analyseQuestion(keyOf(question), letters, answers);
+      const figures = analyseQuestion(keyOf(question), letters, sittings, slot);
       return {
         index: question.index,
         ...figures,

@@ -30,6 +30,8 @@ export interface GridRow extends Pupil {
 }
 
 const CHILDREN_PER_READ = 50;
+/** What `tasksOf` fills in. Adding a property to each of thousands of copies costs more than making them. */
+const NOT_YET_A_TASK = { assignmentIds: undefined, attempt: undefined } as object;
 
 /** What `listTasks` gives each child for these papers, from three queries for them all. Twins share a paper, so none is lost. */
 async function listTasksOfEach(
@@ -50,7 +52,7 @@ async function listTasksOfEach(
       .execute(),
   );
   const setFor = groupBy(
-    assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row) })),
+    assignments.map((row) => ({ ...row, assignmentId: row.id, ...assignmentTimes(row), ...NOT_YET_A_TASK })),
     ({ classId }) => classId,
   );
   const stored = await selectInChunks(paperIds, (ids) =>

@@ -45,6 +45,12 @@ async function openBusyFamily() {
   return { college, parent: await college.parent('parent@example.com', 'mia') };
 }
 
+async function setComingTrial(college) {
+  await college.paper('coming', 'AAAA');
+  const inMinutes = (minutes) => iso(college.clock() + minutes * MINUTE);
+  await setTrial(college, ['coming'], { title: 'Sample exam', opensAt: inMinutes(60), closesAt: inMinutes(90) });
+}
+
 /** The steps of a walk through the app. Each waits for `text`, and then checks the page in both themes. */
 function walkerOf(college, page) {
   const see = async (text) => {
@@ -106,6 +112,7 @@ const SIGNED_IN = {
     for (const card of [2, 3, 4]) await tap('Next', `${card} of 4`);
   },
   async ''({ college, page, open, see, sheet }) {
+    await setComingTrial(college);
     await open('/', 'Latest reports');
     await sheet(/Choose a child/);
     await beginSitting(college, 2);
@@ -115,6 +122,7 @@ const SIGNED_IN = {
     await see('Offline – last updated');
   },
   async '/homework'({ college, page, open, see, sheet }) {
+    await setComingTrial(college);
     await college.assign('shut', 'weekly', '2027-03-05');
     await college.assign('locked', 'trial', '2027-03-10', { opensAt: '2027-03-10T09:00:00Z' });
     await college.link(await college.signIn('parent@example.com'), 'b');
@@ -142,6 +150,8 @@ const SIGNED_IN = {
     await college.paper('sealed', 'AAAA');
     const trial = await setTrial(college, ['sealed'], { opensAt: iso(college.clock() - MINUTE) });
     await college.sit('sealed', trial.attempt('mia', 'sealed'), 'AAAB');
+    await open('/live/sealed', 'Results are expected');
+    await open('/report/sealed', 'Questions open with the results');
     await trial.release();
     await open('/trial/sat?child=mia', 'Paper by paper');
     await tap('Show the board for 6A', 'Standings');

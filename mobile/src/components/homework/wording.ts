@@ -54,8 +54,10 @@ export function loadText({ done, total, minutesLeft, average }: Load): string {
   return average === null || done < 2 ? count : `${count}, average ${average}%`;
 }
 
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0');
+
 /** Able to wrap only after a dot. */
-const dotted = (parts: string[]): string => parts.map((part) => part.replaceAll(' ', '\u00A0')).join('\u00A0· ');
+export const dotted = (parts: string[]): string => parts.map(unbroken).join('\u00A0· ');
 
 /** "2 overdue · 1 missed", leaving out whatever there is none of. */
 export const countsText = (counts: Record<string, AgendaTask[]>): string =>
@@ -76,9 +78,9 @@ function trialNotes(
   { trial, standing, attemptId, missed, closesAt, waitsItsTurn }: AgendaTask,
   { today, at }: SydneyTime,
 ): string[] {
-  if (!trial || attemptId !== null || missed) return [];
+  if (!trial || attemptId !== null || missed || standing === 'unopened') return [];
   if (waitsItsTurn) return [`After paper ${trial.position - 1}`];
-  return standing === 'unopened' || closesAt === null ? [] : [`Start by ${nearMomentText(at(closesAt), today)}`];
+  return closesAt === null ? [] : [`Start by ${nearMomentText(at(closesAt), today)}`];
 }
 
 /** What a row adds to its status, where it applies. */

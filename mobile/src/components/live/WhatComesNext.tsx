@@ -23,7 +23,7 @@ export function WhatComesNext({ trial, name, heardAt, frozen }: WhatComesNextPro
     <TrialCard trial={trial} name={name} heardAt={heardAt} now={now} isInTouch={!frozen} tell={phoneTime(now)}>
       {!frozen && stageAt(trial, now).name === 'between' && (
         <Text variant="caption" color="on-fill-soft">
-          This screen moves on by itself when the next paper starts.
+          This screen will move on to the next paper by itself.
         </Text>
       )}
     </TrialCard>

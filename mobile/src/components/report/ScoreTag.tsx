@@ -17,7 +17,7 @@ function AwaitingResults({ dueAt }: { dueAt: string | null }): ReactNode {
   const now = useServerMinute();
   return (
     <>
-      <Text variant="caption" weight="semibold" color="info" className="text-right">
+      <Text variant="caption" weight="semibold" color="info" className="max-w-16 text-right">
         {AWAITING_RESULTS}
       </Text>
       {dueAt !== null && now < Date.parse(dueAt) && (

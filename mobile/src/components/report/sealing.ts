@@ -11,7 +11,7 @@ export function sealWords(report: Report | undefined): Pick<EmptyStateProps, 'ic
     return {
       icon: 'lock',
       title: 'Questions open with the results',
-      message: 'Until then, no family sees a mark or an answer.',
+      message: 'Until then, no family sees how any was marked.',
     };
   }
   return {

@@ -36,7 +36,7 @@ const WITH_TASK =
   'best, so they may come late or not at all.';
 const WITHOUT_TASK = 'This copy of the app can’t check for notifications while it is closed.';
 const SCHEDULED_AHEAD =
-  'Saturday’s reminder is set on your phone ahead of time, once you have opened the app that week.';
+  'Reminders of Saturday and of a trial are set on your phone ahead of time, once you have opened the app that week.';
 const IN_BROWSER = 'In a browser, notifications arrive only while this page is open.';
 
 export function NoticeSettings({ saved }: { saved: Prefs }): ReactNode {

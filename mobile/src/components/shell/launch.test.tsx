@@ -66,6 +66,7 @@ beforeEach(() => {
     'GET /children': { children: [sampleChild] },
     'GET /children/mia/today': () => ({
       serverNow: iso(Date.now()),
+      trials: [],
       challenge: { assignmentId: 'week', title: 'Sample challenge', status: server.challenge, remindAt: iso(SATURDAY) },
     }),
     'GET /notifications': server.family.answer,

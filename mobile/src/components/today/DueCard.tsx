@@ -1,6 +1,6 @@
 import type { Tone } from '@tracker/core/design/tokens';
 import { counted } from '@tracker/core/rules/counted';
-import type { AgendaTask, Dues } from '@tracker/core/rules/homework-agenda';
+import { inGroups, type AgendaTask, type Dues } from '@tracker/core/rules/homework-agenda';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -62,8 +62,11 @@ export function DueCard({ homework: { query, pages, dues } }: { homework: Homewo
 }
 
 function DueSoon({ dues }: { dues: Dues }): ReactNode {
-  const named = GROUPS.flatMap((group) => dues[group.name].map((task) => ({ task, group }))).slice(0, TASKS_NAMED);
-  const unnamed = dues.outstanding.length - named.length;
+  const named = GROUPS.flatMap((group) => inGroups(dues[group.name]).map((tasks) => ({ tasks, group }))).slice(
+    0,
+    TASKS_NAMED,
+  );
+  const unnamed = dues.outstanding.length - named.flatMap(({ tasks }) => tasks).length;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -72,8 +75,8 @@ function DueSoon({ dues }: { dues: Dues }): ReactNode {
         ))}
       </View>
       <View className="gap-2">
-        {named.map(({ task, group: { label, tone } }) => (
-          <TaskLine key={task.assignmentId} task={task} when={label} tone={tone} />
+        {named.map(({ tasks, group: { label, tone } }) => (
+          <TaskLine key={tasks[0].assignmentId} tasks={tasks} when={label} tone={tone} />
         ))}
         {unnamed > 0 && (
           <Text variant="caption" weight="semibold" color="accent">
@@ -101,13 +104,21 @@ function Count({ count, label, tone }: { count: number; label: string; tone: Ton
   );
 }
 
-function TaskLine({ task, when, tone }: { task: AgendaTask; when: string; tone: Tone }): ReactNode {
+interface TaskLineProps {
+  /** One task, or a trial's papers. */
+  tasks: [AgendaTask, ...AgendaTask[]];
+  when: string;
+  tone: Tone;
+}
+
+function TaskLine({ tasks, when, tone }: TaskLineProps): ReactNode {
+  const [task] = tasks;
   const subject = subjectLooks[task.subject];
   return (
     <View className="flex-row items-center gap-2">
-      <Icon name={subject.icon} size={18} color={subject.tone} />
+      <Icon name={task.trial ? 'timer' : subject.icon} size={18} color={task.trial ? 'accent' : subject.tone} />
       <Text numberOfLines={1} className="flex-1">
-        {task.title}
+        {task.trial ? `${task.trial.title} (${counted(tasks.length, 'paper')})` : task.title}
       </Text>
       <Text variant="caption" weight="semibold" color={tone}>
         {when}

@@ -9,7 +9,7 @@ import { timeOfDay } from '@/services/timeOfDay';
 import { done, homeworkReply, task } from '@/testing/homework';
 import { answerCalls, renderPart, sampleChild } from '@/testing/render';
 import { sampleChallenge, sampleReport } from '@/testing/reports';
-import { childTrial } from '@/testing/trials';
+import { childTrial, trialPlace } from '@/testing/trials';
 
 import { TodayView } from './TodayView';
 
@@ -158,6 +158,21 @@ describe('a trial', () => {
     await showTrials(() => [childTrial(now - 2 * HOUR, handIns, fields)]);
     fireEvent.press(screen.getByText(words));
     expect(router.navigate).toHaveBeenCalledWith(destination);
+  });
+
+  it('takes one line of the homework card, which still counts each paper', async () => {
+    show(
+      {},
+      {
+        '2027-03-13': [
+          ...[1, 2, 3, 4].map((place) => task(`Part ${place}`, { trial: trialPlace(place) })),
+          task('Poems'),
+        ],
+      },
+    );
+    expect(await screen.findByRole('button', { name: /5 to do/ })).toHaveTextContent(
+      /Sample trial \(4 papers\)TodayPoemsToday$/,
+    );
   });
 
   it('has one line while it is weeks away, and its papers await results, not marking', async () => {

@@ -74,7 +74,7 @@ export function TrialCard({ trial, name, heardAt, now, isInTouch, tell, children
       )}
       {hasPapersAhead && trial.extraMinutes > 0 && (
         <Text variant="caption" color="on-fill-soft">
-          {`${name} has ${counted(trial.extraMinutes, 'minute')} of extra time for a paper, included above.`}
+          {`With ${counted(trial.extraMinutes, 'minute')} of extra time a paper`}
         </Text>
       )}
       {children}

@@ -2,7 +2,7 @@ import type { TrialPaper, TrialPaperStatus } from '@tracker/core/contract/trials
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { allowedText } from '@/components/homework/wording';
+import { allowedText, dotted } from '@/components/homework/wording';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -37,9 +37,7 @@ export function TrialPapers({ papers, withTurns }: TrialPapersProps): ReactNode 
                 {paper.title}
               </Text>
               <Text variant="caption" color="on-fill-soft">
-                {[papers.length > 1 && `Paper ${slot + 1}`, subject.shortLabel, allowedText(paper)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {dotted([`Paper ${slot + 1}`, subject.shortLabel, allowedText(paper)])}
               </Text>
             </View>
             {look && <Badge {...look} />}

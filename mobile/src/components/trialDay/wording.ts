@@ -3,22 +3,24 @@ import type { ChildTrial, TrialPlace } from '@tracker/core/contract/trials';
 import type { TrialStage } from '@tracker/core/rules/trial-stage';
 import { wallClock } from '@tracker/core/rules/wall-clock';
 
-import { nearMomentText } from '@/components/homework/wording';
+import { nearMomentText, unbroken } from '@/components/homework/wording';
 import { timeOfDay } from '@/services/timeOfDay';
 
 /** Puts an instant into words that can follow "by", "from" or "until". */
 export type TellTime = (instant: string) => string;
 
+const withWholeTime = (text: string): string => text.replace(/ [ap]m$/, unbroken);
+
 export const phoneTime =
   (now: number): TellTime =>
   (instant) =>
-    timeOfDay(Date.parse(instant), now);
+    withWholeTime(timeOfDay(Date.parse(instant), now));
 
 /** "9:00 am (Sydney)", with the day in front when it is not today there. */
 export const sydneyTime =
   (offsets: readonly UtcOffset[], now: number): TellTime =>
   (instant) =>
-    `${nearMomentText(wallClock(offsets, Date.parse(instant)), wallClock(offsets, now).day)} (Sydney)`;
+    `${withWholeTime(nearMomentText(wallClock(offsets, Date.parse(instant)), wallClock(offsets, now).day))} (Sydney)`;
 
 type Place = Pick<TrialPlace, 'position' | 'paperCount'>;
 

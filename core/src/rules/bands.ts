@@ -47,9 +47,12 @@ export type Sittings<Each extends Sitting = Sitting> = readonly ReadonlyMap<stri
 
 /** The mean of the papers' percents, equally weighted; null until every paper is sat and marked. */
 export function combinedOf(sittings: readonly (Sitting | undefined)[]): number | null {
-  const marked = sittings.flatMap((sitting) => sitting?.tenths ?? []);
-  const total = marked.reduce((sum, tenths) => sum + tenths, 0);
-  return marked.length === sittings.length ? divideHalfUp(total, marked.length) : null;
+  let total = 0;
+  for (const sitting of sittings) {
+    if (!sitting || sitting.tenths === null) return null;
+    total += sitting.tenths;
+  }
+  return divideHalfUp(total, sittings.length);
 }
 
 export interface Comparison {
@@ -66,7 +69,9 @@ export function compareSittings(papers: Sittings): Comparison {
   const byPaper = papers.map((): number[] => []);
   const ranked = new Map<string, number>();
   let awaiting = 0;
-  for (const childId of new Set(papers.flatMap((paper) => [...paper.keys()]))) {
+  const childIds = new Set<string>();
+  for (const paper of papers) for (const childId of paper.keys()) childIds.add(childId);
+  for (const childId of childIds) {
     const sittings = papers.map((paper) => paper.get(childId));
     if (sittings.some((sitting) => sitting?.satBefore)) continue;
     sittings.forEach((sitting, slot) => {

@@ -18,7 +18,8 @@ interface BoardSelectorsProps {
 
 export function BoardSelectors({ board, choice, onChoose }: BoardSelectorsProps): ReactNode {
   const { terms, trials, classes } = board;
-  const term = terms.find(({ id }) => id === (choice.term ?? board.termId)) ?? terms[0];
+  // Leaving a trial leads to the latest term, not to the one that the trial was in.
+  const term = terms.find(({ id }) => id === (choice.term ?? (board.trial ? null : board.termId))) ?? terms[0];
   const trial = trials.find(({ id }) => id === choice.trial);
   const period = trial ?? term;
   if (!period && trials.length === 0) return null;

@@ -53,35 +53,37 @@ export const listReleasedTrials = (db: Db, childId: string): Promise<ReleasedTri
     .execute();
 
 /** A trial's boards have its term's members. One in the holidays has no term, so it has those of its own close. */
-export function describeTrials({ terms, spells }: History, released: readonly ReleasedTrial[]): ReadableTrial[] {
+function describeTrial({ terms, spells }: History, trial: ReleasedTrial, setFor: string[]): ReadableTrial {
+  const { id, title, courseId, opensAt, closesAt, attemptId } = trial;
+  const heldOn = sydneyDay(opensAt);
+  const term = terms.find(({ startsOn, endsOn }) => startsOn <= heldOn && heldOn <= endsOn);
+  const endsAt = term ? endOfSydneyDay(term.endsOn) : closesAt;
+  const inCourse = spells.filter((spell) => spell.courseId === courseId);
+  const wasSet = (classId: string): boolean => setFor.includes(classId);
+  const own = boardClassIds(inCourse, endsAt, attemptId !== null).filter(wasSet);
   const present = spells.filter(({ leftAt }) => leftAt === null).map(({ classId }) => classId);
-  return [...groupBy(released, ({ id }) => id).values()].flatMap((rows) =>
-    rows.slice(0, 1).flatMap(({ id, title, courseId, paperIds, opensAt, closesAt, attemptId }) => {
-      const heldOn = sydneyDay(opensAt);
-      const term = terms.find(({ startsOn, endsOn }) => startsOn <= heldOn && heldOn <= endsOn);
-      const endsAt = term ? endOfSydneyDay(term.endsOn) : closesAt;
-      const wasSet = (classId: string): boolean => rows.some((row) => row.classId === classId);
-      const inCourse = spells.filter((spell) => spell.courseId === courseId);
-      const own = boardClassIds(inCourse, endsAt, attemptId !== null).filter(wasSet);
-      const readable = [...new Set([...own, ...present.filter(wasSet)])];
-      const isOwn = attemptId !== null || own.length > 0;
-      if (!isOwn && readable.length === 0) return [];
-      const classes = readable.flatMap((classId) => spells.find((spell) => spell.classId === classId) ?? []);
-      const classIds = own.length > 0 ? own : readable;
-      return {
-        id,
-        title,
-        heldOn,
-        classIds,
-        paperIds: paperIdsOf({ paperIds }),
-        termId: term?.id ?? null,
-        endsAt,
-        isOwn,
-        classes,
-      };
-    }),
-  );
+  const readable = [...new Set([...own, ...present.filter(wasSet)])];
+  return {
+    ...{ id, title, heldOn, paperIds: paperIdsOf(trial), termId: term?.id ?? null, endsAt },
+    isOwn: attemptId !== null || own.length > 0,
+    classIds: own.length > 0 ? own : readable,
+    classes: readable.flatMap((classId) => spells.find((spell) => spell.classId === classId) ?? []),
+  };
 }
+
+/** A parent may read a trial that the child sat or is on a board of, and any of a class that the child is in now. */
+export const describeTrials = (history: History, released: readonly ReleasedTrial[]): ReadableTrial[] =>
+  [...groupBy(released, ({ id }) => id).values()]
+    .flatMap((rows) =>
+      rows[0]
+        ? describeTrial(
+            history,
+            rows[0],
+            rows.map(({ classId }) => classId),
+          )
+        : [],
+    )
+    .filter(({ isOwn, classes }) => isOwn || classes.length > 0);
 
 /** A trial that is unreleased, or was never set for the child, answers as a missing one does. */
 export function chooseTrial(trials: readonly ReadableTrial[], query: LeaderboardQuery): TrialChoice {

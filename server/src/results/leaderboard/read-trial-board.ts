@@ -38,6 +38,7 @@ export async function readTrialBoard(
   childId: string,
   { trial, inClass }: TrialChoice,
 ): Promise<Pick<Leaderboard, 'classId' | 'termId' | 'trial' | 'rows' | 'standing'>> {
+  const { id, title, heldOn, classIds, termId } = trial;
   const field = await trialFields.ofTrial(trial);
   const board = inClass && (await trialFields.ofClass(trial, field, inClass));
   const nickname = board?.nicknames.get(childId);
@@ -45,8 +46,8 @@ export async function readTrialBoard(
     all.map((each) => (each.nickname === nickname ? { ...each, isOwnChild: true } : each));
   return {
     classId: inClass?.classId ?? null,
-    termId: trial.termId,
-    trial: { ...trial, ...ownResult(field, childId) },
+    termId,
+    trial: { id, title, heldOn, classIds, ...ownResult(field, childId) },
     rows: withOwnMarked(board?.rows),
     standing: standingOf(withOwnMarked(board?.entrants), [], true),
   };

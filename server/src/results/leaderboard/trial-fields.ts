@@ -4,7 +4,7 @@ import { percentInTenths } from '@tracker/core/rules/marking';
 import { rankRows, type Entrant } from '@tracker/core/rules/ranking';
 import type { Db, Row } from '../../platform/db/tables';
 import type { ReadableTrial } from './choose-trial';
-import { listMembers } from './members';
+import { listMembers, type Members } from './members';
 import type { OwnSpell } from './queries';
 import { stamped } from './stamped';
 
@@ -53,8 +53,7 @@ async function readSittings(db: Db, trialId: string, paper: Paper): Promise<Map<
   );
 }
 
-async function rankClass(db: Db, endsAt: number, field: TrialField, inClass: OwnSpell): Promise<RankedClass> {
-  const { enrolled, latecomers } = await listMembers(db, inClass.classId, inClass.courseId, endsAt);
+function rankClass(field: TrialField, { enrolled, latecomers }: Members): RankedClass {
   const members = [
     ...enrolled,
     ...latecomers.filter(({ childId }) => field.sittings.some((paper) => paper.has(childId))),
@@ -75,6 +74,7 @@ async function rankClass(db: Db, endsAt: number, field: TrialField, inClass: Own
 export function createTrialFields(db: Db): TrialFields {
   const keptSittings = stamped<Map<string, OwnSitting>>(PAPERS_KEPT);
   const keptFields = stamped<Pick<TrialField, 'sittings' | 'comparison'>>(TRIALS_KEPT);
+  const keptMembers = stamped<Members>(BOARDS_KEPT);
   const keptBoards = stamped<RankedClass>(BOARDS_KEPT);
   return {
     async ofTrial({ id, paperIds }) {
@@ -95,9 +95,11 @@ export function createTrialFields(db: Db): TrialFields {
       });
       return { ...results, papers, stamp };
     },
-    ofClass: ({ id, endsAt }, field, inClass) =>
-      keptBoards(`${id} ${inClass.classId}`, `${field.stamp} ${inClass.membersStamp} ${endsAt}`, () =>
-        rankClass(db, endsAt, field, inClass),
-      ),
+    ofClass({ id, endsAt }, field, { classId, courseId, membersStamp }) {
+      const [key, ofMembers] = [`${id} ${classId}`, `${membersStamp} ${endsAt}`];
+      return keptBoards(key, `${field.stamp} ${ofMembers}`, async () =>
+        rankClass(field, await keptMembers(key, ofMembers, () => listMembers(db, classId, courseId, endsAt))),
+      );
+    },
   };
 }

@@ -74,6 +74,8 @@ export const boards: Migration = async (changes) => {
     `alter table classes add "membersStamp" text not null default ''`,
     'alter table children add "formerNickname" text',
     'alter table children add "isRenameUnseen" integer not null default 0',
+    `create index attempts_by_trial_paper on attempts (
+      "trialId", "paperId", "submittedAt", "childId", score, "outOf", "isFirst", id) where "trialId" is not null`,
   );
   await replaceRealNames(changes);
 };

@@ -94,3 +94,11 @@ it('stops when the child’s share of the cache is full', async () => {
   }
   expect((await readIn()).filter((url) => url.startsWith('/questions'))).toHaveLength(4);
 });
+
+it('waits out the rush of a trial’s start, but not for a first reading', async () => {
+  replies['GET /children/mia/today'].trials = [{ opensAt: new Date(0).toISOString(), releasedAt: null, papers: [] }];
+  expect(await readIn()).toEqual(expect.arrayContaining(MIAS));
+  change('mia');
+  expect(await readIn(29_000)).toEqual([]);
+  expect(await readIn(130_000)).toEqual(MIAS);
+});

@@ -1,7 +1,9 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import type { ChildStamps, NoticesReply } from '@tracker/core/contract/notices';
 import type { Report } from '@tracker/core/contract/report';
-import { HOUR, SECOND } from '@tracker/core/rules/time';
+import type { TodayReply } from '@tracker/core/contract/today';
+import { BETWEEN_CALLS, readAheadAfter } from '@tracker/core/rules/read-ahead';
+import { HOUR } from '@tracker/core/rules/time';
 import { useEffect } from 'react';
 
 import { isWithdrawn, type ApiError } from '@/services/apiError';
@@ -11,14 +13,12 @@ import { spareRoom, storedSize } from '@/services/offlineCache';
 import type { ReadAheadMark } from '@/services/offlineCacheShapes';
 import { pause } from '@/services/pause';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
+import { serverNow } from '@/services/serverClock';
 
 import { progressQuery } from './progress';
 import { DOWNLOADED_CHARACTERS, keptQuestion, questionQuery, reportQuery } from './reports';
 import { challengesQuery, todayQuery } from './today';
 
-/** Lets the screen have the network to itself. */
-const START_AFTER = 2 * SECOND;
-const BETWEEN_CALLS = 400;
 /** A new week or term changes no stamp. */
 const TRUSTED_FOR = 12 * HOUR;
 
@@ -36,6 +36,12 @@ function isRead({ childId, records }: ChildStamps): boolean {
   const state = queryClient.getQueryState<ReadAheadMark>(markKey(childId));
   return state?.data?.records === records && Date.now() - state.dataUpdatedAt < TRUSTED_FOR;
 }
+
+/** A first reading does not wait for that child's trial, since until then there is nothing to show offline. */
+const trialsOf = ({ childId }: ChildStamps): TodayReply['trials'] =>
+  (queryClient.getQueryData<ReadAheadMark>(markKey(childId)) &&
+    queryClient.getQueryData<TodayReply>(todayQuery(childId).queryKey)?.trials) ??
+  [];
 
 /** The kept reply if it is current, or else a fresh one. What the server withholds is passed over. */
 async function read<Reply>(query: FetchQueryOptions<Reply>, signal: AbortSignal): Promise<Reply | undefined> {
@@ -105,7 +111,7 @@ export function useReadAhead(): void {
 
     async function catchUp(): Promise<void> {
       while (!leaving.signal.aborted && !family.every(isRead)) {
-        await pause(START_AFTER);
+        await pause(readAheadAfter(family.flatMap(trialsOf), serverNow()));
         await readFamily(family, leaving.signal);
       }
     }

@@ -10,6 +10,7 @@ export interface Question {
   title: string;
   consequence: Content;
   verb: string;
+  isHarmless?: boolean;
   cancel: string;
   act(write: Write): Promise<void>;
   done: Done;
@@ -26,10 +27,10 @@ export function addConfirmation(
     urls: [url],
     roles,
     load: ask,
-    draw: ({ title, consequence, verb, cancel }, form) => ({
+    draw: ({ title, consequence, verb, cancel, isHarmless }, form) => ({
       title,
       section,
-      body: formCard(form, { submit: verb, cancel, isDestructive: true }, html`<p>${consequence}</p>`),
+      body: formCard(form, { submit: verb, cancel, isDestructive: !isHarmless }, html`<p>${consequence}</p>`),
     }),
     async submit({ act, done }) {
       await store.erase(act);

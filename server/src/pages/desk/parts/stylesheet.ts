@@ -141,6 +141,9 @@ const PHONE = `
   .list tr + tr { border-top: 1px solid var(--outline); }
   .list td { display: grid; grid-template-columns: 96px minmax(0, 1fr); gap: 8px; padding: 2px 0; border: 0; }
   .list td { align-items: baseline; }
+  .list td:has(> span:empty) { display: none; }
+  .tiles.compact { grid-template-columns: repeat(3, 1fr); gap: 8px; }
+  .tiles.compact .card { padding: 8px 12px; font-size: 13px; }
   .list a { margin: -6px 0; }
   .list td:has(a) + td a { margin-top: 2px; }
   .list td::before { content: attr(data-heading); color: var(--muted); font-size: 13px; line-height: 22px; }

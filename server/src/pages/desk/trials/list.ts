@@ -10,12 +10,14 @@ import { instantText } from '../parts/words';
 import { inOwnClasses, isOffice, TUTORS_TOO, type Staff } from '../staff-access';
 import { rollUrl, SET_TRIAL, stageBadge, TRIALS } from './queries';
 
-const listOwnTrials = (db: Db, staff: Staff): Promise<Trial[]> =>
+const listOwnTrials = (db: Db, staff: Staff): Promise<(Trial & { courseName: string })[]> =>
   db
     .selectFrom('trials')
-    .selectAll()
+    .innerJoin('courses', 'courses.id', 'trials.courseId')
+    .selectAll('trials')
+    .select('courses.name as courseName')
     .where(
-      'id',
+      'trials.id',
       'in',
       db
         .selectFrom('assignments')
@@ -25,7 +27,7 @@ const listOwnTrials = (db: Db, staff: Staff): Promise<Trial[]> =>
         .where(inOwnClasses(staff, 'classId')),
     )
     .orderBy('opensAt', 'desc')
-    .orderBy('id')
+    .orderBy('trials.id')
     .execute();
 
 /** For the desk's first page: the way to the roll, from a trial's day until its release. */
@@ -37,7 +39,8 @@ export async function trialsInProgress(db: Db, staff: Staff, now: number): Promi
     card(
       trial.title,
       html`<p>
-        ${stageBadge(trial, now)} ${now < trial.opensAt ? 'Starts' : 'Started'} ${instantText(trial.opensAt)}.
+        ${stageBadge(trial, now)} ${trial.courseName}. ${now < trial.opensAt ? 'Starts' : 'Started'}
+        ${instantText(trial.opensAt)}.
       </p>`,
       button(rollUrl(trial.id), 'Open the roll'),
     ),
@@ -53,6 +56,7 @@ export const trialListPage: Routes = (app, { store, clock }) =>
       const setOne = isOffice(staff) && button(SET_TRIAL, 'Set a trial');
       const list = table(items, {
         Trial: ({ id, title }) => link(rollUrl(id), title),
+        Course: ({ courseName }) => courseName,
         Starts: ({ opensAt }) => instantText(opensAt),
         Papers: (trial) => counted(paperIdsOf(trial).length, 'paper'),
         Stage: (trial) => stageBadge(trial, clock()),

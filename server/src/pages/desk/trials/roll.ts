@@ -32,9 +32,9 @@ function stageText(trial: Trial, now: number): string {
   if (closedAt !== null) return 'No more papers can be started. Results go out as soon as no one is sitting.';
   const results =
     now < releaseAt
-      ? `Results go out at ${timeText(releaseAt, now)}, or once everyone has finished if that is later.`
+      ? `Results: ${releaseAt === closesAt ? 'after that' : `from ${timeText(releaseAt, now)}`}, once everyone has finished.`
       : 'Results go out once no one is sitting or between papers, and half an hour after any hand-in with no word from the page.';
-  return `${now < opensAt ? 'Starts' : 'Started'} ${instantText(opensAt)}, closing at ${timeText(closesAt, opensAt)}. ${results}`;
+  return `${now < opensAt ? 'Starts' : 'Started'} ${instantText(opensAt)}. Closing time: ${timeText(closesAt, opensAt)}. ${results}`;
 }
 
 function statusTiles(entries: readonly RollEntry[], query: Asked['query']): Content {
@@ -42,7 +42,7 @@ function statusTiles(entries: readonly RollEntry[], query: Asked['query']): Cont
   const tiled = ROLL_STATUSES.filter(
     (status) => byStatus.has(status) || ALWAYS_TILED.includes(status) || status === query.status,
   );
-  return html`<nav class="tiles" aria-label="Show only">
+  return html`<nav class="tiles compact" aria-label="Show only">
     ${tiled.map((status) => {
       const isChosen = status === query.status;
       const to = new URLSearchParams({ class: query.class ?? '', status: isChosen ? '' : status });
@@ -91,10 +91,10 @@ export const rollPages: Routes = (app, { store, clock }) => {
       const list = table(items, {
         Child: ({ childId, firstName }) =>
           html`${link(seatUrl(trial.id, childId), firstName)} <small class="muted">${childId}</small>`,
-        Class: ({ classId }) => names.get(classId),
+        ...(!chosen && classes.length > 1 && { Class: ({ classId }) => names.get(classId) }),
         Status: ({ status }) => statusBadge(status),
         Progress: (entry) => progressText(entry, papers, now),
-        Notes: (entry) => notesOf(entry, now),
+        Notes: (entry) => notesOf(entry, trial, now),
       });
       const filters = formState(query);
       const classOptions = classes.map(({ id, name }) => ({ value: id, label: name }));

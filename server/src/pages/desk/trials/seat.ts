@@ -171,6 +171,7 @@ export const seatPages: Routes = (app, services) => {
       title: `Allow ${entry.firstName} a later start?`,
       consequence: 'The next paper can then be started for at least the next 30 minutes. Results wait for it.',
       verb: 'Allow',
+      isHarmless: true,
       cancel: url,
       act: (write) => allowStart(write, seat),
       done: { to: url, note: 'The next paper can be started for at least 30 minutes.' },

@@ -60,10 +60,12 @@ export function statusNote({ status, open, turns }: RollEntry, now: number): str
   return `Can start paper ${slot + 1} until ${timeText(turn.startBy, now)}.`;
 }
 
-export function notesOf(entry: RollEntry, now: number): string {
+export function notesOf(entry: RollEntry, { closesAt }: Row<'trials'>, now: number): string {
   const endings = entry.sat.flatMap((paper, slot) =>
     paper && endingOf(paper) ? `Paper ${slot + 1}: ${endingOf(paper)}.` : [],
   );
   const extra = entry.extraMinutes > 0 && `${entry.extraMinutes} min extra.`;
-  return [statusNote(entry, now), ...endings, extra].filter(Boolean).join(' ');
+  // The head of the roll says that once for everyone.
+  const isPlain = entry.status === 'not_started' && entry.turns[0]?.startBy === closesAt;
+  return [!isPlain && statusNote(entry, now), ...endings, extra].filter(Boolean).join(' ');
 }

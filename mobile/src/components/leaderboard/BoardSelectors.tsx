@@ -57,7 +57,7 @@ export function BoardSelectors({ board, choice, onChoose }: BoardSelectorsProps)
           />
         ))}
       </PillRow>
-      <View className="flex-row gap-2 px-4">
+      <View className="flex-row flex-wrap gap-x-2 px-4">
         {classId !== undefined && (
           <Select
             title="Class"
@@ -71,7 +71,6 @@ export function BoardSelectors({ board, choice, onChoose }: BoardSelectorsProps)
         )}
         {trial && (
           <Select
-            keepsRoom
             title="Trial"
             icon="timer"
             value={trial.id}
@@ -85,7 +84,6 @@ export function BoardSelectors({ board, choice, onChoose }: BoardSelectorsProps)
         )}
         {!trial && term && (
           <Select
-            keepsRoom
             title="Term"
             icon="calendar"
             value={term.id}

@@ -21,18 +21,16 @@ interface SelectProps<Value> {
   icon?: IconName;
   /** Fills the pill, for a filter that is narrowing a list. */
   highlighted?: boolean;
-  /** Beside another pill, that one's label is shortened first. */
-  keepsRoom?: boolean;
 }
 
 /** A pill that shows the present choice and opens a sheet of the others. */
 export function Select<Value>(props: SelectProps<Value>): ReactNode {
-  const { title, options, value, onChange, icon, highlighted, keepsRoom } = props;
+  const { title, options, value, onChange, icon, highlighted } = props;
   const [open, setOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? title;
   return (
     <>
-      <View className={keepsRoom ? 'max-w-[58%] shrink-0' : 'shrink'}>
+      <View className="max-w-full shrink">
         <Pill
           role="button"
           label={label}

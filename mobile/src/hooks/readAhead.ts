@@ -9,14 +9,14 @@ import { useEffect } from 'react';
 import { isWithdrawn, type ApiError } from '@/services/apiError';
 import { askForNotices, onFamilyNews, useFamilyPoll } from '@/services/notices/familyPoll';
 import { readCursor } from '@/services/notices/ledger';
-import { spareRoom, storedSize } from '@/services/offlineCache';
+import { DOWNLOADED_CHARACTERS, spareRoom, storedSize } from '@/services/offlineCache';
 import type { ReadAheadMark } from '@/services/offlineCacheShapes';
 import { pause } from '@/services/pause';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 import { serverNow } from '@/services/serverClock';
 
 import { progressQuery } from './progress';
-import { DOWNLOADED_CHARACTERS, keptQuestion, questionQuery, reportQuery } from './reports';
+import { keptQuestion, questionQuery, reportQuery } from './reports';
 import { challengesQuery, todayQuery } from './today';
 
 /** A new week or term changes no stamp. */

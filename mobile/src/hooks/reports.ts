@@ -5,14 +5,12 @@ import { useEffect } from 'react';
 
 import type { ApiError } from '@/services/apiError';
 import { api, path } from '@/services/http';
+import { DOWNLOADED_CHARACTERS } from '@/services/offlineCache';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 import { forgetQuestion } from '@/services/sealedPapers';
 
 import { useOnline } from './presence';
 import { questionsOfPaper } from './sittings';
-
-/** Bounds what fetching questions ahead can cost in mobile data, for one report or one child. */
-export const DOWNLOADED_CHARACTERS = 4_000_000;
 
 /** The cached question, if it is as its report now describes it. */
 export function keptQuestion(attemptId: string, { id, stamp }: Pick<ReportQuestion, 'id' | 'stamp'>): Question | null {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, QueryObserver } from '@tanstack/react-query';
 import { DAY, iso, MINUTE } from '@tracker/core/rules/time';
 
 import { sampleChild } from '@/testing/render';
@@ -7,7 +7,7 @@ import { sampleQuestion, sampleReport } from '@/testing/reports';
 import { childTrial } from '@/testing/trials';
 
 import { ApiError } from './apiError';
-import { MAX_CACHE_CHARACTERS, openOfflineCache, wipeOfflineCache } from './offlineCache';
+import { MAX_CACHE_CHARACTERS, MAX_UNSTORED_CHARACTERS, openOfflineCache, wipeOfflineCache } from './offlineCache';
 import { keptOffline, queryClient, queryKeys } from './queryClient';
 
 const KEY = 'tracker.offlineCache';
@@ -130,6 +130,28 @@ it('frees the memory of what it has no room to store, after a while', async () =
   await load('homework', () => 'tasks');
   await settle();
   expect(cachedNames().sort()).toEqual(['homework', 'small']);
+});
+
+it('bounds memory however fast reports are opened, and keeps the newest and what is on a screen', async () => {
+  const pictured = 'x'.repeat(MAX_UNSTORED_CHARACTERS * 0.3);
+  await load('shown', () => pictured, SPARE);
+  const leave = new QueryObserver(queryClient, { queryKey: ['children', 'shown'], enabled: false, ...SPARE }).subscribe(
+    () => undefined,
+  );
+  for (const name of ['a', 'b', 'c', 'd', 'e', 'f']) {
+    await load(name, () => pictured, SPARE);
+    await settle();
+  }
+  expect(cachedNames().sort()).toEqual(['d', 'e', 'f', 'homework', 'shown']);
+  leave();
+});
+
+it('frees the memory of a reply that the server has withdrawn', async () => {
+  await load('report', () => 'marks');
+  await jest.advanceTimersByTimeAsync(6 * MINUTE);
+  await load('report', () => Promise.reject(new ApiError('not_found', 'Gone', 404)));
+  await settle();
+  expect(cachedNames()).toEqual(['homework']);
 });
 
 describe('a paper that is set in a trial', () => {

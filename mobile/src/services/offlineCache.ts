@@ -19,8 +19,11 @@ export const MAX_CACHE_CHARACTERS = 600_000;
 const MAX_AGE = 90 * DAY;
 /** Or a term's reports would leave no room for the latest one's questions. */
 const SPARE_AFTER = 7 * DAY;
-/** How long a reply that there is no room to store stays in memory. */
+/** Bounds what fetching questions ahead can cost in mobile data, for one report or one child. */
+export const DOWNLOADED_CHARACTERS = 4_000_000;
+/** What is not stored stays in memory for a while, with room for the open report's questions beside one such fetch. */
 const UNSTORED_FOR = 5 * MINUTE;
+export const MAX_UNSTORED_CHARACTERS = 2 * DOWNLOADED_CHARACTERS;
 /** Questions arrive in runs, and each save rewrites the whole cache. */
 const SPARE_SAVED_AFTER = SECOND;
 
@@ -50,11 +53,24 @@ export const spareRoom = (): number =>
     .findAll({ predicate: (query) => isKept(query) && !isSpare(query) })
     .reduce((room, query) => room - sizeOf(query), MAX_CACHE_CHARACTERS);
 
-/** Memory is held to the same bound as storage, apart from what is on a screen or was lately fetched. */
-function release({ queryHash, state }: Entry): void {
-  const query = queryClient.getQueryCache().get(queryHash);
-  const isInUse = !query || query.getObserversCount() > 0 || query.state.fetchStatus !== 'idle';
-  if (!isInUse && Date.now() - state.dataUpdatedAt > UNSTORED_FOR) queryClient.getQueryCache().remove(query);
+const worthiestFirst = (a: Entry, b: Entry): number =>
+  Number(isSpare(a)) - Number(isSpare(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+
+/** These replies never expire by themselves, so each save drops the excess, apart from what a screen is using. */
+function freeMemory(stored: StoredQuery[]): void {
+  const cache = queryClient.getQueryCache();
+  const storedHashes = new Set(stored.map(({ queryHash }) => queryHash));
+  const unstored = cache.findAll({
+    predicate: ({ meta, state, queryHash }) =>
+      meta?.offline === true && state.data !== undefined && !storedHashes.has(queryHash),
+  });
+  let room = MAX_UNSTORED_CHARACTERS;
+  for (const query of unstored.sort(worthiestFirst)) {
+    if (query.getObserversCount() > 0 || query.state.fetchStatus !== 'idle') continue;
+    const size = sizeOf(query);
+    if (size > room || Date.now() - query.state.dataUpdatedAt > UNSTORED_FOR) cache.remove(query);
+    else room -= size;
+  }
 }
 
 /** Keeps the freshest replies that fit, without the marks of a fetch that failed or was under way. */
@@ -62,18 +78,16 @@ function serialize(client: PersistedClient): string {
   const settled = { status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null } as const;
   const ranked = client.clientState.queries
     .map((query) => ({ ...query, state: { ...query.state, ...settled } }))
-    .sort((a, b) => Number(isSpare(a)) - Number(isSpare(b)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    .sort(worthiestFirst);
   const queries: StoredQuery[] = [];
   let room = MAX_CACHE_CHARACTERS;
   for (const query of ranked) {
     const size = sizeOf(query);
-    if (size > room) {
-      release(query);
-      continue;
-    }
+    if (size > room) continue;
     queries.push(query);
     room -= size;
   }
+  freeMemory(queries);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 

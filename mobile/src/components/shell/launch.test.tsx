@@ -1,12 +1,14 @@
 // The real layouts and router over the stand-in phone, with plain screens in place of the real ones.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { iso, MINUTE } from '@tracker/core/rules/time';
+import { sydneyOffsets } from '@tracker/core/rules/sydney';
+import { HOUR, iso, MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import SignedInLayout from '@/app/(parent)/_layout';
 import Tour from '@/app/(parent)/tour';
 import RootLayout from '@/app/_layout';
+import { selectChild, useActiveChildStore } from '@/hooks/activeChild';
 import { useSession } from '@/hooks/session';
 import { queryClient } from '@/services/queryClient';
 import { writeTokens } from '@/services/tokens';
@@ -14,6 +16,7 @@ import { runBackgroundTasks } from '@/testing/backgroundTasks';
 import { familyServer } from '@/testing/family';
 import { deliverDue, system, tapNotice } from '@/testing/notifications';
 import { answerCalls, sampleChild, sampleMe, sampleTokens } from '@/testing/render';
+import { childTrial } from '@/testing/trials';
 
 jest.unmock('expo-router');
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
@@ -58,7 +61,7 @@ function startPaper() {
 beforeEach(() => {
   jest.useFakeTimers({ now: WEDNESDAY });
   writeTokens(sampleTokens);
-  server = { family: familyServer(), tourSeen: true, challenge: 'open' };
+  server = { family: familyServer(), tourSeen: true, challenge: 'open', trials: [] };
   answerCalls({
     'GET /me': () => ({ ...sampleMe, tourSeen: server.tourSeen }),
     'PUT /me/tour-seen': () => void (server.tourSeen = true),
@@ -68,6 +71,8 @@ beforeEach(() => {
       serverNow: iso(Date.now()),
       trials: [],
       challenge: { assignmentId: 'week', title: 'Sample challenge', status: server.challenge, remindAt: iso(SATURDAY) },
+      trials: server.trials,
+      sydneyOffsets: sydneyOffsets([SATURDAY]),
     }),
     'GET /notifications': server.family.answer,
   });
@@ -112,6 +117,42 @@ it('cancels Saturday’s reminder from the background once the paper is in', asy
   server.challenge = 'done';
   await runBackgroundTasks();
   expect(system.scheduled.size).toBe(0);
+});
+
+describe('a trial’s reminder', () => {
+  const dueTimes = () => [...system.scheduled.values()].map(({ trigger }) => trigger.date + 15 * MINUTE);
+  const startAt = (...starts) => {
+    server.trials = starts.map((start) => childTrial(start));
+    server.family.stamps.mia.records += 1;
+  };
+  beforeEach(() => (server.challenge = 'done'));
+
+  it('is scheduled, moved and cancelled while the app is open', async () => {
+    await launch();
+    for (const starts of [[SATURDAY], [SATURDAY + HOUR], []]) {
+      startAt(...starts);
+      for (let step = 0; step < 4; step += 1) await pass(1000);
+      expect(dueTimes()).toEqual(starts);
+    }
+  });
+
+  it('is scheduled, cancelled and moved from the background, and a tap opens that child’s Today', async () => {
+    await launch();
+    quit();
+    for (const starts of [[SATURDAY], [], [SATURDAY], [SATURDAY + HOUR]]) {
+      startAt(...starts);
+      await runBackgroundTasks();
+      expect(dueTimes()).toEqual(starts);
+    }
+    jest.setSystemTime(SATURDAY + 46 * MINUTE);
+    await deliverDue();
+    expect(system.shown).toMatchObject([{ content: { title: 'Reminder: Mia’s trial' } }]);
+
+    selectChild('leo');
+    tapNotice(system.shown[0]);
+    await launch('/challenge');
+    expect([app.getPathname(), useActiveChildStore.getState().childId]).toEqual(['/', 'mia']);
+  });
 });
 
 it('returns to a tour that was left unfinished, until it is skipped', async () => {

@@ -40,7 +40,13 @@ function buildWebApp(): void {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: ['server/src/main.ts'],
+    // The server starts the others as processes, and looks for them beside itself.
+    entryPoints: [
+      'server/src/main.ts',
+      'server/src/platform/spreadsheets/table-reader.ts',
+      'server/src/catalogue/images/image-shrinker.ts',
+    ],
+    entryNames: '[name]',
     outdir: 'dist',
     bundle: true,
     splitting: true,

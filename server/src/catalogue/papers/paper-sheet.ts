@@ -2,7 +2,7 @@ import { choiceKey, type ChoiceKey } from '@tracker/core/contract/common';
 import type { PassageBody, QuestionBody } from '@tracker/core/contract/course';
 import { LIMITS } from '@tracker/core/contract/limits';
 import type { Column } from '../../platform/spreadsheets/header';
-import { tidy, type TableRow } from '../../platform/spreadsheets/read-table';
+import { tidy, type TableRow } from '../../platform/spreadsheets/parse-table';
 
 type SizedColumn = Column & { width: number };
 

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { readTable } from './read-table';
+import { parseTable } from './parse-table';
 
 /** Saved by LibreOffice Calc 7.4: a merged title, merges down Answer and Marks (one hides a 9), and raised text. */
 const SAVED = readFileSync(new URL('fixtures/libreoffice.xlsx', import.meta.url));
 const SHEET = 'xl/worksheets/sheet1.xml';
 const columns = Object.fromEntries(['Question', 'A', 'B', 'Answer', 'Marks'].map((heading) => [heading, { heading }]));
-const read = (bytes) => readTable(bytes, { columns, maxRows: 2_000, unit: 'questions' });
+const read = (bytes) => parseTable(bytes, { columns, maxRows: 2_000, unit: 'questions' });
 
 const run = (text, level) => `<r>${level ? `<rPr><vertAlign val="${level}"/></rPr>` : ''}<t>${text}</t></r>`;
 const cell = (content, address) =>

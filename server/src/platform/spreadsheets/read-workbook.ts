@@ -1,12 +1,13 @@
 import type { convertBinary } from '@borgar/xlsx-convert';
 import { LIMITS } from '@tracker/core/contract/limits';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
 import { invalid, Refusal, tooLarge } from '../http/refusal';
-import { columnName, placeOf } from './address';
+import { columnName } from './address';
 import { spreadMerges } from './merges';
 import { COLUMNS_READ, type Cell, type Sheet, type SheetRow } from './sheet';
-import { hasStyledRun, markRuns, readRuns } from './text-runs';
+import { cellsIn, sharedTextsIn, type StoredCell } from './stored-cells';
+import { hasStyledRun, markFonts, readRuns } from './text-runs';
 
 type Workbook = Awaited<ReturnType<typeof convertBinary>>;
 type Worksheet = Workbook['sheets'][number];
@@ -14,12 +15,21 @@ type Worksheet = Workbook['sheets'][number];
 /** Excel's own precision, which hides the noise in 0.1 + 0.2. */
 const DIGITS = 15;
 const LEAST_CELL_BYTES = 8;
+const ROOT_NAME = /<(?:\w+:)?(\w+)/;
+const SHEET_DATA = /<((?:\w+:)?sheetData)(?:\s[^>]*)?>[^]*<\/\1\s*>/;
+
+interface Unpacked {
+  /** The workbook with no text, in which each sheet's only cell is its place in `rowsXml`. */
+  outline: Buffer;
+  rowsXml: string[];
+  sharedTexts: string[];
+}
 
 const holdsTooMuch = (): Refusal =>
   tooLarge('This workbook holds too much to open. Save the one sheet as "CSV UTF-8" and upload that.');
 
 /** Each part is cut to the size that it declares, so that a small file cannot unpack to gigabytes. */
-function repack(bytes: Buffer): Buffer {
+function unpack(bytes: Buffer): Unpacked {
   let total = 0;
   const parts = unzipSync(bytes, {
     filter({ originalSize }) {
@@ -28,19 +38,30 @@ function repack(bytes: Buffer): Buffer {
       return true;
     },
   });
-  const marked = Object.entries(parts).map(([name, part]) => [name, markRuns(name, part)] as const);
-  return Buffer.from(zipSync(Object.fromEntries(marked), { level: 0 }));
+  const rowsXml: string[] = [];
+  let sharedTexts: string[] = [];
+  const setRowsAside = (rows: string): string =>
+    `<sheetData><row r="1"><c r="A1"><v>${rowsXml.push(rows) - 1}</v></c></row></sheetData>`;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = /\.xml$/i.test(name) ? strFromU8(part) : '';
+    const root = ROOT_NAME.exec(xml)?.[1];
+    if (root === 'worksheet') parts[name] = strToU8(xml.replace(SHEET_DATA, setRowsAside));
+    if (root === 'styleSheet') parts[name] = strToU8(markFonts(xml));
+    if (root === 'sst') sharedTexts = sharedTextsIn(xml);
+    if (root === 'sst' || root === 'pivotCacheRecords') parts[name] = strToU8(`<${root}/>`);
+  }
+  return { outline: Buffer.from(zipSync(parts, { level: 0 })), rowsXml, sharedTexts };
 }
 
 /** As Excel shows it, so that 00042, 25%, $2.50 and 3/4 do not become 42, 0.25, 2.5 and 0.75. */
-function shown({ v: value, f: formula, t: type }: Worksheet['cells'][string], pattern = 'General'): Cell {
-  if (type === 'e') return { fault: `shows the error ${value}` };
-  if (value === undefined || value === null) {
-    return formula === undefined ? '' : { fault: 'holds a formula with no result. Open it in Excel and save it again' };
+function shown({ value, isError, hasFormula }: StoredCell, pattern = 'General'): Cell {
+  if (isError) return { fault: `shows the error ${value}` };
+  if (value === undefined) {
+    return hasFormula ? { fault: 'holds a formula with no result. Open it in Excel and save it again' } : '';
   }
   if (typeof value === 'boolean') return value ? 'True' : 'False';
   if (typeof value === 'string') return value;
-  if (isDateFormat(pattern)) {
+  if (value instanceof Date || isDateFormat(pattern)) {
     return { fault: 'was turned into a date or time by Excel. Format the cell as Text and type it again' };
   }
   if (/^(general|@)$/i.test(pattern)) return String(Number(value.toPrecision(DIGITS)));
@@ -56,14 +77,20 @@ function textAllowance(): (cell: Cell) => void {
   };
 }
 
-function sheetOf(worksheet: Worksheet, { styles = [] }: Workbook, spend: (cell: Cell) => void): Sheet {
+function sheetOf(
+  worksheet: Worksheet,
+  { styles = [] }: Workbook,
+  { rowsXml, sharedTexts }: Unpacked,
+  spend: (cell: Cell) => void,
+): Sheet {
   const { name, cells, merges = [], drawings = [] } = worksheet;
   const byNumber = new Map<number, SheetRow>();
   const styledCells: string[] = [];
-  for (const [address, cell] of Object.entries(cells)) {
-    const { row: number, column } = placeOf(address);
-    if (column >= COLUMNS_READ) continue;
-    const style = styles[cell.s ?? 0];
+  for (const cell of cellsIn(rowsXml[Number(cells.A1?.v)] ?? '', sharedTexts)) {
+    const { row: number, column } = cell;
+    if (column >= COLUMNS_READ || (cell.value === undefined && !cell.hasFormula)) continue;
+    const address = `${columnName(column)}${number}`;
+    const style = styles[cell.style];
     const marked = shown(cell, style?.numberFormat);
     spend(marked);
     if (typeof marked === 'string' && hasStyledRun(marked)) styledCells.push(address);
@@ -82,12 +109,12 @@ function sheetOf(worksheet: Worksheet, { styles = [] }: Workbook, spend: (cell: 
 /** The visible sheets. */
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    // Loaded on first use, as most servers never need its memory.
+    // Loaded here, so that only the process that reads workbooks pays for it.
     const xlsx = await import('@borgar/xlsx-convert');
-    // Its own skipping of merged cells tries every cell against every merge.
-    const workbook = await xlsx.convertBinary(repack(bytes), 'upload.xlsx', { skipMerged: false });
+    const unpacked = unpack(bytes);
+    const workbook = await xlsx.convertBinary(unpacked.outline, 'upload.xlsx', { skipMerged: false });
     const spend = textAllowance();
-    return workbook.sheets.filter(({ hidden }) => !hidden).map((sheet) => sheetOf(sheet, workbook, spend));
+    return workbook.sheets.filter(({ hidden }) => !hidden).map((sheet) => sheetOf(sheet, workbook, unpacked, spend));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw invalid('This file is damaged, or is not an Excel workbook. Save it again as .xlsx or as CSV.');

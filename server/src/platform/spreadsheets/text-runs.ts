@@ -1,11 +1,10 @@
-import { parseXML, TextNode, type Element } from '@borgar/simple-xml';
-import { strFromU8, strToU8 } from 'fflate';
+import { parseXML, type Element } from '@borgar/simple-xml';
 import { atLevel, type Level } from '../raised-text';
 import { quoted } from './faults';
 import type { Cell } from './sheet';
 
-// The workbook reader drops formatting within a cell. So each run of text is first given a mark that says how it is
-// set, from the characters that Unicode keeps for a program's own use.
+// Each run of a cell's text is given a mark that says how it is set, from the characters that Unicode keeps for a
+// program's own use.
 const RAISED = '\uFDD0';
 const LOWERED = '\uFDD1';
 const ON_THE_LINE = '\uFDD2';
@@ -14,12 +13,10 @@ const RUN_START = /(?=[\uFDD0-\uFDD2])/;
 const MARKS = /[\uFDD0-\uFDD3]/g;
 const LEVELS: Partial<Record<string, Level>> = { [RAISED]: 'raised', [LOWERED]: 'lowered' };
 const ALIGNMENTS: Partial<Record<string, string>> = { superscript: RAISED, subscript: LOWERED };
-const HAS_RUNS = /<(?:\w+:)?(?:rPr|vertAlign)\b/;
-const TEXT_PARTS = /(?:sharedStrings|styles|worksheets\/[^/]+)\.xml$/i;
 /** Word and Excel raise these by themselves. */
 const ORDINAL = /^(?:st|nd|rd|th)\s*$/;
 
-const childOf = (parent: Element, name: string): Element | undefined =>
+export const childOf = (parent: Element, name: string): Element | undefined =>
   parent.children.find(({ tagName }) => tagName === name);
 const levelMark = (font: Element): string | undefined =>
   ALIGNMENTS[childOf(font, 'vertAlign')?.getAttribute('val') ?? ''];
@@ -28,12 +25,17 @@ const isStyled = ({ children }: Element): boolean =>
     (each) => /^(b|i|u|strike)$/.test(each.tagName) && !/^(0|false|none)$/.test(each.getAttribute('val') ?? ''),
   );
 
-function markRun(run: Element): void {
+function markedRun(run: Element): string {
   const [font, text] = [childOf(run, 'rPr'), childOf(run, 't')];
-  if (!font || !text) return;
-  const marks = (levelMark(font) ?? ON_THE_LINE) + (isStyled(font) ? STYLED : '');
-  text.childNodes = [new TextNode(marks + text.textContent)];
+  if (!font || !text) return text?.textContent ?? '';
+  return (levelMark(font) ?? ON_THE_LINE) + (isStyled(font) ? STYLED : '') + text.textContent;
 }
+
+/** A shared or inline text, with the marks that `readRuns` reads. Its phonetic guide is left out. */
+export const markedText = ({ children }: Element): string =>
+  children
+    .map((part) => (part.tagName === 'r' ? markedRun(part) : part.tagName === 't' ? part.textContent : ''))
+    .join('');
 
 /** A cell's first run may have the cell's own font, whose mark travels as the font's name. */
 function markFont(font: Element): void {
@@ -43,14 +45,11 @@ function markFont(font: Element): void {
   font.createChild('name', { val: mark });
 }
 
-/** One part of a workbook, with the marks that `readRuns` reads. */
-export function markRuns(name: string, part: Uint8Array): Uint8Array {
-  const xml = TEXT_PARTS.test(name) ? strFromU8(part) : '';
-  if (!HAS_RUNS.test(xml)) return part;
-  const document = parseXML(xml);
-  document.getElementsByTagName('r').forEach(markRun);
+/** The workbook reader drops a font's level, so a style sheet is given marks before it is read. */
+export function markFonts(stylesXml: string): string {
+  const document = parseXML(stylesXml);
   document.getElementsByTagName('font').forEach(markFont);
-  return strToU8(document.print());
+  return document.print();
 }
 
 export const hasStyledRun = (marked: string): boolean => marked.includes(STYLED);

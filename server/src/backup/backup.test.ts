@@ -27,6 +27,7 @@ it('carries every table of a running server to SQLite, and from there to this en
   await (await openDesk(college)).submit('/desk/children/leaver/erase');
   await college.write('unmarked', { childId: 'kid', paperId: 'writing' }, 'A second story');
   await (await openTutorDesk(college, '6a')).get('/desk/marking/unmarked');
+  await college.anyone.send('POST', '/auth/sign-in', { email: parent.email, password: 'a wrong guess' });
   await college.paper('exam', 'A');
   await (await setTrial(college, ['exam'])).giveTime('kid', 5);
   const { store } = college.server.services;

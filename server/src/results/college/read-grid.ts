@@ -25,8 +25,8 @@ export interface GridRow extends Pupil {
   /** One for each piece of work; undefined where it is not on the child's Homework list. */
   cells: (Cell | undefined)[];
   late: number;
-  /** Overdue or missed. */
-  missing: number;
+  /** Overdue or missed. Null for a child who has left, since unsat work left their list with them. */
+  missing: number | null;
 }
 
 const CHILDREN_PER_READ = 50;
@@ -121,7 +121,9 @@ export async function readGrid(
         ...pupil,
         cells,
         late: cells.filter((cell) => cell?.isLate).length,
-        missing: cells.filter((cell) => cell?.status === 'overdue' || cell?.status === 'missed').length,
+        missing: pupil.hasLeft
+          ? null
+          : cells.filter((cell) => cell?.status === 'overdue' || cell?.status === 'missed').length,
       });
     }
   }

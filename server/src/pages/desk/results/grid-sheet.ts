@@ -31,7 +31,7 @@ function sheetCell(cell: Cell | undefined): ReportCell {
 }
 
 const sheetRow = ({ id, firstName, missing, late, cells }: GridRow): ReportCell[] => [
-  ...[id, firstName, { value: missing }, { value: late }],
+  ...[id, firstName, missing === null ? null : { value: missing }, { value: late }],
   ...cells.map(sheetCell),
 ];
 

@@ -43,7 +43,7 @@ function drawRow({ id, firstName, hasLeft, late, missing, cells }: GridRow, staf
       ${hasLeft && !isOffice(staff) ? firstName : link(historyUrl(id), firstName)}
       <small>${id}${hasLeft && ' · left'}</small>
     </th>
-    <td>${missing > 0 ? badge(String(missing), 'danger') : 0}</td>
+    <td>${missing ? badge(String(missing), 'danger') : (missing ?? '–')}</td>
     <td>${late > 0 ? badge(String(late), 'warning') : 0}</td>
     ${cells.map((cell) => html`<td>${drawCell(cell)}</td>`)}
   </tr>`;

@@ -55,7 +55,7 @@ it("shows a class's term as each parent's Homework does", async () => {
   expect(rows).toEqual([
     ['=1+1 00042', '1', '1', 'Not open yet', 'Waiting', '33.3% Late', 'Missed'],
     ['Joiner joiner', '1', '0', 'Not open yet', 'Overdue', '–', '–'],
-    ['Leaver leaver · left', '0', '0', '–', '–', '100%', '–'],
+    ['Leaver leaver · left', '–', '0', '–', '–', '100%', '–'],
     ['Twin twin', '2', '0', 'Not open yet', 'Overdue', '66.7%', 'Missed'],
   ]);
 

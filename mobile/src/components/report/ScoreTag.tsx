@@ -22,7 +22,7 @@ function AwaitingResults({ dueAt }: { dueAt: string | null }): ReactNode {
       </Text>
       {dueAt !== null && now < Date.parse(dueAt) && (
         <Text variant="caption" color="secondary" className="text-right">
-          {`from ${timeOfDay(Date.parse(dueAt), now)}`}
+          {`Expected ${timeOfDay(Date.parse(dueAt), now)}`}
         </Text>
       )}
     </>

@@ -181,7 +181,7 @@ describe('a trial', () => {
     for (const text of [
       'Starts Sat 10 Apr, 3:00 pm (Sydney)',
       'Awaiting results',
-      `from ${timeOfDay(now + HOUR, now)}`,
+      `Expected ${timeOfDay(now + HOUR, now)}`,
     ])
       expect(screen.getByText(text)).toBeOnTheScreen();
     expect(screen.queryByTestId('trial-card')).toBeNull();

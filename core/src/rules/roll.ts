@@ -1,6 +1,5 @@
 import { STALLED_AFTER } from './activity';
 import { contactAt } from './contact';
-import type { PaperTurn } from './trial';
 
 /** In the order in which a tutor should get to them. A short idle spell may be thinking, so it comes after absence. */
 export const ROLL_STATUSES = [
@@ -23,13 +22,18 @@ export interface OpenPaper {
   idleFrom: number;
 }
 
+export interface Standing {
+  open: OpenPaper | undefined;
+  /** How many papers have been started, of how many. */
+  begun: number;
+  paperCount: number;
+  hasNext: boolean;
+  uncountedAnswers: number;
+}
+
 /** Where one child stands. With contact lost nothing is known of their work, so they are never called idle. */
 export function rollStatusAt(
-  {
-    turns,
-    open,
-    uncountedAnswers,
-  }: { turns: readonly PaperTurn[]; open: OpenPaper | undefined; uncountedAnswers: number },
+  { open, begun, paperCount, hasNext, uncountedAnswers }: Standing,
   now: number,
 ): RollStatus {
   if (uncountedAnswers > 0) return 'uncounted';
@@ -38,8 +42,7 @@ export function rollStatusAt(
     if (now - open.lastWorkAt >= STALLED_AFTER) return 'stalled';
     return now >= open.idleFrom ? 'idle' : 'working';
   }
-  const has = (wanted: PaperTurn['status']): boolean => turns.some(({ status }) => status === wanted);
-  if (!has('done')) return 'not_started';
-  if (has('next')) return 'between';
-  return has('missed') ? 'missed' : 'finished';
+  if (begun === 0) return 'not_started';
+  if (hasNext) return 'between';
+  return begun < paperCount ? 'missed' : 'finished';
 }

@@ -1,39 +1,23 @@
 import { wasSetDuring } from '@tracker/core/rules/homework';
-import { rollStatusAt, type OpenPaper, type RollStatus } from '@tracker/core/rules/roll';
+import { rollStatusAt, type RollStatus } from '@tracker/core/rules/roll';
 import { endOfSydneyDay } from '@tracker/core/rules/sydney';
-import { turnsAt, type PaperTurn } from '@tracker/core/rules/trial';
+import { turnsAt } from '@tracker/core/rules/trial';
 import { sql } from 'kysely';
-import { inSlots, type Trial } from '../../catalogue/trials/queries';
-import type { Db, Row } from '../../platform/db/tables';
-import { groupBy } from '../../platform/group-by';
-import { activityOf } from '../attempts/queries';
+import { paperIdsOf, type Trial } from '../../catalogue/trials/queries';
+import type { Db } from '../../platform/db/tables';
 
-const SAT_COLUMNS = [
-  ...([
-    'childId',
-    'trialPosition',
-    'assignmentId',
-    'submittedAt',
-    'cutOffAt',
-    'handedInBy',
-    'lastWorkAt',
-    'heardAt',
-  ] as const),
-  ...(['takesLateAnswers', 'lateAnswers', 'uncountedAnswers'] as const),
-] as const;
-
-export type RollPaper = Pick<Row<'attempts'>, 'id' | (typeof SAT_COLUMNS)[number]>;
-
+/** What is needed of every child to count and order the roll. `describeSeats` has the rest, for those on the page. */
 export interface RollEntry {
   childId: string;
   firstName: string;
   classId: string;
   extraMinutes: number;
+  extendedTo: number | null;
   status: RollStatus;
-  /** A slot for each paper, as `turns` has. */
-  sat: (RollPaper | undefined)[];
-  turns: PaperTurn[];
-  open: (OpenPaper & { position: number; cutOffAt: number; answered: number; words: number }) | undefined;
+  isSitting: boolean;
+  /** A paper can still be started, now or after the present one. */
+  hasPapersAhead: boolean;
+  takesLateAnswers: boolean;
 }
 
 export interface RollScope {
@@ -42,17 +26,11 @@ export interface RollScope {
   childId?: string;
 }
 
-function describeOpen(paper: RollPaper & { activity: string }): RollEntry['open'] {
-  const { clock, picks, words } = activityOf(paper);
-  return {
-    ...{ heardAt: paper.heardAt ?? null, lastWorkAt: paper.lastWorkAt, idleFrom: clock.idleFrom },
-    ...{ position: paper.trialPosition ?? 1, cutOffAt: paper.cutOffAt ?? 0 },
-    answered: picks.filter((pick) => pick !== null).length,
-    words: words.reduce((total, count) => total + count, 0),
-  };
-}
+// Both engines read this spelling, and far faster than the whole snapshot could be sent and parsed.
+const IDLE_FROM = sql<number | null>`case when "submittedAt" is null
+  then cast(json(activity) -> 'clock' ->> 'idleFrom' as bigint) end`;
 
-/** Everyone of whom the trial was asked, and anyone who began it before leaving its class. In no order. */
+/** Everyone of whom the trial was asked, and anyone who began it before leaving its class, by name. */
 export async function readRoll(
   db: Db,
   trial: Trial,
@@ -69,46 +47,94 @@ export async function readRoll(
   const askedOf = new Map(
     inScope.map(({ classId, createdAt, dueDate }) => [classId, { createdAt, dueAt: endOfSydneyDay(dueDate) }]),
   );
-  const classOf = new Map(inScope.map(({ id, classId }) => [id, classId]));
+  const classOf = new Map<string | null | undefined, string>(inScope.map(({ id, classId }) => [id, classId]));
   const members = db
     .selectFrom('memberships')
     .where('classId', 'in', [...askedOf.keys()])
     .$if(childId !== undefined, (query) => query.where('memberships.childId', '=', childId ?? ''));
+  const totals = db
+    .selectFrom('attempts')
+    .select(({ fn }) => [
+      'childId',
+      fn.countAll<number>().as('begun'),
+      fn.max('trialPosition').as('position'),
+      fn.sum<number>('uncountedAnswers').as('uncounted'),
+      fn.max('takesLateAnswers').as('takesLate'),
+    ])
+    .where('trialId', '=', trial.id)
+    .$if(classIds !== undefined || childId !== undefined, (query) =>
+      query.where('childId', 'in', members.select('memberships.childId')),
+    )
+    .groupBy('childId');
 
-  const [spells, attempts] = await Promise.all([
+  const [spells, latest] = await Promise.all([
     members
       .innerJoin('children', 'children.id', 'memberships.childId')
       .leftJoin('trialSeats', (join) =>
         join.on('trialId', '=', trial.id).onRef('trialSeats.childId', '=', 'children.id'),
       )
       .select(['memberships.childId', 'firstName', 'classId', 'joinedAt', 'leftAt', 'extraMinutes', 'startBy'])
+      .orderBy(sql`lower("firstName")`)
+      .orderBy('memberships.childId')
       .execute(),
     db
-      .selectFrom('attempts')
-      .select(['id', ...SAT_COLUMNS])
-      // Snapshots are most of a row, and only an open paper's is needed.
-      .select(sql<string>`case when "submittedAt" is null then activity else '' end`.as('activity'))
-      .where('trialId', '=', trial.id)
-      .$if(classIds !== undefined || childId !== undefined, (query) =>
-        query.where('childId', 'in', members.select('memberships.childId')),
+      .selectFrom(totals.as('totals'))
+      .innerJoin('attempts', (join) =>
+        join
+          .on('trialId', '=', trial.id)
+          .onRef('attempts.childId', '=', 'totals.childId')
+          .onRef('trialPosition', '=', 'position'),
       )
+      .selectAll('totals')
+      .select([
+        'assignmentId',
+        'submittedAt',
+        'cutOffAt',
+        'handedInBy',
+        'lastWorkAt',
+        'heardAt',
+        IDLE_FROM.as('idleFrom'),
+      ])
       .execute(),
   ]);
 
-  const attemptsOf = groupBy(attempts, (attempt) => attempt.childId);
-  return [...groupBy(spells, (spell) => spell.childId)].flatMap(([id, own]) => {
-    const begun = attemptsOf.get(id) ?? [];
-    const spell =
-      own.find((each) => wasSetDuring(each, askedOf.get(each.classId) ?? { createdAt: 0, dueAt: 0 })) ??
-      own.find(({ classId }) => begun.some(({ assignmentId }) => classOf.get(assignmentId ?? '') === classId));
-    if (!spell) return [];
-    const sat = inSlots(trial, begun);
-    const turns = turnsAt(trial, sat, spell.startBy ?? null, now);
-    const unfinished = begun.find(({ submittedAt }) => submittedAt === null);
-    const open = unfinished && describeOpen(unfinished);
-    const uncountedAnswers = begun.reduce((total, paper) => total + paper.uncountedAnswers, 0);
-    const { firstName, classId } = spell;
-    const status = rollStatusAt({ turns, open, uncountedAnswers }, now);
-    return { childId: id, firstName, classId, extraMinutes: spell.extraMinutes ?? 0, status, sat, turns, open };
-  });
+  const latestOf = new Map(latest.map((paper) => [paper.childId, paper]));
+  const slots = paperIdsOf(trial);
+  const entries = new Map<string, RollEntry>();
+  for (const spell of spells) {
+    const [paper, asked] = [latestOf.get(spell.childId), askedOf.get(spell.classId)];
+    const belongs = (asked && wasSetDuring(spell, asked)) || classOf.get(paper?.assignmentId) === spell.classId;
+    if (!belongs || entries.has(spell.childId)) continue;
+    const extendedTo = spell.startBy ?? null;
+    // What is still to come follows from the latest paper alone.
+    const turns = turnsAt(
+      trial,
+      slots.map((_id, slot) => (slot + 1 === paper?.position ? paper : undefined)),
+      extendedTo,
+      now,
+    );
+    const open = paper?.idleFrom
+      ? { heardAt: paper.heardAt ?? null, lastWorkAt: paper.lastWorkAt, idleFrom: paper.idleFrom }
+      : undefined;
+    const hasNext = turns.some(({ status }) => status === 'next');
+    const standing = {
+      open,
+      hasNext,
+      begun: paper?.begun ?? 0,
+      paperCount: slots.length,
+      uncountedAnswers: paper?.uncounted ?? 0,
+    };
+    entries.set(spell.childId, {
+      childId: spell.childId,
+      firstName: spell.firstName,
+      classId: spell.classId,
+      extraMinutes: spell.extraMinutes ?? 0,
+      extendedTo,
+      status: rollStatusAt(standing, now),
+      isSitting: open !== undefined,
+      hasPapersAhead: hasNext || turns.some(({ status }) => status === 'later'),
+      takesLateAnswers: paper?.takesLate === 1,
+    });
+  }
+  return [...entries.values()];
 }

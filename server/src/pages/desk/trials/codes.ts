@@ -6,7 +6,6 @@ import type { Services } from '../../../platform/services';
 import { readRoll } from '../../../sitting/trials/read-roll';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, link, points, table } from '../parts/pieces';
-import { inOrder } from '../parts/words';
 import { TUTORS_TOO } from '../staff-access';
 import { readAskedTrial, rollUrl, TRIALS } from './queries';
 
@@ -47,14 +46,11 @@ export const codesPage: Routes = (app, services) =>
       );
       const list =
         codeOf &&
-        table(
-          entries.sort((a, b) => inOrder(a.firstName, b.firstName)),
-          {
-            Child: ({ firstName }) => firstName,
-            'Student ID': ({ childId }) => childId,
-            Code: ({ childId }) => codeOf(childId),
-          },
-        );
+        table(entries, {
+          Child: ({ firstName }) => firstName,
+          'Student ID': ({ childId }) => childId,
+          Code: ({ childId }) => codeOf(childId),
+        });
       return {
         ...frame,
         title: `${chosen.name}'s codes for ${trial.title}`,

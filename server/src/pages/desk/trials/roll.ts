@@ -6,13 +6,14 @@ import { field, selectField } from '../../../platform/html/fields';
 import { formState, type Asked } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
+import { describeSeats } from '../../../sitting/trials/describe-seats';
 import { readRoll, type RollEntry } from '../../../sitting/trials/read-roll';
 import { closeTrial } from '../../../sitting/trials/release';
 import { addConfirmation } from '../parts/confirm';
 import { addPage } from '../parts/layout';
 import { button, card, emptyCard, filterForm, link, pageOf, table } from '../parts/pieces';
 import { selfUpdating } from '../parts/self-updating';
-import { childCount, inOrder, instantText, number, searchFor } from '../parts/words';
+import { childCount, instantText, number, searchFor } from '../parts/words';
 import { isOffice, TUTORS_TOO } from '../staff-access';
 import { readAskedTrial, rollUrl, seatUrl, stageBadge, TRIALS } from './queries';
 import { notesOf, progressText, statusBadge, statusName, timeText } from './wording';
@@ -20,11 +21,9 @@ import { notesOf, progressText, statusBadge, statusName, timeText } from './word
 /** The rest have a tile only while someone has them. */
 const ALWAYS_TILED: RollStatus[] = ['lost', 'not_started', 'idle', 'working', 'finished'];
 
-/** Within a status the order is by name, so that rows do not move under a tutor's finger. */
+/** Within a status the order stays by name, so that rows do not move under a tutor's finger. */
 const byNeed = (a: RollEntry, b: RollEntry): number =>
-  ROLL_STATUSES.indexOf(a.status) - ROLL_STATUSES.indexOf(b.status) ||
-  inOrder(a.firstName, b.firstName) ||
-  inOrder(a.childId, b.childId);
+  ROLL_STATUSES.indexOf(a.status) - ROLL_STATUSES.indexOf(b.status);
 
 function stageText(trial: Trial, now: number): string {
   const { opensAt, closesAt, releaseAt, closedAt, releasedAt } = trial;
@@ -54,10 +53,10 @@ function statusTiles(entries: readonly RollEntry[], query: Asked['query']): Cont
 }
 
 function releaseWarning(entries: readonly RollEntry[]): string {
-  const count = (isCounted: (entry: RollEntry) => unknown): number => entries.filter(isCounted).length;
-  const sitting = count(({ open }) => open);
-  const shutOut = count(({ turns }) => turns.some(({ status }) => status === 'next' || status === 'later'));
-  const unheard = count(({ sat }) => sat.some((paper) => paper?.takesLateAnswers));
+  const count = (isCounted: (entry: RollEntry) => boolean): number => entries.filter(isCounted).length;
+  const sitting = count(({ isSitting }) => isSitting);
+  const shutOut = count(({ hasPapersAhead }) => hasPapersAhead);
+  const unheard = count(({ takesLateAnswers }) => takesLateAnswers);
   return [
     'Parents will see every mark, answer and explanation, and no more papers can be started. This cannot be undone.',
     shutOut > 0 && `${childCount(shutOut)} will lose a paper that is not yet started.`,
@@ -88,7 +87,7 @@ export const rollPages: Routes = (app, { store, clock }) => {
       );
       const { items, pager } = pageOf(wanted.sort(byNeed), query);
       const names = new Map(classes.map(({ id, name }) => [id, name]));
-      const list = table(items, {
+      const list = table(await describeSeats(db, trial, items, now), {
         Child: ({ childId, firstName }) =>
           html`${link(seatUrl(trial.id, childId), firstName)} <small class="muted">${childId}</small>`,
         ...(!chosen && classes.length > 1 && { Class: ({ classId }) => names.get(classId) }),

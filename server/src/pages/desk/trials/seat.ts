@@ -9,7 +9,8 @@ import { parseTyped, typedNumber } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
-import { readRoll, type RollEntry, type RollPaper } from '../../../sitting/trials/read-roll';
+import { describeSeats, type DescribedSeat, type SatPaper } from '../../../sitting/trials/describe-seats';
+import { readRoll } from '../../../sitting/trials/read-roll';
 import {
   allowStart,
   countLateAnswers,
@@ -31,13 +32,14 @@ import { endingOf, progressText, statusBadge, statusNote, timeText } from './wor
 const SEAT = `${TRIALS}/:id/children/:childId`;
 const WORDING = { minutes: `must be a whole number from 0 to ${LIMITS.extraMinutes}` };
 
-type AskedSeat = AskedTrial & { entry: RollEntry; seat: Seat; url: string; now: number };
+type AskedSeat = AskedTrial & { entry: DescribedSeat; seat: Seat; url: string; now: number };
 
 async function readAskedSeat(db: Db, asked: DeskAsked, now: number): Promise<AskedSeat> {
   const { childId = '' } = asked.params;
   const found = await readAskedTrial(db, asked);
   const { trial, classes } = found;
-  const [entry] = await readRoll(db, trial, now, { childId, classIds: classes.map(({ id }) => id) });
+  const own = await readRoll(db, trial, now, { childId, classIds: classes.map(({ id }) => id) });
+  const [entry] = await describeSeats(db, trial, own, now);
   if (!entry) throw missing('children', childId);
   return { ...found, entry, seat: { trialId: trial.id, childId }, url: seatUrl(trial.id, childId), now };
 }
@@ -66,7 +68,7 @@ function actionsOn({ trial, entry, url }: AskedSeat, slot: number): Content {
 }
 
 interface PaperAction {
-  ask(name: string, title: string, paper: RollPaper): { title: string; consequence: string; verb: string };
+  ask(name: string, title: string, paper: SatPaper): { title: string; consequence: string; verb: string };
   act(write: Write, seat: Seat, attemptId: string): Promise<void>;
   note: string;
 }

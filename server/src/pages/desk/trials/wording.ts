@@ -4,7 +4,7 @@ import { sydneyDay, sydneyTimeText } from '@tracker/core/rules/sydney';
 import { MINUTE } from '@tracker/core/rules/time';
 import type { Row } from '../../../platform/db/tables';
 import type { Html } from '../../../platform/html/html';
-import type { RollEntry, RollPaper } from '../../../sitting/trials/read-roll';
+import type { DescribedSeat, SatPaper } from '../../../sitting/trials/describe-seats';
 import { badge } from '../parts/pieces';
 import { instantText } from '../parts/words';
 
@@ -28,7 +28,7 @@ export const timeText = (instant: number, now: number): string =>
   sydneyDay(instant) === sydneyDay(now) ? sydneyTimeText(instant) : instantText(instant);
 
 /** How a paper ended, where that is not simply by the child's own hand. */
-export function endingOf({ handedInBy, takesLateAnswers, lateAnswers, uncountedAnswers }: RollPaper): string {
+export function endingOf({ handedInBy, takesLateAnswers, lateAnswers, uncountedAnswers }: SatPaper): string {
   return [
     handedInBy === 'tutor' && 'handed in by a tutor',
     handedInBy === 'server' && takesLateAnswers && 'handed in at time up, with no word from the page',
@@ -39,17 +39,17 @@ export function endingOf({ handedInBy, takesLateAnswers, lateAnswers, uncountedA
     .join('; ');
 }
 
-export function progressText({ open, turns }: RollEntry, papers: readonly Row<'papers'>[], now: number): string {
+export function progressText({ open, turns }: DescribedSeat, papers: readonly Row<'papers'>[], now: number): string {
   if (!open) return `${turns.filter(({ status }) => status === 'done').length} of ${turns.length} handed in`;
   const done =
     open.words > 0
       ? counted(open.words, 'word')
-      : `${open.answered} of ${papers[open.position - 1]?.questionCount} answered`;
-  const minutesLeft = Math.ceil((open.cutOffAt - now) / MINUTE);
-  return `Paper ${open.position}: ${done}, ${minutesLeft > 0 ? `${minutesLeft} min left` : 'time up'}`;
+      : `${open.answered} of ${papers[(open.trialPosition ?? 0) - 1]?.questionCount} answered`;
+  const minutesLeft = Math.ceil(((open.cutOffAt ?? now) - now) / MINUTE);
+  return `Paper ${open.trialPosition}: ${done}, ${minutesLeft > 0 ? `${minutesLeft} min left` : 'time up'}`;
 }
 
-export function statusNote({ status, open, turns }: RollEntry, now: number): string | undefined {
+export function statusNote({ status, open, turns }: DescribedSeat, now: number): string | undefined {
   if (open && status === 'lost') return `No word from the device since ${timeText(open.heardAt ?? now, now)}.`;
   if (open && (status === 'stalled' || status === 'idle'))
     return `No activity since ${timeText(open.lastWorkAt, now)}.`;
@@ -60,7 +60,7 @@ export function statusNote({ status, open, turns }: RollEntry, now: number): str
   return `Can start paper ${slot + 1} until ${timeText(turn.startBy, now)}.`;
 }
 
-export function notesOf(entry: RollEntry, { closesAt }: Row<'trials'>, now: number): string {
+export function notesOf(entry: DescribedSeat, { closesAt }: Row<'trials'>, now: number): string {
   const endings = entry.sat.flatMap((paper, slot) =>
     paper && endingOf(paper) ? `Paper ${slot + 1}: ${endingOf(paper)}.` : [],
   );

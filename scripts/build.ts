@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { SHARED_SCRIPT_TAG } from '@tracker/core/contract/build';
 import { MATHS_FONT_URL } from '@tracker/core/design/question-css';
 import { build } from 'esbuild';
 import { dependencies } from '../package.json';
@@ -36,6 +37,13 @@ function buildWebApp(): void {
     writeFileSync(WEB_APP_STAMP, fingerprint);
   }
   cpSync('mobile/dist', WEB_APP, { recursive: true });
+}
+
+/** Expo has every page load what its routes share. Today needs none of it: see mobile/src/firstScreen.web.ts. */
+function deferSharedScript(): void {
+  const today = join(WEB_APP, 'index.html');
+  const script = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/;
+  writeFileSync(today, readFileSync(today, 'utf8').replace(script, `<meta name="${SHARED_SCRIPT_TAG}" content="$1">`));
 }
 
 async function buildServer(): Promise<void> {
@@ -83,5 +91,6 @@ rmSync('dist', { recursive: true, force: true });
 await buildServer();
 await buildStudentPage();
 buildWebApp();
+deferSharedScript();
 await makeInstallable();
 compressAssets();

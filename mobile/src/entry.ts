@@ -1,3 +1,4 @@
+import './firstScreen';
 import './services/notices/backgroundTask';
 
 import 'expo-router/entry';

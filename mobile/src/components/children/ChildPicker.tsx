@@ -10,7 +10,7 @@ import { closeChildPicker, useActiveChild, useChildPicker, useChildren, type Lin
 import { useHomeworkSummary } from '@/hooks/homework';
 
 import { ChildAvatar } from './ChildAvatar';
-import { LinkCodeForm } from './LinkCodeForm';
+import { LinkCodeSlot } from './LinkCodeSlot';
 
 const trackLabels = { oc: 'Opportunity Class', selective: 'Selective' } as const;
 
@@ -46,7 +46,7 @@ export function ChildPicker(): ReactNode {
           ))}
         </View>
       )}
-      <LinkCodeForm />
+      <LinkCodeSlot />
     </Sheet>
   );
 }

@@ -1,0 +1,1 @@
+export { LinkCodeForm as LinkCodeSlot } from './LinkCodeForm';

@@ -26,6 +26,8 @@ import { progressRoutes } from './results/progress/routes';
 import { questionRoutes } from './results/questions/routes';
 import { reportRoutes } from './results/reports/routes';
 import { todayRoutes } from './results/today/routes';
+import { finishFollowUps } from './sitting/attempts/follow-ups';
+import { packDrafts } from './sitting/attempts/pack-drafts';
 import { sweepQuietAttempts } from './sitting/attempts/quiet-attempts';
 import { attemptRoutes } from './sitting/attempts/routes';
 import { liveRoutes } from './sitting/live/routes';
@@ -69,6 +71,8 @@ export const JOBS = {
   quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
   timeUp: { run: sweepTimeUp, pause: SECOND },
   releases: { run: sweepReleases, pause: SECOND },
+  followUps: { run: finishFollowUps, pause: SECOND },
+  drafts: { run: packDrafts, pause: 5 * SECOND },
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },
   mail: { run: sendDueMail, pause: SECOND / 4 },
   staffMail: { run: sendStaffMail, pause: SECOND / 2 },

@@ -28,15 +28,22 @@ it('carries every table of a running server to SQLite, and from there to this en
   await college.write('unmarked', { childId: 'kid', paperId: 'writing' }, 'A second story');
   await (await openTutorDesk(college, '6a')).get('/desk/marking/unmarked');
   await college.anyone.send('POST', '/auth/sign-in', { email: parent.email, password: 'a wrong guess' });
-  await college.paper('exam', 'A');
-  await (await setTrial(college, ['exam'])).giveTime('kid', 5);
+  await college.begin('drafted', { childId: 'kid', paperId: 'writing' });
+  const drafts = ['A', 'A third'].map((writtenText) => ({ type: 'answer', questionIndex: 1, writtenText }));
+  await college.record('drafted', ...drafts, { type: 'submit' });
+  await college.writingPaper('exam');
+  const trial = await setTrial(college, ['exam']);
+  await trial.giveTime('kid', 5);
+  await college.write('held', trial.attempt('kid', 'exam'), 'A sealed story');
+  await college.server.sweep();
   const { store } = college.server.services;
   const waitingMail = { id: 'mail', parentId: parent.parentId, kind: 'reset', createdAt: 4e12, dueAt: 4e12, tries: 0 };
   await store.write(({ db }) => db.insertInto('mails').values(waitingMail).execute());
   await store.write(({ db }) => db.insertInto('erasedSignIns').values({ hash: 'hash', expiresAt: 4e12 }).execute());
   await expect.poll(async () => (await dumpTables(store.db)).mails).toHaveLength(1);
   const original = await dumpTables(store.db);
-  expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual([]);
+  // A running server leaves no follow-up for long.
+  expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual(['followUps']);
   const tables = (await store.db.introspection.getTables()).map(({ name }) => name);
   expect(tables.sort()).toEqual([...Object.keys(TABLE_KEYS), 'migrations'].sort());
 
@@ -85,6 +92,7 @@ it('refuses whatever would lose data or pass off nothing as a backup', async () 
 it('refuses a database from a newer release, and leaves it unchanged', async () => {
   const { college } = await openFullCollege();
   const { store } = college.server.services;
+  await college.server.sweep();
   await store.write(({ db }) => sql`insert into migrations values (99)`.execute(db));
   const before = { ...(await dumpTables(store.db)), mails: undefined };
   expect(await runCommand(envOf(college.server), 'serve')).toEqual({

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { logFault } from './http/errors';
@@ -15,6 +16,7 @@ export function startJobs(
   log: FastifyBaseLogger,
 ): () => Promise<unknown> {
   const stop = new AbortController();
+  setMaxListeners(Object.keys(jobs).length, stop.signal);
   const loops = Object.entries(jobs).map(async ([name, job]) => {
     let isFailing = false;
     while (!stop.signal.aborted) {

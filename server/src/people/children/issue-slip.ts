@@ -1,7 +1,10 @@
 import type { LinkCodeReply } from '@tracker/core/contract/course';
+import { chunks } from '../../platform/db/chunks';
 import type { Write } from '../../platform/db/store';
-import { issueLinkCode, revokeLinkCodes } from './link-codes';
-import { issueStudentLink } from './student-link';
+import type { Row } from '../../platform/db/tables';
+import { upsert } from '../../platform/db/upsert';
+import { newLinkCode, revokeLinkCodes } from './link-codes';
+import { newStudentLink } from './student-link';
 
 export interface SlipSecrets {
   codes: LinkCodeReply[];
@@ -10,15 +13,27 @@ export interface SlipSecrets {
 }
 
 /** A code for each of two guardians. A new link means that the old slip is lost, so its unused codes stop too. */
-export async function issueSlip(
+export async function issueSlipsTo(
   write: Write,
-  child: { id: string; studentTokenHash: string | null },
+  children: readonly Row<'children'>[],
   { replace, publicUrl }: { replace: boolean; publicUrl: string },
-): Promise<SlipSecrets> {
-  if (replace) await revokeLinkCodes(write, child.id);
-  const needsLink = replace || child.studentTokenHash === null;
-  return {
-    codes: [await issueLinkCode(write, child.id), await issueLinkCode(write, child.id)],
-    studentLink: needsLink ? await issueStudentLink(write, child.id, publicUrl) : undefined,
-  };
+): Promise<(Row<'children'> & SlipSecrets)[]> {
+  const { db, now, changed } = write;
+  const slips = children.map((child) => ({
+    child,
+    codes: [newLinkCode(child.id, now), newLinkCode(child.id, now)],
+    link: replace || child.studentTokenHash === null ? newStudentLink(publicUrl) : undefined,
+  }));
+  for (const some of chunks(replace ? children : [])) await revokeLinkCodes(write, ...some.map(({ id }) => id));
+  for (const some of chunks(slips.flatMap(({ codes }) => codes.map(({ row }) => row)))) {
+    await db.insertInto('linkCodes').values(some).execute();
+  }
+  const relinked = slips.flatMap(({ child, link }) => (link ? { ...child, studentTokenHash: link.hash } : []));
+  await upsert(db, 'children', relinked, { updated: ['studentTokenHash'] });
+  for (const { id } of relinked) changed.add(`child/${id}`);
+  return slips.map(({ child, codes, link }) => ({
+    ...child,
+    codes: codes.map(({ reply }) => reply),
+    studentLink: link?.url,
+  }));
 }

@@ -3,6 +3,7 @@ import type { LinkCodeReply } from '@tracker/core/contract/course';
 import { DAY, iso } from '@tracker/core/rules/time';
 import { findById } from '../../platform/db/find';
 import type { Store, Write } from '../../platform/db/store';
+import type { Row } from '../../platform/db/tables';
 import { conflict, Refusal, tooSoon } from '../../platform/http/refusal';
 import { digest } from '../../platform/secrets';
 import { GUESSES_PER_WINDOW, takeTurn, waitBeforeTurn } from '../accounts/throttle';
@@ -10,19 +11,21 @@ import { CODE_LENGTH, codeFrom } from './codes';
 
 const LIFETIME = 7 * DAY;
 
-export async function issueLinkCode({ db, now }: Write, childId: string): Promise<LinkCodeReply> {
-  await findById(db, 'children', childId);
+export function newLinkCode(childId: string, now: number): { row: Row<'linkCodes'>; reply: LinkCodeReply } {
   const code = codeFrom(randomBytes(CODE_LENGTH));
   const expiresAt = now + LIFETIME;
-  await db
-    .insertInto('linkCodes')
-    .values({ hash: digest(code), childId, expiresAt, usedAt: null })
-    .execute();
-  return { code, expiresAt: iso(expiresAt) };
+  return { row: { hash: digest(code), childId, expiresAt, usedAt: null }, reply: { code, expiresAt: iso(expiresAt) } };
 }
 
-export async function revokeLinkCodes({ db }: Write, childId: string): Promise<void> {
-  await db.deleteFrom('linkCodes').where('childId', '=', childId).where('usedAt', 'is', null).execute();
+export async function issueLinkCode({ db, now }: Write, childId: string): Promise<LinkCodeReply> {
+  await findById(db, 'children', childId);
+  const { row, reply } = newLinkCode(childId, now);
+  await db.insertInto('linkCodes').values(row).execute();
+  return reply;
+}
+
+export async function revokeLinkCodes({ db }: Write, ...childIds: string[]): Promise<void> {
+  await db.deleteFrom('linkCodes').where('childId', 'in', childIds).where('usedAt', 'is', null).execute();
 }
 
 async function tryCode(write: Write, parentId: string, code: string): Promise<string | undefined> {

@@ -3,6 +3,7 @@ import { generateNickname, holdsName, nicknameKey, wordsForName, wordsInNickname
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row } from '../../platform/db/tables';
 import { conflict, invalid, type Refusal } from '../../platform/http/refusal';
+import { mapPaced } from '../../platform/paced';
 
 export interface Naming extends Pick<ChildBody, 'firstName' | 'nickname'> {
   id: string;
@@ -13,6 +14,10 @@ export interface Naming extends Pick<ChildBody, 'firstName' | 'nickname'> {
 
 const inEachClass = (classIds: readonly string[], keys: readonly string[]): string[] =>
   classIds.flatMap((classId) => keys.map((key) => `${classId} ${key}`));
+
+function addTo(places: Set<string>, classIds: readonly string[], keys: readonly string[]): void {
+  for (const place of inEachClass(classIds, keys)) places.add(place);
+}
 
 /** The nicknames that are `taken` and the `realNames`, each under its class, as they will be once these are saved. */
 async function loadClasses(db: Db, children: readonly Naming[]): Promise<Record<'taken' | 'realNames', Set<string>>> {
@@ -28,12 +33,12 @@ async function loadClasses(db: Db, children: readonly Naming[]): Promise<Record<
         .execute(),
   );
   const others = members.filter(({ id }) => !saved.has(id)).map((each) => ({ ...each, classIds: [each.classId] }));
-  return {
-    taken: new Set(others.flatMap(({ classIds, nickname }) => inEachClass(classIds, [nicknameKey(nickname)]))),
-    realNames: new Set(
-      [...others, ...children].flatMap(({ classIds, firstName }) => inEachClass(classIds, wordsForName(firstName))),
-    ),
-  };
+  const [taken, realNames] = [new Set<string>(), new Set<string>()];
+  await mapPaced(others, ({ classIds, nickname }) => addTo(taken, classIds, [nicknameKey(nickname)]));
+  await mapPaced([...others, ...children], ({ classIds, firstName }) =>
+    addTo(realNames, classIds, wordsForName(firstName)),
+  );
+  return { taken, realNames };
 }
 
 /**
@@ -67,22 +72,22 @@ export async function chooseNicknames(db: Db, children: readonly Naming[]): Prom
 
   const chosen = new Map<Naming, string | Refusal>();
   const choose = (child: Naming, nickname: string): void => {
-    for (const place of placesOf(child, nickname)) taken.add(place);
+    addTo(taken, child.classIds, [nicknameKey(nickname)]);
     chosen.set(child, nickname);
   };
   // Nicknames that stay are settled first, so that no row takes one from a later row.
-  for (const child of children) {
+  await mapPaced(children, (child) => {
     const stored = child.stored?.nickname;
     if (stored && (givenNickname(child) ?? stored) === stored && mayStay(child, stored)) choose(child, stored);
-  }
-  for (const child of children) {
+  });
+  await mapPaced(children, (child) => {
     const given = givenNickname(child);
-    if (chosen.has(child) || !given) continue;
+    if (chosen.has(child) || !given) return;
     const refusal = refusalOf(child, given);
     if (refusal) chosen.set(child, refusal.about('nickname'));
     else choose(child, given);
-  }
-  return children.map((child) => {
+  });
+  return mapPaced(children, (child) => {
     const settled = chosen.get(child);
     if (settled) return settled;
     const isUsable = (nickname: string): boolean => mayStay(child, nickname) && !namesClassmate(child, nickname);

@@ -1,6 +1,6 @@
 import type { Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import type { RosterChange } from './import-roster';
+import type { RosterChange } from './plan-roster';
 
 /** A class that a roster leaves some children in while it puts them in another course. */
 export interface CourseMove {

@@ -1,5 +1,6 @@
 import type { Child } from '@tracker/core/contract/children';
 import { nicknameKey } from '@tracker/core/rules/nickname';
+import { mapPaced } from '../../platform/paced';
 import type { RowFault } from '../../platform/spreadsheets/faults';
 import type { CheckedRow } from './check-row';
 
@@ -18,12 +19,15 @@ export function lookalikeOf(child: Named, others: readonly Named[]): Named | und
 }
 
 /** The new ids that look like an enrolled child's or an earlier row's. */
-export function lookalikeFaults(rows: readonly CheckedRow[], enrolled: ReadonlyMap<string, Named>): RowFault[] {
+export async function lookalikeFaults(
+  rows: readonly CheckedRow[],
+  enrolled: ReadonlyMap<string, Named>,
+): Promise<RowFault[]> {
   const newcomers = rows.filter(({ id }) => !enrolled.has(id));
   if (newcomers.length === 0) return [];
   const settled: Named[] = [...enrolled.values(), ...rows.filter(({ id }) => enrolled.has(id))];
-  const known = new Map(settled.map((child) => [keyOf(child), child]));
-  return newcomers.flatMap((child) => {
+  const known = new Map(await mapPaced(settled, (child) => [keyOf(child), child] as const));
+  const faults = await mapPaced(newcomers, (child) => {
     const key = keyOf(child);
     const twin = known.get(key) ?? child;
     known.set(key, twin);
@@ -32,4 +36,5 @@ export function lookalikeFaults(rows: readonly CheckedRow[], enrolled: ReadonlyM
     const remedy = twin.row ? 'Give each child one ID' : `Type it as ${twin.id}`;
     return { row: child.row, cause: `${likeness}, who has the same first name. ${remedy}` };
   });
+  return faults.flat();
 }

@@ -2,7 +2,7 @@ import { nicknameKey } from '@tracker/core/rules/nickname';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db } from '../../platform/db/tables';
 import { conflict } from '../../platform/http/refusal';
-import type { RosterChange } from './import-roster';
+import type { RosterChange } from './plan-roster';
 
 export interface Rename {
   id: string;

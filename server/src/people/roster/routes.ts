@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { acceptFiles, fileBody } from '../../platform/http/file-body';
 import type { Routes } from '../../platform/http/routes';
 import { XLSX_TYPE } from '../../platform/spreadsheets/sheet';
-import { importRoster } from './import-roster';
 import { readRoster } from './read-roster';
 import { assertRenamesMeant, renamesIn } from './renames';
+import { saveRoster } from './save-roster';
 
 const rosterQuery = z.object({
   rename: z.string().optional().describe('Student IDs, with commas between, whose new first name is meant.'),
@@ -28,8 +28,7 @@ export const rosterRoutes: Routes = (app, { store }) => {
     },
     async ({ body, query }) => {
       const roster = await readRoster(body);
-      return store.write(async (write) => {
-        const { children, changes } = await importRoster(write, roster);
+      return saveRoster(store, roster, async (write, { children, changes }) => {
         await assertRenamesMeant(write.db, renamesIn(changes), query.rename?.split(',') ?? []);
         return { children };
       });

@@ -10,6 +10,7 @@ import { lostReplies } from './migrations/0005-lost-replies';
 import { staff } from './migrations/0006-staff';
 import { trials } from './migrations/0007-trials';
 import { boards } from './migrations/0008-boards';
+import { shortWrites } from './migrations/0009-short-writes';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -21,6 +22,7 @@ export const MIGRATIONS: Migration[] = [
   staff,
   trials,
   boards,
+  shortWrites,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

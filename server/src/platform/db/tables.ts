@@ -235,6 +235,11 @@ export interface Tables {
     words: number;
     writtenText: string | null;
   };
+  /** Superseded drafts that have left `events`. Each is Brotli JSON: the rows without attempt or text, and their texts. */
+  packedDrafts: { attemptId: string; firstSeq: number; lastSeq: number; events: Buffer; texts: Buffer };
+  draftsToPack: { attemptId: string };
+  /** Work on a paper's attempts that a change has left for later writes, which go in order of child. */
+  followUps: { paperId: string; kind: 'mark' | 'tell'; afterChildId: string };
   writingMarks: { attemptId: string; questionIndex: number; score: number; feedbackMd: string };
   /** `topics` is JSON: the `TopicMarks` of a marked attempt whose paper has any. */
   topicMarks: { attemptId: string; childId: string; topics: string };

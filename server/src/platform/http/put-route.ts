@@ -6,7 +6,7 @@ import type { App } from './routes';
 /** A course's `PUT`: one action that creates or updates the record at `:id`, so that a sync can be repeated. */
 export function putRoute<Body>(
   app: App,
-  store: Store,
+  store: Pick<Store, 'write'>,
   route: { url: string; summary: string; body: ZodType<Body> },
   save: (write: Write, id: string, body: Body) => Promise<unknown>,
 ): void {

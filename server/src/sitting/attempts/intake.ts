@@ -9,7 +9,7 @@ import type { Db } from '../../platform/db/tables';
 import { conflict, notFound, Refusal, tooLarge } from '../../platform/http/refusal';
 import { foldAll, noteArrivals } from './cut-off';
 import { checkAgainstPaper, toEventRow, withoutRepeats, type EventRow } from './event-rows';
-import { activityOf, listEvents, receiptOf } from './queries';
+import { activityOf, findEvents, listEvents, receiptOf } from './queries';
 import { withdrawDisprovedStall } from './quiet-attempts';
 import { saveActivity, type Folded } from './save-activity';
 
@@ -50,8 +50,7 @@ async function loadTargets(db: Db, deliveries: readonly Delivery[]): Promise<Map
 async function findEarlier(db: Db, target: Target, sent: EventRow[]): Promise<EventRow[]> {
   const seqs = sent.map(({ seq }) => seq).filter((seq) => seq <= target.activity.lastSeq);
   if (seqs.length === 0) return [];
-  const query = db.selectFrom('events').selectAll().where('attemptId', '=', target.attempt.id).where('seq', 'in', seqs);
-  return [...(await query.execute()), ...target.accepted];
+  return [...(await findEvents(db, target.attempt.id, seqs)), ...target.accepted];
 }
 
 /** Submitting reveals the key, so from a student no earlier event may be missing then, or arrive afterwards. */

@@ -1,6 +1,8 @@
 import type { AttemptReply } from '@tracker/core/contract/attempts';
 import type { Activity, ActivityEvent } from '@tracker/core/rules/activity';
 import type { Db, Row } from '../../platform/db/tables';
+import type { EventRow } from './event-rows';
+import { unpackEvents, withPackedEvents } from './packed-drafts';
 
 export const activityOf = (attempt: Pick<Row<'attempts'>, 'activity'>): Activity => JSON.parse(attempt.activity);
 
@@ -11,23 +13,33 @@ export const receiptOf = (attempt: Pick<Row<'attempts'>, 'takesLateAnswers'>, ac
 });
 
 /** Everything but the drafts' text, which folding does not need. */
-export const listEvents = (db: Db, attemptId: string): Promise<ActivityEvent[]> =>
-  db
+export async function listEvents(db: Db, attemptId: string): Promise<ActivityEvent[]> {
+  const loose = await db
     .selectFrom('events')
     .select(['seq', 'at', 'type', 'questionIndex', 'chosenKey', 'flagged', 'words'])
     .where('attemptId', '=', attemptId)
     .execute();
+  return withPackedEvents(db, attemptId, loose);
+}
+
+/** Those of these events that are stored, whole. */
+export async function findEvents(db: Db, attemptId: string, seqs: readonly number[]): Promise<EventRow[]> {
+  if (seqs.length === 0) return [];
+  const loose = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('attemptId', '=', attemptId)
+    .where('seq', 'in', seqs)
+    .execute();
+  const found = new Set(loose.map(({ seq }) => seq));
+  const others = seqs.filter((seq) => !found.has(seq));
+  return [...loose, ...(await unpackEvents(db, attemptId, others))];
+}
 
 /** The standing draft of each writing question, by its index. */
 export async function readDrafts(db: Db, attemptId: string, activity: Activity): Promise<Map<number, string>> {
   const seqs = activity.draftSeqs.filter((seq) => seq > 0);
-  if (seqs.length === 0) return new Map();
-  const drafts = await db
-    .selectFrom('events')
-    .select(['questionIndex', 'writtenText'])
-    .where('attemptId', '=', attemptId)
-    .where('seq', 'in', seqs)
-    .execute();
+  const drafts = await findEvents(db, attemptId, seqs);
   return new Map(
     drafts.flatMap(({ questionIndex, writtenText }) =>
       writtenText?.trim() ? [[questionIndex ?? 0, writtenText]] : [],

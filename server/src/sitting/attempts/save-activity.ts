@@ -8,6 +8,7 @@ import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
 import { markAndReport } from './mark-attempts';
+import { queuePacking } from './pack-drafts';
 import { listFirstSittings, updateTimings } from './timings';
 
 export interface Folded {
@@ -91,6 +92,7 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
   const open = folded.flatMap(({ attempt }) => (attempt.submittedAt === null ? attempt : []));
   await upsert(db, 'attempts', open, { updated: FOLDED_COLUMNS });
   await upsert(db, 'attempts', handedIn, { updated: [...FOLDED_COLUMNS, ...SUBMITTED_COLUMNS] });
+  await queuePacking(write, submitted);
   // A whole room hands in together, so each paper is marked once for all of them.
   for (const [paperId, group] of groupBy(submitted, ({ attempt }) => attempt.paperId)) {
     const attempts = group.map(({ attempt }) => attempt);

@@ -7,17 +7,7 @@ import { recordDeed, type Doer } from '../../people/staff/deeds';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
 import { notFound } from '../../platform/http/refusal';
-import { markAttempts, MARKED_FROM } from './mark-attempts';
-
-async function markAgain(write: Write, paperId: string): Promise<void> {
-  const submitted = await write.db
-    .selectFrom('attempts')
-    .select(MARKED_FROM)
-    .where('paperId', '=', paperId)
-    .where('submittedAt', 'is not', null)
-    .execute();
-  await markAttempts(write, paperId, submitted);
-}
+import { startFollowUp } from './follow-ups';
 
 /** The questions of a paper whose right answers, or voiding, a save has changed. */
 export interface Corrections {
@@ -32,7 +22,7 @@ export async function recordCorrections(write: Write, doer: Doer, { paperId, ind
   await recordDeed(write, doer, { kind: 'corrected_key', what });
 }
 
-/** Stores a paper, and marks its submitted attempts again if that has outdated their marks. */
+/** Stores a paper, and marks its submitted attempts again if that has outdated their marks. Call it in `writeAndFollowUp`. */
 export async function savePaper(
   write: Write,
   id: string,
@@ -40,7 +30,7 @@ export async function savePaper(
   options?: EditOptions,
 ): Promise<Corrections> {
   const { outdatesMarks, rekeyedIndexes } = await storePaper(write, id, paper, options);
-  if (outdatesMarks) await markAgain(write, id);
+  if (outdatesMarks) await startFollowUp(write, id, 'mark');
   return { paperId: id, indexes: rekeyedIndexes };
 }
 
@@ -53,6 +43,6 @@ export async function saveKey(write: Write, of: VersionOf, index: number, key: K
   await updateLine(write, row, corrected);
   await checkImageLimits(db, await readPaperText(db, of));
   await settlePaper(write, of.paperId);
-  await markAgain(write, of.paperId);
+  await startFollowUp(write, of.paperId, 'mark');
   return { paperId: of.paperId, indexes: isSameKey(row, corrected) ? [] : [index] };
 }

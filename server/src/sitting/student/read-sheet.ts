@@ -3,6 +3,7 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
+import { withPackedEvents } from '../attempts/packed-drafts';
 import { activityOf, readDrafts, receiptOf } from '../attempts/queries';
 import type { OwnAttempt } from './queries';
 
@@ -37,10 +38,15 @@ export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promi
   const answeredAt = new Map(standing.map(({ questionIndex, claimedAt }) => [questionIndex, claimedAt]));
   const last = await events.select('claimedAt').where('seq', '=', activity.lastSeq).executeTakeFirst();
   const written = events
-    .select(['questionIndex', 'claimedAt'])
+    .select(['seq', 'questionIndex', 'claimedAt'])
     .where('type', '=', 'answer')
     .where('chosenKey', 'is', null);
-  const draftEvents = groupBy(await written.execute(), ({ questionIndex }) => questionIndex);
+  const loose = await written.execute();
+  const everyDraft = activity.submittedAt === null ? loose : await withPackedEvents(db, attempt.id, loose);
+  const draftEvents = groupBy(
+    everyDraft.sort((a, b) => a.seq - b.seq),
+    ({ questionIndex }) => questionIndex,
+  );
   const drafts = await readDrafts(db, attempt.id, activity);
 
   return {

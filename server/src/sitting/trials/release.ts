@@ -14,6 +14,7 @@ import type { Db } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { conflict } from '../../platform/http/refusal';
 import type { Services } from '../../platform/services';
+import { PER_WRITE } from '../attempts/follow-ups';
 import { markAttempts, MARKED_FROM, restampMarks } from '../attempts/mark-attempts';
 import { GRACE } from '../attempts/quiet-attempts';
 import { touchAttempts } from '../attempts/touch-attempts';
@@ -21,8 +22,6 @@ import { selectBeingSat } from './time-up';
 
 /** For a page that was cut off to return with its answers. */
 const LATE_ANSWERS_AWAITED_FOR = 30 * MINUTE;
-/** Few enough that an answer waiting its turn is not delayed. */
-const PER_WRITE = 100;
 
 async function countSitting(db: Db, trialId: string): Promise<number> {
   const count = db.fn.countAll<number>().as('count');

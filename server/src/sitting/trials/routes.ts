@@ -2,6 +2,7 @@ import { empty, idParams } from '@tracker/core/contract/common';
 import { extraTimeBody, extraTimeParams, releaseReply, trialBody, trialReply } from '@tracker/core/contract/trials';
 import { COURSE_API } from '../../people/staff/deeds';
 import type { Routes } from '../../platform/http/routes';
+import { writeAndFollowUp } from '../attempts/follow-ups';
 import { closeTrial, releaseWhenFree } from './release';
 import { saveTrial } from './save-trial';
 import { giveExtraTime } from './tutor-actions';
@@ -21,7 +22,7 @@ export const trialRoutes: Routes = (app, services) => {
         response: { 200: trialReply },
       },
     },
-    ({ params, body }) => store.write((write) => saveTrial(write, params.id, body)),
+    ({ params, body }) => writeAndFollowUp(store, (write) => saveTrial(write, params.id, body)),
   );
 
   app.put(

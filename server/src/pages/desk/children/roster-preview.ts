@@ -1,6 +1,6 @@
 import { counted } from '@tracker/core/rules/counted';
 import { classesLeftBehind, courseMovesIn, type CourseMove } from '../../../people/roster/course-moves';
-import type { RosterChange, RosterOutcome } from '../../../people/roster/import-roster';
+import type { RosterChange, RosterOutcome } from '../../../people/roster/plan-roster';
 import type { RosterColumn } from '../../../people/roster/read-roster';
 import { rowsWithSurnames } from '../../../people/roster/surnames';
 import { groupBy } from '../../../platform/group-by';

@@ -3,11 +3,11 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { courseMovesIn } from '../../../people/roster/course-moves';
 import { finishClass } from '../../../people/roster/finish-class';
-import { importRoster } from '../../../people/roster/import-roster';
+import { planRoster } from '../../../people/roster/plan-roster';
 import { readRoster, ROSTER, type Roster } from '../../../people/roster/read-roster';
 import { renamesIn } from '../../../people/roster/renames';
-import { rehearse } from '../../../platform/db/rehearse';
-import type { Store, Write } from '../../../platform/db/store';
+import { saveRoster } from '../../../people/roster/save-roster';
+import type { Store } from '../../../platform/db/store';
 import { fileField } from '../../../platform/html/fields';
 import { faultyForm, formState, type Typed } from '../../../platform/html/form';
 import { html } from '../../../platform/html/html';
@@ -31,17 +31,16 @@ const previewedRows = z
   .array(z.object({ row: z.int(), id: cell, firstName: cell, year: cell, className: cell, nickname: cell }))
   .max(LIMITS.rosterRows);
 
-async function planRoster(write: Write, roster: Roster): Promise<RosterPlan> {
-  const outcome = await importRoster(write, roster);
-  return { ...outcome, consequences: await renameConsequences(write.db, renamesIn(outcome.changes)) };
+async function previewPlan({ db }: Store, roster: Roster): Promise<RosterPlan> {
+  const outcome = await planRoster(db, roster);
+  return { ...outcome, consequences: await renameConsequences(db, renamesIn(outcome.changes)) };
 }
 
 async function save(store: Store, rows: Roster['rows'], typed: Typed, reply: FastifyReply): Promise<View | Done> {
   const roster = { rows, faults: [], ignoredHeadings: [] };
   try {
-    return await store.write(async (write) => {
-      const { changes, consequences } = await planRoster(write, roster);
-      assertAccepted(typed, consequences);
+    return await saveRoster(store, roster, async (write, { changes }) => {
+      assertAccepted(typed, await renameConsequences(write.db, renamesIn(changes)));
       const ending = courseMovesIn(changes).filter(({ from }) => [typed.ending].flat().includes(from.id));
       for (const { from, children } of ending)
         await finishClass(
@@ -54,7 +53,7 @@ async function save(store: Store, rows: Roster['rows'], typed: Typed, reply: Fas
   } catch (error) {
     // This is settled on the preview. Any other fault is in the file.
     if (!(error instanceof Unaccepted)) throw error;
-    const plan = await rehearse(store, (write) => planRoster(write, roster));
+    const plan = await previewPlan(store, roster);
     return rosterPreview(roster, plan, faultyForm(reply, typed, error));
   }
 }
@@ -99,7 +98,7 @@ export const rosterPages: Routes = (app, { store }) => {
       const [file] = filesIn(typed, 'file');
       if (!file) throw noFileChosen();
       const roster = await blameField('file', readRoster(file.open().bytes));
-      return rosterPreview(roster, await rehearse(store, (write) => planRoster(write, roster)), formState({}));
+      return rosterPreview(roster, await previewPlan(store, roster), formState({}));
     },
   });
 

@@ -66,7 +66,7 @@ it("retires a class before its term ends, and keeps that term's board and the re
   expect((await parent.get('/children/kid/homework')).days).toMatchObject([
     { items: [{ assignmentId: 'set', score: 4 }] },
   ]);
-  expect((await desk.get('/desk/set-homework')).text).not.toContain('6A');
+  for (const page of ['/desk/set-homework', '/desk/slips']) expect((await desk.get(page)).text).not.toContain('6A');
   expect((await desk.post('/desk/roster', { file: roster('kid,Sample,6,6A') })).text).toContain('"6A" is retired');
   const child = { firstName: 'Sample', yearLevel: 6, track: 'selective', classIds: ['6a'] };
   expect((await college.course.send('PUT', '/course/children/kid', child)).body.error.code).toBe('class_retired');

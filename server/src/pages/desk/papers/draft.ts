@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { id } from '@tracker/core/contract/common';
 import { paperBody } from '@tracker/core/contract/course';
+import { counted } from '@tracker/core/rules/counted';
 import { z } from 'zod';
 import { saveImage } from '../../../catalogue/images/save-image';
 import type { PaperText } from '../../../catalogue/papers/queries';
@@ -12,6 +14,7 @@ import type { Db } from '../../../platform/db/tables';
 import type { Typed } from '../../../platform/html/form';
 import { savePaper, type Corrections } from '../../../sitting/attempts/save-paper';
 import { assertNameFree } from '../college/names';
+import type { Consequences } from '../parts/consequences';
 import type { Fact } from '../parts/stale';
 import { blameField, filesIn, IMAGES, noFileChosen } from '../parts/upload';
 import { paperDetails, parseDetails, type Details } from './details-form';
@@ -66,6 +69,15 @@ export async function planOf(db: Db, draft: Draft): Promise<Plan> {
   return { draft, stored, paper, effects: effectsOf(stored?.versions ?? [], paper) };
 }
 
+/** An attempt outside a trial keeps no time of its own, so it is shown against whatever its paper allows now. */
+export function consequencesOf({ stored, paper }: Plan): Consequences {
+  if (!stored?.isSat || paper.allowedSeconds === stored.paper.allowedSeconds) return [];
+  const [was, now] = [stored.paper, paper].map(({ allowedSeconds }) => counted(allowedSeconds / 60, 'minute'));
+  return [
+    `The time allowed goes from ${was} to ${now}. Earlier attempts' reports and Progress are measured against the new time, and so is a paper being sat now. A paper that was started in a trial keeps its own time.`,
+  ];
+}
+
 export async function savePlan(
   write: Write,
   { draft, stored, paper }: Plan,
@@ -90,15 +102,17 @@ export async function readDraft(store: Store, typed: Typed, stored: StoredPaper 
   const sheet = file && (await blameField('file', readPaperSheet(file.open().bytes, images, stored?.paper)));
   const draft = { id: stored?.versions[0].paperId ?? randomUUID(), details, sheet };
 
-  const saveImages = async (write: Write): Promise<void> => {
-    for (const upload of uploads.filter((each) => images.usedIds.has(each.id)))
-      await blameField(IMAGES, saveImage(write, upload.id, upload.open()));
-  };
+  const used = uploads.filter((each) => images.usedIds.has(each.id));
+  const saveUpload = (write: Write, upload: (typeof used)[number]): Promise<void> =>
+    blameField(IMAGES, saveImage(write, upload.id, upload.open()));
   await rehearse(store, async (write) => {
-    await saveImages(write);
+    for (const upload of used) await saveUpload(write, upload);
     await savePlan(write, await planOf(write.db, draft));
   });
   // Stored now so that the preview can show them. An id follows the bytes, so no paper changes until the save.
-  await store.write(saveImages);
+  for (const upload of used) {
+    await setImmediate();
+    await store.write((write) => saveUpload(write, upload));
+  }
   return draft;
 }

@@ -9,6 +9,7 @@ import { invalid, notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { imageIdsIn } from '../../../platform/rich-text/markdown';
 import { quoted } from '../../../platform/spreadsheets/faults';
+import { writeAndFollowUp } from '../../../sitting/attempts/follow-ups';
 import { recordCorrections, saveKey } from '../../../sitting/attempts/save-paper';
 import { addForm, formCard } from '../parts/form';
 import { callout, link, points } from '../parts/pieces';
@@ -120,7 +121,7 @@ export const keyPage: Routes = (app, { store }) =>
       };
     },
     submit: ({ params }, typed, { request }) =>
-      store.write(async (write) => {
+      writeAndFollowUp(store, async (write) => {
         const { shown, index, question, reached } = await readAskedQuestion(write.db, params);
         const now = keyFacts(question, index, shown.text);
         const corrected = parseKey(question, typed);

@@ -4,6 +4,7 @@ import { findById } from '../../../platform/db/find';
 import type { Db, Row } from '../../../platform/db/tables';
 import { parseTyped } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
+import { writeAndFollowUp } from '../../../sitting/attempts/follow-ups';
 import { savePaper } from '../../../sitting/attempts/save-paper';
 import { boardResults } from '../college/consequences';
 import { assertNameFree } from '../college/names';
@@ -66,7 +67,7 @@ export const paperPlacingPage: Routes = (app, { store }) =>
     }),
     async submit({ paper: { id } }, typed) {
       const placing = parseTyped(paperPlacing, typed, DETAILS_WORDING);
-      return store.write(async (write) => {
+      return writeAndFollowUp(store, async (write) => {
         const { db } = write;
         const paper = await findById(db, 'papers', id);
         const work = await allWork(db).select(WORK_COLUMNS).where('paperId', '=', id).execute();

@@ -3,11 +3,12 @@ import { groupBy } from '../../../platform/group-by';
 import { hidden, tickField } from '../../../platform/html/fields';
 import { parseTyped, type FormState, type Typed } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
+import { acceptanceOf } from '../parts/consequences';
 import { faultsOf } from '../parts/form';
 import type { View } from '../parts/layout';
 import { callout, card, points } from '../parts/pieces';
 import { seenField } from '../parts/stale';
-import type { Plan } from './draft';
+import { consequencesOf, type Plan } from './draft';
 import { needsDecision, type Effect } from './edit-effects';
 import { paperFacts, questionCards, richText } from './question-card';
 import { attemptsAt } from './versions';
@@ -98,7 +99,8 @@ export const previewOf = (plan: Plan, form: FormState, url: string): View => ({
   body: [
     html`<form id="draft" class="form" method="post" action="${url}">
       ${faultsOf(form)} ${seenField(form)} ${hidden('draft', JSON.stringify(plan.draft))}
-      ${plan.draft.sheet?.cautions.map((caution) => callout(caution, 'warning'))} ${earlierAttempts(plan, form)}
+      ${plan.draft.sheet?.cautions.map((caution) => callout(caution, 'warning'))} ${acceptanceOf(consequencesOf(plan))}
+      ${earlierAttempts(plan, form)}
     </form>`,
     html`<p class="muted">
       Each question is as the child will see it. The shaded part appears only in the parent's report.

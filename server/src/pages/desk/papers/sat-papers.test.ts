@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { choiceQuestions, openFamily, WRITING_TASK } from '../../../testing/college';
-import { openDesk, PAPER_DETAILS, paperSheet, rowsOf } from '../../../testing/desk';
+import { openDesk, PAPER_DETAILS, paperSheet, rowsOf, tickOn } from '../../../testing/desk';
 import { readingSheetCsv } from '../../../testing/reading-sheet';
 
 const ROWS = ['What is 24 × 15?,,360,340,380,A,,', 'Which bird cannot fly?,,emu,wren,owl,A,,'];
@@ -126,4 +126,15 @@ it("keeps a writing task's marks once a script is marked, and can void the task"
   await desk.submit('/desk/papers/essay/questions/1', { voided: 'yes' });
   expect(await parent.get('/attempts/wrote/report')).toMatchObject({ score: 0, maxScore: 1 });
   expect((await desk.get('/desk/marking/wrote')).text).toContain('needs no mark');
+});
+
+it('says what a new time allowed does to earlier attempts, and saves it only once that is ticked', async () => {
+  const { college, desk, edit, path } = await openSatPaper();
+  const allowed = async () => (await rowsOf(college, 'papers')).find(({ id }) => path.endsWith(id)).allowedSeconds;
+  const preview = await desk.post(edit, { ...PAPER_DETAILS, allowedSeconds: '30' });
+  expect(preview.text).toContain('The time allowed goes from 40 minutes to 30 minutes.');
+  const unticked = await desk.post(edit, preview.hidden);
+  expect([unticked.status, await allowed()]).toEqual([409, 2400]);
+  await desk.submit(edit, { ...unticked.hidden, accepted: tickOn(unticked) });
+  expect(await allowed()).toBe(1800);
 });

@@ -5,15 +5,27 @@ import type { Row } from '../../../platform/db/tables';
 import { faultyForm, formState, type FormState, type Typed } from '../../../platform/html/form';
 import { notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
+import { writeAndFollowUp } from '../../../sitting/attempts/follow-ups';
 import { recordCorrections } from '../../../sitting/attempts/save-paper';
 import { NO_COURSE } from '../college/classes';
 import { listCourses } from '../college/queries';
+import { assertAccepted, Unaccepted } from '../parts/consequences';
 import { addForm, carried } from '../parts/form';
 import type { Done, View } from '../parts/layout';
 import { button } from '../parts/pieces';
 import { assertFresh, seenValues, StalePage } from '../parts/stale';
 import { detailsForm, typedDetails } from './details-form';
-import { paperDraft, planOf, readDraft, readStored, savePlan, type Draft, type Plan, type StoredPaper } from './draft';
+import {
+  consequencesOf,
+  paperDraft,
+  planOf,
+  readDraft,
+  readStored,
+  savePlan,
+  type Draft,
+  type Plan,
+  type StoredPaper,
+} from './draft';
 import { editFacts } from './facts';
 import { PAPER_TEMPLATE } from './paper';
 import { previewOf, unlinkedIn } from './preview';
@@ -59,15 +71,16 @@ async function save(
   reply: FastifyReply,
 ): Promise<View | Done> {
   try {
-    await store.write(async (write) => {
+    await writeAndFollowUp(store, async (write) => {
       const plan = await planOf(write.db, draft);
       assertPlanFresh(typed, plan);
+      assertAccepted(typed, consequencesOf(plan));
       const corrections = await savePlan(write, plan, unlinkedIn(typed, plan.effects));
       await recordCorrections(write, reply.request.staff, corrections);
     });
   } catch (error) {
     // These are settled on the preview. Any other fault is in the form or its file.
-    if (!(error instanceof StalePage || error instanceof ZodError)) throw error;
+    if (!(error instanceof StalePage || error instanceof Unaccepted || error instanceof ZodError)) throw error;
     return previewOf(await planOf(store.db, draft), faultyForm(reply, typed, error), url);
   }
   return {

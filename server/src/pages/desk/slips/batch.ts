@@ -1,7 +1,7 @@
-import { issueSlip } from '../../../people/children/issue-slip';
+import { issueSlipsTo } from '../../../people/children/issue-slip';
 import { findById } from '../../../platform/db/find';
 import type { Write } from '../../../platform/db/store';
-import type { Db } from '../../../platform/db/tables';
+import type { Db, Row } from '../../../platform/db/tables';
 import { conflict, invalid } from '../../../platform/http/refusal';
 import { digest } from '../../../platform/secrets';
 import { byFirstName, classNames, loadClassesOf, membersOf } from '../children/queries';
@@ -14,7 +14,7 @@ export type Scope = { childId: string } | { classId: string };
 export interface Batch {
   name: string;
   className: string;
-  children: { id: string; firstName: string; studentTokenHash: string | null }[];
+  children: Row<'children'>[];
   /** Changes whenever one of these children's links does. */
   stamp: string;
 }
@@ -52,10 +52,6 @@ export async function issueSlips(
   const chosen = batch.children.filter(({ studentTokenHash }) => reach !== 'first' || studentTokenHash === null);
   if (chosen.length === 0)
     throw invalid('These slips have been made and cannot be shown again. If they were not printed, replace them.');
-  const slips: Slip[] = [];
-  for (const child of chosen) {
-    const secrets = await issueSlip(write, child, { replace, publicUrl });
-    slips.push({ id: child.id, firstName: child.firstName, className: batch.className, ...secrets });
-  }
-  return slips;
+  const slips = await issueSlipsTo(write, chosen, { replace, publicUrl });
+  return slips.map((slip) => ({ ...slip, className: batch.className }));
 }

@@ -5,7 +5,7 @@ import { formState, parseTyped, type FormState } from '../../../platform/html/fo
 import { html } from '../../../platform/html/html';
 import type { Routes } from '../../../platform/http/routes';
 import { NO_CLASS } from '../college/classes';
-import { countMembers, listClasses } from '../college/queries';
+import { countMembers, isRunning, listClasses } from '../college/queries';
 import { addForm, formCard } from '../parts/form';
 import { addPage, type View } from '../parts/layout';
 import { badge, button, callout, card, emptyCard, link, table } from '../parts/pieces';
@@ -65,7 +65,8 @@ const confirmView = (printing: Printing): View => ({
 
 export const slipPages: Routes = (app, { store, config: { publicUrl } }) => {
   addPage(app, LIST, async () => {
-    const [classes, countOf] = await Promise.all([listClasses(store.db), countMembers(store.db)]);
+    const [everyClass, countOf] = await Promise.all([listClasses(store.db), countMembers(store.db)]);
+    const classes = everyClass.filter(isRunning);
     const list = table(
       classes.map((each) => ({ ...each, ...countOf(each.id) })),
       {

@@ -13,6 +13,7 @@ import { parseTyped, type FormState, type Typed } from '../../../platform/html/f
 import { html, type Content } from '../../../platform/html/html';
 import { invalid } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
+import { writeAndFollowUp } from '../../../sitting/attempts/follow-ups';
 import { saveTrial } from '../../../sitting/trials/save-trial';
 import { NO_CLASS } from '../college/classes';
 import { everyClassOptions, isRunning, listClasses, type ClassInCourse } from '../college/queries';
@@ -161,7 +162,7 @@ export const trialFormPages: Routes = (app, { store }) => {
     async submit({ stored }, typed) {
       const plan = parsePlan(typed, stored);
       const trialId = stored?.id ?? id.catch(randomUUID()).parse(typed.id);
-      await store.write(async (write) => {
+      await writeAndFollowUp(store, async (write) => {
         const current = stored && (await findById(write.db, 'trials', trialId));
         if (current) assertFresh(typed, factsOf(await planOf(write.db, current)), factsOf(plan));
         // The course API, which loads history, has no such check.

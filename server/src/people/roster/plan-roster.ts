@@ -1,10 +1,16 @@
 import type { Child } from '@tracker/core/contract/children';
 import { childBody } from '@tracker/core/contract/course';
-import type { Write } from '../../platform/db/store';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
+import { mapPaced } from '../../platform/paced';
 import { FileRefusal, type RowFault } from '../../platform/spreadsheets/faults';
-import { EnrolmentRefusal, saveChildren, trackOf, type Enrolment } from '../children/save-children';
+import {
+  checkEnrolments,
+  EnrolmentRefusal,
+  trackOf,
+  type CheckedEnrolment,
+  type Enrolment,
+} from '../children/save-children';
 import { rowChecker, type CheckedRow } from './check-row';
 import { lookalikeFaults } from './lookalikes';
 import type { Roster } from './read-roster';
@@ -28,6 +34,8 @@ export interface RosterOutcome {
   changes: RosterChange[];
   /** Members of the file's classes whom it does not list. They are left as they are. */
   unlisted: Enrolled[];
+  /** What saving it stores. */
+  enrolments: CheckedEnrolment[];
 }
 
 async function loadEnrolled(db: Db, classes: Classes): Promise<Map<string, Enrolled>> {
@@ -36,7 +44,8 @@ async function loadEnrolled(db: Db, classes: Classes): Promise<Map<string, Enrol
     .selectFrom('children')
     .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
     .execute();
-  const enrolled = new Map<string, Enrolled>(children.map((child) => [child.id, { ...child, classes: [] }]));
+  const enrolled = new Map<string, Enrolled>();
+  await mapPaced(children, (child) => enrolled.set(child.id, { ...child, classes: [] }));
   const spells = await db
     .selectFrom('memberships')
     .select(['childId', 'classId'])
@@ -62,10 +71,10 @@ function clashWith(earlier: readonly CheckedRow[], row: CheckedRow): string | un
   return undefined;
 }
 
-function soundRows(roster: Roster, classes: Classes, faults: RowFault[]): CheckedRow[] {
+async function soundRows(roster: Roster, classes: Classes, faults: RowFault[]): Promise<CheckedRow[]> {
   const check = rowChecker(classes);
   const seen = new Map<string, CheckedRow[]>();
-  return roster.rows.flatMap((cells) => {
+  const sound = await mapPaced(roster.rows, (cells) => {
     const checked = check(cells);
     if (Array.isArray(checked)) {
       faults.push(...checked.map((cause) => ({ row: cells.row, cause })));
@@ -77,6 +86,7 @@ function soundRows(roster: Roster, classes: Classes, faults: RowFault[]): Checke
     else seen.set(checked.id, [...earlier, checked]);
     return cause ? [] : [checked];
   });
+  return sound.flat();
 }
 
 /** A row moves a child within its class's course. Their classes in other courses stay. */
@@ -101,28 +111,28 @@ function enrolmentOf(
   };
 }
 
-/** Creates and updates children by student ID. One faulty row refuses the whole roster. */
-export async function importRoster(write: Write, roster: Roster): Promise<RosterOutcome> {
-  const classes = await write.db.selectFrom('classes').selectAll().execute();
-  const enrolled = await loadEnrolled(write.db, classes);
+/** What a roster would create and update, by student ID. It only reads. One faulty row refuses the whole roster. */
+export async function planRoster(db: Db, roster: Roster): Promise<RosterOutcome> {
+  const classes = await db.selectFrom('classes').selectAll().execute();
+  const enrolled = await loadEnrolled(db, classes);
   const faults = [...roster.faults];
-  const rows = soundRows(roster, classes, faults);
+  const rows = await soundRows(roster, classes, faults);
   const rowsByChild = groupBy(rows, ({ id }) => id);
   const absent = [...enrolled.values()].filter(({ id }) => !rowsByChild.has(id));
-  faults.push(...lookalikeFaults(rows, enrolled));
+  faults.push(...(await lookalikeFaults(rows, enrolled)));
 
-  const enrolments = rows.flatMap((first) => {
+  const firstRows = rows.filter((row) => rowsByChild.get(row.id)?.[0] === row);
+  const enrolments = await mapPaced(firstRows, (first) => {
     const own = rowsByChild.get(first.id) ?? [];
-    if (own[0] !== first) return [];
     const { row, id } = first;
     const enrolment = enrolmentOf(first, own, enrolled.get(id));
     const tooMany = enrolment.classIds.length > 1 && childBody.shape.classIds.safeParse(enrolment.classIds).error;
     if (tooMany) faults.push({ row, cause: `a child's rows ${tooMany.issues[0]?.message}` });
-    return [{ ...enrolment, row }];
+    return { ...enrolment, row };
   });
 
-  // Saved even when rows are faulty, so that the nicknames' faults are told at the same time. The refusal undoes it.
-  const saved = await saveChildren(write, enrolments).catch((error: unknown) => {
+  // Checked even when rows are faulty, so that the nicknames' faults are told at the same time.
+  const checked = await checkEnrolments(db, enrolments).catch((error: unknown) => {
     if (!(error instanceof EnrolmentRefusal)) throw error;
     for (const { position, refusal } of error.faults) {
       const { message } = refusal.field === 'nickname' ? refusal.about('Nickname') : refusal;
@@ -132,16 +142,17 @@ export async function importRoster(write: Write, roster: Roster): Promise<Roster
   });
   if (faults.length > 0) throw new FileRefusal(faults);
 
-  const savedById = new Map(saved.map((child) => [child.id, child]));
+  const savedById = new Map(checked.map(({ child }) => [child.id, child]));
   const listedClasses = new Set(rows.map(({ inClass }) => inClass));
   return {
     children: rows.flatMap(({ id }) => savedById.get(id) ?? []),
-    changes: saved.map((child, position) => ({
+    changes: await mapPaced(checked, ({ child }, position) => ({
       before: enrolled.get(child.id),
       after: { ...child, classes: enrolments[position]?.classes ?? [] },
       listed: enrolments[position]?.listed ?? [],
       isNicknameGiven: Boolean(enrolments[position]?.nickname),
     })),
     unlisted: absent.filter((child) => child.classes.some((each) => listedClasses.has(each))),
+    enrolments: checked,
   };
 }

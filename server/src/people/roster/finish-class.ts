@@ -3,6 +3,7 @@ import { listTerms } from '../../catalogue/college/queries';
 import { chunks, selectInChunks } from '../../platform/db/chunks';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
+import { restampMembers } from '../children/restamp-members';
 
 /**
  * A board holds those who are in its class as the term ends. So children who finish in a term in which they have
@@ -39,6 +40,7 @@ export async function finishClass(write: Write, classId: string, childIds: reado
       .where('leftAt', 'is', null)
       .execute();
   }
+  await restampMembers(write, childIds);
   for (const id of childIds) write.changed.add(`child/${id}`);
 }
 

@@ -22,6 +22,19 @@ export interface Choice {
   board?: { term: BoardTerm; classId: string; courseId: string };
 }
 
+/** The end of the last term whose boards the child is on only with marked work. Later work decides nothing. */
+export function lastTermEndBeforeJoining(
+  terms: readonly Row<'terms'>[],
+  spells: readonly OwnSpell[],
+): number | undefined {
+  const byCourse = [...groupBy(spells, ({ courseId }) => courseId).values()];
+  return terms
+    .map(({ endsOn }) => endOfSydneyDay(endsOn))
+    .findLast((endsAt) =>
+      byCourse.some((each) => boardClassIds(each, endsAt, true).length > boardClassIds(each, endsAt, false).length),
+    );
+}
+
 function ownBoards({ spells, earlierWork }: History, term: Row<'terms'>): string[] {
   const [startsAt, endsAt] = [sydneyInstant(term.startsOn), endOfSydneyDay(term.endsOn)];
   const inTerm = earlierWork.filter(({ submittedAt }) => submittedAt >= startsAt && submittedAt < endsAt);

@@ -32,18 +32,13 @@ export const listMemberSpells = (db: Db, classId: string, courseId: string): Pro
     .where('courseId', '=', courseId)
     .execute();
 
-/** The marked work from before the child last joined a class: only that can decide which boards they are on. */
-export const listWorkBeforeJoining = (db: Db, childId: string): Promise<MarkedWork[]> =>
+export const listMarkedWorkBefore = (db: Db, childId: string, instant: number): Promise<MarkedWork[]> =>
   db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
     .select(['courseId', 'submittedAt'])
     .where('childId', '=', childId)
-    .where(
-      'submittedAt',
-      '<',
-      db.selectFrom('memberships').select(db.fn.max<number>('joinedAt').as('latest')).where('childId', '=', childId),
-    )
+    .where('submittedAt', '<', instant)
     .where('isFirst', '=', 1)
     .where('score', 'is not', null)
     .$narrowType<{ submittedAt: number }>()

@@ -2,9 +2,9 @@ import type { Leaderboard, LeaderboardQuery } from '@tracker/core/contract/leade
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { listTerms } from '../../catalogue/college/queries';
 import { breakdownOf } from './breakdown';
-import { chooseBoard } from './choose-board';
+import { chooseBoard, lastTermEndBeforeJoining } from './choose-board';
 import { chooseTrial, describeTrials, listReleasedTrials } from './choose-trial';
-import { listOwnSpells, listWorkBeforeJoining } from './queries';
+import { listMarkedWorkBefore, listOwnSpells } from './queries';
 import { readTermBoard, type TermReader } from './read-term-board';
 import { readTrialBoard, type TrialReader } from './read-trial-board';
 
@@ -15,12 +15,13 @@ export async function readLeaderboard(
   query: LeaderboardQuery,
 ): Promise<Leaderboard> {
   const { db, now } = reader;
-  const [allTerms, spells, earlierWork, released] = await Promise.all([
+  const [allTerms, spells, released] = await Promise.all([
     listTerms(db),
     listOwnSpells(db, childId),
-    listWorkBeforeJoining(db, childId),
     listReleasedTrials(db, childId),
   ]);
+  const decidedBy = lastTermEndBeforeJoining(allTerms, spells);
+  const earlierWork = decidedBy === undefined ? [] : await listMarkedWorkBefore(db, childId, decidedBy);
   const history = { terms: allTerms, spells, earlierWork };
   const { terms, board } = chooseBoard(history, query.trial ? {} : query, sydneyDay(now));
   const trials = describeTrials(history, released);

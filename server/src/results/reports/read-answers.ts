@@ -6,7 +6,7 @@ import type { Db, Row } from '../../platform/db/tables';
 import { renderBlock } from '../../platform/rich-text/markdown';
 import { toParagraphs } from '../../platform/rich-text/paragraphs';
 import { digest } from '../../platform/secrets';
-import { activityOf, readDrafts } from '../../sitting/attempts/queries';
+import { activityOf, readDrafts, selectStandingMarks } from '../../sitting/attempts/queries';
 
 const STAMP_LENGTH = 12;
 
@@ -18,7 +18,7 @@ export async function readAnswers(
   const activity = activityOf(attempt);
   const [drafts, writingMarks] = await Promise.all([
     readDrafts(db, attempt.id, activity),
-    db.selectFrom('writingMarks').selectAll().where('attemptId', '=', attempt.id).execute(),
+    selectStandingMarks(db).selectAll().where('attemptId', '=', attempt.id).execute(),
   ]);
 
   return (question) => {

@@ -33,7 +33,7 @@ export function noteArrivals(
 ): void {
   const { cutOffAt } = attempt;
   if (cutOffAt === null) return;
-  if (attempt.takesLateAnswers) {
+  if (attempt.takesLateAnswers || attempt.isFrozen) {
     // An essay's drafts are one answer.
     const inTime = fresh.filter(({ type, at }) => type === 'answer' && at <= cutOffAt);
     attempt[attempt.isFrozen ? 'uncountedAnswers' : 'lateAnswers'] += new Set(

@@ -11,7 +11,7 @@ import type { Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
-import { activityOf } from './queries';
+import { activityOf, selectStandingMarks } from './queries';
 import { restampPapers } from './restamp-papers';
 import { touchAttempts } from './touch-attempts';
 
@@ -42,11 +42,7 @@ async function markVersion(
   const questions = await listQuestionKeys(db, of);
   const hasWriting = questions.some(({ kind }) => kind === 'writing');
   const writingMarks = await selectInChunks(hasWriting ? idsOf(attempts) : [], (ids) =>
-    db
-      .selectFrom('writingMarks')
-      .select(['attemptId', 'questionIndex', 'score'])
-      .where('attemptId', 'in', ids)
-      .execute(),
+    selectStandingMarks(db).select(['attemptId', 'questionIndex', 'score']).where('attemptId', 'in', ids).execute(),
   );
   const marksByAttempt = groupBy(writingMarks, (mark) => mark.attemptId);
   const scored = attempts.map((attempt) => {

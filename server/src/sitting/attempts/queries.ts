@@ -1,6 +1,7 @@
 import type { AttemptReply } from '@tracker/core/contract/attempts';
 import type { Activity, ActivityEvent } from '@tracker/core/rules/activity';
-import type { Db, Row } from '../../platform/db/tables';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../../platform/db/tables';
 import type { EventRow } from './event-rows';
 import { unpackEvents, withPackedEvents } from './packed-drafts';
 
@@ -35,6 +36,18 @@ export async function findEvents(db: Db, attemptId: string, seqs: readonly numbe
   const others = seqs.filter((seq) => !found.has(seq));
   return [...loose, ...(await unpackEvents(db, attemptId, others))];
 }
+
+/** The marks of a script that has gone back to the queue count for nothing, and are kept only for its marker to start from. */
+export const selectStandingMarks = (db: Db): SelectQueryBuilder<Tables, 'writingMarks', object> =>
+  db
+    .selectFrom('writingMarks')
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('markedScripts')
+          .select('markedAt')
+          .whereRef('markedScripts.attemptId', '=', 'writingMarks.attemptId'),
+      ),
+    );
 
 /** The standing draft of each writing question, by its index. */
 export async function readDrafts(db: Db, attemptId: string, activity: Activity): Promise<Map<number, string>> {

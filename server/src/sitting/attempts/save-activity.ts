@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AttemptState } from '@tracker/core/contract/common';
 import { stateAt, type Activity } from '@tracker/core/rules/activity';
 import { secondOnClock, timesOf } from '@tracker/core/rules/paper-clock';
@@ -9,6 +10,7 @@ import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
 import { markAndReport } from './mark-attempts';
 import { queuePacking } from './pack-drafts';
+import { activityOf } from './queries';
 import { listFirstSittings, updateTimings } from './timings';
 
 export interface Folded {
@@ -51,6 +53,13 @@ async function moveRemindersOutOfGap({ db }: Write, { attempt, activity }: Folde
     .execute();
 }
 
+/** A mark is for the words that were read, so a trial's script goes back to the queue when late ones change it. */
+async function unmarkChangedScript({ db }: Write, { attempt, activity }: Folded): Promise<void> {
+  if (attempt.trialId === null || attempt.submittedAt === null) return;
+  if (isDeepStrictEqual(activityOf(attempt).draftSeqs, activity.draftSeqs)) return;
+  await db.deleteFrom('markedScripts').where('attemptId', '=', attempt.id).execute();
+}
+
 const FOLDED_COLUMNS = [
   'activity',
   'lastWorkAt',
@@ -81,6 +90,7 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
   for (const each of folded) {
     const { attempt, activity } = each;
     await moveRemindersOutOfGap(write, each);
+    await unmarkChangedScript(write, each);
     attempt.activity = JSON.stringify(activity);
     attempt.lastWorkAt = activity.lastWorkAt;
     if (activity.submittedAt !== null)

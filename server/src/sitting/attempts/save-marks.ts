@@ -8,6 +8,7 @@ import type { Write } from '../../platform/db/store';
 import { upsert } from '../../platform/db/upsert';
 import { conflict, invalid } from '../../platform/http/refusal';
 import { markAndReport } from './mark-attempts';
+import { selectStandingMarks } from './queries';
 
 /** Gives writing its marks and feedback. A mark may be given again to correct it. */
 export async function saveMarks(write: Write, attemptId: string, { marks }: MarksBody, marker: Doer): Promise<void> {
@@ -27,7 +28,7 @@ export async function saveMarks(write: Write, attemptId: string, { marks }: Mark
     seen.add(questionIndex);
     return { attemptId, questionIndex, score: toHundredths(score), feedbackMd };
   });
-  const given = await db.selectFrom('writingMarks').selectAll().where('attemptId', '=', attemptId).execute();
+  const given = await selectStandingMarks(db).selectAll().where('attemptId', '=', attemptId).execute();
   // A repeated sync or a double click is no new deed.
   if (rows.every((row) => given.some((mark) => isUnchanged(mark, row)))) return;
 

@@ -57,10 +57,11 @@ function parseMarks(tasks: readonly Task[], typed: Typed): MarksBody {
 }
 
 const factsOf = (tasks: readonly Task[], marks: readonly Mark[]): Fact[] =>
-  tasks.flatMap(({ index, marks: outOf }) => {
+  tasks.flatMap(({ index, marks: outOf, writing }) => {
     const mark = marks.find(({ questionIndex }) => questionIndex === index);
     return [
       { says: `Question ${index} is now out of ${outOf}.` },
+      { says: `The writing for question ${index} has changed: more of it arrived late.`, detail: writing },
       ...(mark
         ? [{ says: `Question ${index} now has the mark ${mark.score}, with the feedback “${mark.feedbackMd}”` }]
         : []),
@@ -80,6 +81,11 @@ const markCard = (script: Script, form: FormState): Content =>
       cancel: script.isMarked ? `${QUEUE}?show=marked` : `${QUEUE}/${script.id}/put-back`,
       cancelPosts: !script.isMarked,
     },
+    script.hasChanged &&
+      callout(
+        'This writing has changed since it was marked: more of it arrived late. Check the earlier mark, and save it again.',
+        'warning',
+      ),
     script.claim && callout(`${heldText(script.claim)} If you save, they will be shown your mark.`, 'warning'),
     Boolean(form.values.fromQueue) && hidden('fromQueue', 'yes'),
     script.tasks.map((task) => taskFields(task, form)),

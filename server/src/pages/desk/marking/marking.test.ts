@@ -1,7 +1,9 @@
+import { MINUTE } from '@tracker/core/rules/time';
 import { HOUR } from '@tracker/core/rules/time';
 import { expect, it } from 'vitest';
 import { openFamily } from '../../../testing/college';
 import { openDesk, openMarkerDesk, openTutorDesk } from '../../../testing/desk';
+import { openTrial, setTrial } from '../../../testing/trials';
 
 it('queues writing oldest first, takes a mark with feedback, and lets it be corrected', async () => {
   const { college, parent } = await openFamily();
@@ -68,7 +70,11 @@ it('never hands two markers the same script, however they ask at once', async ()
   const { ann, bob } = await openQueue('a', 'b', 'c', 'd', 'e');
   const markAll = async (desk) => {
     const handed = [];
-    for (let path = await desk.submit('/desk/mark-next'); path !== '/desk/marking'; path = await desk.submit(path, MARK))
+    for (
+      let path = await desk.submit('/desk/mark-next');
+      path !== '/desk/marking';
+      path = await desk.submit(path, MARK)
+    )
       handed.push(scriptAt(path));
     return handed;
   };
@@ -116,5 +122,34 @@ it('shows a marker only nicknames, and lets them correct no mark but their own',
   expect([late.status, late.text]).toEqual([409, expect.stringContaining('Your mark is not saved')]);
   await ann.submit(path, { ...MARK, score1: '13' });
   expect((await parent.get('/attempts/a/report')).score).toBe(13);
-  expect((await (await openTutorDesk(college, '6a')).get('/desk/marking?show=marked')).text).toContain('Wilhelmina (kid)');
+  expect((await (await openTutorDesk(college, '6a')).get('/desk/marking?show=marked')).text).toContain(
+    'Wilhelmina (kid)',
+  );
+});
+
+it('has a trial essay read again when the rest of it arrives late, and keeps what the marker wrote', async () => {
+  const { college, student, ask, send, pass } = await openTrial();
+  await college.writingPaper('essay');
+  const trial = await setTrial(college, ['essay'], { id: 'essays' });
+  const id = await trial.start(student, 'essay');
+  const [path, at] = [`/desk/marking/${id}`, college.clock()];
+  const draft = (writtenText) => send(id, { type: 'answer', questionIndex: 1, writtenText, at });
+  await draft('One');
+  await pass(31 * MINUTE);
+  const marker = await openMarkerDesk(college);
+  const { hidden } = await marker.get(path);
+  await draft('One two');
+  const refused = await marker.post(path, { ...hidden, ...MARK });
+  expect(refused.text).toMatch(/writing for question 1 has changed.*One two/);
+  await marker.submit(path, { ...refused.hidden, ...MARK });
+
+  await draft('One two three');
+  await trial.release();
+  const score = async () => (await ask(`/attempts/${id}/report`)).body.score;
+  expect([await score(), await marker.submit('/desk/mark-next')]).toEqual([null, path]);
+  const again = await marker.get(path);
+  expect(again.text).toMatch(/has changed since it was marked/);
+  expect(again.text).toContain(MARK.feedback1);
+  await marker.submit(path, { ...again.hidden, ...MARK });
+  expect(await score()).toBe(Number(MARK.score1));
 });

@@ -6,7 +6,7 @@ import { findById } from '../../../platform/db/find';
 import type { Store } from '../../../platform/db/store';
 import type { Db, Row } from '../../../platform/db/tables';
 import { notFound } from '../../../platform/http/refusal';
-import { activityOf, readDrafts } from '../../../sitting/attempts/queries';
+import { activityOf, readDrafts, selectStandingMarks } from '../../../sitting/attempts/queries';
 import type { DeskAsked, Staff } from '../staff-access';
 import { claimScript, type Claim } from './claims';
 import { findScript, isMarker, selectMarked } from './queries';
@@ -24,6 +24,8 @@ export interface Script {
   submittedAt: number;
   isMarked: boolean;
   isClosed: boolean;
+  /** Late words have come since `given` was. */
+  hasChanged: boolean;
   /** Someone else's. */
   claim: Claim | undefined;
 }
@@ -53,13 +55,16 @@ export async function openScript(store: Store, asked: DeskAsked): Promise<Script
     .map((question, slot) => ({ ...question, index: slot + 1, writing: drafts.get(slot + 1) ?? '' }))
     .filter(({ correctKey }) => correctKey === null);
   if (attempt.submittedAt === null || tasks.length === 0) throw notFound('writing to mark here');
+  const given = await listMarks(db, id);
+  const standing = await selectStandingMarks(db).select('score').where('attemptId', '=', id).execute();
   return {
     asked,
     id,
     tasks,
     claim,
     title: (await findById(db, 'papers', attempt.paperId)).title,
-    given: await listMarks(db, id),
+    given,
+    hasChanged: given.length > standing.length,
     child: await findById(db, 'children', attempt.childId),
     submittedAt: attempt.submittedAt,
     isMarked: attempt.state !== 'marking',

@@ -14,7 +14,7 @@ import { conflict } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { insistOnMail } from '../../site/form-page';
 import { classNames } from '../children/queries';
-import { classOptions, listClasses, type ClassInCourse } from '../college/queries';
+import { everyClassOptions, isRunning, listClasses, type ClassInCourse } from '../college/queries';
 import { addConfirmation } from '../parts/confirm';
 import { addForm, formCard } from '../parts/form';
 import { button, callout } from '../parts/pieces';
@@ -41,7 +41,7 @@ const withClasses = (typed: Typed): Typed => ({ ...typed, classIds: [typed.class
 const detailFields = (classes: readonly ClassInCourse[], form: FormState): Content => [
   tickField({ name: 'role', label: 'Role', type: 'radio' }, optionsOf(POWERS), form),
   classes.length > 0 &&
-    tickField({ name: 'classIds', label: "A tutor's classes", type: 'checkbox' }, classOptions(classes), form),
+    tickField({ name: 'classIds', label: "A tutor's classes", type: 'checkbox' }, everyClassOptions(classes), form),
 ];
 
 const NAME = { name: 'name', label: 'Name' };
@@ -75,7 +75,7 @@ export const staffFormPages: Routes = (app, { store, config }) => {
 
   addForm(app, {
     urls: [INVITE],
-    load: () => listClasses(db),
+    load: async () => (await listClasses(db)).filter(isRunning),
     draw: (classes, form) => ({
       title: 'Invite someone',
       section: 'Staff',
@@ -108,7 +108,7 @@ export const staffFormPages: Routes = (app, { store, config }) => {
       classes: await listClasses(db),
     }),
     values: ({ person, classes }) => ({ ...person, ...seenValues(factsOf(person, classes)) }),
-    draw: ({ stored: { id, name, email, passwordHash }, classes, staff }, form) => ({
+    draw: ({ stored: { id, name, email, passwordHash }, person, classes, staff }, form) => ({
       title: name,
       section: 'Staff',
       lead: email,
@@ -117,7 +117,11 @@ export const staffFormPages: Routes = (app, { store, config }) => {
         form,
         { submit: 'Save', cancel: STAFF, remove: staff.id === id ? undefined : `${STAFF}/${id}/remove` },
         field(NAME, form),
-        detailFields(classes, form),
+        // A retired class that was left off the form would be taken from its tutor by any save.
+        detailFields(
+          classes.filter((each) => isRunning(each) || person.classIds.includes(each.id)),
+          form,
+        ),
       ),
     }),
     async submit({ stored: { id }, classes, staff }, typed) {

@@ -121,3 +121,11 @@ it('refuses a faulty invitation whole, a stale edit, and the office shutting its
   expect((await office.post(own, { name: 'Me', role: 'marker' })).status).toBe(409);
   expect((await office.post(`${own}/remove`)).status).toBe(409);
 });
+
+it("keeps a tutor's retired class ticked, so that a save does not take its results from them", async () => {
+  const college = await openCollege();
+  const [office, { staffId }] = [await openDesk(college), await openDeskAs(college, 'tutor', ['6a'])];
+  await office.submit('/desk/classes/6a/retire');
+  expect((await office.get(`/desk/staff/${staffId}`)).markup).toMatch(/value="6a"[^>]*checked/);
+  expect((await office.get('/desk/invite')).markup).not.toContain('value="6a"');
+});

@@ -18,6 +18,8 @@ export interface SetWork extends AssignmentWindow {
   /** The first instant after the due day. */
   dueAt: number;
   trialId?: string | null;
+  /** Of a trial that the child began before leaving its class, and may finish. */
+  isKept?: boolean;
 }
 
 export type TaskOf<Work, Attempt> = Work & {
@@ -82,7 +84,9 @@ export function tasksOf<Work extends SetWork, Attempt extends TaskAttempt & { as
   const classIds = new Set(spells.map(({ classId }) => classId));
   const presentIds = new Set(spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : [])));
   const isAsked = (work: Work): boolean =>
-    presentIds.has(work.classId) && spells.some((spell) => spell.classId === work.classId && wasSetDuring(spell, work));
+    work.isKept ??
+    (presentIds.has(work.classId) &&
+      spells.some((spell) => spell.classId === work.classId && wasSetDuring(spell, work)));
   const mayHaveTwin = ({ classId }: Work): boolean => classIds.size > 1 && classIds.has(classId);
 
   const own = assignments.filter((work) => attemptsAt.has(work.assignmentId) || isAsked(work)).sort(byDueDay);

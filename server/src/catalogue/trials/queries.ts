@@ -34,6 +34,23 @@ export const findSealingTrial = (db: Db, paperId: string): Promise<Trial | undef
     )
     .executeTakeFirst();
 
+/** The titles of the trials that a class has still to sit, or to have the results of. */
+export async function listUnreleasedTitles(db: Db, classId: string): Promise<string[]> {
+  const ofClass = db
+    .selectFrom('assignments')
+    .select('trialId')
+    .$narrowType<{ trialId: string }>()
+    .where('classId', '=', classId);
+  const trials = await db
+    .selectFrom('trials')
+    .select('title')
+    .where('unsealedAt', 'is', null)
+    .where('id', 'in', ofClass)
+    .orderBy('opensAt')
+    .execute();
+  return trials.map(({ title }) => title);
+}
+
 /** From its start until its release, a trial's papers give nothing away through any attempt; nor ever through its own. */
 export const isSealed = (trial: Trial | undefined, attempt: { trialId: string | null }, at: number): boolean =>
   trial !== undefined && (attempt.trialId === trial.id || at >= trial.opensAt);

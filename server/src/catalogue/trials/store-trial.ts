@@ -42,6 +42,8 @@ async function assertFree({ db, now }: Write, trialId: string, paperId: string):
     .select(['dueDate', 'opensAt', 'closesAt', 'name'])
     .where('paperId', '=', paperId)
     .where('trialId', 'is', null)
+    // A retired class has no children, and past work is not given to any who are put back in it.
+    .where((eb) => eb('retiredAt', 'is', null).or('dueDate', '>=', sydneyDay(now)))
     .execute();
   const open = homework.find((work) => !hasClosed(assignmentTimes({ ...work, kind }), now));
   if (open) {
@@ -89,8 +91,11 @@ export async function storeTrial(
   const { db, now } = write;
   const { title, classIds, paperIds } = body;
   const [opensAt, closesAt] = [Date.parse(body.opensAt), Date.parse(body.closesAt)];
+  const stored = await db.selectFrom('trials').selectAll().where('id', '=', id).executeTakeFirst();
+  // After the release its papers and classes may move to another course, and a repeated sync must still succeed.
+  const courseId = stored?.closedAt ? stored.courseId : await findCourse(db, body);
   const columns = {
-    ...{ id, title, courseId: await findCourse(db, body), paperIds: JSON.stringify(paperIds), opensAt, closesAt },
+    ...{ id, title, courseId, paperIds: JSON.stringify(paperIds), opensAt, closesAt },
     ...{ releaseAt: Date.parse(body.releaseAt ?? body.closesAt), reminders: toFlag(body.reminders) },
   };
   const assignments = classIds.flatMap((classId) =>
@@ -100,7 +105,6 @@ export async function storeTrial(
     })),
   );
 
-  const stored = await db.selectFrom('trials').selectAll().where('id', '=', id).executeTakeFirst();
   const before = await listTrialClassIds(db, id);
   const leaving = before.filter((classId) => !classIds.includes(classId));
   const joining = classIds.filter((classId) => !before.includes(classId));

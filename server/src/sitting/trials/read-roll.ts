@@ -30,7 +30,7 @@ export interface RollScope {
 const IDLE_FROM = sql<number | null>`case when "submittedAt" is null
   then cast(json(activity) -> 'clock' ->> 'idleFrom' as bigint) end`;
 
-/** Everyone of whom the trial was asked, and anyone who began it before leaving its class, by name. */
+/** Everyone of whom the trial is asked, and anyone who began it before leaving its class, by name. */
 export async function readRoll(
   db: Db,
   trial: Trial,
@@ -103,8 +103,9 @@ export async function readRoll(
   const entries = new Map<string, RollEntry>();
   for (const spell of spells) {
     const [paper, asked] = [latestOf.get(spell.childId), askedOf.get(spell.classId)];
-    const belongs = (asked && wasSetDuring(spell, asked)) || classOf.get(paper?.assignmentId) === spell.classId;
-    if (!belongs || entries.has(spell.childId)) continue;
+    // A class's work stops with the child's place in it, even where `leftAt` is put off for the term's board.
+    const isAsked = spell.leftAt === null && asked && wasSetDuring(spell, asked);
+    if (!(isAsked || classOf.get(paper?.assignmentId) === spell.classId) || entries.has(spell.childId)) continue;
     const extendedTo = spell.startBy ?? null;
     // What is still to come follows from the latest paper alone.
     const turns = turnsAt(

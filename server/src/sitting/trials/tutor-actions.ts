@@ -24,10 +24,12 @@ function assertOpen({ closedAt }: Trial): void {
   if (closedAt !== null) throw conflict('trial_released', 'This trial has been closed for its release');
 }
 
-async function findTrialOf({ db, now }: Write, { trialId, childId }: Seat): Promise<Trial> {
-  const trial = await findById(db, 'trials', trialId);
-  const papers = await listTasks(db, childId, now, { trial });
-  if (papers.length === 0) throw notFound(`child "${childId}" in this trial`);
+const isSetFor = async ({ db, now }: Write, { trialId, childId }: Seat): Promise<boolean> =>
+  (await listTasks(db, childId, now, { trial: { id: trialId } })).length > 0;
+
+async function findTrialOf(write: Write, seat: Seat): Promise<Trial> {
+  const trial = await findById(write.db, 'trials', seat.trialId);
+  if (!(await isSetFor(write, seat))) throw notFound(`child "${seat.childId}" in this trial`);
   return trial;
 }
 
@@ -88,6 +90,9 @@ export async function voidStart(write: Write, seat: Seat, attemptId: string): Pr
   const parents = db.selectFrom('links').select('parentId').where('childId', '=', seat.childId);
   await db.deleteFrom('notices').where('parentId', 'in', parents).where('attemptId', '=', attemptId).execute();
   await db.deleteFrom('attempts').where('id', '=', attemptId).execute();
+  if (!(await isSetFor(write, seat))) {
+    throw conflict('left_class', 'The child has left the class, and could not start again. Put them back in it first');
+  }
   await settleFirsts(write, attempt.paperId, [attempt.childId]);
   await updateTimings(write, firstsBefore, await listFirstSittings(db, [attempt]));
 }

@@ -9,7 +9,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import { readTurns, type TrialTurn } from './child-trials';
+import { isOfBegunTrial, readTurns, type TrialTurn } from './child-trials';
 
 const PAPER_COLUMNS = [
   'title',
@@ -116,6 +116,14 @@ async function readTasks(work: WorkQuery, childId: string, spells: Spell[], now:
     Object.assign(attempt as Omit<typeof attempt, 'state'>, { state: stateAt(attempt, now) }),
   );
   const attemptsAt = groupBy(attempts, ({ assignmentId }) => assignmentId ?? '');
+  // A trial that is begun can be finished after leaving its class, unless a present class has it too.
+  const ofBegunTrials = await selectInChunks(
+    spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [] : classId)),
+    (ids) => assignments.where('classId', 'in', ids).where(isOfBegunTrial(childId)).execute(),
+  );
+  for (const row of ofBegunTrials)
+    if (!ofClasses.some(({ trialId, paperId }) => trialId === row.trialId && paperId === row.paperId))
+      ofClasses.push(Object.assign(row, { isKept: true }));
   const ofClassesIds = new Set(ofClasses.map(({ assignmentId }) => assignmentId));
   const ofOtherClasses = await selectInChunks(
     [...attemptsAt.keys()].filter((id) => !ofClassesIds.has(id)),

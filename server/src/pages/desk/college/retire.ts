@@ -1,3 +1,4 @@
+import { listUnreleasedTitles } from '../../../catalogue/trials/queries';
 import { retireClass } from '../../../people/roster/finish-class';
 import { findById } from '../../../platform/db/find';
 import type { Routes } from '../../../platform/http/routes';
@@ -14,7 +15,10 @@ export const retirementPages: Routes = (app, { store }) => {
   addConfirmation(app, store, { url: `${LIST}/:id/retire`, section: 'Classes' }, async ({ params }) => {
     const { id, name } = await findById(db, 'classes', params.id ?? '');
     const { children } = (await countMembers(db))(id);
-    const leaving = `Its ${childCount(children)} will leave it, and any of its homework that they have not started will leave their lists. `;
+    const trials = (await listUnreleasedTitles(db, id)).map(
+      (title) => `Those who have not begun ${title} will not be able to sit it. `,
+    );
+    const leaving = `Its ${childCount(children)} will leave it, and any of its homework that they have not started will leave their lists. ${trials.join('')}`;
     return {
       title: `Retire ${name}?`,
       consequence: `${children > 0 ? leaving : ''}Results, reports and leaderboards stay, and parents stay linked. It will take no more children or homework, and a new class can have its name.`,

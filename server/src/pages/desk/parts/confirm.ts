@@ -42,7 +42,16 @@ export function addConfirmation(
 export function addRemoval(
   app: App,
   store: Store,
-  page: { table: Removable; url: string; list: string; section: View['section']; consequence: string; roles?: Roles },
+  page: {
+    table: Removable;
+    url: string;
+    list: string;
+    section: View['section'];
+    consequence: string;
+    roles?: Roles;
+    /** Where more must follow than `removeUnused` does. */
+    remove?(write: Write, id: string): Promise<void>;
+  },
   nameOf: (id: string, staff: Staff) => Promise<string>,
 ): void {
   const { table, url, list, section, consequence, roles } = page;
@@ -54,7 +63,7 @@ export function addRemoval(
       consequence,
       verb: 'Remove',
       cancel: `${url}/${id}`,
-      act: (write) => removeUnused(write, table, id),
+      act: (write) => page.remove?.(write, id) ?? removeUnused(write, table, id),
       done: { to: list, note: `${name} is removed.` },
     };
   });

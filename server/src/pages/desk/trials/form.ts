@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { dayInput, id } from '@tracker/core/contract/common';
+import { hash, randomUUID } from 'node:crypto';
+import { dayInput } from '@tracker/core/contract/common';
 import { LIMITS } from '@tracker/core/contract/limits';
 import { trialBody, type TrialBody } from '@tracker/core/contract/trials';
 import { SUBJECT_NAMES } from '@tracker/core/rules/subject-names';
 import { sydneyInstant, sydneyWallTime } from '@tracker/core/rules/sydney';
 import { iso } from '@tracker/core/rules/time';
 import { listTrialClassIds, paperIdsOf, type Trial } from '../../../catalogue/trials/queries';
-import { findById } from '../../../platform/db/find';
+import { findById, missing } from '../../../platform/db/find';
 import type { Db } from '../../../platform/db/tables';
 import { field, hidden, selectField, tickField } from '../../../platform/html/fields';
 import { parseTyped, type FormState, type Typed } from '../../../platform/html/form';
@@ -14,7 +14,7 @@ import { html, type Content } from '../../../platform/html/html';
 import { invalid } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { writeAndFollowUp } from '../../../sitting/attempts/follow-ups';
-import { saveTrial } from '../../../sitting/trials/save-trial';
+import { removeTrial, saveTrial } from '../../../sitting/trials/save-trial';
 import { NO_CLASS } from '../college/classes';
 import { everyClassOptions, isRunning, listClasses, type ClassInCourse } from '../college/queries';
 import { listPapers, type ListedPaper } from '../papers/queries';
@@ -117,6 +117,18 @@ function fieldsOf(classes: ClassInCourse[], papers: ListedPaper[], form: FormSta
   ];
 }
 
+/** A second click finds the trial that the first one set. A form that is gone back to and changed sets another. */
+const newTrialId = (typed: Typed, plan: TrialBody): string =>
+  hash('sha256', JSON.stringify([typed.id || randomUUID(), plan])).slice(0, 32);
+
+/** Such a class is not offered, but the page may be older than its retirement. */
+async function assertNoneRetired(db: Db, classIds: readonly string[], kept: readonly string[] = []): Promise<void> {
+  const retired = (await listClasses(db)).find(
+    (each) => !isRunning(each) && classIds.includes(each.id) && !kept.includes(each.id),
+  );
+  if (retired) throw invalid(`${retired.name} is retired.`).about('classIds');
+}
+
 export const trialFormPages: Routes = (app, { store }) => {
   const { db } = store;
 
@@ -141,10 +153,9 @@ export const trialFormPages: Routes = (app, { store }) => {
         papers: usable.sort((a, b) => Number(b.kind === 'trial') - Number(a.kind === 'trial')),
       };
     },
-    // The new trial's id travels in the form, so that a second click saves the same trial again.
     values: ({ plan, chosen }) => (plan ? valuesOf(plan) : { id: randomUUID(), paperIds: chosen?.id, reminders: 'on' }),
     draw({ stored, chosen, classes, papers }, form) {
-      const missing = !stored && (classes.length === 0 ? NO_CLASS : papers.length === 0 && NO_PAPER);
+      const lack = !stored && (classes.length === 0 ? NO_CLASS : papers.length === 0 && NO_PAPER);
       const buttons = stored
         ? { submit: 'Save', cancel: rollUrl(stored.id), remove: `${rollUrl(stored.id)}/remove` }
         : { submit: 'Set the trial', cancel: TRIALS };
@@ -153,7 +164,7 @@ export const trialFormPages: Routes = (app, { store }) => {
         section: 'Trials',
         lead: html`Each paper is sat once, and is handed in when its time is up.
         ${chosen && link(`/desk/set-homework?paper=${chosen.id}`, 'Set this paper as ordinary homework instead')}`,
-        body: missing || [
+        body: lack || [
           formCard(form, buttons, hidden('id', String(form.values.id ?? '')), fieldsOf(classes, papers, form)),
           stored && platformId(stored.id),
         ],
@@ -161,17 +172,22 @@ export const trialFormPages: Routes = (app, { store }) => {
     },
     async submit({ stored }, typed) {
       const plan = parsePlan(typed, stored);
-      const trialId = stored?.id ?? id.catch(randomUUID()).parse(typed.id);
-      await writeAndFollowUp(store, async (write) => {
-        const current = stored && (await findById(write.db, 'trials', trialId));
-        if (current) assertFresh(typed, factsOf(await planOf(write.db, current)), factsOf(plan));
-        // The course API, which loads history, has no such check.
+      const trialId = stored?.id ?? newTrialId(typed, plan);
+      const opensAt = await writeAndFollowUp(store, async (write) => {
+        const current = await write.db.selectFrom('trials').selectAll().where('id', '=', trialId).executeTakeFirst();
+        if (current && !stored) return current.opensAt;
+        if (stored && !current) throw missing('trials', trialId);
+        const before = current && (await planOf(write.db, current));
+        if (before) assertFresh(typed, factsOf(before), factsOf(plan));
+        // The course API, which loads history, has neither of these checks.
+        await assertNoneRetired(write.db, plan.classIds, before?.classIds);
         const closesAt = Date.parse(plan.closesAt);
         if (closesAt !== current?.closesAt && closesAt < write.now)
           throw invalid('That time has passed.').about('closesAt');
         await saveTrial(write, trialId, plan);
+        return Date.parse(plan.opensAt);
       });
-      return { to: rollUrl(trialId), note: `The trial is set for ${instantText(Date.parse(plan.opensAt))}.` };
+      return { to: rollUrl(trialId), note: `The trial is set for ${instantText(opensAt)}.` };
     },
   });
 
@@ -179,7 +195,7 @@ export const trialFormPages: Routes = (app, { store }) => {
   addRemoval(
     app,
     store,
-    { table: 'trials', url: TRIALS, list: TRIALS, section: 'Trials', consequence },
+    { table: 'trials', url: TRIALS, list: TRIALS, section: 'Trials', consequence, remove: removeTrial },
     async (trialId) => (await findById(db, 'trials', trialId)).title,
   );
 };

@@ -64,7 +64,7 @@ export const trialListPage: Routes = (app, { store, clock }) =>
       return {
         title: 'Trials',
         section: 'Trials',
-        lead: 'Up to four papers, sat in order against the clock. No one sees a mark until the results are released.',
+        lead: 'Up to four papers, sat in order against the clock. No parent or child sees a mark until the results are released.',
         actions: items.length > 0 && setOne,
         body: items.length > 0 ? [card(undefined, list), pager] : emptyCard('No trial has been set.', setOne),
       };

@@ -7,7 +7,7 @@ import type { Db, Row } from '../../../platform/db/tables';
 import { field } from '../../../platform/html/fields';
 import { parseTyped, typedNumber } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
-import { notFound } from '../../../platform/http/refusal';
+import { conflict, notFound } from '../../../platform/http/refusal';
 import type { Routes } from '../../../platform/http/routes';
 import { describeSeats, type DescribedSeat, type SatPaper } from '../../../sitting/trials/describe-seats';
 import { readRoll } from '../../../sitting/trials/read-roll';
@@ -54,11 +54,17 @@ function paperText({ entry, now }: AskedSeat, slot: number): string {
   return turn?.status === 'missed' ? 'Missed' : 'Not started';
 }
 
-function actionsOn({ trial, entry, url }: AskedSeat, slot: number): Content {
+/** The slot of the paper that allowing a later start would open. */
+function slotToAllow({ trial, entry, now }: AskedSeat): number | undefined {
+  const next = entry.sat.findLastIndex(Boolean) + 1;
+  return trial.closedAt === null && now >= trial.opensAt && !entry.open && next < entry.sat.length ? next : undefined;
+}
+
+function actionsOn(asked: AskedSeat, slot: number): Content {
+  const { trial, entry, url } = asked;
   const paper = entry.sat[slot];
-  const isNext = slot === entry.sat.findLastIndex(Boolean) + 1 && !entry.open;
   const isOpen = trial.closedAt === null;
-  if (!paper) return isNext && isOpen && button(`${url}/allow`, 'Allow a later start', 'secondary');
+  if (!paper) return slot === slotToAllow(asked) && button(`${url}/allow`, 'Allow a later start', 'secondary');
   const to = `${url}/attempts/${paper.id}`;
   return html`<div class="actions">
     ${paper.submittedAt === null && button(`${to}/hand-in`, 'Hand in', 'secondary')}
@@ -95,7 +101,7 @@ const PAPER_ACTIONS: Record<string, PaperAction> = {
   count: {
     ask: (name, title, { uncountedAnswers }) => ({
       title: `Count ${name}'s late answers in ${title}?`,
-      consequence: `${counted(uncountedAnswers, 'answer')} reached us after the release. The device says that each was given in time, but the right answers could be seen by then. Counting marks the paper again, and may change bands and ranks.`,
+      consequence: `${counted(uncountedAnswers, 'answer')} reached us after the release. The device says that each was given in time, but the right answers could be seen by then. Counting marks the paper again, and may change bands and ranks. Writing that has changed goes back to the marking queue.`,
       verb: 'Count them',
     }),
     act: countLateAnswers,
@@ -168,10 +174,14 @@ export const seatPages: Routes = (app, services) => {
   });
 
   addConfirmation(app, store, { ...page, url: `${SEAT}/allow` }, async (asked) => {
-    const { entry, seat, url } = await load(asked);
+    const found = await load(asked);
+    const { entry, seat, url } = found;
+    if (slotToAllow(found) === undefined)
+      throw conflict('nothing_to_allow', `${entry.firstName} has no paper to start just now.`);
     return {
       title: `Allow ${entry.firstName} a later start?`,
-      consequence: 'The next paper can then be started for at least the next 30 minutes. Results wait for it.',
+      consequence:
+        'The next paper can then be started for at least the next 30 minutes. An automatic release waits for it.',
       verb: 'Allow',
       isHarmless: true,
       cancel: url,

@@ -76,3 +76,14 @@ it("offers to count a platform's answer that follows both the release and its ow
   await trial.asTutor(countLateAnswers, 'kid', 'late');
   expect(await scoreOf(ask, 'late')).toBe(1);
 });
+
+it('adds extra time to the time that a paper was begun with, whatever it has been edited to since', async () => {
+  const { college, trial, student, pass } = await openTrial();
+  const [start, id] = [college.clock(), await trial.start(student, 'one')];
+  await college.paper('one', 'ABCD', { allowedSeconds: 600 });
+  await pass(15 * MINUTE);
+  for (const minutes of [5, 5, 2]) {
+    await trial.giveTime('kid', minutes);
+    expect((await student.get(`/student/attempts/${id}`)).cutOffAt).toBe(iso(start + (40 + minutes) * MINUTE));
+  }
+});

@@ -1,15 +1,14 @@
-import { SECOND } from '@tracker/core/rules/time';
+import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import { BREAK_BETWEEN_PAPERS } from '@tracker/core/rules/trial';
 import type { Trial } from '../../catalogue/trials/queries';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
-import type { Row } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
 import { conflict, notFound } from '../../platform/http/refusal';
 import { foldAll } from '../attempts/cut-off';
 import { listEvents } from '../attempts/queries';
 import { saveActivity, settleFirsts } from '../attempts/save-activity';
-import { ownSecondsOf } from '../attempts/save-attempt';
 import { listFirstSittings, updateTimings } from '../attempts/timings';
 import { touchAttempts, touchTrialAttempts } from '../attempts/touch-attempts';
 import { listTasks } from '../work/list-tasks';
@@ -33,19 +32,30 @@ async function findTrialOf(write: Write, seat: Seat): Promise<Trial> {
   return trial;
 }
 
+export async function readExtraMinutes(db: Db, seat: Seat): Promise<number> {
+  const stored = await db
+    .selectFrom('trialSeats')
+    .select('extraMinutes')
+    .where((eb) => eb.and(seat))
+    .executeTakeFirst();
+  return stored?.extraMinutes ?? 0;
+}
+
 /** For each paper, the one being sat included. A paper whose time is up stays ended, and less time loses no answer. */
 export async function giveExtraTime(write: Write, seat: Seat, extraMinutes: number): Promise<void> {
   const { db, now } = write;
   await findTrialOf(write, seat);
+  const added = (extraMinutes - (await readExtraMinutes(db, seat))) * MINUTE;
   await upsert(db, 'trialSeats', [{ ...seat, extraMinutes }]);
   const open = await selectBeingSat(db)
-    .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id', 'startedAt', 'allowedSeconds'])
+    .select(['id', 'startedAt', 'cutOffAt'])
+    .$narrowType<{ cutOffAt: number }>()
     .where((eb) => eb.and(seat))
     .where('cutOffAt', '>', now)
     .execute();
-  for (const { id, startedAt, ...paper } of open) {
-    const ownSeconds = Math.max(ownSecondsOf(paper, extraMinutes), Math.ceil((now - startedAt) / SECOND));
+  for (const { id, startedAt, cutOffAt } of open) {
+    // From its own cut-off, since the paper's allowed time may have been edited after it began.
+    const ownSeconds = Math.ceil((Math.max(cutOffAt + added, now) - startedAt) / SECOND);
     await touchAttempts(write, [id], { ownSeconds, cutOffAt: startedAt + ownSeconds * SECOND });
   }
   await touchTrialAttempts(write, seat.trialId, seat.childId);

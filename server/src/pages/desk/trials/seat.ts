@@ -16,6 +16,7 @@ import {
   countLateAnswers,
   giveExtraTime,
   handInFor,
+  readExtraMinutes,
   voidStart,
   type Seat,
 } from '../../../sitting/trials/tutor-actions';
@@ -161,12 +162,7 @@ export const seatPages: Routes = (app, services) => {
     async submit({ seat, url }, typed) {
       const { minutes } = parseTyped(extraTimeBody, { minutes: typedNumber(typed.minutes) }, WORDING);
       await store.write(async (write) => {
-        const stored = await write.db
-          .selectFrom('trialSeats')
-          .select('extraMinutes')
-          .where((eb) => eb.and(seat))
-          .executeTakeFirst();
-        assertFresh(typed, extraFacts(stored?.extraMinutes ?? 0), extraFacts(minutes));
+        assertFresh(typed, extraFacts(await readExtraMinutes(write.db, seat)), extraFacts(minutes));
         await giveExtraTime(write, seat, minutes);
       });
       return { to: url, note: `The extra time is ${counted(minutes, 'minute')} for each paper.` };

@@ -14,9 +14,9 @@ import { guardRoutes } from './platform/http/callers';
 import { refusalOfIssues, sendError } from './platform/http/errors';
 import { holdPolls } from './platform/http/hold-poll';
 import { publishOpenApi } from './platform/http/openapi';
-import { limitPolls } from './platform/http/poll-limit';
 import { notFound, tooSoon } from './platform/http/refusal';
 import type { App } from './platform/http/routes';
+import { shedLoad } from './platform/http/shed-load';
 
 /** Smaller replies fit a few packets, and compressing them costs more than it saves. */
 const COMPRESS_FROM_BYTES = 8_192;
@@ -54,7 +54,7 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
 
   guardRoutes(app, { ...tokenGuards(services), desk: deskGuard(services) });
   holdPolls(app, services.store.changes);
-  limitPolls(app, services.config.maxPolls);
+  shedLoad(app, services.config.maxPolls);
   await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

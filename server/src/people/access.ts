@@ -2,7 +2,9 @@ import type { Child } from '@tracker/core/contract/children';
 import { sql } from 'kysely';
 import { ownVersion } from '../catalogue/papers/queries';
 import { batched } from '../platform/db/batched';
+import { prepared } from '../platform/db/prepared';
 import type { Db, Row, TrialSitting } from '../platform/db/tables';
+import { groupBy } from '../platform/group-by';
 import { notFound } from '../platform/http/refusal';
 import type { Routes } from '../platform/http/routes';
 import type { Services } from '../platform/services';
@@ -66,29 +68,35 @@ export const ATTEMPT_COLUMNS = [
   ),
 ] as const;
 
+const readAttempts = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .innerJoin('paperVersions', ownVersion)
+    .innerJoin('links', 'links.childId', 'attempts.childId')
+    .select([...ATTEMPT_COLUMNS, 'links.parentId'])
+    .where('attempts.id', 'in', ids),
+);
+
+const readChildren = prepared((db, { parentId }: { parentId: string }) =>
+  db
+    .selectFrom('links')
+    .innerJoin('children', 'children.id', 'links.childId')
+    .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
+    .where('parentId', '=', parentId)
+    .orderBy('linkedAt')
+    .orderBy('id'),
+);
+
 export function createAccess(db: Db): Access {
   const findAttempt = batched<{ parentId: string; attemptId: string }, LinkedAttempt>(async (asks) => {
-    const rows = await db
-      .selectFrom('attempts')
-      .innerJoin('papers', 'papers.id', 'attempts.paperId')
-      .innerJoin('paperVersions', ownVersion)
-      .innerJoin('links', 'links.childId', 'attempts.childId')
-      .select([...ATTEMPT_COLUMNS, 'links.parentId'])
-      .where('attempts.id', 'in', [...new Set(asks.map((ask) => ask.attemptId))])
-      .execute();
-    const byLink = new Map(rows.map((row) => [`${row.parentId} ${row.id}`, row]));
-    return asks.map(({ parentId, attemptId }) => byLink.get(`${parentId} ${attemptId}`) ?? notFound('such attempt'));
+    const rowsOf = groupBy(await readAttempts(db, { ids: asks.map((ask) => ask.attemptId) }), ({ id }) => id);
+    return asks.map(
+      ({ parentId, attemptId }) =>
+        rowsOf.get(attemptId)?.find((row) => row.parentId === parentId) ?? notFound('such attempt'),
+    );
   });
-
-  const children = (parentId: string): Promise<Child[]> =>
-    db
-      .selectFrom('links')
-      .innerJoin('children', 'children.id', 'links.childId')
-      .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
-      .where('parentId', '=', parentId)
-      .orderBy('linkedAt')
-      .orderBy('id')
-      .execute();
+  const children = (parentId: string): Promise<Child[]> => readChildren(db, { parentId });
 
   return {
     children,

@@ -16,27 +16,25 @@ const noSession = (): Refusal => unauthorised('The session token is missing, wro
 /** The guards of the callers who send a bearer token. */
 export function tokenGuards({ store, clock, config }: Services): Record<'parent' | 'student' | 'course', Guard> {
   const { db } = store;
-  const findSession = batchedByKey('hash', (hashes) =>
+  const findSession = batchedByKey(db, 'hash', (hashes) =>
     db
       .selectFrom('tokens')
       .select(['hash', 'purpose', 'parentId', 'signInId', 'expiresAt', 'pairId', 'presentedAt'])
-      .where('hash', 'in', hashes)
-      .execute(),
+      .where('hash', 'in', hashes),
   );
-  const findStudent = batchedByKey('studentTokenHash', (hashes) =>
-    db.selectFrom('children').select(['id', 'studentTokenHash']).where('studentTokenHash', 'in', hashes).execute(),
+  const findStudent = batchedByKey(db, 'studentTokenHash', (hashes) =>
+    db.selectFrom('children').select(['id', 'studentTokenHash']).where('studentTokenHash', 'in', hashes),
   );
-  const findPass = batchedByKey('passHash', (hashes) =>
+  const findPass = batchedByKey(db, 'passHash', (hashes) =>
     db
       .selectFrom('trialSeats')
       .innerJoin('trials', 'trials.id', 'trialSeats.trialId')
       .select(({ eb }) => eb.ref('passHash').$castTo<string>().as('passHash'))
       .select(['trialId', 'childId', 'opensAt', 'closesAt'])
-      .where('passHash', 'in', hashes)
-      .execute(),
+      .where('passHash', 'in', hashes),
   );
-  const findAttempt = batchedByKey('id', (ids) =>
-    db.selectFrom('attempts').select(['id', 'trialId']).where('id', 'in', ids).execute(),
+  const findAttempt = batchedByKey(db, 'id', (ids) =>
+    db.selectFrom('attempts').select(['id', 'trialId']).where('id', 'in', ids),
   );
 
   /** Here, so that no route of an attempt can forget it. */

@@ -1,5 +1,7 @@
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row } from '../../platform/db/tables';
 
+const readTerms = prepared((db) => db.selectFrom('terms').selectAll().orderBy('startsOn'));
+
 /** Oldest first. */
-export const listTerms = (db: Db): Promise<Row<'terms'>[]> =>
-  db.selectFrom('terms').selectAll().orderBy('startsOn').execute();
+export const listTerms = (db: Db): Promise<Row<'terms'>[]> => readTerms(db, {});

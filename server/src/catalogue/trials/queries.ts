@@ -1,5 +1,7 @@
 import type { TrialPlace } from '@tracker/core/contract/trials';
+import type { Compilable } from 'kysely';
 import { selectInChunks } from '../../platform/db/chunks';
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row } from '../../platform/db/tables';
 import { conflict, type Refusal } from '../../platform/http/refusal';
 
@@ -14,8 +16,12 @@ export const placeIn = (trial: Pick<Trial, 'id' | 'title' | 'paperIds'>, positio
   paperCount: paperIdsOf(trial).length,
 });
 
+export const selectTrials = (db: Db, ids: readonly string[]): Compilable<Trial> =>
+  db.selectFrom('trials').selectAll().where('id', 'in', ids);
+const readTrials = prepared((db, { ids }: { ids: string[] }) => selectTrials(db, ids));
+
 export const listTrials = (db: Db, ids: readonly string[]): Promise<Trial[]> =>
-  selectInChunks(ids, (some) => db.selectFrom('trials').selectAll().where('id', 'in', some).execute());
+  selectInChunks(ids, (some) => readTrials(db, { ids: some }));
 
 /** The unreleased trial that has this paper. There is never more than one. */
 export const findSealingTrial = (db: Db, paperId: string): Promise<Trial | undefined> =>

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { batched } from '../../platform/db/batched';
 import type { Topic } from '../../platform/db/changes';
 import { selectInChunks } from '../../platform/db/chunks';
+import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { digest } from '../../platform/secrets';
@@ -26,9 +27,9 @@ const UNMAILED_NOTICE = sql<number | null>`case when "byEmail" = 1 then (select 
 
 const stampOf = (facts: unknown): string => digest(JSON.stringify(facts)).slice(0, 12);
 
-async function readStamps(db: Db, parentIds: readonly string[]): Promise<FamilyStamps[]> {
-  // A row for each class of each linked child.
-  const rows = await db
+/** A row for each class of each linked child. */
+const readFamilies = prepared((db, { parentIds }: { parentIds: readonly string[] }) =>
+  db
     .selectFrom('links')
     .innerJoin('parents', 'parents.id', 'links.parentId')
     .innerJoin('children', 'children.id', 'links.childId')
@@ -47,18 +48,23 @@ async function readStamps(db: Db, parentIds: readonly string[]): Promise<FamilyS
     .select([LATEST_NOTICE.as('latestNoticeId'), UNMAILED_NOTICE.as('unmailedId')])
     .where('links.parentId', 'in', parentIds)
     .orderBy('links.childId')
-    .orderBy('classId')
-    .execute();
+    .orderBy('classId'),
+);
+
+const readUnsubmitted = prepared((db, { childIds }: { childIds: string[] }) =>
+  db
+    .selectFrom('attempts')
+    .select(['id', 'childId', 'state', 'revision'])
+    .where('childId', 'in', childIds)
+    .where('submittedAt', 'is', null)
+    .orderBy('id'),
+);
+
+async function readStamps(db: Db, parentIds: readonly string[]): Promise<FamilyStamps[]> {
+  const rows = await readFamilies(db, { parentIds });
   const unsubmitted = await selectInChunks(
     rows.map(({ childId }) => childId),
-    (ids) =>
-      db
-        .selectFrom('attempts')
-        .select(['id', 'childId', 'state', 'revision'])
-        .where('childId', 'in', ids)
-        .where('submittedAt', 'is', null)
-        .orderBy('id')
-        .execute(),
+    (childIds) => readUnsubmitted(db, { childIds }),
   );
   const attemptsOf = groupBy(unsubmitted, ({ childId }) => childId);
   const rowsOf = groupBy(rows, ({ parentId }) => parentId);

@@ -5,6 +5,7 @@ import { contactAt } from '@tracker/core/rules/contact';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import { sql, type InferResult } from 'kysely';
+import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 
 const PAGE = 100;
@@ -77,13 +78,16 @@ export function describeNotice(row: NoticeRow, now: number): Notice {
   };
 }
 
-/** The notices after a cursor, or with none the latest; oldest first either way. */
-export async function listNotices(db: Db, parentId: string, after: number | undefined): Promise<NoticeRow[]> {
-  const rows = await selectNotices(db)
+const readPage = prepared((db, { parentId, after }: { parentId: string; after: number | undefined }) =>
+  selectNotices(db)
     .where('notices.parentId', '=', parentId)
     .where('notices.id', '>', after ?? 0)
     .orderBy('notices.id', after === undefined ? 'desc' : 'asc')
-    .limit(PAGE)
-    .execute();
+    .limit(PAGE),
+);
+
+/** The notices after a cursor, or with none the latest; oldest first either way. */
+export async function listNotices(db: Db, parentId: string, after: number | undefined): Promise<NoticeRow[]> {
+  const rows = await readPage(db, { parentId, after });
   return rows.sort((a, b) => a.id - b.id);
 }

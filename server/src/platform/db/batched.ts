@@ -1,5 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
+import type { Compilable } from 'kysely';
+import { prepared } from './prepared';
+import type { Db } from './tables';
 
 const LARGEST_BATCH = 500;
 /** Once calls overlap, batches start at least this far apart; a stream of tiny ones would take a whole core. */
@@ -8,15 +11,18 @@ const BUSY_SPACING_MS = 5;
 /**
  * Merges calls that arrive together, or while the last batch is running, into one. A lone call waits
  * for nothing, and under load the cost of a query or a disk sync is shared. Nothing is cached.
+ * With `spacing`, batches always start that many milliseconds apart, for work that costs much and can wait a little.
  */
 export function batched<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
+  { spacing = 0 } = {},
 ): (input: Input) => Promise<Output> {
   let running: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader<Input, Output>(
     (inputs) => {
       const outputs = run(inputs);
-      running = Promise.allSettled([outputs, inputs.length > 1 && sleep(BUSY_SPACING_MS)]);
+      const pause = spacing || (inputs.length > 1 ? BUSY_SPACING_MS : 0);
+      running = Promise.allSettled([outputs, pause && sleep(pause)]);
       return outputs;
     },
     {
@@ -30,11 +36,13 @@ export function batched<Input, Output>(
 
 /** Finds one row by a unique column, sharing a query with the calls that arrive together. */
 export function batchedByKey<Column extends string, Found extends Record<Column, string | null>>(
+  db: Db,
   column: Column,
-  select: (keys: readonly string[]) => Promise<Found[]>,
+  select: (keys: readonly string[]) => Compilable<Found>,
 ): (key: string) => Promise<Found | undefined> {
+  const read = prepared((_db, { keys }: { keys: readonly string[] }) => select(keys));
   return batched(async (keys: readonly string[]) => {
-    const byKey = new Map<string | null, Found>((await select(keys)).map((row) => [row[column], row]));
+    const byKey = new Map<string | null, Found>((await read(db, { keys })).map((row) => [row[column], row]));
     return keys.map((key) => byKey.get(key));
   });
 }

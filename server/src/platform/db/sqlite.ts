@@ -1,11 +1,31 @@
 import { join } from 'node:path';
 import Database, { type Statement } from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, sql, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Engine } from './engine';
 import type { Tables } from './tables';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tracker.sqlite');
+
+/** Rows are made here from arrays, at half the cost of those that the library makes. */
+function withQuickRows(statement: Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const { source, database } = statement;
+  const names = statement.columns().map(({ name }) => name);
+  const toRow = (values: unknown): Record<string, unknown> => {
+    const row: Record<string, unknown> = {};
+    for (let column = 0; column < names.length; column += 1)
+      row[names[column] as string] = (values as unknown[])[column];
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => database.prepare(source).iterate(parameters),
+  };
+}
 
 export function openSqlite(file: string): Engine {
   const connection = new Database(file);
@@ -16,13 +36,15 @@ export function openSqlite(file: string): Engine {
   // Erasing a child or a parent must not leave their text in free pages.
   connection.pragma('secure_delete = ON');
 
-  const statements = new LRUCache<string, Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     maxSize: 100_000,
     sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
+  let isChangingSchema = false;
   const database = {
-    prepare: (text: string) => statements.memo(text),
+    // A kept statement would not know of a column that a migration has just added.
+    prepare: (text: string) => (isChangingSchema ? connection.prepare(text) : statements.memo(text)),
     close: () => void connection.close(),
     get inTransaction() {
       return connection.inTransaction;
@@ -38,10 +60,15 @@ export function openSqlite(file: string): Engine {
     async changeSchema(change) {
       // With them on, dropping a table deletes every row that refers to it. A transaction cannot switch them.
       connection.pragma('foreign_keys = OFF');
+      isChangingSchema = true;
       await db
         .transaction()
         .execute(change)
-        .finally(() => connection.pragma('foreign_keys = ON'));
+        .finally(() => {
+          isChangingSchema = false;
+          statements.clear();
+          connection.pragma('foreign_keys = ON');
+        });
     },
     async tiesOf(transaction, table) {
       const { rows } = await sql<{ sql: string }>`

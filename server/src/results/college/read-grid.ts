@@ -109,12 +109,7 @@ export async function readGrid(
     for (const pupil of some) {
       const tasks = tasksFor(pupil.id);
       // When a trial's paper closes matters only while it is unsat.
-      await addTurns(
-        db,
-        pupil.id,
-        tasks.filter(({ attempt }) => !attempt),
-        now,
-      );
+      await addTurns(db, new Map([[pupil.id, tasks.filter(({ attempt }) => !attempt)]]), now);
       const taskAt = new Map(tasks.flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
       const cells = work.map(({ id }) => taskAt.get(id)).map((task) => task && cellOf(task, terms, now));
       rows.push({

@@ -4,9 +4,22 @@ import { isOutstanding, lastLapsedDay } from '@tracker/core/rules/homework';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import type { TermDays } from '@tracker/core/rules/terms';
 import { listTerms } from '../../catalogue/college/queries';
+import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import { listTasks } from '../../sitting/work/list-tasks';
 import { factsOf } from '../../sitting/work/task-facts';
+
+const readBeingSat = prepared((db, { childId, lapsed }: { childId: string; lapsed: string }) =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('assignments', 'assignments.id', 'attempts.assignmentId')
+    .select('dueDate')
+    .where('childId', '=', childId)
+    .where('submittedAt', 'is', null)
+    .where('state', '=', 'in_progress')
+    .where('dueDate', '<=', lapsed)
+    .orderBy('dueDate'),
+);
 
 /** No outstanding work is due before this day, so older terms need not be read. Undefined when any day may hold some. */
 export async function outstandingFrom(
@@ -17,16 +30,7 @@ export async function outstandingFrom(
 ): Promise<string | undefined> {
   const lapsed = lastLapsedDay(terms, sydneyDay(now));
   if (lapsed === undefined) return undefined;
-  const oldestBeingSat = await db
-    .selectFrom('attempts')
-    .innerJoin('assignments', 'assignments.id', 'attempts.assignmentId')
-    .select('dueDate')
-    .where('childId', '=', childId)
-    .where('submittedAt', 'is', null)
-    .where('state', '=', 'in_progress')
-    .where('dueDate', '<=', lapsed)
-    .orderBy('dueDate')
-    .executeTakeFirst();
+  const [oldestBeingSat] = await readBeingSat(db, { childId, lapsed });
   return oldestBeingSat?.dueDate ?? addDays(lapsed, 1);
 }
 

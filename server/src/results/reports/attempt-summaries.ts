@@ -3,6 +3,7 @@ import { resultOf } from '@tracker/core/rules/marking';
 import { sydneyDay } from '@tracker/core/rules/sydney';
 import { isoOrNull } from '@tracker/core/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 
 export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score' | 'outOf'> &
@@ -36,6 +37,10 @@ export const selectSubmitted = (
     .orderBy('submittedAt', 'desc')
     .orderBy('attempts.id', 'desc');
 
+const readLatest = prepared((db, { childId, count }: { childId: string; count: number }) =>
+  selectSubmitted(db, childId).limit(count),
+);
+
 export async function listLatestReports(db: Db, childId: string, count: number): Promise<AttemptSummary[]> {
-  return (await selectSubmitted(db, childId).limit(count).execute()).map(summaryOf);
+  return (await readLatest(db, { childId, count })).map(summaryOf);
 }

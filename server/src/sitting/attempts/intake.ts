@@ -4,6 +4,7 @@ import { foldEvents } from '@tracker/core/rules/activity';
 import { ownVersion } from '../../catalogue/papers/queries';
 import { batched } from '../../platform/db/batched';
 import { chunks } from '../../platform/db/chunks';
+import { prepared } from '../../platform/db/prepared';
 import type { Store, Write } from '../../platform/db/store';
 import type { Db } from '../../platform/db/tables';
 import { conflict, notFound, Refusal, tooLarge } from '../../platform/http/refusal';
@@ -30,15 +31,18 @@ interface Target extends Folded {
   accepted: EventRow[];
 }
 
-async function loadTargets(db: Db, deliveries: readonly Delivery[]): Promise<Map<string, Target>> {
-  const rows = await db
+const readTargets = prepared((db, { ids }: { ids: string[] }) =>
+  db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
     .innerJoin('paperVersions', ownVersion)
     .selectAll('attempts')
     .select(['kind', 'choiceKeys'])
-    .where('attempts.id', 'in', [...new Set(deliveries.map(({ attemptId }) => attemptId))])
-    .execute();
+    .where('attempts.id', 'in', ids),
+);
+
+async function loadTargets(db: Db, deliveries: readonly Delivery[]): Promise<Map<string, Target>> {
+  const rows = await readTargets(db, { ids: deliveries.map(({ attemptId }) => attemptId) });
   return new Map(
     rows.map(({ kind, choiceKeys, ...attempt }) => [
       attempt.id,
@@ -60,8 +64,14 @@ async function checkStudentOrder(db: Db, target: Target, fresh: EventRow[]): Pro
   }
   const submitSeq = Math.min(...fresh.filter(({ type }) => type === 'submit').map(({ seq }) => seq));
   if (submitSeq === Infinity) return;
-  const known = [...(await listEvents(db, target.attempt.id)), ...target.accepted, ...fresh];
-  if (known.filter(({ seq }) => seq < submitSeq).length < submitSeq - 1) {
+  const earlier = [...target.accepted, ...fresh].filter(({ seq }) => seq < submitSeq).length;
+  const stored = target.attempt.eventCount - target.accepted.length;
+  // Only a submit that is not the last event needs the others read.
+  const storedEarlier =
+    submitSeq > target.activity.lastSeq
+      ? stored
+      : (await listEvents(db, target.attempt.id)).filter(({ seq }) => seq < submitSeq).length;
+  if (storedEarlier + earlier < submitSeq - 1) {
     throw conflict('events_missing', `Events before the submit (${submitSeq}) have not all arrived`);
   }
 }

@@ -4,7 +4,8 @@ import { MINUTE, SECOND } from '@tracker/core/rules/time';
 import { raiseNotices } from '../../people/notices/raise-notices';
 import { findById } from '../../platform/db/find';
 import type { Write } from '../../platform/db/store';
-import { OUTSIDE_A_TRIAL, type Db, type Row, type TrialSitting } from '../../platform/db/tables';
+import { OUTSIDE_A_TRIAL, type Db, type Row } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
 import { conflict, invalid } from '../../platform/http/refusal';
 import { foldAll } from './cut-off';
 import { listEvents } from './queries';
@@ -57,14 +58,20 @@ async function updateAttempt(
 export const ownSecondsOf = (paper: Pick<Row<'papers'>, 'allowedSeconds'>, extraMinutes = 0): number =>
   paper.allowedSeconds + (extraMinutes * MINUTE) / SECOND;
 
-/** They hold whoever starts the paper. Order and windows are the student page's, since the course is trusted about times. */
-async function examConditions(
+/** One child's place at one of a trial's papers. */
+interface Place {
+  trialId: string;
+  trialPosition: number | null;
+  extraMinutes: number | undefined;
+}
+
+/** The course is trusted about order and windows, which are the student page's to keep. */
+async function findPlace(
   db: Db,
   { childId, startedAt }: Pick<Row<'attempts'>, 'childId' | 'startedAt'>,
-  paper: Row<'papers'>,
   { trialId = null, trialPosition = null }: Partial<Row<'assignments'>> = {},
-): Promise<Pick<TrialSitting, 'trialId' | 'trialPosition' | 'ownSeconds' | 'cutOffAt'>> {
-  if (trialId === null) return OUTSIDE_A_TRIAL;
+): Promise<Place | undefined> {
+  if (trialId === null) return undefined;
   const { closedAt } = await findById(db, 'trials', trialId);
   if (startedAt >= (closedAt ?? Infinity)) throw conflict('trial_released', 'This trial was closed for its release');
   const sat = await db
@@ -78,17 +85,42 @@ async function examConditions(
     .select('extraMinutes')
     .where((eb) => eb.and({ trialId, childId }))
     .executeTakeFirst();
-  const ownSeconds = ownSecondsOf(paper, seat?.extraMinutes);
-  return { trialId, trialPosition, ownSeconds, cutOffAt: startedAt + ownSeconds * SECOND };
+  return { trialId, trialPosition, extraMinutes: seat?.extraMinutes };
 }
 
-/** A start ahead of the server's clock is stored as the moment it was first received. `heardAt` is for our own student page. */
-export async function saveAttempt(
-  write: Write,
-  id: string,
-  body: AttemptBody,
-  heardAt: number | null = null,
-): Promise<void> {
+export type Start = Pick<
+  Row<'attempts'>,
+  'id' | 'childId' | 'assignmentId' | 'startedAt' | 'claimedStartAt' | 'heardAt'
+> & {
+  place: Place | undefined;
+};
+
+function newAttempt(paper: Row<'papers'>, { place, ...start }: Start): Row<'attempts'> {
+  const attempt = { ...UNTOUCHED, ...start, paperId: paper.id, version: paper.version };
+  if (!place) return attempt;
+  const { trialId, trialPosition, extraMinutes } = place;
+  const ownSeconds = ownSecondsOf(paper, extraMinutes);
+  return { ...attempt, trialId, trialPosition, ownSeconds, cutOffAt: start.startedAt + ownSeconds * SECOND };
+}
+
+/** Stores new attempts at one paper, whoever starts them, and tells the parents. The caller has checked that each may start. */
+export async function beginAttempts(write: Write, paper: Row<'papers'>, starts: readonly Start[]): Promise<void> {
+  const attempts = starts.map((start) => newAttempt(paper, start));
+  await saveActivity(
+    write,
+    attempts.map((attempt) => ({ attempt, paper, activity: startActivity(attempt.startedAt, paper.questionCount) })),
+  );
+  for (const [trialId, group] of groupBy(attempts, (attempt) => attempt.trialId)) {
+    if (trialId) await touchTrialAttempts(write, trialId, ...group.map(({ childId }) => childId));
+  }
+  const occasions = attempts
+    .filter(({ cutOffAt, startedAt }) => write.now < (cutOffAt ?? startedAt + ABANDONED_AFTER))
+    .map(({ id, childId, trialId }) => ({ childId, paperId: paper.id, attemptId: id, trialId }));
+  await raiseNotices(write, 'paper_started', occasions);
+}
+
+/** A start ahead of the server's clock is stored as the moment it was first received. */
+export async function saveAttempt(write: Write, id: string, body: AttemptBody): Promise<void> {
   const { db, now } = write;
   const { childId, paperId, assignmentId = null } = body;
   await findById(db, 'children', childId);
@@ -102,21 +134,6 @@ export async function saveAttempt(
 
   const claimedStartAt = Date.parse(body.startedAt);
   const startedAt = Math.min(claimedStartAt, now);
-  const attempt = {
-    ...UNTOUCHED,
-    id,
-    childId,
-    paperId,
-    assignmentId,
-    startedAt,
-    claimedStartAt,
-    heardAt,
-    version: paper.version,
-    ...(await examConditions(db, { childId, startedAt }, paper, assignment)),
-  };
-  await saveActivity(write, [{ attempt, paper, activity: startActivity(startedAt, paper.questionCount) }]);
-  const { trialId, cutOffAt } = attempt;
-  if (trialId) await touchTrialAttempts(write, trialId, childId);
-  if (now < (cutOffAt ?? startedAt + ABANDONED_AFTER))
-    await raiseNotices(write, 'paper_started', [{ childId, paperId, attemptId: id, trialId }]);
+  const place = await findPlace(db, { childId, startedAt }, assignment);
+  await beginAttempts(write, paper, [{ id, childId, assignmentId, startedAt, claimedStartAt, heardAt: null, place }]);
 }

@@ -22,15 +22,15 @@ export async function touchAttempts(
 }
 
 /** A finished trial paper's Live says what comes next, so its watchers must see any change to the child's trial. */
-export async function touchTrialAttempts(write: Write, trialId: string, childId: string): Promise<void> {
+export async function touchTrialAttempts(write: Write, trialId: string, ...childIds: string[]): Promise<void> {
   const { db } = write;
-  const itsOwn = { trialId, childId };
   await db
     .updateTable('attempts')
     .set({ revision: sql`revision + 1` })
-    .where((eb) => eb.and(itsOwn))
+    .where('trialId', '=', trialId)
+    .where('childId', 'in', childIds)
     .execute();
   // Today and Homework say it too, and follow this stamp.
-  await db.updateTable('children').set({ marksStamp: randomUUID() }).where('id', '=', childId).execute();
-  write.changed.add(`child/${childId}`);
+  await db.updateTable('children').set({ marksStamp: randomUUID() }).where('id', 'in', childIds).execute();
+  for (const childId of childIds) write.changed.add(`child/${childId}`);
 }

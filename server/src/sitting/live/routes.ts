@@ -1,20 +1,38 @@
 import { idParams } from '@tracker/core/contract/common';
-import { liveQuery, liveReply, sittingsReply } from '@tracker/core/contract/live';
+import { liveQuery, liveReply, sittingsReply, type Live } from '@tracker/core/contract/live';
 import { iso } from '@tracker/core/rules/time';
-import { listTrials } from '../../catalogue/trials/queries';
+import { selectTrials } from '../../catalogue/trials/queries';
 import type { ParentRoutes } from '../../people/access';
 import { batched, batchedByKey } from '../../platform/db/batched';
+import type { Db } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
 import { listReminders } from '../reminders/queries';
 import { describeTrials } from '../work/child-trials';
-import { listTasks } from '../work/list-tasks';
+import { listTasksByChild, type Task } from '../work/list-tasks';
 import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
 const HOLD_SECONDS = 2;
 
+interface Seat {
+  childId: string;
+  trialId: string;
+}
+
+/** A whole room's parents watch the break between two papers. */
+async function listProgress(db: Db, seats: readonly Seat[], now: number): Promise<Live['trialProgress'][]> {
+  const tasksIn = new Map<string, Map<string, Task[]>>();
+  for (const [id, group] of groupBy(seats, ({ trialId }) => trialId)) {
+    const childIds = group.map(({ childId }) => childId);
+    tasksIn.set(id, await listTasksByChild(db, childIds, now, { trial: { id } }));
+  }
+  return seats.map(({ childId, trialId }) => describeTrials(tasksIn.get(trialId)?.get(childId) ?? [])[0] ?? null);
+}
+
 export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
   const remindersOf = batched((attemptIds: readonly string[]) => listReminders(store.db, attemptIds));
-  const findTrial = batchedByKey('id', (ids) => listTrials(store.db, ids));
+  const findTrial = batchedByKey(store.db, 'id', (ids) => selectTrials(store.db, ids));
+  const progressOf = batched((asks: readonly Seat[]) => listProgress(store.db, asks, clock()));
 
   app.get(
     '/attempts/:id/live',
@@ -39,9 +57,10 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
       });
       const reminders = attempt.lastReminderAt === null ? [] : await remindersOf(id);
       const trial = attempt.trialId === null ? undefined : await findTrial(attempt.trialId);
-      const papers =
-        trial && attempt.submittedAt !== null ? await listTasks(store.db, attempt.childId, clock(), { trial }) : [];
-      const [trialProgress = null] = describeTrials(papers);
+      const trialProgress =
+        trial && attempt.submittedAt !== null
+          ? await progressOf({ childId: attempt.childId, trialId: trial.id })
+          : null;
       return describeLive(attempt, { reminders, trial, trialProgress }, parentId, clock());
     },
   );
@@ -49,7 +68,7 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
   app.get(
     '/sittings',
     {
-      config: { caller: 'parent', isPoll: true },
+      config: { caller: 'parent' },
       schema: { summary: 'The papers that linked children are sitting now', response: { 200: sittingsReply } },
     },
     async ({ parentId }) => {

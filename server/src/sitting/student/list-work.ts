@@ -6,11 +6,23 @@ import { iso } from '@tracker/core/rules/time';
 import { canStart } from '@tracker/core/rules/trial';
 import { listTerms } from '../../catalogue/college/queries';
 import { findById } from '../../platform/db/find';
+import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
 import { allowedFor, describeTrials } from '../work/child-trials';
 import { listTasks, type Task } from '../work/list-tasks';
 import { factsOf } from '../work/task-facts';
 import { PAPER_FACTS } from './queries';
+
+const readUnfinished = prepared((db, { childId, onlyTrialId }: { childId: string; onlyTrialId?: string }) =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .select(['attempts.id as attemptId', 'assignmentId', 'trialId', ...PAPER_FACTS])
+    .where('childId', '=', childId)
+    .where('submittedAt', 'is', null)
+    .$if(onlyTrialId !== undefined, (query) => query.where('trialId', '=', onlyTrialId ?? ''))
+    .orderBy('lastWorkAt', 'desc'),
+);
 
 function describe(task: Task, attemptId: string | null): WorkItem {
   const { assignmentId, type, dueDate, attempt } = task;
@@ -38,15 +50,7 @@ export async function listWork(db: Db, childId: string, now: number, onlyTrialId
     findById(db, 'children', childId),
     listTasks(db, childId, now, onlyTrialId ? { trial: { id: onlyTrialId } } : {}),
     listTerms(db),
-    db
-      .selectFrom('attempts')
-      .innerJoin('papers', 'papers.id', 'attempts.paperId')
-      .select(['attempts.id as attemptId', 'assignmentId', 'trialId', ...PAPER_FACTS])
-      .where('childId', '=', childId)
-      .where('submittedAt', 'is', null)
-      .$if(onlyTrialId !== undefined, (query) => query.where('trialId', '=', onlyTrialId ?? ''))
-      .orderBy('lastWorkAt', 'desc')
-      .execute(),
+    readUnfinished(db, { childId, onlyTrialId }),
   ]);
   const taskOf = new Map(tasks.flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
   const begun = new Set(unfinished.map(({ assignmentId }) => taskOf.get(assignmentId ?? '')));

@@ -7,6 +7,7 @@ import { PAPER_FACTS, type OwnAttempt } from './queries';
 
 /** A call this soon after the last that was recorded costs no write. */
 const RECORDED_EVERY = 4 * SECOND;
+const SPACING_MS = 100;
 
 export interface OwnAttempts {
   /** Another child's attempt answers exactly as a missing one does. */
@@ -16,26 +17,31 @@ export interface OwnAttempts {
 }
 
 export function createOwnAttempts({ store, clock }: Services): OwnAttempts {
-  const findAny = batchedByKey('id', (ids) =>
+  const findAny = batchedByKey(store.db, 'id', (ids) =>
     store.db
       .selectFrom('attempts')
       .innerJoin('papers', 'papers.id', 'attempts.paperId')
       .selectAll('attempts')
       .select(PAPER_FACTS)
-      .where('attempts.id', 'in', ids)
-      .execute(),
+      .where('attempts.id', 'in', ids),
   );
-  const recordCall = batched((ids: readonly string[]) =>
-    store.write(async (write) => {
-      const called = write.db.selectFrom('attempts').select('id').where('id', 'in', ids);
-      const regained = await called.where((eb) => eb('isUnheard', '=', 1).or('heardAt', 'is', null)).execute();
-      await write.db.updateTable('attempts').set({ heardAt: write.now, isUnheard: 0 }).where('id', 'in', ids).execute();
-      await touchAttempts(
-        write,
-        regained.map(({ id }) => id),
-      );
-      return ids.map(() => undefined);
-    }),
+  const recordCall = batched(
+    (ids: readonly string[]) =>
+      store.write(async (write) => {
+        const called = write.db.selectFrom('attempts').select('id').where('id', 'in', ids);
+        const regained = await called.where((eb) => eb('isUnheard', '=', 1).or('heardAt', 'is', null)).execute();
+        await write.db
+          .updateTable('attempts')
+          .set({ heardAt: write.now, isUnheard: 0 })
+          .where('id', 'in', ids)
+          .execute();
+        await touchAttempts(
+          write,
+          regained.map(({ id }) => id),
+        );
+        return ids.map(() => undefined);
+      }),
+    { spacing: SPACING_MS },
   );
   return {
     async find(childId, attemptId) {

@@ -9,6 +9,7 @@ import { renderPaper } from '../../catalogue/papers/render-paper';
 import { findSealingTrial, isSealed, sealed } from '../../catalogue/trials/queries';
 import { batched } from '../../platform/db/batched';
 import { findById } from '../../platform/db/find';
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { conflict, notFound } from '../../platform/http/refusal';
@@ -35,6 +36,18 @@ async function pack(db: Db, of: VersionOf): Promise<Packed> {
   return { json, gzipped: await promisify(gzip)(json), images };
 }
 
+/** Latest first. */
+const readUnfinished = prepared((db, { childIds }: { childIds: readonly string[] }) =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('papers', 'papers.id', 'attempts.paperId')
+    .innerJoin('paperVersions', ownVersion)
+    .select(['attempts.id', 'childId', 'attempts.paperId', 'attempts.version', 'stamp', 'trialId'])
+    .where('childId', 'in', childIds)
+    .where('submittedAt', 'is', null)
+    .orderBy('lastWorkAt', 'desc'),
+);
+
 /** A child's paper and its images. Each is prepared once, but every call checks that the child is sitting it. */
 export const wholePaperRoutes: Routes = (app, services) => {
   const { db } = services.store;
@@ -54,17 +67,8 @@ export const wholePaperRoutes: Routes = (app, services) => {
     fetchMethod: (_key, _stale, { context }) => findById(db, 'images', context),
   });
 
-  /** Latest first. */
   const listUnfinished = batched(async (childIds: readonly string[]) => {
-    const rows = await db
-      .selectFrom('attempts')
-      .innerJoin('papers', 'papers.id', 'attempts.paperId')
-      .innerJoin('paperVersions', ownVersion)
-      .select(['attempts.id', 'childId', 'attempts.paperId', 'attempts.version', 'stamp', 'trialId'])
-      .where('childId', 'in', childIds)
-      .where('submittedAt', 'is', null)
-      .orderBy('lastWorkAt', 'desc')
-      .execute();
+    const rows = await readUnfinished(db, { childIds });
     const byChild = groupBy(rows, ({ childId }) => childId);
     return childIds.map((id) => byChild.get(id) ?? []);
   });

@@ -1,6 +1,7 @@
 import type { Pulse, Sheet } from '@tracker/core/contract/student';
 import { stateAt } from '@tracker/core/rules/activity';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { withPackedEvents } from '../attempts/packed-drafts';
@@ -26,22 +27,25 @@ export const describePulse = (attempt: OwnAttempt, waiting: Row<'reminders'>[], 
   reminders: waiting.map((one) => ({ ...one, sentAt: iso(one.sentAt) })),
 });
 
+const readAnswersAndLast = prepared((db, { attemptId, lastSeq }: { attemptId: string; lastSeq: number }) =>
+  db
+    .selectFrom('events')
+    .select(['seq', 'type', 'questionIndex', 'chosenKey', 'claimedAt'])
+    .where('attemptId', '=', attemptId)
+    .where('seq', '<=', lastSeq)
+    .where((eb) => eb('type', '=', 'answer').or('seq', '=', lastSeq))
+    .orderBy('seq'),
+);
+
 /** The child's own answers so far. Their times let a page tell its own events from another screen's. */
 export async function readSheet(db: Db, attempt: OwnAttempt, now: number): Promise<Sheet> {
   const activity = activityOf(attempt);
-  const events = db.selectFrom('events').where('attemptId', '=', attempt.id).where('seq', '<=', activity.lastSeq);
-  const standingSeqs = events
-    .select(({ fn }) => fn.max('seq').as('seq'))
-    .where('type', '=', 'answer')
-    .groupBy('questionIndex');
-  const standing = await events.select(['questionIndex', 'claimedAt']).where('seq', 'in', standingSeqs).execute();
-  const answeredAt = new Map(standing.map(({ questionIndex, claimedAt }) => [questionIndex, claimedAt]));
-  const last = await events.select('claimedAt').where('seq', '=', activity.lastSeq).executeTakeFirst();
-  const written = events
-    .select(['seq', 'questionIndex', 'claimedAt'])
-    .where('type', '=', 'answer')
-    .where('chosenKey', 'is', null);
-  const loose = await written.execute();
+  const { lastSeq } = activity;
+  const events = lastSeq > 0 ? await readAnswersAndLast(db, { attemptId: attempt.id, lastSeq }) : [];
+  const last = events.find(({ seq }) => seq === lastSeq);
+  const answers = events.filter(({ type }) => type === 'answer');
+  const answeredAt = new Map(answers.map(({ questionIndex, claimedAt }) => [questionIndex, claimedAt]));
+  const loose = answers.filter(({ chosenKey }) => chosenKey === null);
   const everyDraft = activity.submittedAt === null ? loose : await withPackedEvents(db, attempt.id, loose);
   const draftEvents = groupBy(
     everyDraft.sort((a, b) => a.seq - b.seq),

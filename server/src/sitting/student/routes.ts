@@ -17,13 +17,14 @@ import { listWork } from './list-work';
 import { createOwnAttempts } from './own-attempts';
 import type { OwnAttempt } from './queries';
 import { describePulse, readSheet } from './read-sheet';
-import { startAttempt } from './start-attempt';
+import { createStarter } from './start-attempt';
 
 export const studentRoutes: Routes = (app, services) => {
   const { store, clock } = services;
   const config = { caller: 'student' } as const;
   const { db } = store;
   const own = createOwnAttempts(services);
+  const start = createStarter(store);
   const findAndHear = async (childId: string, attemptId: string): Promise<OwnAttempt> => {
     const attempt = await own.find(childId, attemptId);
     await own.hear(attempt);
@@ -45,7 +46,10 @@ export const studentRoutes: Routes = (app, services) => {
 
   app.get(
     '/student/work',
-    { config, schema: { summary: "The child's unfinished attempts and open work", response: { 200: workReply } } },
+    {
+      config: { ...config, isLong: true },
+      schema: { summary: "The child's unfinished attempts and open work", response: { 200: workReply } },
+    },
     ({ studentId = '', passTrialId }) => listWork(db, studentId, clock(), passTrialId),
   );
 
@@ -60,7 +64,7 @@ export const studentRoutes: Routes = (app, services) => {
       },
     },
     async ({ studentId = '', passTrialId, body }) => ({
-      attemptId: await store.write((write) => startAttempt(write, studentId, body.assignmentId, passTrialId)),
+      attemptId: await start({ childId: studentId, assignmentId: body.assignmentId, onlyTrialId: passTrialId }),
     }),
   );
 

@@ -4,6 +4,7 @@ import { turnsAt, type PaperTurn } from '@tracker/core/rules/trial';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { inSlots, type Trial } from '../../catalogue/trials/queries';
 import { selectInChunks } from '../../platform/db/chunks';
+import { prepared } from '../../platform/db/prepared';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { ownSecondsOf } from '../attempts/save-attempt';
@@ -17,7 +18,7 @@ export type TrialTurn = PaperTurn & {
 };
 
 /** For a `where` on assignments: those of the unreleased trials in which the child has started a paper. */
-export function isOfBegunTrial(childId: string): Expression<SqlBool> {
+export function isOfBegunTrial(childId: string | Expression<string>): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'assignments'>();
   const begun = eb
     .selectFrom('trials')
@@ -28,42 +29,47 @@ export function isOfBegunTrial(childId: string): Expression<SqlBool> {
   return eb('assignments.trialId', 'in', begun);
 }
 
-/** By trial, a turn for each of its papers. */
+type Asked = { childIds: readonly string[]; trialIds: readonly string[] };
+
+const readTrials = prepared((db, { childIds, trialIds }: Asked) =>
+  db
+    .selectFrom('trials')
+    .leftJoin('trialSeats', (join) => join.onRef('trialId', '=', 'trials.id').on('childId', 'in', childIds))
+    .selectAll('trials')
+    .select(['childId', 'extraMinutes', 'startBy'])
+    .where('id', 'in', trialIds),
+);
+
+const readTrialAttempts = prepared((db, { childIds, trialIds }: Asked) =>
+  db
+    .selectFrom('attempts')
+    .select(['id', 'childId', 'trialId', 'trialPosition', 'submittedAt', 'cutOffAt', 'handedInBy', 'ownSeconds'])
+    .where('trialId', 'in', trialIds)
+    .where('childId', 'in', childIds),
+);
+
+/** Returns what gives any of these children's turn at each paper of any of these trials. */
 export async function readTurns(
   db: Db,
-  childId: string,
-  trialIds: readonly string[],
+  { childIds, trialIds }: Asked,
   now: number,
-): Promise<Map<string, TrialTurn[]>> {
-  const [trials, attempts] = await Promise.all([
-    selectInChunks(trialIds, (ids) =>
-      db
-        .selectFrom('trials')
-        .leftJoin('trialSeats', (join) => join.onRef('trialId', '=', 'trials.id').on('childId', '=', childId))
-        .selectAll('trials')
-        .select(['extraMinutes', 'startBy'])
-        .where('id', 'in', ids)
-        .execute(),
-    ),
-    selectInChunks(trialIds, (ids) =>
-      db
-        .selectFrom('attempts')
-        .select(['id', 'trialId', 'trialPosition', 'submittedAt', 'cutOffAt', 'handedInBy', 'ownSeconds'])
-        .where('trialId', 'in', ids)
-        .where('childId', '=', childId)
-        .execute(),
-    ),
+): Promise<(childId: string, trialId: string) => TrialTurn[]> {
+  const [seats, attempts] = await Promise.all([
+    selectInChunks(trialIds, (ids) => readTrials(db, { childIds, trialIds: ids })),
+    selectInChunks(trialIds, (ids) => readTrialAttempts(db, { childIds, trialIds: ids })),
   ]);
-  const attemptsAt = groupBy(attempts, ({ trialId }) => trialId);
-  return new Map(
-    trials.map(({ extraMinutes, startBy, ...trial }) => {
-      const sat = inSlots(trial, attemptsAt.get(trial.id) ?? []);
-      const turns = turnsAt(trial, sat, startBy ?? null, now).map((turn, slot) => ({
-        ...{ ...turn, trial, position: slot + 1, extraMinutes: extraMinutes ?? 0, attempt: sat[slot] },
-      }));
-      return [trial.id, turns];
-    }),
-  );
+  const trials = new Map<string, Trial>(seats.map((row) => [row.id, row]));
+  const seatOf = new Map(seats.map((row) => [`${row.childId} ${row.id}`, row]));
+  const attemptsOf = groupBy(attempts, ({ childId, trialId }) => `${childId} ${trialId}`);
+  return (childId, trialId) => {
+    const trial = trials.get(trialId);
+    if (!trial) return [];
+    const seat = seatOf.get(`${childId} ${trialId}`);
+    const sat = inSlots(trial, attemptsOf.get(`${childId} ${trialId}`) ?? []);
+    return turnsAt(trial, sat, seat?.startBy ?? null, now).map((turn, slot) =>
+      Object.assign(turn, { trial, position: slot + 1, extraMinutes: seat?.extraMinutes ?? 0, attempt: sat[slot] }),
+    );
+  };
 }
 
 type TrialTask = Pick<Row<'papers'>, 'title' | 'subject' | 'questionCount' | 'allowedSeconds'> & {
@@ -83,12 +89,23 @@ export function describeTrials(tasks: readonly TrialTask[]): ChildTrial[] {
   return [...groupBy(papers, ({ trial }) => trial.id).values()].map((own) => {
     const [{ trial, extraMinutes }] = own as [(typeof own)[number]];
     return {
-      ...{ id: trial.id, title: trial.title, opensAt: iso(trial.opensAt), closesAt: iso(trial.closesAt) },
-      ...{ releaseAt: iso(trial.releaseAt), releasedAt: isoOrNull(trial.releasedAt), extraMinutes },
+      id: trial.id,
+      title: trial.title,
+      opensAt: iso(trial.opensAt),
+      closesAt: iso(trial.closesAt),
+      releaseAt: iso(trial.releaseAt),
+      releasedAt: isoOrNull(trial.releasedAt),
+      extraMinutes,
       papers: own.map(({ task, attempt, status, startBy }) => ({
-        ...{ assignmentId: task.assignmentId, paperId: task.paperId, title: task.title, subject: task.subject },
-        ...{ questionCount: task.questionCount, allowedSeconds: allowedFor(task) },
-        ...{ attemptId: attempt?.id ?? null, status, startBy: isoOrNull(startBy) },
+        assignmentId: task.assignmentId,
+        paperId: task.paperId,
+        title: task.title,
+        subject: task.subject,
+        questionCount: task.questionCount,
+        allowedSeconds: allowedFor(task),
+        attemptId: attempt?.id ?? null,
+        status,
+        startBy: isoOrNull(startBy),
       })),
     };
   });

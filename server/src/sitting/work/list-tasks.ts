@@ -5,21 +5,11 @@ import type { Spell } from '@tracker/core/rules/board-membership';
 import { addDays, mondayOf } from '@tracker/core/rules/days';
 import type { TaskAttempt } from '@tracker/core/rules/homework';
 import { byDueDay, tasksOf, TWIN_DAYS, type SetWork, type TaskOf } from '@tracker/core/rules/homework-tasks';
-import type { SelectQueryBuilder } from 'kysely';
 import { selectInChunks } from '../../platform/db/chunks';
-import type { Db, Row, Tables } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
-import { isOfBegunTrial, readTurns, type TrialTurn } from './child-trials';
-
-const PAPER_COLUMNS = [
-  'title',
-  'subject',
-  'kind',
-  'questionCount',
-  'allowedSeconds',
-  'maxScore',
-  'passPercent',
-] as const;
+import { readTurns, type TrialTurn } from './child-trials';
+import { readAssignments, readAttempts, readKeptAssignments, readSpells, type PAPER_COLUMNS, type WorkFilter } from './task-rows';
 
 /** One piece of a child's work. `resultOf` reads its attempt's score. */
 export type Task = TaskOf<
@@ -43,47 +33,22 @@ export interface Narrowing {
   trial?: { id: string } | { unreleasedAt: number };
 }
 
-type WorkQuery = SelectQueryBuilder<Tables, 'assignments' | 'papers', object>;
-
-const allWork = (db: Db): WorkQuery =>
-  db.selectFrom('assignments').innerJoin('papers', 'papers.id', 'assignments.paperId');
-
-const attemptedBy = (
-  db: Db,
-  childId: string,
-): SelectQueryBuilder<Tables, 'attempts', { assignmentId: string | null }> =>
-  db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
-
-/** Spares reading a child's whole history. It may let more through than `isWanted`, but never less. */
-function narrowed(db: Db, childId: string, narrowing: Narrowing): WorkQuery {
+/** It may let more through than `isWanted`, but never less. */
+function filterOf(childIds: readonly string[], narrowing: Narrowing): WorkFilter {
   const { kind, paperId, dueFrom, dueTo, current, unfinished, trial } = narrowing;
-  const attempted = attemptedBy(db, childId);
-  let query = allWork(db);
-  if (kind) query = query.where('kind', '=', kind);
-  if (paperId) query = query.where('papers.id', '=', paperId);
-  if (trial) {
-    const trials = db.selectFrom('trials').select('id');
-    query = query.where(
-      'assignments.trialId',
-      'in',
-      'id' in trial
-        ? trials.where('id', '=', trial.id)
-        : trials.where((eb) => eb('releasedAt', 'is', null).or('releasedAt', '>', trial.unreleasedAt)),
-    );
-  }
-  // A challenge may be stored under any day of the week that ends on its due day.
-  if (dueFrom) query = query.where('dueDate', '>=', mondayOf(dueFrom));
-  if (dueTo) query = query.where('dueDate', '<=', dueTo);
-  if (current) {
-    query = query.where((eb) =>
-      eb('dueDate', '>=', mondayOf(current.day))
-        .or('closesAt', '>', current.instant)
-        .or('assignments.id', 'in', attempted.where('submittedAt', 'is', null)),
-    );
-  }
-  if (!unfinished) return query;
-  const finished = attempted.where('assignmentId', 'is not', null).where('submittedAt', 'is not', null);
-  return query.where('assignments.id', 'not in', finished);
+  return {
+    childIds,
+    kind,
+    paperIds: paperId ? [paperId] : undefined,
+    // A challenge may be stored under any day of the week that ends on its due day.
+    dueFrom: dueFrom && mondayOf(dueFrom),
+    dueTo,
+    currentFrom: current && mondayOf(current.day),
+    openPast: current?.instant,
+    unfinishedBy: unfinished && childIds.length === 1 ? childIds[0] : undefined,
+    trialId: trial && 'id' in trial ? trial.id : undefined,
+    unreleasedAt: trial && 'unreleasedAt' in trial ? trial.unreleasedAt : undefined,
+  };
 }
 
 function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, current, unfinished }: Narrowing): boolean {
@@ -96,41 +61,44 @@ function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, curren
 const presentOf = (spells: Spell[]): string[] =>
   spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : []));
 
-async function readTasks(work: WorkQuery, childId: string, spells: Spell[], now: number): Promise<Task[]> {
-  const assignments = work.select([
-    ...(['assignments.id as assignmentId', 'paperId', 'classId', 'type', 'dueDate'] as const),
-    ...(['opensAt', 'closesAt', 'createdAt', ...PAPER_COLUMNS] as const),
-    ...(['assignments.trialId', 'assignments.trialPosition'] as const),
+/** For each of the filter's children, in order. */
+async function readTasks(db: Db, filter: WorkFilter, spellsOf: Map<string, Spell[]>, now: number): Promise<Task[][]> {
+  const { childIds } = filter;
+  const present = childIds.flatMap((childId) => presentOf(spellsOf.get(childId) ?? []));
+  const moved = childIds.filter((childId) => spellsOf.get(childId)?.some(({ leftAt }) => leftAt !== null));
+  const [ofClasses, stored, ofLeftClasses] = await Promise.all([
+    selectInChunks(present, (classIds) => readAssignments(db, { classIds, ...filter })),
+    readAttempts(db, filter),
+    moved.length > 0 ? readKeptAssignments(db, { ...filter, childIds: moved }) : [],
   ]);
-  const [ofClasses, stored] = await Promise.all([
-    selectInChunks(presentOf(spells), (ids) => assignments.where('classId', 'in', ids).execute()),
-    work
-      .innerJoin('attempts', 'attempts.assignmentId', 'assignments.id')
-      .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
-      .select('cutOffAt')
-      .where('childId', '=', childId)
-      .execute(),
-  ]);
-
+  const ofClassesIds = new Set(ofClasses.map(({ assignmentId }) => assignmentId));
+  const ofOtherClasses = await selectInChunks(
+    stored.flatMap(({ assignmentId }) => (assignmentId && !ofClassesIds.has(assignmentId) ? assignmentId : [])),
+    (ids) => readAssignments(db, { ids, ...filter }),
+  );
+  const set = [...ofClasses, ...ofOtherClasses].map((row) => Object.assign(row, assignmentTimes(row)));
   const attempts = stored.map((attempt) =>
     Object.assign(attempt as Omit<typeof attempt, 'state'>, { state: stateAt(attempt, now) }),
   );
-  const attemptsAt = groupBy(attempts, ({ assignmentId }) => assignmentId ?? '');
-  // A trial that is begun can be finished after leaving its class, unless a present class has it too.
-  const ofBegunTrials = await selectInChunks(
-    spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [] : classId)),
-    (ids) => assignments.where('classId', 'in', ids).where(isOfBegunTrial(childId)).execute(),
-  );
-  for (const row of ofBegunTrials)
-    if (!ofClasses.some(({ trialId, paperId }) => trialId === row.trialId && paperId === row.paperId))
-      ofClasses.push(Object.assign(row, { isKept: true }));
-  const ofClassesIds = new Set(ofClasses.map(({ assignmentId }) => assignmentId));
-  const ofOtherClasses = await selectInChunks(
-    [...attemptsAt.keys()].filter((id) => !ofClassesIds.has(id)),
-    (ids) => assignments.where('assignments.id', 'in', ids).execute(),
-  );
-  const set = [...ofClasses, ...ofOtherClasses].map((row) => Object.assign(row, assignmentTimes(row)));
-  return tasksOf(spells, set, attemptsAt);
+  const attemptsOf = groupBy(attempts, ({ childId }) => childId);
+  const keptOf = groupBy(ofLeftClasses, ({ childId }) => childId);
+
+  return childIds.map((childId) => {
+    const spells = spellsOf.get(childId) ?? [];
+    const attemptsAt = groupBy(attemptsOf.get(childId) ?? [], ({ assignmentId }) => assignmentId ?? '');
+    const classIds = presentOf(spells);
+    const own = set.filter(({ assignmentId, classId }) => attemptsAt.has(assignmentId) || classIds.includes(classId));
+    // A present class's assignment of the same paper stands in place of a kept one.
+    const kept: typeof set = [];
+    for (const row of keptOf.get(childId) ?? []) {
+      const isSame = ({ trialId, paperId }: SetWork): boolean => trialId === row.trialId && paperId === row.paperId;
+      if (kept.some(isSame) || own.some((work) => isSame(work) && classIds.includes(work.classId))) continue;
+      kept.push(Object.assign(row, assignmentTimes(row), { isKept: true }));
+    }
+    const others = own.filter((work) => !kept.some(({ assignmentId }) => assignmentId === work.assignmentId));
+    // A task is its assignment's own object, so children cannot share one.
+    return tasksOf(spells, [...kept, ...(childIds.length > 1 ? others.map((row) => ({ ...row })) : others)], attemptsAt);
+  });
 }
 
 /** Past a task's twins, their own twins, and the days by which a challenge may be stored early. */
@@ -142,6 +110,7 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
   const [first, last] = [tasks[0], tasks.at(-1)];
   if (classIds.length < 2 || !first || !last) return new Set();
   const presentIds = presentOf(spells);
+  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
   const shared = await db
     .selectFrom('assignments')
     .select('paperId')
@@ -151,9 +120,7 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
     .$if(
       classIds.some((id) => !presentIds.includes(id)),
       (query) =>
-        query.where((eb) =>
-          eb.or([...presentIds.map((id) => eb('classId', '=', id)), eb('id', 'in', attemptedBy(db, childId))]),
-        ),
+        query.where((eb) => eb.or([...presentIds.map((id) => eb('classId', '=', id)), eb('id', 'in', attempted)])),
     )
     .groupBy(['paperId', 'type'])
     .having(({ fn }) => fn.count('classId').distinct(), '>', 1)
@@ -162,36 +129,46 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
   return new Set(shared.flatMap(({ paperId }) => (found.has(paperId) ? [paperId] : [])));
 }
 
-/** A trial's paper closes by the child's own way through that trial. */
-export async function addTurns(db: Db, childId: string, tasks: Task[], now: number): Promise<void> {
-  const turns = await readTurns(
-    db,
-    childId,
-    tasks.flatMap(({ trialId }) => trialId ?? []),
-    now,
-  );
-  for (const task of tasks) {
-    const turn = task.trialId && turns.get(task.trialId)?.[(task.trialPosition ?? 0) - 1];
-    if (turn) Object.assign(task, { turn, closesAt: turn.startBy });
+/** A trial's paper closes by each child's own way through that trial. */
+export async function addTurns(db: Db, tasksByChild: Map<string, Task[]>, now: number): Promise<void> {
+  const trialIds = [...tasksByChild.values()].flatMap((tasks) => tasks.flatMap(({ trialId }) => trialId ?? []));
+  const turnsOf = await readTurns(db, { childIds: [...tasksByChild.keys()], trialIds }, now);
+  for (const [childId, tasks] of tasksByChild) {
+    for (const task of tasks) {
+      const turn = task.trialId && turnsOf(childId, task.trialId)[(task.trialPosition ?? 0) - 1];
+      if (turn) Object.assign(task, { turn, closesAt: turn.startBy });
+    }
   }
 }
 
-/** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
-export async function listTasks(db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> {
-  const spells = await db
-    .selectFrom('memberships')
-    .select(['classId', 'joinedAt', 'leftAt'])
-    .where('childId', '=', childId)
-    .execute();
-  const found = await readTasks(narrowed(db, childId, narrowing), childId, spells, now);
-  // The narrowing may have hidden a twin, so a paper that could have one is read again in full.
+/** `listTasks` for a batch of children, in the queries that one takes. */
+export async function listTasksByChild(
+  db: Db,
+  children: readonly string[],
+  now: number,
+  narrowing: Narrowing,
+): Promise<Map<string, Task[]>> {
+  const childIds = [...new Set(children)];
+  const spellsOf = groupBy(await readSpells(db, { childIds }), ({ childId }) => childId);
+  const allFound = await readTasks(db, filterOf(childIds, narrowing), spellsOf, now);
   const { dueFrom, dueTo, current, unfinished } = narrowing;
   const isPartial = dueFrom || dueTo || current || unfinished;
-  const shared = isPartial ? await listSharedPapers(db, childId, spells, found) : new Set<string>();
-  const whole = await selectInChunks(shared, (ids) =>
-    readTasks(allWork(db).where('papers.id', 'in', ids), childId, spells, now),
-  );
-  const tasks = [...found.filter(({ paperId }) => !shared.has(paperId)), ...whole];
-  await addTurns(db, childId, tasks, now);
-  return tasks.filter((task) => isWanted(task, narrowing)).sort(byDueDay);
+  const byChild = new Map(childIds.map((childId, slot) => [childId, allFound[slot] ?? []]));
+  // The narrowing may have hidden a twin, so a paper that could have one is read again in full.
+  for (const [childId, found] of isPartial ? byChild : []) {
+    const shared = await listSharedPapers(db, childId, spellsOf.get(childId) ?? [], found);
+    const whole = await selectInChunks(shared, (paperIds) =>
+      readTasks(db, { childIds: [childId], paperIds }, spellsOf, now),
+    );
+    byChild.set(childId, [...found.filter(({ paperId }) => !shared.has(paperId)), ...whole.flat()]);
+  }
+  await addTurns(db, byChild, now);
+  for (const [childId, tasks] of byChild) {
+    byChild.set(childId, tasks.filter((task) => isWanted(task, narrowing)).sort(byDueDay));
+  }
+  return byChild;
 }
+
+/** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
+export const listTasks = async (db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> =>
+  (await listTasksByChild(db, [childId], now, narrowing)).get(childId) ?? [];

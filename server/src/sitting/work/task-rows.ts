@@ -1,0 +1,110 @@
+import type { PaperKind } from '@tracker/core/contract/common';
+import type { SelectQueryBuilder } from 'kysely';
+import { prepared } from '../../platform/db/prepared';
+import type { Db, Tables } from '../../platform/db/tables';
+import { isOfBegunTrial } from './child-trials';
+
+export const PAPER_COLUMNS = [
+  'title',
+  'subject',
+  'kind',
+  'questionCount',
+  'allowedSeconds',
+  'maxScore',
+  'passPercent',
+] as const;
+
+const ASSIGNMENT_COLUMNS = [
+  ...(['assignments.id as assignmentId', 'paperId', 'assignments.classId', 'type', 'dueDate'] as const),
+  ...(['opensAt', 'closesAt', 'createdAt', ...PAPER_COLUMNS] as const),
+  ...(['assignments.trialId', 'assignments.trialPosition'] as const),
+];
+
+/** Spares reading these children's whole histories. */
+export type WorkFilter = {
+  childIds: readonly string[];
+  kind?: PaperKind;
+  paperIds?: readonly string[];
+  dueFrom?: string;
+  dueTo?: string;
+  /** Due from this day on, being sat, or kept open past `openPast`. */
+  currentFrom?: string;
+  openPast?: number;
+  /** Not finished by this child. */
+  unfinishedBy?: string;
+  trialId?: string;
+  unreleasedAt?: number;
+};
+
+type WorkQuery = SelectQueryBuilder<Tables, 'assignments' | 'papers', object>;
+
+function selectTrials(
+  db: Db,
+  { trialId, unreleasedAt }: WorkFilter,
+): SelectQueryBuilder<Tables, 'trials', { id: string }> | undefined {
+  const trials = db.selectFrom('trials').select('id');
+  if (trialId) return trials.where('id', '=', trialId);
+  if (unreleasedAt) return trials.where((eb) => eb('releasedAt', 'is', null).or('releasedAt', '>', unreleasedAt));
+  return undefined;
+}
+
+function selectWork(db: Db, filter: WorkFilter): WorkQuery {
+  const { childIds, kind, paperIds, dueFrom, dueTo, currentFrom, openPast, unfinishedBy } = filter;
+  const attempted = db.selectFrom('attempts').select('assignmentId');
+  const trials = selectTrials(db, filter);
+  let query: WorkQuery = db.selectFrom('assignments').innerJoin('papers', 'papers.id', 'assignments.paperId');
+  if (kind) query = query.where('kind', '=', kind);
+  if (paperIds) query = query.where('papers.id', 'in', paperIds);
+  if (trials) query = query.where('assignments.trialId', 'in', trials);
+  if (dueFrom) query = query.where('dueDate', '>=', dueFrom);
+  if (dueTo) query = query.where('dueDate', '<=', dueTo);
+  if (currentFrom && openPast) {
+    query = query.where((eb) =>
+      eb('dueDate', '>=', currentFrom)
+        .or('closesAt', '>', openPast)
+        .or('assignments.id', 'in', attempted.where('childId', 'in', childIds).where('submittedAt', 'is', null)),
+    );
+  }
+  if (!unfinishedBy) return query;
+  const finished = attempted
+    .where('childId', '=', unfinishedBy)
+    .where('assignmentId', 'is not', null)
+    .where('submittedAt', 'is not', null);
+  return query.where('assignments.id', 'not in', finished);
+}
+
+export const readSpells = prepared((db, { childIds }: Pick<WorkFilter, 'childIds'>) =>
+  db.selectFrom('memberships').select(['childId', 'classId', 'joinedAt', 'leftAt']).where('childId', 'in', childIds),
+);
+
+export const readAssignments = prepared((db, filter: WorkFilter & { classIds?: string[]; ids?: string[] }) => {
+  const { classIds, ids } = filter;
+  let query = selectWork(db, filter);
+  if (classIds) query = query.where('classId', 'in', classIds);
+  if (ids) query = query.where('assignments.id', 'in', ids);
+  return query.select(ASSIGNMENT_COLUMNS);
+});
+
+/** A trial that is begun can be finished after leaving its class. */
+export const readKeptAssignments = prepared((db, filter: WorkFilter) =>
+  selectWork(db, filter)
+    .innerJoin('memberships', 'memberships.classId', 'assignments.classId')
+    .select([...ASSIGNMENT_COLUMNS, 'childId'])
+    .distinct()
+    .where('childId', 'in', filter.childIds)
+    .where('leftAt', 'is not', null)
+    .where('assignments.trialId', 'is not', null)
+    .where(({ ref }) => isOfBegunTrial(ref('memberships.childId'))),
+);
+
+export const readAttempts = prepared((db, filter: WorkFilter) => {
+  const trials = selectTrials(db, filter);
+  let query = selectWork(db, filter).innerJoin('attempts', 'attempts.assignmentId', 'assignments.id');
+  // An attempt has its assignment's paper and trial. Saying so lets either engine go straight to it.
+  if (filter.paperIds) query = query.where('attempts.paperId', 'in', filter.paperIds);
+  if (trials) query = query.where('attempts.trialId', 'in', trials);
+  return query
+    .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+    .select(['childId', 'cutOffAt'])
+    .where('childId', 'in', filter.childIds);
+});

@@ -15,6 +15,7 @@ export type LinkedAttempt = Omit<
 > &
   Pick<TrialSitting, 'trialId' | 'trialPosition' | 'cutOffAt'> &
   Omit<Row<'papers'>, 'id' | 'courseId' | 'version'> &
+  Required<Pick<Row<'attempts'>, 'heardAt'>> &
   Pick<Row<'paperVersions'>, 'layout'> & {
     /** The snapshot of the child's first submission of this paper, if they have made one. */
     firstActivity: string | null;
@@ -47,7 +48,7 @@ export const ATTEMPT_COLUMNS = [
   'submittedAt',
   'score',
   'lastReminderAt',
-  'heardAt',
+  sql<number | null>`"heardAt"`.as('heardAt'),
   'revision',
   'activity',
   'title',

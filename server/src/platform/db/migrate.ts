@@ -11,6 +11,7 @@ import { staff } from './migrations/0006-staff';
 import { trials } from './migrations/0007-trials';
 import { boards } from './migrations/0008-boards';
 import { shortWrites } from './migrations/0009-short-writes';
+import { workIndexes } from './migrations/0010-work-indexes';
 import type { Db } from './tables';
 
 export const MIGRATIONS: Migration[] = [
@@ -23,6 +24,7 @@ export const MIGRATIONS: Migration[] = [
   trials,
   boards,
   shortWrites,
+  workIndexes,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length;

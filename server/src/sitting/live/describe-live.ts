@@ -22,7 +22,7 @@ export function describeSitting(
   activity: Activity,
   now: number,
 ): Omit<Live, 'revision' | 'reminders' | 'nextReminderAt' | 'trialProgress'> {
-  const { childId, startedAt, heardAt = null } = attempt;
+  const { childId, startedAt, heardAt } = attempt;
   const state = stateAt(attempt, now);
   return {
     childId,

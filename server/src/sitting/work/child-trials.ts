@@ -1,11 +1,10 @@
 import type { ChildTrial } from '@tracker/core/contract/trials';
 import { iso, isoOrNull } from '@tracker/core/rules/time';
 import { turnsAt, type PaperTurn } from '@tracker/core/rules/trial';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { inSlots, type Trial } from '../../catalogue/trials/queries';
 import { selectInChunks } from '../../platform/db/chunks';
 import { prepared } from '../../platform/db/prepared';
-import type { Db, Row, Tables } from '../../platform/db/tables';
+import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { ownSecondsOf } from '../attempts/save-attempt';
 
@@ -16,18 +15,6 @@ export type TrialTurn = PaperTurn & {
   extraMinutes: number;
   attempt: Pick<Row<'attempts'>, 'id' | 'ownSeconds'> | undefined;
 };
-
-/** For a `where` on assignments: those of the unreleased trials in which the child has started a paper. */
-export function isOfBegunTrial(childId: string | Expression<string>): Expression<SqlBool> {
-  const eb = expressionBuilder<Tables, 'assignments'>();
-  const begun = eb
-    .selectFrom('trials')
-    .innerJoin('attempts as begun', 'begun.trialId', 'trials.id')
-    .select('trials.id')
-    .where('releasedAt', 'is', null)
-    .where('begun.childId', '=', childId);
-  return eb('assignments.trialId', 'in', begun);
-}
 
 type Asked = { childIds: readonly string[]; trialIds: readonly string[] };
 

@@ -9,7 +9,14 @@ import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { readTurns, type TrialTurn } from './child-trials';
-import { readAssignments, readAttempts, readKeptAssignments, readSpells, type PAPER_COLUMNS, type WorkFilter } from './task-rows';
+import {
+  readAssignments,
+  readAttempts,
+  readKeptAssignments,
+  readSpells,
+  type PAPER_COLUMNS,
+  type WorkFilter,
+} from './task-rows';
 
 /** One piece of a child's work. `resultOf` reads its attempt's score. */
 export type Task = TaskOf<
@@ -97,7 +104,11 @@ async function readTasks(db: Db, filter: WorkFilter, spellsOf: Map<string, Spell
     }
     const others = own.filter((work) => !kept.some(({ assignmentId }) => assignmentId === work.assignmentId));
     // A task is its assignment's own object, so children cannot share one.
-    return tasksOf(spells, [...kept, ...(childIds.length > 1 ? others.map((row) => ({ ...row })) : others)], attemptsAt);
+    return tasksOf(
+      spells,
+      [...kept, ...(childIds.length > 1 ? others.map((row) => ({ ...row })) : others)],
+      attemptsAt,
+    );
   });
 }
 

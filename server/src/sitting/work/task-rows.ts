@@ -2,7 +2,6 @@ import type { PaperKind } from '@tracker/core/contract/common';
 import type { SelectQueryBuilder } from 'kysely';
 import { prepared } from '../../platform/db/prepared';
 import type { Db, Tables } from '../../platform/db/tables';
-import { isOfBegunTrial } from './child-trials';
 
 export const PAPER_COLUMNS = [
   'title',
@@ -94,7 +93,14 @@ export const readKeptAssignments = prepared((db, filter: WorkFilter) =>
     .where('childId', 'in', filter.childIds)
     .where('leftAt', 'is not', null)
     .where('assignments.trialId', 'is not', null)
-    .where(({ ref }) => isOfBegunTrial(ref('memberships.childId'))),
+    .where('assignments.trialId', 'in', (eb) =>
+      eb
+        .selectFrom('trials')
+        .innerJoin('attempts as begun', 'begun.trialId', 'trials.id')
+        .select('trials.id')
+        .where('releasedAt', 'is', null)
+        .whereRef('begun.childId', '=', 'memberships.childId'),
+    ),
 );
 
 export const readAttempts = prepared((db, filter: WorkFilter) => {

@@ -16,10 +16,28 @@ declare module 'fastify' {
 
 const BUSY = new Refusal(503, 'busy', 'The server is very busy. Try again shortly.', 5);
 
-/** Few enough to leave a turn of the event loop short, and database connections free. */
-export const READS_AT_ONCE = 4;
+/** Few enough to leave database connections free. */
+export const READS_AT_ONCE = 8;
 /** The app gives up at 15 s. */
 export const LONGEST_WAIT = 12 * SECOND;
+
+/** Node accepts one connection in each turn of the event loop, so turns must stay short while a room connects. */
+const MOST_TURNS_FOR_CONNECTIONS = 50;
+
+/** Returns what lets one caller through in each turn of the event loop. SQLite never yields by itself. */
+function createTurnstile({ server }: App): () => Promise<void> {
+  const inOrder = pLimit(1);
+  let hasConnected = false;
+  server.on('connection', () => (hasConnected = true));
+  return () =>
+    inOrder(async () => {
+      for (let turn = 0; turn < MOST_TURNS_FOR_CONNECTIONS; turn += 1) {
+        hasConnected = false;
+        await setImmediate();
+        if (!hasConnected) return;
+      }
+    });
+}
 
 /**
  * Puts children before parents. A parent's reads take turns, a few at a time, so they get only the time that answers and
@@ -36,6 +54,7 @@ export function shedLoad(app: App, maxPolls: number): void {
     done();
   };
   const [parentsTurn, childsTurn] = [pLimit(READS_AT_ONCE), pLimit(READS_AT_ONCE)];
+  const pass = createTurnstile(app);
 
   app.addHook('onRoute', (route) => {
     const { config, method, handler } = route;
@@ -46,8 +65,7 @@ export function shedLoad(app: App, maxPolls: number): void {
       const refuseFrom = isParents ? performance.now() + LONGEST_WAIT : Infinity;
       return (isParents ? parentsTurn : childsTurn)(async () => {
         if (reply.raw.closed || performance.now() > refuseFrom) throw BUSY;
-        // SQLite never yields, so the whole queue would otherwise run before another request was read.
-        await setImmediate();
+        await pass();
         return handler.call(this, request, reply);
       });
     };

@@ -3,6 +3,7 @@ import { version } from '../../package.json';
 import { backUp } from './backup/back-up';
 import { restore } from './backup/restore';
 import { courseKeyFile, lacksCourseKey, loadConfig, loadStorage, StartupError } from './platform/config';
+import { giveWay } from './platform/give-way';
 
 program.name('test-tracker').version(version).description('Selective School Test Tracker');
 
@@ -26,6 +27,7 @@ program
   .command('backup <file>')
   .description('save the whole database to a new file; the server may be running')
   .action(async (file: string) => {
+    giveWay();
     console.log(`Saved ${await backUp(loadStorage(process.env), file)} rows to ${file}`);
     console.log('The course key is not in it. Keep a copy of the key too.');
   });

@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { loadStorage } from '../platform/config';
+import { openEngine } from '../platform/db/open-engine';
 import { sqliteFile } from '../platform/db/sqlite';
 import { openStore } from '../platform/db/store';
 import { TABLE_KEYS } from '../platform/db/table-keys';
+import { eraseChild } from '../sitting/attempts/erase-child';
 import { runCommand } from '../testing/commands';
 import { openDesk, openTutorDesk } from '../testing/desk';
 import { openFullCollege } from '../testing/full-college';
@@ -58,6 +60,22 @@ it('carries every table of a running server to SQLite, and from there to this en
     expect(await tablesAt(target)).toEqual(original);
     source = target;
   }
+});
+
+it('erases a child at once while a backup is reading', async () => {
+  const { college } = await openFullCollege();
+  const { store } = college.server.services;
+  const reader = openEngine(loadStorage(envOf(college.server)));
+  onTestFinished(reader.close);
+  await reader.readSnapshot(async (db) => {
+    const children = db.selectFrom('children').select('id');
+    await children.execute();
+    const start = performance.now();
+    await store.erase((write) => eraseChild(write, 'kid'));
+    // SQLite would wait five seconds for the reader.
+    expect(performance.now() - start).toBeLessThan(4_900);
+    expect(await children.execute()).toEqual([{ id: 'kid' }]);
+  });
 });
 
 it('refuses whatever would lose data or pass off nothing as a backup', async () => {

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
+import { giveWay } from '../give-way';
 import { Refusal } from '../http/refusal';
 
 export type Outcome<Output> = { output: Output } | { fault: unknown } | Pick<Refusal, 'status' | 'code' | 'reason'>;
@@ -9,7 +9,7 @@ const outcomeOf = (error: unknown): Outcome<never> =>
 
 /** The other end of `runApart`. The process ends when the server lets go of it. */
 export function serveApart<Input, Output>(task: (input: Input) => Promise<Output>): void {
-  setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+  giveWay();
   // When a container is full, Linux then ends this process and not the server. Other systems have no such file.
   writeFile('/proc/self/oom_score_adj', '1000').catch(() => {});
   process.on('message', async (input: Input) => {

@@ -86,7 +86,12 @@ export function openSqlite(file: string): Engine {
     // In WAL mode every transaction reads from one snapshot.
     readSnapshot: (read) => db.transaction().execute(read),
     // The write-ahead log holds pages as they once were until it is emptied.
-    scrub: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    // It cannot be while a backup reads it, and waiting for that would stop the whole server.
+    scrub: () =>
+      db.connection().execute(async () => {
+        const patience = connection.pragma('busy_timeout', { simple: true });
+        connection.exec(`pragma busy_timeout = 0; pragma wal_checkpoint(truncate); pragma busy_timeout = ${patience}`);
+      }),
     close: async () => void connection.close(),
   };
 }

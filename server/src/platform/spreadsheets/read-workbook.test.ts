@@ -73,3 +73,17 @@ it("raises a first run that has the cell's own raised font, as Excel saves it", 
   parts[SHEET] = strToU8(strFromU8(parts[SHEET]).replace(/<is>(<t>\w+<\/t>)/g, '<is><r><rPr/>$1</r>'));
   expect((await read(Buffer.from(zipSync(parts)))).rows).toMatchObject([{ Question: '³/₄' }]);
 });
+
+it('reads cells with no address, prefixed names, escapes and formulas, and leaves out a phonetic guide', async () => {
+  const parts = unzipSync(workbook([]));
+  const rows = [
+    '<x:c t="inlineStr"><x:is><x:t>1_x000D_2</x:t><x:rPh><x:t>guide</x:t></x:rPh></x:is></x:c><x:c/><x:c t="b"><x:v>0</x:v></x:c><x:c t="str"><x:f>A1</x:f><x:v>&lt;/row></x:v></x:c><x:c><x:v>2.50</x:v></x:c>',
+    '<x:c><x:f>1+1</x:f></x:c><x:c t="str"><x:f>NA()</x:f><x:v>#N/A</x:v></x:c><x:c t="d"><x:v>2027-01-02</x:v></x:c>',
+  ].map((cells) => `<x:row>${cells}</x:row><x:row/>`);
+  parts[SHEET] = strToU8(strFromU8(parts[SHEET]).replace('</sheetData>', `${rows.join('')}$&`));
+  const table = await read(Buffer.from(zipSync(parts)));
+  expect(cellsOf(table)).toEqual([['1\n2', '', 'False', '</row>', '2.5']]);
+  expect(table.faults).toEqual(
+    ['no result', '#N/A', 'into a date'].map((words) => ({ row: 4, cause: expect.stringContaining(words) })),
+  );
+});

@@ -25,7 +25,7 @@ export async function readQuestion(db: Db, attempt: LinkedAttempt, id: string, n
     questions: [body],
   };
   const [images, answerTo] = await Promise.all([loadImages(db, allImageIds(text)), readAnswers(db, attempt)]);
-  const { passages, questions } = renderPaper(text, images, question.index);
+  const { passages, questions } = await renderPaper(text, images, question.index);
   return {
     ...{ childId, paperId, passages, ...answerTo(question), ...(questions[0] as ShownQuestion) },
     correctKey: body.correctKey,

@@ -32,7 +32,7 @@ async function pack(db: Db, of: VersionOf): Promise<Packed> {
   const text = await readPaperText(db, of);
   const images = new Map((await listImages(db, shownImageIds(text))).map(({ id, stamp }) => [id, stamp]));
   const addresses = new Map([...images].map(([id, stamp]) => [id, `/student/images/${id}?v=${stamp}`]));
-  const json = Buffer.from(JSON.stringify(wholePaperReply.parse(renderPaper(text, addresses))));
+  const json = Buffer.from(JSON.stringify(wholePaperReply.parse(await renderPaper(text, addresses))));
   return { json, gzipped: await promisify(gzip)(json), images };
 }
 

@@ -97,7 +97,10 @@ async function assertNewImagesExist(db: Db, before: string, after: string): Prom
 export const keyPage: Routes = (app, { store }) =>
   addForm(app, {
     urls: ['/desk/papers/:id/questions/:index', '/desk/papers/:id/versions/:version/questions/:index'],
-    load: ({ params }) => readAskedQuestion(store.db, params),
+    async load({ params }) {
+      const asked = await readAskedQuestion(store.db, params);
+      return { ...asked, cards: await questionCards(asked.shown.text, { only: asked.index }) };
+    },
     values: ({ question, index, shown }) => ({
       ...question,
       voided: question.voided && 'yes',
@@ -110,7 +113,7 @@ export const keyPage: Routes = (app, { store }) =>
         section: 'Papers',
         lead: `${paper.title}${versions.length > 1 ? ` · version ${shown.version}` : ''}`,
         body: [
-          questionCards(shown.text, { only: index }),
+          asked.cards,
           formCard(
             form,
             { submit: reached.length > 0 ? 'Save and mark again' : 'Save', cancel: `${shown.url}#question-${index}` },

@@ -38,7 +38,7 @@ function versionsNote({ shown, versions }: AskedVersion): Content {
   );
 }
 
-function paperView(asked: AskedVersion): View {
+async function paperView(asked: AskedVersion): Promise<View> {
   const { paper, shown } = asked;
   const { url, text, isLatest } = shown;
   return {
@@ -55,7 +55,7 @@ function paperView(asked: AskedVersion): View {
     ],
     body: [
       versionsNote(asked),
-      questionCards(text, { keyUrl: (index) => `${url}/questions/${index}` }),
+      await questionCards(text, { keyUrl: (index) => `${url}/questions/${index}` }),
       isLatest && html`<p>${button(`${url}/remove`, 'Remove this paper', 'risky')}</p>`,
       platformId(paper.id),
     ],

@@ -90,7 +90,7 @@ function earlierAttempts(plan: Plan, form: FormState): Content {
 }
 
 /** `url` is the upload form's. The page carries the draft, so the server keeps nothing in between. */
-export const previewOf = (plan: Plan, form: FormState, url: string): View => ({
+export const previewOf = async (plan: Plan, form: FormState, url: string): Promise<View> => ({
   title: `Check ${plan.paper.title}`,
   section: 'Papers',
   lead: `${paperFacts(plan.paper)}. Nothing is saved yet.`,
@@ -105,6 +105,6 @@ export const previewOf = (plan: Plan, form: FormState, url: string): View => ({
     html`<p class="muted">
       Each question is as the child will see it. The shaded part appears only in the parent's report.
     </p>`,
-    questionCards(plan.paper),
+    await questionCards(plan.paper),
   ],
 });

@@ -8,6 +8,7 @@ import { shownImageIds } from '../../../catalogue/images/queries';
 import { passagesOf, type PaperText } from '../../../catalogue/papers/queries';
 import { renderPaper } from '../../../catalogue/papers/render-paper';
 import { html, Html, type Content } from '../../../platform/html/html';
+import { mapPaced } from '../../../platform/paced';
 import { imageIdsIn, renderBlock, type ImageSources } from '../../../platform/rich-text/markdown';
 import { badge, link } from '../parts/pieces';
 import { KINDS } from '../parts/words';
@@ -60,10 +61,10 @@ interface Showing {
 }
 
 /** Each question as the child sees it, after those of its passages that have not been drawn yet. */
-export function questionCards(text: PaperText, { only, keyUrl, answers }: Showing = {}): Content {
-  const { passages, questions } = renderPaper(text, addressesOf(shownImageIds(text)));
+export async function questionCards(text: PaperText, { only, keyUrl, answers }: Showing = {}): Promise<Content> {
+  const { passages, questions } = await renderPaper(text, addressesOf(shownImageIds(text)));
   const drawn = new Set<string>();
-  return questions.map((question, slot) => {
+  return mapPaced(questions, (question, slot) => {
     const [index, body, answer] = [slot + 1, text.questions[slot], answers?.[slot]];
     if (!body || index !== (only ?? index)) return null;
     const fresh = passagesOf(question, passages).filter(({ id }) => !drawn.has(id));

@@ -83,7 +83,7 @@ function versionsNote({ paper, shown, versions }: AskedVersion): Content {
   return others.length > 0 && callout([lead, points(others)], 'info');
 }
 
-function analysisView(asked: AskedVersion, analysis: Analysis, staff: Staff): View {
+async function analysisView(asked: AskedVersion, analysis: Analysis, staff: Staff): Promise<View> {
   const { paper, shown } = asked;
   const where = isOffice(staff) ? '' : ' in your classes';
   const keyUrl = isOffice(staff) ? (index: number): string => `${shown.url}/questions/${index}` : undefined;
@@ -99,7 +99,7 @@ function analysisView(asked: AskedVersion, analysis: Analysis, staff: Staff): Vi
             versionsNote(asked),
             doubtsNote(analysis, staff),
             card(undefined, questionTable(analysis, shown, staff), LEGEND),
-            questionCards(shown.text, { keyUrl }),
+            await questionCards(shown.text, { keyUrl }),
           ],
   };
 }

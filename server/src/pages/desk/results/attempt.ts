@@ -59,7 +59,7 @@ export const attemptPage: Routes = (app, { store: { db }, clock }) =>
             <p>${times}</p>
             ${wrongOnes(answers)}
           </section>`,
-          questionCards(await readPaperText(db, attempt), { answers }),
+          await questionCards(await readPaperText(db, attempt), { answers }),
         ],
       };
     },

@@ -15,7 +15,10 @@ import { withScratchStorage } from './scratch-database';
 function writeBackup(source: Db, file: string): Promise<number> {
   return withScratchStorage(dirname(file), async (scratch) => {
     const target = await openStore(scratch, systemClock);
-    const rows = await target.write(({ db }) => copyTables(source, db)).finally(() => target.close());
+    // Syncing gigabytes at once would hold up a server's own syncs to the same disk.
+    const rows = await copyTables(source, (stretch) => target.write(({ db }) => stretch(db))).finally(() =>
+      target.close(),
+    );
     await rename(sqliteFile(scratch.dataDir), file);
     return rows;
   });

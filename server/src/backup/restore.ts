@@ -31,7 +31,7 @@ async function load(backup: Db, storage: Storage): Promise<number> {
   const store = await openStore(storage, systemClock);
   return store
     .write(async ({ db }) => {
-      if (await isEmpty(db)) return copyTables(backup, db);
+      if (await isEmpty(db)) return copyTables(backup, (stretch) => stretch(db));
       throw new StartupError('The database is not empty. Point DATA_DIR or DATABASE_URL at a new one.');
     })
     .finally(() => store.close());

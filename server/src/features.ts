@@ -9,6 +9,7 @@ import type { ParentRoutes } from './people/access';
 import { deleteExpiredRows } from './people/accounts/expired-rows';
 import { accountRoutes } from './people/accounts/routes';
 import { childRoutes } from './people/children/routes';
+import { finishEnrolments } from './people/children/store-enrolments';
 import { sendDueMail } from './people/mail/send-due-mail';
 import { mailNotices } from './people/notices/notice-mail';
 import { noticeRoutes } from './people/notices/routes';
@@ -71,6 +72,7 @@ export const JOBS = {
   quietAttempts: { run: sweepQuietAttempts, pause: SECOND },
   timeUp: { run: sweepTimeUp, pause: SECOND },
   releases: { run: sweepReleases, pause: SECOND },
+  enrolments: { run: finishEnrolments, pause: SECOND },
   followUps: { run: finishFollowUps, pause: SECOND },
   drafts: { run: packDrafts, pause: 5 * SECOND },
   challengeDeadlines: { run: remindOfChallenges, pause: 3 * SECOND },

@@ -44,8 +44,11 @@ it('carries every table of a running server to SQLite, and from there to this en
   await store.write(({ db }) => db.insertInto('erasedSignIns').values({ hash: 'hash', expiresAt: 4e12 }).execute());
   await expect.poll(async () => (await dumpTables(store.db)).mails).toHaveLength(1);
   const original = await dumpTables(store.db);
-  // A running server leaves no follow-up for long.
-  expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual(['followUps']);
+  // A running server leaves no work in these two for long.
+  expect(Object.keys(original).filter((table) => original[table].length === 0)).toEqual([
+    'enrolmentParts',
+    'followUps',
+  ]);
   const tables = (await store.db.introspection.getTables()).map(({ name }) => name);
   expect(tables.sort()).toEqual([...Object.keys(TABLE_KEYS), 'migrations'].sort());
 

@@ -5,23 +5,13 @@ import { selectInChunks } from '../../platform/db/chunks';
 import { isUnchanged } from '../../platform/db/is-unchanged';
 import type { Write } from '../../platform/db/store';
 import type { Db, Row } from '../../platform/db/tables';
-import { upsert } from '../../platform/db/upsert';
 import { groupBy } from '../../platform/group-by';
 import { conflict, notFound, Refusal } from '../../platform/http/refusal';
 import { mapPaced } from '../../platform/paced';
 import { chooseNicknames } from './nicknames';
-import { restampMembers } from './restamp-members';
+import { CHILDREN_PER_WRITE, finishEnrolmentsNow, storeEnrolments, type CheckedEnrolment } from './store-enrolments';
 
 export type Enrolment = ChildBody & { id: string };
-
-/** A child who has passed every check, with what is stored of their classes. */
-export interface CheckedEnrolment {
-  child: Child;
-  classIds: string[];
-  spells: Row<'memberships'>[];
-  isNew: boolean;
-  isChanged: boolean;
-}
 
 /** Where only the year is given, the track follows it, unless the child already has that year. */
 export function trackOf(yearLevel: YearLevel, stored: Pick<Child, 'yearLevel' | 'track'> | undefined): Track {
@@ -35,23 +25,6 @@ export class EnrolmentRefusal extends Refusal {
     const { status, code, reason, field } = faults[0].refusal;
     super(status, code, reason, undefined, field);
   }
-}
-
-async function saveMemberships({ db, now }: Write, enrolments: readonly CheckedEnrolment[]): Promise<void> {
-  const joined: Row<'memberships'>[] = [];
-  const left: Row<'memberships'>[] = [];
-  for (const { child, classIds, spells: own } of enrolments) {
-    const current = own.filter(({ leftAt }) => leftAt === null);
-    left.push(...current.filter(({ classId }) => !classIds.includes(classId)));
-    for (const classId of new Set(classIds)) {
-      if (current.some((spell) => spell.classId === classId)) continue;
-      // A spell that `finishClass` let run to the term's end is taken up again, so that no two overlap.
-      const lingering = own.find((spell) => spell.classId === classId && (spell.leftAt ?? now) > now);
-      joined.push({ childId: child.id, classId, joinedAt: lingering?.joinedAt ?? now, leftAt: null });
-    }
-  }
-  const rows = [...left.map((spell) => ({ ...spell, leftAt: now })), ...joined];
-  await upsert(db, 'memberships', rows);
 }
 
 function classFault(classIds: readonly string[], classes: ReadonlyMap<string, Row<'classes'>>): Refusal | undefined {
@@ -106,20 +79,9 @@ export async function checkEnrolments(db: Db, children: readonly Enrolment[]): P
   return checked;
 }
 
-/** No child or class may have changed since the check. Each child leaves any class that is not listed. */
-export async function storeEnrolments(write: Write, enrolments: readonly CheckedEnrolment[]): Promise<void> {
-  const changed = enrolments.filter(({ isChanged }) => isChanged);
-  const rows = changed.map(({ child }) => ({ ...child, studentTokenHash: null }));
-  await upsert(write.db, 'children', rows, { updated: ['firstName', 'nickname', 'yearLevel', 'track'] });
-  await saveMemberships(write, changed);
-  await restampMembers(
-    write,
-    rows.map(({ id }) => id),
-  );
-  for (const { child, isNew } of changed) if (!isNew) write.changed.add(`child/${child.id}`);
-}
-
-/** Creates or updates children with distinct ids, all or none. */
+/** Creates or updates children with distinct ids, all or none. Each leaves any class that is not listed. */
 export async function saveChildren(write: Write, children: readonly Enrolment[]): Promise<void> {
+  await finishEnrolmentsNow(write);
   await storeEnrolments(write, await checkEnrolments(write.db, children));
+  if (children.length > CHILDREN_PER_WRITE) await finishEnrolmentsNow(write);
 }

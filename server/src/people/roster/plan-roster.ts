@@ -4,13 +4,8 @@ import type { Db, Row } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import { mapPaced } from '../../platform/paced';
 import { FileRefusal, type RowFault } from '../../platform/spreadsheets/faults';
-import {
-  checkEnrolments,
-  EnrolmentRefusal,
-  trackOf,
-  type CheckedEnrolment,
-  type Enrolment,
-} from '../children/save-children';
+import { checkEnrolments, EnrolmentRefusal, trackOf, type Enrolment } from '../children/save-children';
+import type { CheckedEnrolment } from '../children/store-enrolments';
 import { rowChecker, type CheckedRow } from './check-row';
 import { lookalikeFaults } from './lookalikes';
 import type { Roster } from './read-roster';

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 /** Few enough rows that the widest table stays under both engines' limits on parameters. */
 const ROWS_PER_STATEMENT = 1_000;
 
@@ -12,6 +14,10 @@ export async function selectInChunks<Key, Result>(
   select: (keys: Key[]) => Promise<Result[]>,
 ): Promise<Result[]> {
   const results: Result[][] = [];
-  for (const chunk of chunks([...new Set(keys)])) results.push(await select(chunk));
+  for (const chunk of chunks([...new Set(keys)])) {
+    // SQLite answers without a turn of the event loop.
+    if (results.length > 0) await setImmediate();
+    results.push(await select(chunk));
+  }
   return results.flat();
 }

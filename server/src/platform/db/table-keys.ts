@@ -7,6 +7,7 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   classes: ['id'],
   children: ['id'],
   memberships: ['childId', 'classId', 'joinedAt'],
+  enrolmentParts: ['position'],
   papers: ['id'],
   paperVersions: ['paperId', 'version'],
   questions: ['paperId', 'version', 'index'],

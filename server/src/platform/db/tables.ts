@@ -78,6 +78,8 @@ export interface Tables {
   };
   /** A row per spell in a class; past spells decide past terms' boards. */
   memberships: { childId: string; classId: string; joinedAt: number; leftAt: number | null };
+  /** What is still to be stored of a large roster that has been accepted. `changes` is JSON. */
+  enrolmentParts: { position: number; changes: string };
   papers: {
     id: string;
     courseId: string;

@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { inSteps } from '../../platform/db/in-steps';
 import type { Store, Write } from '../../platform/db/store';
 import type { Row } from '../../platform/db/tables';
 import { upsert } from '../../platform/db/upsert';
@@ -40,15 +40,8 @@ async function takeStep(write: Write, { paperId, kind, afterChildId }: FollowUp)
 export const startFollowUp = (write: Write, paperId: string, kind: FollowUp['kind']): Promise<void> =>
   takeStep(write, { paperId, kind, afterChildId: '' });
 
-export async function finishFollowUps({ store }: Pick<Services, 'store'>): Promise<void> {
-  while (await store.db.selectFrom('followUps').select('paperId').limit(1).executeTakeFirst()) {
-    await setImmediate();
-    await store.write(async (write) => {
-      const followUp = await write.db.selectFrom('followUps').selectAll().limit(1).executeTakeFirst();
-      if (followUp) await takeStep(write, followUp);
-    });
-  }
-}
+export const finishFollowUps = ({ store }: Pick<Services, 'store'>): Promise<void> =>
+  inSteps(store, (db) => db.selectFrom('followUps').selectAll().limit(1).executeTakeFirst(), takeStep);
 
 /** A write that may start follow-ups. It resolves once they are done, so that its reply may say so. */
 export async function writeAndFollowUp<Result>(

@@ -8,6 +8,7 @@ export const shortWrites: Migration = ({ run }) =>
     `create table "followUps" (
       "paperId" text not null references papers (id) on delete cascade, kind text not null, "afterChildId" text not null,
       primary key ("paperId", kind))`,
+    'create table "enrolmentParts" (position integer primary key, changes text not null)',
     `create table "packedDrafts" (
       "attemptId" ${ATTEMPT}, "firstSeq" integer not null, "lastSeq" integer not null, events bytea not null,
       texts bytea not null, primary key ("attemptId", "firstSeq"))`,

@@ -25,7 +25,7 @@ const LONG_THINK_EVERY = 9;
 const WORDS_PER_DRAFT = 3;
 const WRITING_PACE = 70;
 /** What a weak or a strong topic adds to the chance of a right answer. */
-const LEANING = { weak: -0.62, strong: 0.2 };
+const LEANING = { weak: -0.5, strong: 0.2 };
 
 /** A question's share of the allowed time, in seconds. For writing, it sets the pace of the drafts. */
 export const shareOfTime = ({ body, writing }: SamplePaper): number =>

@@ -71,7 +71,7 @@ export const YEAR_6 = sampleClass(6, 'selective', 'Selective Test Preparation', 
   nickname: 'Brave Wombat',
   skill: 0.68,
   leanings: {
-    weak: ['Fractions and ratios', 'Counting cases', 'Vocabulary'],
+    weak: ['Fractions and ratios', 'Counting cases', 'Finding details'],
     strong: ['Patterns and algebra', 'Logic', 'Inference'],
   },
 });

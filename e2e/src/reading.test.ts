@@ -23,7 +23,7 @@ it('takes a Reading paper from a spreadsheet to a watched sitting on an iPad, an
   await press(desk, 'Save paper');
   await follow(desk, 'Set as a trial');
   await follow(desk, 'Set this paper as ordinary homework instead');
-  await desk.getByLabel(/^Set as ordinary homework/).check();
+  await desk.getByLabel('Set as ordinary homework').check();
   await fillIn(desk, { 'Due day': '2027-03-12' });
   await press(desk, 'Set homework');
   await desk.getByText('The work is set').waitFor();

@@ -19,7 +19,7 @@ function figuresAt(second, events) {
   const now = START + Math.round(second * 1000);
   const state = activity.submittedAt
     ? 'marked'
-    : stateAt({ state: 'in_progress', lastWorkAt: activity.lastWorkAt }, now);
+    : stateAt({ state: 'in_progress', lastWorkAt: activity.lastWorkAt, cutOffAt: null }, now);
   return liveFigures(activity, PAPER, state, now, []);
 }
 const at = (second, ...steps) => figuresAt(second, eventsOf(steps));

@@ -13,7 +13,8 @@ async function openPair() {
   await colleges[0].setUp();
   await colleges[1].child('kid');
   await colleges[0].paper('trial', 'ABCD');
-  const parent = await colleges[0].parent('parent@example.com', 'kid');
+  const parent = await colleges[0].registerParent('parent@example.com');
+  await colleges[0].link(parent, 'kid');
   await colleges[1].begin('sat', { childId: 'kid', paperId: 'trial' });
   return { servers, colleges, parents: servers.map(({ url }) => client(url, parent.token)) };
 }
@@ -38,7 +39,8 @@ describe.runIf(onPostgres)('two servers on one PostgreSQL', () => {
     expect(await statusesOf(fromBoth('/attempts/sat/reminders', { text: 'Keep going!' }))).toEqual([
       200, 429, 429, 429,
     ]);
-    const code = await colleges[0].linkCode('kid');
+    await colleges[0].child('sibling');
+    const code = await colleges[0].linkCode('sibling');
     expect(await statusesOf(fromBoth('/children/link', { code }))).toEqual([200, 409, 409, 409]);
 
     for (const { clock } of servers) clock.advance(5 * MINUTE);

@@ -31,9 +31,9 @@ it('gives homework two passages, each shared by five questions', () => {
 });
 
 it.each(['oc', 'selective'])('sets %s an open trial whose texts were not in the one just sat', (track) => {
-  const [sat, open] = buildTimetable(track, '2027-03-10')
-    .tasks.filter(({ paper: { body } }) => body.subject === 'reading' && body.kind === 'trial')
-    .slice(-2)
-    .map(({ paper }) => paper.body.passages.map(({ textMd }) => textMd));
+  const { pastTrial, tasks } = buildTimetable(track, '2027-03-10');
+  const [sat, open] = [pastTrial.papers, tasks.map(({ paper }) => paper)]
+    .map((papers) => papers.findLast(({ body }) => body.subject === 'reading' && body.kind === 'trial'))
+    .map(({ body }) => body.passages.map(({ textMd }) => textMd));
   expect(open.filter((text) => sat.includes(text))).toEqual([]);
 });

@@ -11,8 +11,10 @@ const filesHolding = ({ server }, text) =>
     .map(({ name }) => name);
 
 it.each(['API', 'desk'])('leaves no file with the address of a parent who is erased by the %s', async (way) => {
-  const { college, parent } = await openFamily();
-  await college.parent('other@example.com', 'kid');
+  const { college } = await openFamily();
+  const parent = await college.registerParent('leaver@example.com');
+  await college.link(parent, 'kid');
+  await college.registerParent('other@example.com');
   await parent.post('/deletion-requests');
   const [{ id }] = (await college.course.get('/course/deletion-requests')).requests;
   expect(filesHolding(college, parent.email)).not.toEqual([]);

@@ -33,6 +33,7 @@ function taskAt(childId: string, item: HomeworkItem, day: HomeworkDay, now: numb
     opensAt: instantOf(item.opensAt),
     closesAt: instantOf(item.closesAt),
     dueAt: Date.parse(day.dueAt),
+    isInTrial: Boolean(item.trial),
     lapsesAt: instantOf(day.lapsesAt),
   };
   const [status, missed, opened] = [statusAt(facts, now), isMissed(facts, now), hasOpened(facts, now)];

@@ -15,6 +15,8 @@ export interface TaskFacts extends AssignmentWindow {
   lapsesAt: number | null;
   /** Of the attempt that counts. */
   attemptState: AttemptState | null;
+  /** A trial's paper has its own clock, which may run past midnight. It is overdue only once it is missed. */
+  isInTrial?: boolean;
 }
 
 /** For this long, a headline names work that was missed. */
@@ -36,7 +38,7 @@ export const isNewlyMissed = (task: TaskFacts, now: number): boolean =>
 /** Missed work is overdue, even where it closed before its due day ended. */
 export function statusAt(task: TaskFacts, now: number): HomeworkStatus {
   if (isDone(task)) return 'done';
-  if (now >= task.dueAt || isMissed(task, now)) return 'overdue';
+  if ((now >= task.dueAt && !task.isInTrial) || isMissed(task, now)) return 'overdue';
   return task.attemptState === 'in_progress' ? 'in_progress' : 'to_do';
 }
 

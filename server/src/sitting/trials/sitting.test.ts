@@ -154,3 +154,14 @@ it("lets a roll's code open that day's trial and nothing else, and throttles gue
   await pass(13 * HOUR);
   expect([(await signIn(code)).status, (await atCollege.send('GET', '/student/work')).status]).toEqual([410, 401]);
 });
+
+it('calls no paper overdue while it can still be sat after midnight', async () => {
+  const times = { opensAt: '2027-03-10T12:00:00Z', closesAt: '2027-03-10T12:55:00Z' };
+  const { trial, student, ask, pass } = await openTrial(times, { at: '2027-03-10T12:50:00Z' });
+  await trial.start(student, 'one');
+  await pass(12 * MINUTE);
+  expect((await ask('/children/kid/homework')).body.days[0].items.map(({ status }) => status)).toEqual([
+    'in_progress',
+    'to_do',
+  ]);
+});

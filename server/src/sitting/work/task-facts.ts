@@ -10,5 +10,12 @@ export function lapsesAtOf(terms: readonly TermDays[], dueDate: string): number 
 
 export function factsOf(task: Task, terms: readonly TermDays[]): TaskFacts {
   const { opensAt, closesAt, dueAt, dueDate, attempt } = task;
-  return { opensAt, closesAt, dueAt, lapsesAt: lapsesAtOf(terms, dueDate), attemptState: attempt?.state ?? null };
+  return {
+    opensAt,
+    closesAt,
+    dueAt,
+    lapsesAt: lapsesAtOf(terms, dueDate),
+    attemptState: attempt?.state ?? null,
+    isInTrial: Boolean(task.trialId),
+  };
 }

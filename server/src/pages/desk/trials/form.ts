@@ -19,10 +19,11 @@ import { NO_CLASS } from '../college/classes';
 import { everyClassOptions, isRunning, listClasses, type ClassInCourse } from '../college/queries';
 import { listPapers, type ListedPaper } from '../papers/queries';
 import { addRemoval } from '../parts/confirm';
+import { acceptanceField, assertAccepted } from '../parts/consequences';
 import { addForm, formCard } from '../parts/form';
 import { button, emptyCard, link, platformId } from '../parts/pieces';
 import { assertFresh, seenValues, type Fact } from '../parts/stale';
-import { instantText } from '../parts/words';
+import { childCount, instantText } from '../parts/words';
 import { rollUrl, SET_TRIAL, TRIALS } from './queries';
 
 const PAPER_FIELDS = Array.from({ length: LIMITS.papersPerTrial }, (_each, slot) =>
@@ -129,6 +130,19 @@ async function assertNoneRetired(db: Db, classIds: readonly string[], kept: read
   if (retired) throw invalid(`${retired.name} is retired.`).about('classIds');
 }
 
+async function earlierSittingsOf(db: Db, paperId: string): Promise<string | false> {
+  const { title } = await findById(db, 'papers', paperId);
+  const { sitters } = await db
+    .selectFrom('attempts')
+    .select(({ fn }) => fn.countAll<number>().as('sitters'))
+    .where((eb) => eb.and({ paperId, isFirst: 1 }))
+    .executeTakeFirstOrThrow();
+  return (
+    sitters > 0 &&
+    `${childCount(sitters)} sat ${title} before. Their parents cannot open its questions from the start until the release, and any who sit this trial get no band or rank.`
+  );
+}
+
 export const trialFormPages: Routes = (app, { store }) => {
   const { db } = store;
 
@@ -165,7 +179,13 @@ export const trialFormPages: Routes = (app, { store }) => {
         lead: html`Each paper is sat once, and is handed in when its time is up.
         ${chosen && link(`/desk/set-homework?paper=${chosen.id}`, 'Set this paper as ordinary homework instead')}`,
         body: lack || [
-          formCard(form, buttons, hidden('id', String(form.values.id ?? '')), fieldsOf(classes, papers, form)),
+          formCard(
+            form,
+            buttons,
+            hidden('id', String(form.values.id ?? '')),
+            fieldsOf(classes, papers, form),
+            acceptanceField(form),
+          ),
           stored && platformId(stored.id),
         ],
       };
@@ -185,6 +205,8 @@ export const trialFormPages: Routes = (app, { store }) => {
         if (closesAt !== current?.closesAt && closesAt < write.now)
           throw invalid('That time has passed.').about('closesAt');
         await saveTrial(write, trialId, plan);
+        const added = plan.paperIds.filter((paperId) => !before?.paperIds.includes(paperId));
+        assertAccepted(typed, await Promise.all(added.map((paperId) => earlierSittingsOf(write.db, paperId))));
         return Date.parse(plan.opensAt);
       });
       return { to: rollUrl(trialId), note: `The trial is set for ${instantText(opensAt)}.` };

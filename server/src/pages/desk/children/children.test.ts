@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { client } from '../../../testing/client';
 import { openCollege, openFamily } from '../../../testing/college';
 import { openDesk, rowsOf, tickOn } from '../../../testing/desk';
+import { carried } from '../parts/form';
 
 const roster = (...rows) => new File([['Student ID,First name,Surname,Year,Class', ...rows].join('\n')], 'roster.csv');
 const codesOn = ({ text }) => text.match(/\b[A-Z2-9]{4}-[A-Z2-9]{4}\b/g);
@@ -19,6 +20,7 @@ it("previews a roster's moves without saving it or echoing a surname, then saves
   });
   expect(preview.text).toMatch(/1 new 1 changed 0 unchanged.*Leaves 6A\. Joins 6B\..*002 Zoë/);
   expect(preview.markup).not.toContain('Zzsurname');
+  expect(JSON.stringify(carried(preview.hidden.rows))).toMatch(/^(?!.*Zzsurname).*Zoë/);
   expect(await rowsOf(college, 'memberships')).toMatchObject([{ childId: '001', classId: '6a', leftAt: null }]);
 
   await desk.submit('/desk/roster', preview.hidden);

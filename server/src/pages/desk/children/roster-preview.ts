@@ -4,13 +4,13 @@ import type { RosterChange, RosterOutcome } from '../../../people/roster/plan-ro
 import type { RosterColumn } from '../../../people/roster/read-roster';
 import { rowsWithSurnames } from '../../../people/roster/surnames';
 import { groupBy } from '../../../platform/group-by';
-import { hidden, tickField } from '../../../platform/html/fields';
+import { tickField } from '../../../platform/html/fields';
 import { formState, type FormState } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import { quoted } from '../../../platform/spreadsheets/faults';
 import type { Table } from '../../../platform/spreadsheets/read-table';
 import { acceptanceOf, type Consequences } from '../parts/consequences';
-import { formCard, previewButtons } from '../parts/form';
+import { carry, formCard, previewButtons } from '../parts/form';
 import type { View } from '../parts/layout';
 import { callout, card, table, tile } from '../parts/pieces';
 import { childCount, number } from '../parts/words';
@@ -101,8 +101,7 @@ export function rosterPreview(roster: PreviewedRoster, plan: RosterPlan, form: F
     actions: questions.length === 0 && previewButtons(submit, '/desk/roster', { rows: roster.rows }),
     body: [
       surnameQuestion(roster),
-      questions.length > 0 &&
-        formCard(form, { submit, cancel: '/desk/roster' }, hidden('rows', JSON.stringify(roster.rows)), questions),
+      questions.length > 0 && formCard(form, { submit, cancel: '/desk/roster' }, carry('rows', roster.rows), questions),
       html`<div class="tiles">
         ${tile(added.length, 'new')} ${tile(changed.length, 'changed')}
         ${tile(byKind.get('same')?.length ?? 0, 'unchanged')}

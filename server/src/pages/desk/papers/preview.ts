@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { groupBy } from '../../../platform/group-by';
-import { hidden, tickField } from '../../../platform/html/fields';
+import { tickField } from '../../../platform/html/fields';
 import { parseTyped, type FormState, type Typed } from '../../../platform/html/form';
 import { html, type Content } from '../../../platform/html/html';
 import { acceptanceOf } from '../parts/consequences';
-import { faultsOf } from '../parts/form';
+import { carry, faultsOf } from '../parts/form';
 import type { View } from '../parts/layout';
 import { callout, card, points } from '../parts/pieces';
 import { seenField } from '../parts/stale';
@@ -98,7 +98,7 @@ export const previewOf = async (plan: Plan, form: FormState, url: string): Promi
     <button form="draft" class="secondary" formaction="${url}?cancel=preview">Cancel</button>`,
   body: [
     html`<form id="draft" class="form" method="post" action="${url}">
-      ${faultsOf(form)} ${seenField(form)} ${hidden('draft', JSON.stringify(plan.draft))}
+      ${faultsOf(form)} ${seenField(form)} ${carry('draft', plan.draft)}
       ${plan.draft.sheet?.cautions.map((caution) => callout(caution, 'warning'))} ${acceptanceOf(consequencesOf(plan))}
       ${earlierAttempts(plan, form)}
     </form>`,

@@ -74,10 +74,14 @@ export const formCard = (form: FormState, buttons: FormButtons, ...fields: Conte
     </div>
   </form>`;
 
-/** What a preview's form carried in a hidden field. */
+/** In Base64, since escaping the quotation marks in megabytes of JSON, and undoing that, would hold up the server. */
+export const carry = (name: string, value: unknown): Content =>
+  hidden(name, Buffer.from(JSON.stringify(value)).toString('base64url'));
+
+/** What a preview's form was given to `carry`. */
 export function carried(typed: unknown): unknown {
   try {
-    return JSON.parse(String(typed));
+    return JSON.parse(String(Buffer.from(String(typed), 'base64url')));
   } catch {
     return undefined;
   }
@@ -86,7 +90,7 @@ export function carried(typed: unknown): unknown {
 /** Saves what a preview shows. The form carries it, so the server keeps nothing in between. */
 export const previewButtons = (submit: string, cancel: string, load: Record<string, unknown>): Html =>
   html`<form class="actions" method="post">
-    ${Object.entries(load).map(([name, value]) => hidden(name, JSON.stringify(value)))}
+    ${Object.entries(load).map(([name, value]) => carry(name, value))}
     <button>${submit}</button>
     ${button(cancel, 'Cancel', 'secondary')}
   </form>`;

@@ -20,6 +20,8 @@ import { shedLoad } from './platform/http/shed-load';
 
 /** Smaller replies fit a few packets, and compressing them costs more than it saves. */
 const COMPRESS_FROM_BYTES = 8_192;
+/** A third of the default's time, for replies under a tenth larger. */
+const GZIP_LEVEL = 3;
 
 export async function buildApp(services: ParentServices, logger: FastifyServerOptions['logger']): Promise<App> {
   const app = fastify({
@@ -55,7 +57,12 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
   guardRoutes(app, { ...tokenGuards(services), desk: deskGuard(services) });
   holdPolls(app, services.store.changes);
   shedLoad(app, services.config.maxPolls);
-  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    zlibOptions: { level: GZIP_LEVEL },
+    globalDecompression: false,
+  });
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: (_request, { ttl }) => tooSoon('Too many requests from this network', ttl),

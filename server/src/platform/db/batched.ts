@@ -11,17 +11,17 @@ const BUSY_SPACING_MS = 5;
 /**
  * Merges calls that arrive together, or while the last batch is running, into one. A lone call waits
  * for nothing, and under load the cost of a query or a disk sync is shared. Nothing is cached.
- * With `spacing`, batches always start that many milliseconds apart, for work that costs much and can wait a little.
+ * `spacingAfter` gives the least time from a batch to the next, for work that costs much and can wait a little.
  */
 export function batched<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
-  { spacing = 0 } = {},
+  spacingAfter: (inputs: readonly Input[]) => number = () => 0,
 ): (input: Input) => Promise<Output> {
   let running: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader<Input, Output>(
     (inputs) => {
       const outputs = run(inputs);
-      const pause = spacing || (inputs.length > 1 ? BUSY_SPACING_MS : 0);
+      const pause = Math.max(spacingAfter(inputs), inputs.length > 1 ? BUSY_SPACING_MS : 0);
       running = Promise.allSettled([outputs, pause && sleep(pause)]);
       return outputs;
     },

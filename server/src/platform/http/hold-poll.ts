@@ -19,13 +19,15 @@ declare module 'fastify' {
 }
 
 const QUIET_REPLIES_PER_TURN = 8;
+/** Of a long backlog, this share goes in each turn, so that none outlasts its caller's patience. */
+const BACKLOG_SHARE = 1 / 16;
 
 // Polls that run out together would fill one long turn of the event loop, and a click needs several turns to get
 // through. They have no news, so they are answered a few to a turn.
 const expired: (() => void)[] = [];
 
 function releaseExpired(): void {
-  for (const end of expired.splice(0, QUIET_REPLIES_PER_TURN)) end();
+  for (const end of expired.splice(0, Math.max(QUIET_REPLIES_PER_TURN, expired.length * BACKLOG_SHARE))) end();
   if (expired.length > 0) setImmediate(releaseExpired);
 }
 

@@ -12,7 +12,8 @@ export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score' | 'outOf'> &
     resultsDueAt?: number | null;
   };
 
-export const RESULTS_DUE_AT = sql<number | null>`case when attempts.state = 'held'
+/** The score comes first since it is in the index, and spares reading the row. */
+export const RESULTS_DUE_AT = sql<number | null>`case when attempts.score is null and attempts.state = 'held'
   then (select "releaseAt" from trials where trials.id = attempts."trialId") end`.as('resultsDueAt');
 
 export function summaryOf(row: SummaryRow): AttemptSummary {

@@ -141,6 +141,15 @@ async function recordDeliveries(write: Write, deliveries: readonly Delivery[]): 
   );
 }
 
+/** Marking costs much the same for one paper as for several, so a room's hand-ins are given time to gather. */
+const HAND_IN_SPACING_MS = 40;
+
+const spacingAfter = (deliveries: readonly Delivery[]): number =>
+  deliveries.length > 1 && deliveries.some(({ events }) => events.at(-1)?.type === 'submit') ? HAND_IN_SPACING_MS : 0;
+
 /** Deliveries that arrive together share one transaction, and so one sync of the disk. */
 export const createIntake = (store: Store): Intake =>
-  batched((deliveries: readonly Delivery[]) => store.write((write) => recordDeliveries(write, deliveries)));
+  batched(
+    (deliveries: readonly Delivery[]) => store.write((write) => recordDeliveries(write, deliveries)),
+    spacingAfter,
+  );

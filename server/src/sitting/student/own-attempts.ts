@@ -41,7 +41,7 @@ export function createOwnAttempts({ store, clock }: Services): OwnAttempts {
         );
         return ids.map(() => undefined);
       }),
-    { spacing: SPACING_MS },
+    () => SPACING_MS,
   );
   return {
     async find(childId, attemptId) {

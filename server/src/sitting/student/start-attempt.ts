@@ -78,4 +78,7 @@ async function startAll(write: Write, presses: readonly Press[]): Promise<(strin
  * starts share a transaction, as its answers do.
  */
 export const createStarter = (store: Store): ((press: Press) => Promise<string>) =>
-  batched((presses: readonly Press[]) => store.write((write) => startAll(write, presses)), { spacing: SPACING_MS });
+  batched(
+    (presses: readonly Press[]) => store.write((write) => startAll(write, presses)),
+    () => SPACING_MS,
+  );

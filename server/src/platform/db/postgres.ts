@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND } from '@tracker/core/rules/time';
+import { HOUR, SECOND } from '@tracker/core/rules/time';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Changes } from './changes';
@@ -16,6 +16,9 @@ const TOPICS_PER_NOTIFICATION = 100;
 const TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
 /** A frozen database drops no connection. This is well inside the time that a client waits for a reply. */
 const LONGEST_STATEMENT = 6 * SECOND;
+
+/** A new connection must plan every statement again, just as a burst begins. */
+const KEPT_IDLE = HOUR;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -81,7 +84,7 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
 
 export function openPostgres(connectionString: string, changes: Changes): Engine {
   const options = { connectionString, types, ...TIMEOUTS };
-  const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT });
+  const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT, idleTimeoutMillis: KEPT_IDLE });
   // A server that freezes in a write would otherwise keep the lock from the others for ever.
   const writer = openPool({
     ...options,

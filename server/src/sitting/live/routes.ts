@@ -13,6 +13,8 @@ import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
 const HOLD_SECONDS = 2;
+/** Nothing ticks between two papers, so those polls can wait to share their queries. */
+const BREAK_SPACING_MS = 100;
 
 interface Seat {
   childId: string;
@@ -32,7 +34,10 @@ async function listProgress(db: Db, seats: readonly Seat[], now: number): Promis
 export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
   const remindersOf = batched((attemptIds: readonly string[]) => listReminders(store.db, attemptIds));
   const findTrial = batchedByKey(store.db, 'id', (ids) => selectTrials(store.db, ids));
-  const progressOf = batched((asks: readonly Seat[]) => listProgress(store.db, asks, clock()));
+  const progressOf = batched(
+    (asks: readonly Seat[]) => listProgress(store.db, asks, clock()),
+    (asks) => (asks.length > 1 ? BREAK_SPACING_MS : 0),
+  );
 
   app.get(
     '/attempts/:id/live',

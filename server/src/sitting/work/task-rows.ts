@@ -1,5 +1,5 @@
 import type { PaperKind } from '@tracker/core/contract/common';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { prepared } from '../../platform/db/prepared';
 import type { Db, Tables } from '../../platform/db/tables';
 
@@ -104,13 +104,21 @@ export const readKeptAssignments = prepared((db, filter: WorkFilter) =>
 );
 
 export const readAttempts = prepared((db, filter: WorkFilter) => {
+  const { childIds, paperIds, kind, dueFrom, dueTo, currentFrom, unfinishedBy } = filter;
   const trials = selectTrials(db, filter);
-  let query = selectWork(db, filter).innerJoin('attempts', 'attempts.assignmentId', 'assignments.id');
-  // An attempt has its assignment's paper and trial. Saying so lets either engine go straight to it.
-  if (filter.paperIds) query = query.where('attempts.paperId', 'in', filter.paperIds);
-  if (trials) query = query.where('attempts.trialId', 'in', trials);
-  return query
-    .select(['attempts.id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
+  let query = db
+    .selectFrom('attempts')
+    .select(['id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
     .select(['childId', 'cutOffAt'])
-    .where('childId', 'in', filter.childIds);
+    .where('childId', 'in', childIds)
+    .where('assignmentId', 'is not', null);
+  // An attempt has its assignment's paper and trial.
+  if (paperIds) query = query.where('paperId', 'in', paperIds);
+  if (trials) query = query.where('trialId', 'in', trials);
+  if (!(kind ?? dueFrom ?? dueTo ?? currentFrom ?? unfinishedBy)) return query;
+  // Given a join or an `exists`, PostgreSQL reads every assignment in the college.
+  const own = selectWork(db, filter)
+    .select('type')
+    .where('assignments.id', '=', sql.ref<string>('attempts.assignmentId'));
+  return query.where(own, 'is not', null);
 });

@@ -9,6 +9,7 @@ export const workIndexes: Migration = ({ run }) =>
     'drop index attempts_by_child',
     `create index attempts_by_child on attempts (
       "childId", "submittedAt", id, "isFirst", "paperId", score, "outOf", "activeSeconds", "idleSeconds", "ownSeconds")`,
+    'create index notices_by_link on notices ("parentId", "childId", id)',
     'drop index assignments_by_trial',
     'create index assignments_by_trial on assignments ("trialId", "classId") where "trialId" is not null',
   );

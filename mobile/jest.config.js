@@ -13,6 +13,9 @@ const untranspiled = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // Jest keeps a transform cache for each id.
+  id: 'app',
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest.transform.js', { platform }] },
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
@@ -30,8 +33,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  // Most of a cold run goes on transforming React Native, once for each preset, and more workers would repeat it.
-  maxWorkers: 2,
-  // The first test of a file also pays for that, which is slow on a busy machine.
+  // A second worker would transform the same files at the same moment.
+  maxWorkers: 1,
+  // The first test of a file also pays for transforming what it loads, which is slow on a busy machine.
   testTimeout: 120_000,
 };

@@ -10,9 +10,8 @@ async function passes(command: string, stdio: 'pipe' | 'inherit'): Promise<boole
   return status === 0;
 }
 
-// Vitest needs the build, and fills every core by itself.
-const firstResults = await Promise.all([
-  passes('npm run lint && npm run typecheck && npm run build', 'inherit'),
+const results = await Promise.all([
+  passes('npm run lint && npm run typecheck && npm run build && vitest run', 'inherit'),
   passes('npm test --workspace mobile', 'pipe'),
 ]);
-if (firstResults.includes(false) || !(await passes('vitest run', 'inherit'))) process.exitCode = 1;
+if (results.includes(false)) process.exitCode = 1;

@@ -69,7 +69,6 @@ beforeEach(() => {
     'GET /children': { children: [sampleChild] },
     'GET /children/mia/today': () => ({
       serverNow: iso(Date.now()),
-      trials: [],
       challenge: { assignmentId: 'week', title: 'Sample challenge', status: server.challenge, remindAt: iso(SATURDAY) },
       trials: server.trials,
       sydneyOffsets: sydneyOffsets([SATURDAY]),

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@tracker/core/rules/time';
 import type { onRequestHookHandler } from 'fastify';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Refusal } from './refusal';
 import type { App } from './routes';
 
@@ -39,6 +39,13 @@ function createTurnstile({ server }: App): () => Promise<void> {
     });
 }
 
+interface Queue {
+  inTurn: LimitFunction;
+  pass(): Promise<void>;
+}
+
+const createQueue = (app: App): Queue => ({ inTurn: pLimit(READS_AT_ONCE), pass: createTurnstile(app) });
+
 /**
  * Puts children before parents. A parent's reads take turns, a few at a time, so they get only the time that answers and
  * Live leave, and one that has waited too long is refused. Past `maxPolls` open polls, a parent's is refused at once.
@@ -53,8 +60,7 @@ export function shedLoad(app: App, maxPolls: number): void {
     reply.raw.once('close', release);
     done();
   };
-  const [parentsTurn, childsTurn] = [pLimit(READS_AT_ONCE), pLimit(READS_AT_ONCE)];
-  const pass = createTurnstile(app);
+  const [parents, children] = [createQueue(app), createQueue(app)];
 
   app.addHook('onRoute', (route) => {
     const { config, method, handler } = route;
@@ -63,7 +69,8 @@ export function shedLoad(app: App, maxPolls: number): void {
     if (!isParents && !config?.isLong) return;
     route.handler = function (request, reply) {
       const refuseFrom = isParents ? performance.now() + LONGEST_WAIT : Infinity;
-      return (isParents ? parentsTurn : childsTurn)(async () => {
+      const { inTurn, pass } = isParents ? parents : children;
+      return inTurn(async () => {
         if (reply.raw.closed || performance.now() > refuseFrom) throw BUSY;
         await pass();
         return handler.call(this, request, reply);

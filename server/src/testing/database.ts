@@ -14,6 +14,9 @@ const projectUrl = process.env.TEST_ENGINE === 'postgres' ? process.env.TEST_DAT
 
 export const onPostgres = projectUrl !== undefined;
 
+/** For a costly seeded test, so that the two engines share its cases between them and do not repeat each other's. */
+export const ENGINE_SEED = onPostgres ? 2028 : 2027;
+
 export async function runOnPostgres(url: string, statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client(url);
   await client.connect();

@@ -52,6 +52,7 @@ async function buildServer(): Promise<void> {
     entryPoints: [
       'server/src/main.ts',
       'server/src/platform/spreadsheets/table-reader.ts',
+      'server/src/platform/spreadsheets/report-writer.ts',
       'server/src/catalogue/images/image-shrinker.ts',
     ],
     entryNames: '[name]',

@@ -40,11 +40,13 @@ export function writeWorkbook(
 export type ReportCell = string | { value: number; format?: string } | null;
 
 /** A sheet to read. Its headings and its first `fixedColumns` columns stay in sight as it scrolls. */
-export function writeReport(
-  columns: readonly Column[],
-  rows: readonly (readonly ReportCell[])[],
-  { fixedColumns }: { fixedColumns: number },
-): Promise<Buffer> {
+export interface Report {
+  columns: readonly Column[];
+  rows: readonly (readonly ReportCell[])[];
+  fixedColumns: number;
+}
+
+export function writeReportHere({ columns, rows, fixedColumns }: Report): Promise<Buffer> {
   const alignOf = (slot: number): 'left' | 'right' => (slot < fixedColumns ? 'left' : 'right');
   const headings = columns.map(({ heading }, slot) => ({
     ...{ ...TEXT, value: heading, align: alignOf(slot) },

@@ -1,6 +1,7 @@
 import { askedOf } from '../../../platform/html/form';
 import type { Routes } from '../../../platform/http/routes';
-import { writeReport, type ReportCell } from '../../../platform/spreadsheets/write-workbook';
+import { writeReport } from '../../../platform/spreadsheets/write-report';
+import type { ReportCell } from '../../../platform/spreadsheets/write-workbook';
 import type { ClassWork } from '../../../results/college/class-work';
 import { readGrid, type Cell, type GridRow } from '../../../results/college/read-grid';
 import { sendWorkbook } from '../parts/upload';
@@ -42,7 +43,11 @@ export const gridSheet: Routes = (app, { store: { db }, clock }) => {
     const now = clock();
     const { terms, period, work, pupils } = await readClassTerm(db, id, query.term, now);
     const rows = await readGrid(db, { pupils, work }, terms, now);
-    const bytes = await writeReport([...CHILD_COLUMNS, ...work.map(columnOf)], rows.map(sheetRow), { fixedColumns: 2 });
+    const bytes = await writeReport({
+      columns: [...CHILD_COLUMNS, ...work.map(columnOf)],
+      rows: rows.map(sheetRow),
+      fixedColumns: 2,
+    });
     return sendWorkbook(reply, `Results ${name} ${period.label}`, bytes);
   });
 };

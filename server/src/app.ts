@@ -11,6 +11,7 @@ import { deskGuard } from './pages/desk/session';
 import type { ParentServices } from './people/access';
 import { tokenGuards } from './people/guards';
 import { guardRoutes } from './platform/http/callers';
+import { compiled } from './platform/http/compiled';
 import { refusalOfIssues, sendError } from './platform/http/errors';
 import { holdPolls } from './platform/http/hold-poll';
 import { publishOpenApi } from './platform/http/openapi';
@@ -20,12 +21,16 @@ import { shedLoad } from './platform/http/shed-load';
 
 /** Smaller replies fit a few packets, and compressing them costs more than it saves. */
 const COMPRESS_FROM_BYTES = 8_192;
+/** Below this, a stream costs more than the compressing does. */
+const COMPRESS_AT_ONCE_BYTES = 131_072;
 /** A third of the default's time, for replies under a tenth larger. */
 const GZIP_LEVEL = 3;
 
 export async function buildApp(services: ParentServices, logger: FastifyServerOptions['logger']): Promise<App> {
   const app = fastify({
     logger,
+    // A logger for each request would add only its id, which nothing uses.
+    childLoggerFactory: (shared) => shared,
     return503OnClosing: false,
     bodyLimit: LIMITS.bodyBytes,
     // Long enough for an office to send a paper's photographs. Headers must still arrive within a minute.
@@ -36,14 +41,14 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler<ZodType>(({ schema, httpPart = 'body' }) => (data) => {
-    const parsed = schema.safeParse(data);
+    const parsed = compiled(schema).safeParse(data);
     return parsed.success ? { value: parsed.data } : { error: refusalOfIssues(parsed.error, httpPart) };
   });
   // Parsing drops whatever a reply's schema does not name, so a stray column cannot leak.
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
       (data) =>
-        JSON.stringify(schema.parse(data)),
+        JSON.stringify(compiled(schema).parse(data)),
   );
   app.setErrorHandler(sendError);
   // Fastify would hang up on a body that is too large, and a sender still writing it would never read the 413.
@@ -59,6 +64,7 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
   shedLoad(app, services.config.maxPolls);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
+    syncThreshold: COMPRESS_AT_ONCE_BYTES,
     encodings: ['gzip'],
     zlibOptions: { level: GZIP_LEVEL },
     globalDecompression: false,

@@ -81,5 +81,7 @@ it('publishes each call with its caller and schemas', async () => {
     'at',
     'type',
   ]);
-  expect(paths['/attempts/{id}/live'].get.responses[200].content['application/json'].schema.required).toContain('pace');
+  expect(
+    paths['/attempts/{id}/live'].get.responses[200].content['application/json'].schema.anyOf[0].required,
+  ).toContain('pace');
 });

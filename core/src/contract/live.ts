@@ -49,7 +49,16 @@ const liveReminder = z.object({
   status: z.enum(['sent', 'shown', 'not_shown']),
 });
 
-export const liveQuery = z.object({ after: z.coerce.number().int().optional() });
+export const liveQuery = z.object({
+  after: z.coerce.number().int().optional(),
+  wholeAt: z.coerce
+    .number()
+    .int()
+    .optional()
+    .describe(
+      "The last whole reply's `serverNow`, in milliseconds. For 20 s after it, a poll with no news gives only `revision` and `serverNow`.",
+    ),
+});
 
 export const liveReply = z.object({
   revision: z.number().describe('Rises with every change to the attempt.'),
@@ -84,6 +93,9 @@ export const liveReply = z.object({
   trialProgress: childTrial.nullable().describe('Once a trial paper is in: what comes next. The revision follows it.'),
 });
 
+/** The caller's figures stand, and have only to be ticked on to `serverNow`. */
+export const unchangedReply = liveReply.pick({ revision: true, serverNow: true });
+
 export const sitting = liveReply
   .omit({ revision: true, reminders: true, nextReminderAt: true, trialProgress: true })
   .extend({ attemptId: z.string(), paperId: z.string(), assignmentId: z.string().nullable() });
@@ -98,5 +110,6 @@ export type LiveQuestion = z.infer<typeof liveQuestion>;
 export type LiveReminder = z.infer<typeof liveReminder>;
 export type Stretch = z.infer<typeof stretch>;
 export type Live = z.infer<typeof liveReply>;
+export type Unchanged = z.infer<typeof unchangedReply>;
 export type Sitting = z.infer<typeof sitting>;
 export type SittingsReply = z.infer<typeof sittingsReply>;

@@ -32,6 +32,7 @@ const childStamps = z.object({
   records: z
     .string()
     .describe("Changes with the child's details, classes, work or marks, and when a paper starts or ends."),
+  details: z.string().describe("Changes with the child's first name, nickname, year or track."),
 });
 
 export const noticesQuery = z.object({
@@ -42,6 +43,10 @@ export const noticesQuery = z.object({
     .max(64)
     .optional()
     .describe("The last reply's `stamp`, so that no change between two polls is missed."),
+  sittings: z
+    .stringbool()
+    .default(true)
+    .describe('If false, the poll stays held while only a `sittings` stamp changes.'),
   visible: z
     .stringbool()
     .optional()

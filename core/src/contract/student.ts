@@ -26,6 +26,8 @@ const workItem = z.object({
   done: z.boolean().describe('Whether the assignment has been submitted before.'),
 });
 
+export const workQuery = z.object({ trial: id.optional().describe('Leaves out all but this trial.') });
+
 export const workReply = z.object({
   child: z.object({ id: z.string(), firstName: z.string() }),
   today: day,
@@ -41,9 +43,6 @@ export const codeReply = z.object({
   trialId: z.string(),
   childId: z.string(),
 });
-
-export const startBody = z.object({ assignmentId: id });
-export const startReply = z.object({ attemptId: z.string() });
 
 const sheetAnswer = z.object({
   chosenKey: choiceKey.nullable(),
@@ -72,6 +71,9 @@ export const sheetReply = sheetProgress.extend({
   currentIndex: z.number().describe('0 until the first question is opened.'),
   answers: z.array(sheetAnswer),
 });
+
+export const startBody = z.object({ assignmentId: id });
+export const startReply = z.object({ attemptId: z.string(), sheet: sheetReply });
 
 export const pulseQuery = z.object({
   wait: waitSeconds.describe(

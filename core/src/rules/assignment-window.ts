@@ -30,7 +30,6 @@ function findWeek(day: string): ChallengeWeek {
 
 // A reply may need hundreds of days, and every child of a college needs the same ones.
 const weeks = new LRUCache<string, ChallengeWeek>({ max: 5_000, memoMethod: findWeek });
-const dayEnds = new LRUCache<string, number>({ max: 5_000, memoMethod: endOfSydneyDay });
 
 /** The Sydney Monday to Sunday that holds `day`. */
 export const challengeWeek = (day: string): Readonly<ChallengeWeek> => weeks.memo(day);
@@ -47,7 +46,7 @@ export function assignmentTimes(assignment: AssignmentWindow & { kind: PaperKind
   const dueDate = week?.sunday ?? assignment.dueDate;
   return {
     dueDate,
-    dueAt: dayEnds.memo(dueDate),
+    dueAt: endOfSydneyDay(dueDate),
     opensAt: assignment.opensAt ?? week?.opensAt ?? null,
     closesAt: assignment.closesAt ?? week?.closesAt ?? null,
   };

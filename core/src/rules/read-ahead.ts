@@ -17,3 +17,9 @@ export function readAheadAfter(
   const isTrialOn = trials.some(({ opensAt, releasedAt }) => releasedAt === null && Date.parse(opensAt) <= now);
   return isTrialOn ? TRIAL_RUSH + random() * SPREAD_AFTER_RUSH : START_AFTER;
 }
+
+const IMAGES_WITHIN = 30 * SECOND;
+
+/** How long the student page waits to fetch the images that are not yet on its screen. A trial's room starts together. */
+export const imagesAheadAfter = (isInTrial: boolean, random: () => number = Math.random): number =>
+  isInTrial ? random() * IMAGES_WITHIN : 0;

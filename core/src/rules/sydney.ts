@@ -21,8 +21,10 @@ const instants = new LRUCache<string, number>({
 /** The instant at which Sydney's clocks show `time` on `day`. */
 export const sydneyInstant = (day: string, time = '00:00'): number => instants.memo(`${day} ${time}`);
 
+const dayEnds = new LRUCache<string, number>({ max: 5_000, memoMethod: (day) => sydneyInstant(addDays(day, 1)) });
+
 /** The first instant after `day`. */
-export const endOfSydneyDay = (day: string): number => sydneyInstant(addDays(day, 1));
+export const endOfSydneyDay = (day: string): number => dayEnds.memo(day);
 
 export function sydneyDay(instant: number): string {
   const latest = utcDay(instant + LARGEST_OFFSET);

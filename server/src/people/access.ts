@@ -4,6 +4,7 @@ import { ownVersion } from '../catalogue/papers/queries';
 import { batched } from '../platform/db/batched';
 import { prepared } from '../platform/db/prepared';
 import type { Db, Row, TrialSitting } from '../platform/db/tables';
+import { together } from '../platform/db/together';
 import { groupBy } from '../platform/group-by';
 import { notFound } from '../platform/http/refusal';
 import type { Routes } from '../platform/http/routes';
@@ -21,12 +22,16 @@ export type LinkedAttempt = Omit<
     firstActivity: string | null;
   };
 
+export type AttemptRevision = Pick<Row<'attempts'>, 'childId' | 'revision'>;
+
 /** The only way from a parent to a child's records. Another family's answers exactly as a missing one does. */
 export interface Access {
   children(parentId: string): Promise<Child[]>;
   child(parentId: string, childId: string): Promise<Child>;
   /** The attempt with its paper's facts. */
   attempt(parentId: string, attemptId: string): Promise<LinkedAttempt>;
+  /** Only enough to tell whether the attempt has changed. */
+  revision(parentId: string, attemptId: string): Promise<AttemptRevision>;
 }
 
 export interface ParentServices extends Services {
@@ -79,25 +84,44 @@ const readAttempts = prepared((db, { ids }: { ids: string[] }) =>
     .where('attempts.id', 'in', ids),
 );
 
-const readChildren = prepared((db, { parentId }: { parentId: string }) =>
+const readRevisions = prepared((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom('attempts')
+    .innerJoin('links', 'links.childId', 'attempts.childId')
+    .select(['id', 'attempts.childId', 'revision', 'parentId'])
+    .where('id', 'in', ids),
+);
+
+const readChildren = prepared((db, { parentIds }: { parentIds: string[] }) =>
   db
     .selectFrom('links')
     .innerJoin('children', 'children.id', 'links.childId')
-    .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
-    .where('parentId', '=', parentId)
+    .select(['parentId', 'id', 'firstName', 'nickname', 'yearLevel', 'track'])
+    .where('parentId', 'in', parentIds)
     .orderBy('linkedAt')
     .orderBy('id'),
 );
 
-export function createAccess(db: Db): Access {
-  const findAttempt = batched<{ parentId: string; attemptId: string }, LinkedAttempt>(async (asks) => {
-    const rowsOf = groupBy(await readAttempts(db, { ids: asks.map((ask) => ask.attemptId) }), ({ id }) => id);
+const listChildren = together(async (db, parentIds) =>
+  groupBy(await readChildren(db, { parentIds }), ({ parentId }) => parentId),
+);
+
+/** `read` gives a row for each linked parent of each attempt. Calls that arrive together share it. */
+function linkedFinder<Found extends { id: string; parentId: string }>(
+  read: (attemptIds: string[]) => Promise<Found[]>,
+): (parentId: string, attemptId: string) => Promise<Found> {
+  const find = batched<{ parentId: string; attemptId: string }, Found>(async (asks) => {
+    const rowsOf = groupBy(await read(asks.map((ask) => ask.attemptId)), ({ id }) => id);
     return asks.map(
       ({ parentId, attemptId }) =>
         rowsOf.get(attemptId)?.find((row) => row.parentId === parentId) ?? notFound('such attempt'),
     );
   });
-  const children = (parentId: string): Promise<Child[]> => readChildren(db, { parentId });
+  return (parentId, attemptId) => find({ parentId, attemptId });
+}
+
+export function createAccess(db: Db): Access {
+  const children = (parentId: string): Promise<Child[]> => listChildren(db, parentId);
 
   return {
     children,
@@ -106,6 +130,7 @@ export function createAccess(db: Db): Access {
       if (!child) throw notFound('such child');
       return child;
     },
-    attempt: (parentId, attemptId) => findAttempt({ parentId, attemptId }),
+    attempt: linkedFinder((ids) => readAttempts(db, { ids })),
+    revision: linkedFinder((ids) => readRevisions(db, { ids })),
   };
 }

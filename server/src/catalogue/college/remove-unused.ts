@@ -27,10 +27,7 @@ export type Removable = keyof typeof USES;
 
 export async function assertUnused(db: Db, table: Removable, id: string): Promise<void> {
   for (const [user, column, reason] of USES[table]) {
-    let uses = db.selectFrom(user).select(column).where(column, '=', id);
-    // No index leads with the assignment, so this spares reading every attempt of the college.
-    if (table === 'assignments')
-      uses = uses.where('paperId', 'in', db.selectFrom(table).select('paperId').where('id', '=', id));
+    const uses = db.selectFrom(user).select(column).where(column, '=', id);
     if (await uses.limit(1).executeTakeFirst()) throw conflict('in_use', `This cannot be removed, because ${reason}.`);
   }
 }

@@ -8,7 +8,7 @@ import type { Services } from '../../platform/services';
 import { restampMembers } from './restamp-members';
 
 /** Few enough that an answer waiting its turn is not delayed. */
-export const CHILDREN_PER_WRITE = 1_000;
+export const CHILDREN_PER_WRITE = 500;
 
 /** A child who has passed every check, with what is stored of their classes. */
 export interface CheckedEnrolment {
@@ -74,7 +74,7 @@ async function applyPart(write: Write, part: Row<'enrolmentParts'>): Promise<voi
 }
 
 /**
- * No child or class may have changed since the check, and no part may be waiting. The first thousand changes are made in
+ * No child or class may have changed since the check, and no part may be waiting. The first few hundred changes are made in
  * this write. The rest are recorded with it, for `finishEnrolments` on any server.
  */
 export async function storeEnrolments(write: Write, enrolments: readonly CheckedEnrolment[]): Promise<void> {

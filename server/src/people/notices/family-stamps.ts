@@ -16,7 +16,7 @@ export interface FamilyStamps {
   latestNoticeId: number;
   /** The earliest of the notices that are waiting to be mailed. */
   unmailedId: number | null;
-  /** Where a change to any of this is announced. */
+  /** Where a change to any of this is announced, but for the events of an open paper. */
   topics: Topic[];
 }
 
@@ -25,7 +25,11 @@ const LATEST_NOTICE = sql<number | null>`(select id from notices
 const UNMAILED_NOTICE = sql<number | null>`case when "byEmail" = 1 then (select min(id) from notices
   where "parentId" = links."parentId" and "mailDueAt" is not null) end`;
 
-const stampOf = (facts: unknown): string => digest(JSON.stringify(facts)).slice(0, 12);
+const STAMP_LENGTH = 12;
+const stampOf = (facts: unknown): string => digest(JSON.stringify(facts)).slice(0, STAMP_LENGTH);
+
+/** The part of a family's stamp that the events of an open paper leave alone. */
+export const withoutSittings = (stamp: string): string => stamp.slice(0, STAMP_LENGTH);
 
 /** A row for each class of each linked child. */
 const readFamilies = prepared((db, { parentIds }: { parentIds: readonly string[] }) =>
@@ -41,6 +45,7 @@ const readFamilies = prepared((db, { parentIds }: { parentIds: readonly string[]
       'firstName',
       'nickname',
       'yearLevel',
+      'track',
       'marksStamp',
       'classId',
       'workStamp',
@@ -73,22 +78,13 @@ async function readStamps(db: Db, parentIds: readonly string[]): Promise<FamilyS
     const family = rowsOf.get(parentId) ?? [];
     const children = [...groupBy(family, (row) => row.childId)].map(([childId, own]) => {
       const attempts = attemptsOf.get(childId) ?? [];
-      const details = own.map((row) => [
-        row.firstName,
-        row.nickname,
-        row.yearLevel,
-        row.marksStamp,
-        row.classId,
-        row.workStamp,
-      ]);
-      return {
-        childId,
-        sittings: stampOf(attempts),
-        records: stampOf([details, attempts.map(({ id, state }) => [id, state])]),
-      };
+      const details = stampOf([own[0]?.firstName, own[0]?.nickname, own[0]?.yearLevel, own[0]?.track]);
+      const work = own.map((row) => [row.marksStamp, row.classId, row.workStamp]);
+      const records = stampOf([details, work, attempts.map(({ id, state }) => [id, state])]);
+      return { childId, sittings: stampOf(attempts), records, details };
     });
     return {
-      stamp: stampOf(children),
+      stamp: stampOf(children.map(({ childId, records }) => [childId, records])) + stampOf(children),
       children,
       latestNoticeId: Math.max(0, ...family.map((row) => row.latestNoticeId ?? 0)),
       unmailedId: family[0]?.unmailedId ?? null,

@@ -19,7 +19,7 @@ it('wakes for each thing that a screen shows, and says which stamp it changed', 
     await change();
     const [before] = last.children;
     last = (await reply).body;
-    const stamps = ['sittings', 'records'].filter((name) => last.children[0][name] !== before[name]);
+    const stamps = ['sittings', 'records', 'details'].filter((name) => last.children[0][name] !== before[name]);
     return [...stamps, ...last.notifications.map(({ type }) => type)];
   };
   expect(await newsFrom(() => college.assign('set', 'trial', '2027-03-15'))).toEqual(['records']);
@@ -29,12 +29,24 @@ it('wakes for each thing that a screen shows, and says which stamp it changed', 
   expect(await newsFrom(() => college.paper('trial', 'DDDD'))).toEqual(['records']);
   expect(await newsFrom(() => college.mark('essay', 12))).toEqual(['records', 'result_ready']);
   expect(await newsFrom(() => college.mark('essay', 13))).toEqual(['records']);
-  expect(await newsFrom(() => college.child('kid', { firstName: 'Renamed' }))).toEqual(['records']);
+  expect(await newsFrom(() => college.child('kid', { firstName: 'Renamed' }))).toEqual(['records', 'details']);
   const term = { label: 'Term 1 2027', startsOn: '2027-03-08', endsOn: '2027-04-09' };
   expect(await newsFrom(() => college.course.put('/course/terms/t1', term))).toEqual(['records']);
 
   await college.assign('between-polls', 'story', '2027-03-16');
   expect((await pollAfter(parent, last)).body.stamp).not.toBe(last.stamp);
+});
+
+it('sleeps through an open paper’s events when asked to, but not through its hand-in', async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.begin('sat', trial);
+  const { cursor, stamp, children } = await parent.get('/notifications');
+  await college.record('sat', { type: 'active' });
+  const path = `/notifications?after=${cursor}&seen=${stamp}&wait=25&sittings=false`;
+  const { reply } = await holding(college.server, () => parent.get(path));
+  await college.record('sat', { type: 'answer', questionIndex: 1, chosenKey: 'A' });
+  await college.record('sat', { type: 'submit' });
+  expect((await reply).children[0].records).not.toBe(children[0].records);
 });
 
 it('answers unchanged when its wait runs out or the server stops, and refuses a longer wait', async () => {

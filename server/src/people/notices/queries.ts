@@ -83,7 +83,7 @@ const readPage = prepared((db, { parentId, after }: { parentId: string; after: n
     .where('notices.parentId', '=', parentId)
     .where('notices.id', '>', after ?? 0)
     .orderBy('notices.id', after === undefined ? 'desc' : 'asc')
-    .limit(PAGE),
+    .limit(sql.lit(PAGE)),
 );
 
 /** The notices after a cursor, or with none the latest; oldest first either way. */

@@ -1,8 +1,9 @@
 import { noticesQuery, noticesReply } from '@tracker/core/contract/notices';
 import { iso } from '@tracker/core/rules/time';
 import { batched } from '../../platform/db/batched';
+import type { Topic } from '../../platform/db/changes';
 import type { Routes } from '../../platform/http/routes';
-import { createFamilyStamps } from './family-stamps';
+import { createFamilyStamps, withoutSittings } from './family-stamps';
 import { cancelMail, type Fetched } from './notice-mail';
 import { describeNotice, listNotices } from './queries';
 
@@ -23,7 +24,8 @@ export const noticeRoutes: Routes = (app, { store, clock }) => {
         response: { 200: noticesReply },
       },
     },
-    async ({ parentId, query: { after, wait, seen, visible } }, reply) => {
+    async ({ parentId, query: { after, wait, seen, visible, sittings } }, reply) => {
+      const followed = (stamp: string): string => (sittings ? stamp : withoutSittings(stamp));
       const { stamp, children, latestNoticeId } = await reply.hold({
         seconds: wait,
         async read() {
@@ -33,8 +35,10 @@ export const noticeRoutes: Routes = (app, { store, clock }) => {
             await noteFetched({ parentId, upTo: after });
           return family;
         },
-        topics: ({ topics }) => topics,
-        hasNews: (family, first) => family.latestNoticeId > (after ?? 0) || family.stamp !== (seen ?? first.stamp),
+        topics: ({ topics, children }) =>
+          topics.concat(sittings ? children.map(({ childId }): Topic => `sitting/${childId}`) : []),
+        hasNews: (family, first) =>
+          family.latestNoticeId > (after ?? 0) || followed(family.stamp) !== followed(seen ?? first.stamp),
       });
       const rows = latestNoticeId > (after ?? 0) ? await listNotices(store.db, parentId, after) : [];
       const cursor = rows.at(-1)?.id ?? after ?? 0;

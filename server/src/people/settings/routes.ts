@@ -1,10 +1,15 @@
 import { meReply, prefsBody, pushTokenBody } from '@tracker/core/contract/accounts';
 import { empty } from '@tracker/core/contract/common';
 import { deletionRequestsReply } from '@tracker/core/contract/course';
+import { prepared } from '../../platform/db/prepared';
 import { toFlag, type Row } from '../../platform/db/tables';
 import type { Routes } from '../../platform/http/routes';
 import { requestDeletion } from './deletion';
 import { listDeletionRequests, readMe } from './queries';
+
+const readPushToken = prepared((db, { parentId }: { parentId: string }) =>
+  db.selectFrom('parents').select('pushToken').where('id', '=', parentId),
+);
 
 export const settingsRoutes: Routes = (app, { store }) => {
   const config = { caller: 'parent' } as const;
@@ -29,7 +34,11 @@ export const settingsRoutes: Routes = (app, { store }) => {
   app.put(
     '/me/push-token',
     { config, schema: { summary: "Store or clear the phone's push token", body: pushTokenBody, response } },
-    ({ parentId, body }) => updateParent(parentId, { pushToken: body.token }),
+    async ({ parentId, body: { token } }) => {
+      // Every app sends this as it opens, and nearly always the same.
+      const [stored] = await readPushToken(store.db, { parentId });
+      return stored?.pushToken === token ? {} : updateParent(parentId, { pushToken: token });
+    },
   );
 
   app.put(

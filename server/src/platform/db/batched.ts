@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import type { Compilable } from 'kysely';
+import { inNextTurn } from '../next-turn';
 import { prepared } from './prepared';
 import type { Db } from './tables';
 
@@ -28,7 +29,7 @@ export function batched<Input, Output>(
     {
       cache: false,
       maxBatchSize: LARGEST_BATCH,
-      batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
+      batchScheduleFn: (dispatch) => void running.then(() => inNextTurn(dispatch)),
     },
   );
   return (input) => loader.load(input);
@@ -42,7 +43,8 @@ export function batchedByKey<Column extends string, Found extends Record<Column,
 ): (key: string) => Promise<Found | undefined> {
   const read = prepared((_db, { keys }: { keys: readonly string[] }) => select(keys));
   return batched(async (keys: readonly string[]) => {
-    const byKey = new Map<string | null, Found>((await read(db, { keys })).map((row) => [row[column], row]));
+    const rows = await read(db, { keys: [...new Set(keys)] });
+    const byKey = new Map<string | null, Found>(rows.map((row) => [row[column], row]));
     return keys.map((key) => byKey.get(key));
   });
 }

@@ -1,7 +1,10 @@
 import { LRUCache } from 'lru-cache';
 
-/** What a write says that it changed, and what a held poll waits on. A child's topic covers their attempts. */
-export type Topic = `${'child' | 'parent' | 'class'}/${string}`;
+/**
+ * What a write says that it changed, and what a held poll waits on. A child's topic covers their attempts, except for
+ * the events of a paper that stays open, which have `sitting` and the child's id.
+ */
+export type Topic = `${'child' | 'sitting' | 'parent' | 'class'}/${string}`;
 
 /** Far more topics than can change during one read. */
 const REMEMBERED = 20_000;

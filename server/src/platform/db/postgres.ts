@@ -10,7 +10,7 @@ import type { Db, Tables } from './tables';
 
 const CHANNEL = 'changed';
 const WRITE_LOCK = 7_414_220;
-/** A notification holds 8,000 bytes, and a topic at most 71. */
+/** A notification holds 8,000 bytes, and a topic at most 72. */
 const TOPICS_PER_NOTIFICATION = 100;
 
 const TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
@@ -19,6 +19,9 @@ const LONGEST_STATEMENT = 6 * SECOND;
 
 /** A new connection must plan every statement again, just as a burst begins. */
 const KEPT_IDLE = HOUR;
+
+/** The default suits spinning disks, and would read whole tables for a batch of fifty keys. */
+const PLANNING = '-c random_page_cost=1.1';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -83,7 +86,7 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
 };
 
 export function openPostgres(connectionString: string, changes: Changes): Engine {
-  const options = { connectionString, types, ...TIMEOUTS };
+  const options = { connectionString, types, options: PLANNING, ...TIMEOUTS };
   const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT, idleTimeoutMillis: KEPT_IDLE });
   // A server that freezes in a write would otherwise keep the lock from the others for ever.
   const writer = openPool({

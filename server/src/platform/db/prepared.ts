@@ -1,4 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
+import { perEngine } from './per-engine';
 import type { Db } from './tables';
 
 type Argument = string | number | boolean | undefined | readonly string[];
@@ -29,12 +30,13 @@ function slotsFor(name: string, value: Argument): unknown {
 /**
  * A query that is built once, since building one costs more than running it. `build` is given stand-ins: it may pass an
  * argument on as a value, and branch on a boolean or on one that is undefined, but never look into one. A list is for
- * `in`, and an empty one finds nothing.
+ * `in`, and an empty one finds nothing. Write a limit or an attempt's state with `sql.lit`: either can change SQLite's
+ * plan, so given one as a parameter it plans the statement again on every run.
  */
 export function prepared<Given extends Arguments, Found>(
   build: (db: Db, given: Given) => Compilable<Found>,
 ): (db: Db, given: Given) => Promise<Found[]> {
-  const byEngine = new WeakMap<object, Map<string, CompiledQuery<Found>>>();
+  const builtFor = perEngine(() => new Map<string, CompiledQuery<Found>>());
   return async (db, given) => {
     let shape = '';
     for (const name in given) {
@@ -43,13 +45,12 @@ export function prepared<Given extends Arguments, Found>(
       if (value === undefined) continue;
       shape += `${name} ${typeof value === 'object' ? paddedLength(value) : typeof value === 'boolean' ? value : ''},`;
     }
-    const { adapter } = db.getExecutor();
-    const byShape = byEngine.get(adapter) ?? new Map<string, CompiledQuery<Found>>();
+    const byShape = builtFor(db);
     let query = byShape.get(shape);
     if (!query) {
       const slots = Object.entries(given).map(([name, value]) => [name, slotsFor(name, value)]);
       query = build(db, Object.fromEntries(slots)).compile();
-      byEngine.set(adapter, byShape.set(shape, query));
+      byShape.set(shape, query);
     }
     const parameters = query.parameters.map((each) => (each instanceof Slot ? each.valueIn(given) : each));
     return (await db.executeQuery<Found>({ ...query, parameters })).rows;

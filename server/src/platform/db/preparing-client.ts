@@ -1,8 +1,8 @@
 import pg from 'pg';
 
 /** A list gives a statement for each of its lengths, so these bound what a connection keeps. */
-const MOST_STATEMENTS = 300;
-const MOST_PARAMETERS = 40;
+const MOST_STATEMENTS = 400;
+const MOST_PARAMETERS = 140;
 
 const TIMED_OUT = 'Query read timeout';
 

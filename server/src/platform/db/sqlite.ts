@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { compileFunction } from 'node:vm';
 import Database, { type Statement } from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect, type SqliteDatabase, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -7,17 +8,17 @@ import type { Tables } from './tables';
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tracker.sqlite');
 
+/** An object literal, since V8 makes a slow dictionary of a wide row that is filled in a loop. */
+function rowMaker(columns: string[]): (values: unknown) => unknown {
+  const fields = columns.map((name, position) => `${JSON.stringify(name)}: values[${position}]`);
+  return compileFunction(`return { ${fields.join(', ')} };`, ['values']) as (values: unknown) => unknown;
+}
+
 /** Rows are made here from arrays, at half the cost of those that the library makes. */
 function withQuickRows(statement: Statement): SqliteStatement {
   if (!statement.reader) return statement;
   const { source, database } = statement;
-  const names = statement.columns().map(({ name }) => name);
-  const toRow = (values: unknown): Record<string, unknown> => {
-    const row: Record<string, unknown> = {};
-    for (let column = 0; column < names.length; column += 1)
-      row[names[column] as string] = (values as unknown[])[column];
-    return row;
-  };
+  const toRow = rowMaker(statement.columns().map(({ name }) => name));
   statement.raw();
   return {
     reader: true,
@@ -37,7 +38,7 @@ export function openSqlite(file: string): Engine {
   connection.pragma('secure_delete = ON');
 
   const statements = new LRUCache<string, SqliteStatement>({
-    maxSize: 100_000,
+    maxSize: 400_000,
     sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });

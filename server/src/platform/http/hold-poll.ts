@@ -1,6 +1,7 @@
 import { SECOND } from '@tracker/core/rules/time';
 import type { FastifyReply } from 'fastify';
 import type { Changes, Topic } from '../db/changes';
+import { inNextTurn } from '../next-turn';
 import type { App } from './routes';
 
 export interface Poll<State> {
@@ -28,11 +29,11 @@ const expired: (() => void)[] = [];
 
 function releaseExpired(): void {
   for (const end of expired.splice(0, Math.max(QUIET_REPLIES_PER_TURN, expired.length * BACKLOG_SHARE))) end();
-  if (expired.length > 0) setImmediate(releaseExpired);
+  if (expired.length > 0) inNextTurn(releaseExpired);
 }
 
 function expire(end: () => void): void {
-  if (expired.push(end) === 1) setImmediate(releaseExpired);
+  if (expired.push(end) === 1) inNextTurn(releaseExpired);
 }
 
 /** Gives every later route `reply.hold`. */

@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { SECOND } from '@tracker/core/rules/time';
 import type { onRequestHookHandler } from 'fastify';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
+import { inNextTurn } from '../next-turn';
 import { Refusal } from './refusal';
 import type { App } from './routes';
 
@@ -16,35 +16,10 @@ declare module 'fastify' {
 
 const BUSY = new Refusal(503, 'busy', 'The server is very busy. Try again shortly.', 5);
 
-/** Few enough to leave database connections free. */
-export const READS_AT_ONCE = 8;
+/** Enough to share their queries, and few enough to keep a turn of the event loop short. */
+export const READS_AT_ONCE = 24;
 /** The app gives up at 15 s. */
 export const LONGEST_WAIT = 12 * SECOND;
-
-/** Node accepts one connection in each turn of the event loop, so turns must stay short while a room connects. */
-const MOST_TURNS_FOR_CONNECTIONS = 50;
-
-/** Returns what lets one caller through in each turn of the event loop. SQLite never yields by itself. */
-function createTurnstile({ server }: App): () => Promise<void> {
-  const inOrder = pLimit(1);
-  let hasConnected = false;
-  server.on('connection', () => (hasConnected = true));
-  return () =>
-    inOrder(async () => {
-      for (let turn = 0; turn < MOST_TURNS_FOR_CONNECTIONS; turn += 1) {
-        hasConnected = false;
-        await setImmediate();
-        if (!hasConnected) return;
-      }
-    });
-}
-
-interface Queue {
-  inTurn: LimitFunction;
-  pass(): Promise<void>;
-}
-
-const createQueue = (app: App): Queue => ({ inTurn: pLimit(READS_AT_ONCE), pass: createTurnstile(app) });
 
 /**
  * Puts children before parents. A parent's reads take turns, a few at a time, so they get only the time that answers and
@@ -60,7 +35,7 @@ export function shedLoad(app: App, maxPolls: number): void {
     reply.raw.once('close', release);
     done();
   };
-  const [parents, children] = [createQueue(app), createQueue(app)];
+  const [parents, children] = [pLimit(READS_AT_ONCE), pLimit(READS_AT_ONCE)];
 
   app.addHook('onRoute', (route) => {
     const { config, method, handler } = route;
@@ -69,10 +44,11 @@ export function shedLoad(app: App, maxPolls: number): void {
     if (!isParents && !config?.isLong) return;
     route.handler = function (request, reply) {
       const refuseFrom = isParents ? performance.now() + LONGEST_WAIT : Infinity;
-      const { inTurn, pass } = isParents ? parents : children;
+      const inTurn = isParents ? parents : children;
       return inTurn(async () => {
         if (reply.raw.closed || performance.now() > refuseFrom) throw BUSY;
-        await pass();
+        // SQLite never yields by itself.
+        await new Promise<void>(inNextTurn);
         return handler.call(this, request, reply);
       });
     };

@@ -6,19 +6,25 @@ import type { TermDays } from '@tracker/core/rules/terms';
 import { listTerms } from '../../catalogue/college/queries';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
+import { together } from '../../platform/db/together';
+import { groupBy } from '../../platform/group-by';
+import { IS_OPEN } from '../../sitting/attempts/queries';
 import { listTasks } from '../../sitting/work/list-tasks';
 import { factsOf } from '../../sitting/work/task-facts';
 
-const readBeingSat = prepared((db, { childId, lapsed }: { childId: string; lapsed: string }) =>
+const readBeingSat = prepared((db, { childIds, lapsed }: { childIds: string[]; lapsed: string }) =>
   db
     .selectFrom('attempts')
     .innerJoin('assignments', 'assignments.id', 'attempts.assignmentId')
-    .select('dueDate')
-    .where('childId', '=', childId)
-    .where('submittedAt', 'is', null)
-    .where('state', '=', 'in_progress')
+    .select(['childId', 'dueDate'])
+    .where('childId', 'in', childIds)
+    .where(IS_OPEN)
     .where('dueDate', '<=', lapsed)
     .orderBy('dueDate'),
+);
+
+const listBeingSat = together(async (db, childIds, lapsed: string) =>
+  groupBy(await readBeingSat(db, { childIds, lapsed }), ({ childId }) => childId),
 );
 
 /** No outstanding work is due before this day, so older terms need not be read. Undefined when any day may hold some. */
@@ -30,7 +36,7 @@ export async function outstandingFrom(
 ): Promise<string | undefined> {
   const lapsed = lastLapsedDay(terms, sydneyDay(now));
   if (lapsed === undefined) return undefined;
-  const [oldestBeingSat] = await readBeingSat(db, { childId, lapsed });
+  const [oldestBeingSat] = await listBeingSat(db, childId, lapsed);
   return oldestBeingSat?.dueDate ?? addDays(lapsed, 1);
 }
 

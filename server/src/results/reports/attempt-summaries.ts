@@ -12,9 +12,12 @@ export type SummaryRow = Pick<Row<'attempts'>, 'id' | 'score' | 'outOf'> &
     resultsDueAt?: number | null;
   };
 
-/** The score comes first since it is in the index, and spares reading the row. */
-export const RESULTS_DUE_AT = sql<number | null>`case when attempts.score is null and attempts.state = 'held'
-  then (select "releaseAt" from trials where trials.id = attempts."trialId") end`.as('resultsDueAt');
+/** A subquery, so that a marked attempt is read from the index alone. */
+export const RESULTS_DUE_AT = sql<number | null>`case when attempts.score is null
+  then (select case when held.state = 'held' then "releaseAt" end
+    from attempts as held join trials on trials.id = held."trialId" where held.id = attempts.id) end`.as(
+  'resultsDueAt',
+);
 
 export function summaryOf(row: SummaryRow): AttemptSummary {
   const { id, title, subject, submittedAt } = row;
@@ -38,10 +41,12 @@ export const selectSubmitted = (
     .orderBy('submittedAt', 'desc')
     .orderBy('attempts.id', 'desc');
 
-const readLatest = prepared((db, { childId, count }: { childId: string; count: number }) =>
-  selectSubmitted(db, childId).limit(count),
+const LATEST_REPORTS = 3;
+
+const readLatest = prepared((db, { childId }: { childId: string }) =>
+  selectSubmitted(db, childId).limit(sql.lit(LATEST_REPORTS)),
 );
 
-export async function listLatestReports(db: Db, childId: string, count: number): Promise<AttemptSummary[]> {
-  return (await readLatest(db, { childId, count })).map(summaryOf);
+export async function listLatestReports(db: Db, childId: string): Promise<AttemptSummary[]> {
+  return (await readLatest(db, { childId })).map(summaryOf);
 }

@@ -8,14 +8,13 @@ import { listTasks } from '../../sitting/work/list-tasks';
 import { listChallenges } from '../challenges/list-challenges';
 import { listLatestReports } from '../reports/attempt-summaries';
 
-const REPORTS_SHOWN = 3;
 const RELEASED_TRIAL_SHOWN_FOR = 7 * DAY;
 
 export async function readToday(db: Db, childId: string, now: number): Promise<TodayReply> {
   const [live, { serverNow, changesAt, current }, reports, trialPapers] = await Promise.all([
     listSittings(db, [childId], now),
     listChallenges(db, childId, now, { withPast: false }),
-    listLatestReports(db, childId, REPORTS_SHOWN),
+    listLatestReports(db, childId),
     listTasks(db, childId, now, { trial: { unreleasedAt: now - RELEASED_TRIAL_SHOWN_FOR } }),
   ]);
   const [challenge = null, ...others] = current;

@@ -141,11 +141,15 @@ async function recordDeliveries(write: Write, deliveries: readonly Delivery[]): 
   );
 }
 
+/** The server can do nothing else while SQLite syncs the disk. */
+const CROWD_SPACING_MS = 15;
 /** Marking costs much the same for one paper as for several, so a room's hand-ins are given time to gather. */
-const HAND_IN_SPACING_MS = 40;
+const HAND_IN_SPACING_MS = 60;
 
-const spacingAfter = (deliveries: readonly Delivery[]): number =>
-  deliveries.length > 1 && deliveries.some(({ events }) => events.at(-1)?.type === 'submit') ? HAND_IN_SPACING_MS : 0;
+function spacingAfter(deliveries: readonly Delivery[]): number {
+  if (deliveries.length === 1) return 0;
+  return deliveries.some(({ events }) => events.at(-1)?.type === 'submit') ? HAND_IN_SPACING_MS : CROWD_SPACING_MS;
+}
 
 /** Deliveries that arrive together share one transaction, and so one sync of the disk. */
 export const createIntake = (store: Store): Intake =>

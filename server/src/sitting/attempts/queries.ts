@@ -1,9 +1,15 @@
 import type { AttemptReply } from '@tracker/core/contract/attempts';
 import type { Activity, ActivityEvent } from '@tracker/core/rules/activity';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Row, Tables } from '../../platform/db/tables';
 import type { EventRow } from './event-rows';
 import { unpackEvents, withPackedEvents } from './packed-drafts';
+
+/**
+ * For one child's attempts. It does not ask for `in_progress`: PostgreSQL's statistics say that hardly any are, so on a
+ * Saturday it would go through the whole room's.
+ */
+export const IS_OPEN = sql<boolean>`"submittedAt" is null and state <> 'abandoned'`;
 
 export const activityOf = (attempt: Pick<Row<'attempts'>, 'activity'>): Activity => JSON.parse(attempt.activity);
 

@@ -63,7 +63,6 @@ async function unmarkChangedScript({ db }: Write, { attempt, activity }: Folded)
 const FOLDED_COLUMNS = [
   'activity',
   'lastWorkAt',
-  'state',
   'revision',
   'eventCount',
   'hasStalled',
@@ -79,7 +78,7 @@ const FOLDED_COLUMNS = [
   'uncountedAnswers',
 ] as const;
 /** Apart, since setting them rewrites indexes that an open paper's events need not touch. */
-const SUBMITTED_COLUMNS = ['submittedAt', 'activeSeconds', 'idleSeconds'] as const;
+const INDEXED_COLUMNS = ['state', 'submittedAt', 'activeSeconds', 'idleSeconds'] as const;
 
 /** Stores newly folded activity with all that follows from it: state, marks, typical times and notices. */
 export async function saveActivity(write: Write, folded: readonly Folded[]): Promise<void> {
@@ -87,6 +86,8 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
   const submitted = folded.filter(({ activity }) => activity.submittedAt !== null);
   const handedIn = submitted.map(({ attempt }) => attempt);
   const firstsBefore = await listFirstSittings(db, handedIn);
+  const stillOpen: Row<'attempts'>[] = [];
+  const others: Row<'attempts'>[] = [];
   for (const each of folded) {
     const { attempt, activity } = each;
     await moveRemindersOutOfGap(write, each);
@@ -95,13 +96,15 @@ export async function saveActivity(write: Write, folded: readonly Folded[]): Pro
     attempt.lastWorkAt = activity.lastWorkAt;
     if (activity.submittedAt !== null)
       Object.assign(attempt, timesOf(activity.clock), { submittedAt: activity.submittedAt });
-    attempt.state = stateBeforeMarking(each, write.now);
+    const state = stateBeforeMarking(each, write.now);
+    const staysOpen = attempt.revision > 0 && attempt.state === 'in_progress' && state === 'in_progress';
+    write.changed.add(`${staysOpen ? 'sitting' : 'child'}/${attempt.childId}`);
+    attempt.state = state;
     attempt.revision += 1;
-    write.changed.add(`child/${attempt.childId}`);
+    (staysOpen ? stillOpen : others).push(attempt);
   }
-  const open = folded.flatMap(({ attempt }) => (attempt.submittedAt === null ? attempt : []));
-  await upsert(db, 'attempts', open, { updated: FOLDED_COLUMNS });
-  await upsert(db, 'attempts', handedIn, { updated: [...FOLDED_COLUMNS, ...SUBMITTED_COLUMNS] });
+  await upsert(db, 'attempts', stillOpen, { updated: FOLDED_COLUMNS });
+  await upsert(db, 'attempts', others, { updated: [...FOLDED_COLUMNS, ...INDEXED_COLUMNS] });
   await queuePacking(write, submitted);
   // A whole room hands in together, so each paper is marked once for all of them.
   for (const [paperId, group] of groupBy(submitted, ({ attempt }) => attempt.paperId)) {

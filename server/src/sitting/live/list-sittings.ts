@@ -3,10 +3,11 @@ import { stateAt } from '@tracker/core/rules/activity';
 import { ownVersion } from '../../catalogue/papers/queries';
 import { listTrials } from '../../catalogue/trials/queries';
 import { ATTEMPT_COLUMNS } from '../../people/access';
-import { selectInChunks } from '../../platform/db/chunks';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
-import { activityOf } from '../attempts/queries';
+import { together } from '../../platform/db/together';
+import { groupBy } from '../../platform/group-by';
+import { activityOf, IS_OPEN } from '../attempts/queries';
 import { describeSitting } from './describe-live';
 
 const readOpen = prepared((db, { childIds }: { childIds: string[] }) =>
@@ -16,19 +17,16 @@ const readOpen = prepared((db, { childIds }: { childIds: string[] }) =>
     .innerJoin('paperVersions', ownVersion)
     .select([...ATTEMPT_COLUMNS, 'assignmentId'])
     .where('childId', 'in', childIds)
-    .where('submittedAt', 'is', null)
-    .where('state', '=', 'in_progress')
-    .orderBy('startedAt', 'desc'),
+    .where(IS_OPEN),
 );
 
-/** The papers that these children are sitting now, latest start first. */
-export async function listSittings(db: Db, childIds: string[], now: number): Promise<Sitting[]> {
-  const unsubmitted = await selectInChunks(childIds, (ids) => readOpen(db, { childIds: ids }));
+const listOwnSittings = together(async (db, childIds, now: number) => {
+  const unsubmitted = await readOpen(db, { childIds });
   const trials = await listTrials(
     db,
     unsubmitted.flatMap(({ trialId }) => trialId ?? []),
   );
-  return unsubmitted
+  const sittings: Sitting[] = unsubmitted
     .filter((attempt) => stateAt(attempt, now) === 'in_progress')
     .map((attempt) => ({
       attemptId: attempt.id,
@@ -41,4 +39,11 @@ export async function listSittings(db: Db, childIds: string[], now: number): Pro
         now,
       ),
     }));
+  return groupBy(sittings, ({ childId }) => childId);
+});
+
+/** The papers that these children are sitting now, latest start first. */
+export async function listSittings(db: Db, childIds: string[], now: number): Promise<Sitting[]> {
+  const byChild = await Promise.all(childIds.map((childId) => listOwnSittings(db, childId, now)));
+  return byChild.flat().sort((a, b) => b.startedAt.localeCompare(a.startedAt));
 }

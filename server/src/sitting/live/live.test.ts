@@ -2,6 +2,7 @@ import { liveReply } from '@tracker/core/contract/live';
 import { MINUTE } from '@tracker/core/rules/time';
 import { expect, it, vi } from 'vitest';
 import { answerEvents, openFamily } from '../../testing/college';
+import { holdSecondsAmong, WHOLE_EVERY } from './routes';
 
 it('shows 10 answered at 16 minutes as behind, and holds no pick, key or score', async () => {
   const { college, parent, trial } = await openFamily('E'.repeat(30));
@@ -32,6 +33,33 @@ it('wakes a held poll with the change, and otherwise answers it unchanged', asyn
   await vi.waitUntil(() => reads.mock.settledResults[0]?.type === 'fulfilled', { timeout: 20_000, interval: 5 });
   await college.record('error', { type: 'question_view', questionIndex: 3 });
   expect(await held).toMatchObject({ revision: revision + 1, currentIndex: 3 });
+});
+
+it('says only that nothing has changed to a watcher whose whole reply is recent', async () => {
+  const { college, parent, trial } = await openFamily();
+  await college.begin('sat', trial);
+  const { revision, serverNow } = await parent.get('/attempts/sat/live');
+  const path = (after, age) => `/attempts/sat/live?after=${after}&wholeAt=${Date.parse(serverNow) - age}`;
+  await college.child('other');
+  const stranger = await college.parent('stranger@example.com', 'other');
+  const [recent, old, behind, foreign] = await Promise.all([
+    parent.get(path(revision, 0)),
+    parent.get(path(revision, WHOLE_EVERY)),
+    parent.get(path(revision - 1, 0)),
+    stranger.send('GET', path(revision, 0)),
+  ]);
+  expect(recent).toEqual({ revision, serverNow });
+  expect([old.state, behind.state, foreign.status]).toEqual(['in_progress', 'in_progress', 404]);
+
+  const reads = vi.spyOn(college.server.services.access, 'revision');
+  const held = parent.get(path(revision, 0));
+  await vi.waitUntil(() => reads.mock.settledResults[0]?.type === 'fulfilled', { timeout: 20_000, interval: 5 });
+  await college.record('sat', { type: 'question_view', questionIndex: 3 });
+  expect(await held).toMatchObject({ revision: revision + 1, currentIndex: 3 });
+});
+
+it('holds a quiet poll longer only in a crowd, and never as long as the app waits', () => {
+  expect([1, 500, 750, 1_000, 20_000].map(holdSecondsAmong)).toEqual([2, 2, 3, 4, 4]);
 });
 
 it('counts the words of a draft without sending them', async () => {

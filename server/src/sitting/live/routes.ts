@@ -1,8 +1,8 @@
 import { idParams } from '@tracker/core/contract/common';
-import { liveQuery, liveReply, sittingsReply, type Live } from '@tracker/core/contract/live';
-import { iso } from '@tracker/core/rules/time';
+import { liveQuery, liveReply, sittingsReply, unchangedReply, type Live } from '@tracker/core/contract/live';
+import { iso, SECOND } from '@tracker/core/rules/time';
 import { selectTrials } from '../../catalogue/trials/queries';
-import type { ParentRoutes } from '../../people/access';
+import type { AttemptRevision, LinkedAttempt, ParentRoutes } from '../../people/access';
 import { batched, batchedByKey } from '../../platform/db/batched';
 import type { Db } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
@@ -13,8 +13,17 @@ import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
 const HOLD_SECONDS = 2;
+/** The app gives up at six. */
+const LONGEST_HOLD_SECONDS = 4;
+const QUIET_REPLIES_PER_SECOND = 250;
+/** Typical times move with no change to the attempt. */
+export const WHOLE_EVERY = 20 * SECOND;
 /** Nothing ticks between two papers, so those polls can wait to share their queries. */
 const BREAK_SPACING_MS = 100;
+
+/** News is answered at once either way, so a crowd's quiet polls are held longer and leave the time to answers. */
+export const holdSecondsAmong = (watchers: number): number =>
+  Math.min(LONGEST_HOLD_SECONDS, Math.max(HOLD_SECONDS, watchers / QUIET_REPLIES_PER_SECOND));
 
 interface Seat {
   childId: string;
@@ -38,6 +47,18 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
     (asks: readonly Seat[]) => listProgress(store.db, asks, clock()),
     (asks) => (asks.length > 1 ? BREAK_SPACING_MS : 0),
   );
+  let watchers = 0;
+  const leave = (): void => void (watchers -= 1);
+
+  async function describe(attempt: LinkedAttempt, parentId: string): Promise<Live> {
+    const { id, childId, trialId } = attempt;
+    const [reminders, trial, trialProgress] = await Promise.all([
+      attempt.lastReminderAt === null ? [] : remindersOf(id),
+      trialId === null ? undefined : findTrial(trialId),
+      trialId !== null && attempt.submittedAt !== null ? progressOf({ childId, trialId }) : null,
+    ]);
+    return describeLive(attempt, { reminders, trial, trialProgress }, parentId, clock());
+  }
 
   app.get(
     '/attempts/:id/live',
@@ -47,26 +68,32 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
       // Parsing each reply was a third of a poll's garbage. No row is spread into it, and a test holds it to its schema.
       serializerCompiler: () => JSON.stringify,
       schema: {
-        summary: 'An attempt as it stands; with `after`, held until it passes that revision or for two seconds',
+        summary:
+          'An attempt as it stands; with `after`, held until it passes that revision or for two seconds (four in a crowd)',
         params: idParams,
         querystring: liveQuery,
-        response: { 200: liveReply },
+        response: { 200: liveReply.or(unchangedReply) },
       },
     },
-    async ({ parentId, params: { id }, query: { after } }, reply) => {
-      const attempt = await reply.hold({
-        seconds: after === undefined ? 0 : HOLD_SECONDS,
-        read: () => access.attempt(parentId, id),
-        topics: ({ childId }) => [`child/${childId}`, `parent/${parentId}`],
-        hasNews: ({ revision }) => revision !== after,
-      });
-      const reminders = attempt.lastReminderAt === null ? [] : await remindersOf(id);
-      const trial = attempt.trialId === null ? undefined : await findTrial(attempt.trialId);
-      const trialProgress =
-        trial && attempt.submittedAt !== null
-          ? await progressOf({ childId: attempt.childId, trialId: trial.id })
-          : null;
-      return describeLive(attempt, { reminders, trial, trialProgress }, parentId, clock());
+    async ({ parentId, params: { id }, query: { after, wholeAt = -Infinity } }, reply) => {
+      // The first read nearly always finds no news, and a later one follows a change.
+      let find = clock() - wholeAt < WHOLE_EVERY ? access.revision : access.attempt;
+      watchers += 1;
+      const found = await reply
+        .hold<AttemptRevision | LinkedAttempt>({
+          seconds: after === undefined ? 0 : holdSecondsAmong(watchers),
+          read() {
+            const reading = find(parentId, id);
+            find = access.attempt;
+            return reading;
+          },
+          topics: ({ childId }) => [`sitting/${childId}`, `child/${childId}`, `parent/${parentId}`],
+          hasNews: ({ revision }) => revision !== after,
+        })
+        .finally(leave);
+      const now = clock();
+      if (found.revision === after && now - wholeAt < WHOLE_EVERY) return { revision: after, serverNow: iso(now) };
+      return describe('activity' in found ? found : await access.attempt(parentId, id), parentId);
     },
   );
 

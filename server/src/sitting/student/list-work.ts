@@ -8,20 +8,26 @@ import { listTerms } from '../../catalogue/college/queries';
 import { findById } from '../../platform/db/find';
 import { prepared } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/tables';
+import { together } from '../../platform/db/together';
+import { groupBy } from '../../platform/group-by';
 import { allowedFor, describeTrials } from '../work/child-trials';
 import { listTasks, type Task } from '../work/list-tasks';
 import { factsOf } from '../work/task-facts';
 import { PAPER_FACTS } from './queries';
 
-const readUnfinished = prepared((db, { childId, onlyTrialId }: { childId: string; onlyTrialId?: string }) =>
+const readUnfinished = prepared((db, { childIds, onlyTrialId }: { childIds: string[]; onlyTrialId?: string }) =>
   db
     .selectFrom('attempts')
     .innerJoin('papers', 'papers.id', 'attempts.paperId')
-    .select(['attempts.id as attemptId', 'assignmentId', 'trialId', ...PAPER_FACTS])
-    .where('childId', '=', childId)
+    .select(['childId', 'attempts.id as attemptId', 'assignmentId', 'trialId', ...PAPER_FACTS])
+    .where('childId', 'in', childIds)
     .where('submittedAt', 'is', null)
     .$if(onlyTrialId !== undefined, (query) => query.where('trialId', '=', onlyTrialId ?? ''))
     .orderBy('lastWorkAt', 'desc'),
+);
+
+const listUnfinished = together(async (db, childIds, onlyTrialId?: string) =>
+  groupBy(await readUnfinished(db, { childIds, onlyTrialId }), ({ childId }) => childId),
 );
 
 function describe(task: Task, attemptId: string | null): WorkItem {
@@ -45,12 +51,17 @@ export const canStartTask = (task: Task, now: number): boolean =>
  * Unfinished attempts, latest first and even where the work has since closed; then the other tasks that are open.
  * With `onlyTrialId`, nothing outside that trial.
  */
-export async function listWork(db: Db, childId: string, now: number, onlyTrialId?: string): Promise<WorkReply> {
+export async function listWork(
+  db: Db,
+  childId: string,
+  now: number,
+  { onlyTrialId, withReleased }: { onlyTrialId: string | undefined; withReleased: boolean },
+): Promise<WorkReply> {
   const [child, tasks, terms, unfinished] = await Promise.all([
     findById(db, 'children', childId),
     listTasks(db, childId, now, onlyTrialId ? { trial: { id: onlyTrialId } } : {}),
     listTerms(db),
-    readUnfinished(db, { childId, onlyTrialId }),
+    listUnfinished(db, childId, onlyTrialId),
   ]);
   const taskOf = new Map(tasks.flatMap((task) => task.assignmentIds.map((id) => [id, task] as const)));
   const begun = new Set(unfinished.map(({ assignmentId }) => taskOf.get(assignmentId ?? '')));
@@ -68,6 +79,6 @@ export async function listWork(db: Db, childId: string, now: number, onlyTrialId
     today: sydneyDay(now),
     serverNow: iso(now),
     work: [...toCarryOn, ...waiting.map((task) => describe(task, null))],
-    trials: describeTrials(tasks.filter(({ turn }) => onlyTrialId || turn?.trial.releasedAt === null)),
+    trials: describeTrials(tasks.filter(({ turn }) => withReleased || turn?.trial.releasedAt === null)),
   };
 }

@@ -7,7 +7,9 @@ import {
   sheetReply,
   startBody,
   startReply,
+  workQuery,
   workReply,
+  type Sheet,
 } from '@tracker/core/contract/student';
 import { redeemTrialCode } from '../../people/children/trial-passes';
 import type { Routes } from '../../platform/http/routes';
@@ -30,6 +32,8 @@ export const studentRoutes: Routes = (app, services) => {
     await own.hear(attempt);
     return attempt;
   };
+  const sheetOf = async (childId: string, attemptId: string): Promise<Sheet> =>
+    readSheet(db, await findAndHear(childId, attemptId), clock());
 
   app.post(
     '/student/sign-in',
@@ -48,9 +52,17 @@ export const studentRoutes: Routes = (app, services) => {
     '/student/work',
     {
       config: { ...config, isLong: true },
-      schema: { summary: "The child's unfinished attempts and open work", response: { 200: workReply } },
+      schema: {
+        summary: "The child's unfinished attempts and open work",
+        querystring: workQuery,
+        response: { 200: workReply },
+      },
     },
-    ({ studentId = '', passTrialId }) => listWork(db, studentId, clock(), passTrialId),
+    ({ studentId = '', passTrialId, query }) =>
+      listWork(db, studentId, clock(), {
+        onlyTrialId: passTrialId ?? query.trial,
+        withReleased: passTrialId !== undefined,
+      }),
   );
 
   app.post(
@@ -63,15 +75,16 @@ export const studentRoutes: Routes = (app, services) => {
         response: { 200: startReply },
       },
     },
-    async ({ studentId = '', passTrialId, body }) => ({
-      attemptId: await start({ childId: studentId, assignmentId: body.assignmentId, onlyTrialId: passTrialId }),
-    }),
+    async ({ studentId = '', passTrialId, body }) => {
+      const attemptId = await start({ childId: studentId, assignmentId: body.assignmentId, onlyTrialId: passTrialId });
+      return { attemptId, sheet: await sheetOf(studentId, attemptId) };
+    },
   );
 
   app.get(
     '/student/attempts/:id',
     { config, schema: { summary: "The child's own answers so far", params: idParams, response: { 200: sheetReply } } },
-    async ({ studentId = '', params }) => readSheet(db, await findAndHear(studentId, params.id), clock()),
+    ({ studentId = '', params }) => sheetOf(studentId, params.id),
   );
 
   app.get(
@@ -96,7 +109,7 @@ export const studentRoutes: Routes = (app, services) => {
           const reminders = found.lastReminderAt === null ? [] : await listWaitingReminders(db, id, studentId, clock());
           return { attempt: found, waiting: reminders, lastSeq: activityOf(found).lastSeq };
         },
-        topics: () => [`child/${studentId}`],
+        topics: () => [`sitting/${studentId}`, `child/${studentId}`],
         hasNews: (state, first) =>
           (state.waiting.length > 0 && state.waiting.at(-1)?.id !== reminder) ||
           (state.lastSeq > (after ?? first.lastSeq) && state.attempt.lastPage !== page) ||

@@ -36,3 +36,17 @@ it('starts a room in one transaction, by each child’s own place in the trial',
   ]);
   expect((await ask('/notifications')).body.notifications).toMatchObject([{ type: 'paper_started', attemptId: own }]);
 });
+
+it('gives the sheet with a start, and one trial’s work when asked for it', async () => {
+  const { college, trial } = await openTrial();
+  await college.paper('home', 'A');
+  await college.assign('homework', 'home', '2027-03-20');
+  const student = await college.student('kid');
+  const { attemptId, sheet } = await student.post('/student/attempts', { assignmentId: trial.assignmentOf('one') });
+  expect(sheet).toEqual(await student.get(`/student/attempts/${attemptId}`));
+
+  const whole = await student.get('/student/work');
+  expect(whole.work.map(({ trialId }) => trialId)).toEqual([trial.id, null]);
+  expect(await student.get(`/student/work?trial=${trial.id}`)).toEqual({ ...whole, work: whole.work.slice(0, 1) });
+  expect(await student.get('/student/work?trial=unknown')).toMatchObject({ work: [], trials: [] });
+});

@@ -1,18 +1,20 @@
 import type { PaperKind } from '@tracker/core/contract/common';
 import { stateAt } from '@tracker/core/rules/activity';
-import { assignmentTimes } from '@tracker/core/rules/assignment-window';
 import type { Spell } from '@tracker/core/rules/board-membership';
 import { addDays, mondayOf } from '@tracker/core/rules/days';
 import type { TaskAttempt } from '@tracker/core/rules/homework';
 import { byDueDay, tasksOf, TWIN_DAYS, type SetWork, type TaskOf } from '@tracker/core/rules/homework-tasks';
 import { selectInChunks } from '../../platform/db/chunks';
 import type { Db, Row } from '../../platform/db/tables';
+import { together } from '../../platform/db/together';
 import { groupBy } from '../../platform/group-by';
 import { readTurns, type TrialTurn } from './child-trials';
+import { listClassAssignments, withTimes } from './class-assignments';
 import {
   readAssignments,
   readAttempts,
   readKeptAssignments,
+  readSharedPapers,
   readSpells,
   type PAPER_COLUMNS,
   type WorkFilter,
@@ -65,16 +67,23 @@ function isWanted({ dueDate, closesAt, attempt }: Task, { dueFrom, dueTo, curren
   return !current || dueDate >= current.day || (closesAt ?? 0) > current.instant;
 }
 
+type StampedSpell = Spell & Pick<Row<'classes'>, 'workStamp'>;
+
 const presentOf = (spells: Spell[]): string[] =>
   spells.flatMap(({ classId, leftAt }) => (leftAt === null ? [classId] : []));
 
 /** For each of the filter's children, in order. */
-async function readTasks(db: Db, filter: WorkFilter, spellsOf: Map<string, Spell[]>, now: number): Promise<Task[][]> {
+async function readTasks(
+  db: Db,
+  filter: WorkFilter,
+  spellsOf: Map<string, StampedSpell[]>,
+  now: number,
+): Promise<Task[][]> {
   const { childIds } = filter;
-  const present = childIds.flatMap((childId) => presentOf(spellsOf.get(childId) ?? []));
+  const present = childIds.flatMap((childId) => spellsOf.get(childId) ?? []).filter(({ leftAt }) => leftAt === null);
   const moved = childIds.filter((childId) => spellsOf.get(childId)?.some(({ leftAt }) => leftAt !== null));
   const [ofClasses, stored, ofLeftClasses] = await Promise.all([
-    selectInChunks(present, (classIds) => readAssignments(db, { classIds, ...filter })),
+    listClassAssignments(db, new Map(present.map(({ classId, workStamp }) => [classId, workStamp])), filter),
     readAttempts(db, filter),
     moved.length > 0 ? readKeptAssignments(db, { ...filter, childIds: moved }) : [],
   ]);
@@ -83,9 +92,11 @@ async function readTasks(db: Db, filter: WorkFilter, spellsOf: Map<string, Spell
     stored.flatMap(({ assignmentId }) => (assignmentId && !ofClassesIds.has(assignmentId) ? assignmentId : [])),
     (ids) => readAssignments(db, { ids, ...filter }),
   );
-  const set = [...ofClasses, ...ofOtherClasses].map((row) => Object.assign(row, assignmentTimes(row)));
+  const set = [...ofClasses, ...ofOtherClasses.map(withTimes)];
   const attempts = stored.map((attempt) =>
-    Object.assign(attempt as Omit<typeof attempt, 'state'>, { state: stateAt(attempt, now) }),
+    Object.assign(attempt as Omit<typeof attempt, 'state'>, {
+      state: stateAt({ state: attempt.state, lastWorkAt: attempt.lastWorkAt ?? now, cutOffAt: null }, now),
+    }),
   );
   const attemptsOf = groupBy(attempts, ({ childId }) => childId);
   const keptOf = groupBy(ofLeftClasses, ({ childId }) => childId);
@@ -100,15 +111,11 @@ async function readTasks(db: Db, filter: WorkFilter, spellsOf: Map<string, Spell
     for (const row of keptOf.get(childId) ?? []) {
       const isSame = ({ trialId, paperId }: SetWork): boolean => trialId === row.trialId && paperId === row.paperId;
       if (kept.some(isSame) || own.some((work) => isSame(work) && classIds.includes(work.classId))) continue;
-      kept.push(Object.assign(row, assignmentTimes(row), { isKept: true }));
+      kept.push(Object.assign(withTimes(row), { isKept: true }));
     }
     const others = own.filter((work) => !kept.some(({ assignmentId }) => assignmentId === work.assignmentId));
     // A task is its assignment's own object, so children cannot share one.
-    return tasksOf(
-      spells,
-      [...kept, ...(childIds.length > 1 ? others.map((row) => ({ ...row })) : others)],
-      attemptsAt,
-    );
+    return tasksOf(spells, [...kept, ...others.map((row) => Object.assign({}, row))], attemptsAt);
   });
 }
 
@@ -120,22 +127,13 @@ async function listSharedPapers(db: Db, childId: string, spells: Spell[], tasks:
   const classIds = [...new Set(spells.map(({ classId }) => classId))];
   const [first, last] = [tasks[0], tasks.at(-1)];
   if (classIds.length < 2 || !first || !last) return new Set();
-  const presentIds = presentOf(spells);
-  const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
-  const shared = await db
-    .selectFrom('assignments')
-    .select('paperId')
-    .where('classId', 'in', classIds)
-    .where('dueDate', '>=', addDays(first.dueDate, -TWIN_REACH_DAYS))
-    .where('dueDate', '<=', addDays(last.dueDate, TWIN_REACH_DAYS))
-    .$if(
-      classIds.some((id) => !presentIds.includes(id)),
-      (query) =>
-        query.where((eb) => eb.or([...presentIds.map((id) => eb('classId', '=', id)), eb('id', 'in', attempted)])),
-    )
-    .groupBy(['paperId', 'type'])
-    .having(({ fn }) => fn.count('classId').distinct(), '>', 1)
-    .execute();
+  const leftIds = classIds.filter((id) => !presentOf(spells).includes(id));
+  const shared = await readSharedPapers(db, {
+    classIds,
+    from: addDays(first.dueDate, -TWIN_REACH_DAYS),
+    to: addDays(last.dueDate, TWIN_REACH_DAYS),
+    ...(leftIds.length > 0 && { childId, leftIds }),
+  });
   const found = new Set(tasks.map(({ paperId }) => paperId));
   return new Set(shared.flatMap(({ paperId }) => (found.has(paperId) ? [paperId] : [])));
 }
@@ -181,5 +179,6 @@ export async function listTasksByChild(
 }
 
 /** A child's work as `tasksOf` rules it, by due day and then id. The caller has checked access to the child. */
-export const listTasks = async (db: Db, childId: string, now: number, narrowing: Narrowing = {}): Promise<Task[]> =>
-  (await listTasksByChild(db, [childId], now, narrowing)).get(childId) ?? [];
+export const listTasks = together((db, childIds, now: number, narrowing: Narrowing = {}) =>
+  listTasksByChild(db, childIds, now, narrowing),
+);

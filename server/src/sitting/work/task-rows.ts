@@ -73,7 +73,11 @@ function selectWork(db: Db, filter: WorkFilter): WorkQuery {
 }
 
 export const readSpells = prepared((db, { childIds }: Pick<WorkFilter, 'childIds'>) =>
-  db.selectFrom('memberships').select(['childId', 'classId', 'joinedAt', 'leftAt']).where('childId', 'in', childIds),
+  db
+    .selectFrom('memberships')
+    .innerJoin('classes', 'classes.id', 'memberships.classId')
+    .select(['childId', 'classId', 'joinedAt', 'leftAt', 'workStamp'])
+    .where('childId', 'in', childIds),
 );
 
 export const readAssignments = prepared((db, filter: WorkFilter & { classIds?: string[]; ids?: string[] }) => {
@@ -103,15 +107,20 @@ export const readKeptAssignments = prepared((db, filter: WorkFilter) =>
     ),
 );
 
+/** The last sign of work in a paper that could be abandoned. Only then is the row read, since the index lacks it. */
+const LAST_WORK_IF_OPEN = sql<
+  number | null
+>`case when "submittedAt" is null then (select "lastWorkAt" from attempts as whole
+  where whole.id = attempts.id and whole."cutOffAt" is null) end`.as('lastWorkAt');
+
 export const readAttempts = prepared((db, filter: WorkFilter) => {
   const { childIds, paperIds, kind, dueFrom, dueTo, currentFrom, unfinishedBy } = filter;
   const trials = selectTrials(db, filter);
   let query = db
     .selectFrom('attempts')
-    .select(['id', 'assignmentId', 'state', 'startedAt', 'lastWorkAt', 'submittedAt', 'score', 'outOf'])
-    .select(['childId', 'cutOffAt'])
-    .where('childId', 'in', childIds)
-    .where('assignmentId', 'is not', null);
+    .select(['id', 'assignmentId', 'state', 'startedAt', 'submittedAt', 'score', 'outOf', 'childId'])
+    .select(LAST_WORK_IF_OPEN)
+    .where('childId', 'in', childIds);
   // An attempt has its assignment's paper and trial.
   if (paperIds) query = query.where('paperId', 'in', paperIds);
   if (trials) query = query.where('trialId', 'in', trials);
@@ -121,4 +130,20 @@ export const readAttempts = prepared((db, filter: WorkFilter) => {
     .select('type')
     .where('assignments.id', '=', sql.ref<string>('attempts.assignmentId'));
   return query.where(own, 'is not', null);
+});
+
+type Span = { classIds: string[]; from: string; to: string; childId?: string; leftIds?: string[] };
+
+/** The papers that more than one of these classes set. Of a class that the child has left, only attempted work counts. */
+export const readSharedPapers = prepared((db, { classIds, from, to, childId, leftIds }: Span) => {
+  let query = db.selectFrom('assignments').select('paperId').where('classId', 'in', classIds);
+  if (childId && leftIds) {
+    const attempted = db.selectFrom('attempts').select('assignmentId').where('childId', '=', childId);
+    query = query.where((eb) => eb('classId', 'not in', leftIds).or('id', 'in', attempted));
+  }
+  return query
+    .where('dueDate', '>=', from)
+    .where('dueDate', '<=', to)
+    .groupBy(['paperId', 'type'])
+    .having(({ fn }) => fn.count('classId').distinct(), '>', 1);
 });

@@ -1,0 +1,9 @@
+import { compile, type ZodType } from 'zod';
+
+const bySource = new WeakMap<ZodType, ZodType>();
+
+/** The same schema, several times as quick. It is compiled on first use, so that the server starts no slower. */
+export function compiled(schema: ZodType): ZodType {
+  if (!bySource.has(schema)) bySource.set(schema, compile(schema));
+  return bySource.get(schema) ?? schema;
+}

@@ -7,6 +7,13 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('woff2');
 
+// The web's first screen then runs only the modules that it uses. A phone keeps Expo's order, which its libraries are tested in.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const defaults = await getTransformOptions(entries, options, ...rest);
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
+};
+
 // Metro drops no unused exports, so the resolver leaves out the largest that the app never calls.
 
 /** Messages in sixty languages (English is loaded separately), and ways to compile, store and import a schema. */

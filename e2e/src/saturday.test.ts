@@ -30,8 +30,8 @@ function recorder() {
 
 it('makes, in the benchmark, the calls that the real app and student page make through a trial paper', async () => {
   const college = await openRunningCollege();
-  await uploadImage(college, 'figure-1');
-  const questions = choiceQuestions('AB').map((each) => ({ ...each, stemMd: '![A dot](figure-1)' }));
+  for (const id of ['figure-0', 'figure-1']) await uploadImage(college, id);
+  const questions = choiceQuestions('AB').map((each, slot) => ({ ...each, stemMd: `![A dot](figure-${slot})` }));
   await college.paper('old', 'A');
   for (const id of ['one', 'two']) await college.paper(id, '', { questions, allowedSeconds: 300 });
   for (const childId of ['kid-1', 'kid-2']) {
@@ -55,18 +55,27 @@ it('makes, in the benchmark, the calls that the real app and student page make t
     ({ token }) => new Device(college.url, token, played, college.clock),
   );
   onTestFinished(() => devices.forEach((device) => (device.isOn = false)));
-  // Both apps put off reading ahead during the trial for as long as they can.
-  const [playedPage, playedApp] = [new StudentPage(devices[0]), new ParentApp(devices[1], 'kid-2', () => 0.99)];
-  const app = record(await openSignedInPage(college, await college.parent('one@example.com', 'kid-1')));
+  let fetchImages;
+  const imagesDue = new Promise((resolve) => (fetchImages = resolve));
+  // All four put off reading ahead during the trial for as long as they can.
+  const [playedPage, playedApp] = [
+    new StudentPage(devices[0], () => imagesDue),
+    new ParentApp(devices[1], 'kid-2', () => 0.99),
+  ];
+  const parent = await college.parent('one@example.com', 'kid-1');
+  const app = record(await openSignedInPage(college, parent));
+  const ledger = JSON.stringify({ parentId: parent.parentId, cursor: 0 });
+  await app.addInitScript((stored) => localStorage.setItem('tracker.notices', stored), ledger);
   await app.addInitScript(() => (Math.random = () => 0.99));
 
-  await playedApp.open();
+  await playedApp.open(0);
   await setTrial(college, ['one', 'two'], { id: 'trial-1', opensAt: iso(college.clock() + 5 * MINUTE) });
   await Promise.all([app.waitForResponse(/\/questions\//), app.goto(`${college.url}/app`)]);
   await expectSameCalls(/report/, kinds);
 
   college.clock.advance(5 * MINUTE);
   const page = record(await openStudentPage(college, 'kid-1'));
+  await page.evaluate(() => void (Math.random = () => 9));
   await playedPage.listWork('trial-1');
   played.calls.length = 0;
   await Promise.all([pickWork(page, 'Paper one'), playedPage.start()]);
@@ -83,9 +92,12 @@ it('makes, in the benchmark, the calls that the real app and student page make t
   await Promise.all([choose(page, 'A'), playedPage.record({ type: 'answer', questionIndex: 1, chosenKey: 'A' })]);
   await expectSameCalls(/events/, sorted);
 
+  await Promise.all([nudge(page), fetchImages()]);
+  await expectSameCalls(/images/, sorted);
+
   college.clock.advance(5 * MINUTE);
-  await Promise.all([nudge(page), playedPage.handIn().then(() => playedPage.listWork('trial-1'))]);
+  await Promise.all([nudge(page), playedPage.handIn().then(() => playedPage.findNextPaper('trial-1'))]);
   await page.getByText('Paper 2 of 2 is ready.').waitFor();
-  await expectSameCalls(/homework/, kinds);
+  await expectSameCalls(/work\?trial/, kinds);
   expect(sorted(played.polls)).toEqual(sorted(real.polls));
 });

@@ -81,7 +81,8 @@ export async function redeemCode(origin: string, code: string): Promise<CodeRepl
 }
 
 export interface Api {
-  work(): Promise<WorkReply>;
+  /** With a trial's id, only that trial. */
+  work(trialId?: string): Promise<WorkReply>;
   start(assignmentId: string): Promise<StartReply>;
   sheet(attemptId: string): Promise<Sheet>;
   pulse(attemptId: string, query: PulseQuery, signal?: AbortSignal): Promise<Pulse>;
@@ -114,7 +115,7 @@ export function createApi(origin: string, token: string, onUnauthorised: () => v
     (await request(`/student${path}`, options)).json();
 
   return {
-    work: () => call('/work'),
+    work: (trial) => call(trial ? `/work?${new URLSearchParams({ trial })}` : '/work'),
     start: (assignmentId) => call('/attempts', { payload: { assignmentId } }),
     sheet: (attemptId) => call(`/attempts/${attemptId}`),
     pulse(attemptId, { wait, after = 0, reminder, cutOffAt }, signal) {

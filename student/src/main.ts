@@ -1,7 +1,7 @@
 import './older-safari';
 
 import type { ChildTrial } from '@tracker/core/contract/trials';
-import { createApi, Refused, type Api } from './api';
+import { createApi, Refused } from './api';
 import { Copies } from './copies';
 import { element, showMessage } from './dom';
 import { NOT_FOUND, type Ending } from './endings';
@@ -64,13 +64,13 @@ function finishSeat(trial: ChildTrial, ending: Ending | undefined, now: number):
   showMessage(headline, `${detail} You are now signed out of this computer.`, ...lastPaper, signInLink('Done'));
 }
 
-async function navigate(papers: Papers, api: Api): Promise<void> {
+async function navigate(papers: Papers): Promise<void> {
   const signal = nextScreen();
   const attemptId = addressPart('paper');
   const onSeatFinished = (trial: ChildTrial, ending?: Ending): void => finishSeat(trial, ending, papers.clock.now());
   try {
     if (attemptId) showSitting(await loadScreen(() => papers.open(attemptId), papers, signal));
-    else showWork(await loadScreen(() => papers.listWork(), papers, signal), { api, papers, signal, onSeatFinished });
+    else showWork(await loadScreen(() => papers.listWork(), papers, signal), { papers, signal, onSeatFinished });
   } catch (error) {
     if (signal.aborted) return;
     if (!(error instanceof Refused)) throw error;
@@ -95,11 +95,11 @@ function begin(token: string): void {
   const seat = currentSeat();
   const api = createApi(location.origin, token, () => refuseToken(papers));
   const papers: Papers = new Papers(api, new Copies(token, tokenHomes, seat ? inTab : inDatabase), seat);
-  addEventListener('hashchange', () => hasToken() && !addressPart('token') && void navigate(papers, api));
+  addEventListener('hashchange', () => hasToken() && !addressPart('token') && void navigate(papers));
   addEventListener('online', () => papers.noteNetworkBack());
   signOutWhenUnattended();
   if (seat) askBeforeClosing();
-  void navigate(papers, api);
+  void navigate(papers);
 }
 
 // Another child's link, opened in this tab, starts afresh with nothing of the last child's in memory.

@@ -9,6 +9,7 @@ import { Heartbeat } from './saving/heartbeat';
 import { discard, holdsAnswers, listShelved, openShelf } from './saving/shelf';
 import { Sitting } from './saving/sitting';
 import type { Seat } from './seat';
+import { withTrial } from './work/with-trial';
 
 export interface OpenPaper {
   sitting: Sitting;
@@ -23,6 +24,7 @@ export class Papers {
   private readonly opened = new Map<string, OpenPaper>();
   private childId: string | undefined;
   private untold: Ending | undefined;
+  private listed: WorkReply | undefined;
 
   constructor(
     private readonly api: Api,
@@ -65,7 +67,16 @@ export class Papers {
     // What a closed tab left unsent goes first, so that a paper submitted offline is not listed as unfinished.
     const shelved = new Set(listShelved(await this.owner(), this.seat?.trialId).map(({ attemptId }) => attemptId));
     await Promise.allSettled([...shelved].map(async (attemptId) => (await this.sitting(attemptId)).send()));
-    return this.fetchWork();
+    const { listed } = this;
+    const trialId = this.untold?.trialId;
+    return (this.listed = await (listed && trialId ? this.fetchTrialInto(listed, trialId) : this.fetchWork()));
+  }
+
+  /** Gives the attempt's id. */
+  async start(assignmentId: string): Promise<string> {
+    const { attemptId, sheet } = await this.api.start(assignmentId);
+    this.begin(await this.owner(), attemptId, { sheet });
+    return attemptId;
   }
 
   async open(attemptId: string): Promise<OpenPaper> {
@@ -94,6 +105,13 @@ export class Papers {
     return reply;
   }
 
+  /** A whole room ends a trial's paper together, and needs only the way to the next. */
+  private async fetchTrialInto(listed: WorkReply, trialId: string): Promise<WorkReply> {
+    const reply = await this.api.work(trialId);
+    this.clock.note(Date.parse(reply.serverNow));
+    return withTrial(listed, trialId, reply);
+  }
+
   private async owner(): Promise<string> {
     return (this.childId ??= this.copies.list()[0]?.childId) ?? (await this.fetchWork()).child.id;
   }
@@ -109,13 +127,15 @@ export class Papers {
       if (isMissing(error)) this.forgetVoided(childId, attemptId);
       throw error;
     });
-    const sitting =
-      this.sittings.get(attemptId) ??
-      new Sitting(attemptId, start, this.api, openShelf(childId, attemptId, start.sheet.trialId));
-    if (!this.sittings.has(attemptId)) {
-      this.keepCopied(childId, sitting);
-      if (sitting.sheet.trialId) this.noteEnd(sitting);
-    }
+    return this.begin(childId, attemptId, start);
+  }
+
+  private begin(childId: string, attemptId: string, start: ConstructorParameters<typeof Sitting>[1]): Sitting {
+    const known = this.sittings.get(attemptId);
+    if (known) return known;
+    const sitting = new Sitting(attemptId, start, this.api, openShelf(childId, attemptId, start.sheet.trialId));
+    this.keepCopied(childId, sitting);
+    if (sitting.sheet.trialId) this.noteEnd(sitting);
     this.sittings.set(attemptId, sitting);
     return sitting;
   }

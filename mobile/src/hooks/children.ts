@@ -1,6 +1,6 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ChildrenReply, LinkBody, LinkReply } from '@tracker/core/contract/children';
-import { SECOND } from '@tracker/core/rules/time';
+import { HOUR } from '@tracker/core/rules/time';
 import { create } from 'zustand';
 
 import { isPassing, type ApiError } from '@/services/apiError';
@@ -30,7 +30,8 @@ export function useChildren(): UseQueryResult<LinkedChild[]> {
       forgetUnlinked(children);
       return children;
     },
-    staleTime: 5 * SECOND,
+    // The parent's poll says when they have changed.
+    staleTime: HOUR,
     refetchOnWindowFocus: 'always',
     ...keptOffline,
   });

@@ -9,6 +9,7 @@ import type { HomeworkReply } from '@tracker/core/contract/homework';
 import { agendaAt, duesOf, type AgendaDay, type Dues } from '@tracker/core/rules/homework-agenda';
 import { MINUTE } from '@tracker/core/rules/time';
 import { wallClock, type WallClock } from '@tracker/core/rules/wall-clock';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { api, path } from '@/services/http';
@@ -24,17 +25,21 @@ const FRESH_FOR = 5 * MINUTE;
 const fetchPage = (childId: string, signal: AbortSignal, before?: string): Promise<HomeworkReply> =>
   api.get<HomeworkReply>(path`/children/${childId}/homework`, { signal, params: { before } });
 
-const homeworkQuery = (childId: string): UseQueryOptions<HomeworkReply> => ({
+export const homeworkQuery = (childId: string): UseQueryOptions<HomeworkReply> => ({
   queryKey: queryKeys.child(childId, 'homework'),
   queryFn: ({ signal }) => fetchPage(childId, signal),
   staleTime: FRESH_FOR,
   ...keptOffline,
 });
 
-/** Reads every child's homework ahead, so that it is there offline even if its tab was never opened. */
+/**
+ * Reads every child's homework ahead, so that it is there offline even if its tab was never opened. Under another screen,
+ * such as Live while a whole room hands in, that is left to `useReadAhead`.
+ */
 export function useHomeworkReadAhead(): void {
   const children = useChildren().data ?? [];
-  useQueries({ queries: children.map(({ id }) => ({ ...homeworkQuery(id), notifyOnChangeProps: [] })) });
+  const enabled = useIsFocused();
+  useQueries({ queries: children.map(({ id }) => ({ ...homeworkQuery(id), enabled, notifyOnChangeProps: [] })) });
 }
 
 export type ChildPage = HomeworkReply & { childId: string };
@@ -95,7 +100,7 @@ export type HomeworkSummary = Homework & Timetable;
 
 /** For a count away from the tab. It reads the tab's own list, whose first page holds all that is counted. */
 export function useHomeworkSummary(children: LinkedChild[]): HomeworkSummary {
-  const homework = useFirstPages(children);
+  const homework = useFirstPages(children, { enabled: useIsFocused() });
   return { ...homework, ...useTimetable(homework.pages ?? []) };
 }
 

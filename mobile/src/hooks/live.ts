@@ -1,5 +1,5 @@
 import { useQuery, type QueryState, type UseQueryResult } from '@tanstack/react-query';
-import type { Live, Sitting } from '@tracker/core/contract/live';
+import type { Live, Sitting, Unchanged } from '@tracker/core/contract/live';
 import { isFinished } from '@tracker/core/rules/activity';
 import { advanceLive, type LiveFigures } from '@tracker/core/rules/live';
 import { secondOnClock } from '@tracker/core/rules/paper-clock';
@@ -21,12 +21,20 @@ import { useSittings } from './sittings';
 export type Connection = 'live' | 'reconnecting' | 'offline';
 
 const POLL = 2 * SECOND;
-/** The server holds a poll for two seconds at most, so a longer silence is the connection's, never the child's. */
+/** The server holds a poll for four seconds at most, so a longer silence is the connection's, never the child's. */
 const SILENCE_LIMIT = 6 * SECOND;
 /** Several reads a second keep the displayed second within a blink of the server's. */
 const CLOCK_READ_MS = 200;
 
 const isFresh = (live: Live, now: number): boolean => now - Date.parse(live.serverNow) < SILENCE_LIMIT;
+
+/** With the time of the last whole reply. */
+type Heard = Live & { wholeAt: number };
+
+function afterReply(known: Heard, reply: Live | Unchanged): Heard {
+  const at = Date.parse(reply.serverNow);
+  return 'state' in reply ? { ...reply, wholeAt: at } : { ...advanceLive(known, at), serverNow: reply.serverNow };
+}
 
 function nextPollIn({ data, error, fetchStatus }: QueryState<Live, ApiError>): number | false {
   // A failed poll is repeated as any other query is.
@@ -43,14 +51,15 @@ export function useLive(attemptId: string): UseQueryResult<Live> {
   const queryKey = queryKeys.attempt(attemptId, 'live');
   return useQuery({
     queryKey,
-    queryFn: async ({ signal }) => {
-      const { data: known, error } = queryClient.getQueryState<Live>(queryKey) ?? {};
+    queryFn: async ({ signal }): Promise<Live> => {
+      const { data: known, error, isInvalidated } = queryClient.getQueryState<Heard>(queryKey) ?? {};
       // Catching up after a gap must not wait out a held poll.
       const held = known && !error && isFresh(known, serverNow());
-      const options = held ? { params: { after: known.revision }, timeout: SILENCE_LIMIT } : {};
-      const reply = await api.get<Live>(path`/attempts/${attemptId}/live`, { signal, ...options });
-      const latest = queryClient.getQueryData<Live>(queryKey);
-      return latest && latest.revision > reply.revision ? latest : reply;
+      const wholeAt = isInvalidated ? undefined : known?.wholeAt;
+      const options = held ? { params: { after: known.revision, wholeAt }, timeout: SILENCE_LIMIT } : {};
+      const reply = await api.get<Live | Unchanged>(path`/attempts/${attemptId}/live`, { signal, ...options });
+      const latest = queryClient.getQueryData<Heard>(queryKey) ?? known;
+      return latest && latest.revision > reply.revision ? latest : afterReply(latest as Heard, reply);
     },
     enabled: useScreenInView(),
     refetchInterval: ({ state }) => nextPollIn(state),

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { noticePath } from '@tracker/core/rules/notice-words';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
@@ -7,9 +7,9 @@ import { create } from 'zustand';
 
 import { api } from '@/services/http';
 import { enableBackgroundTask } from '@/services/notices/backgroundTask';
-import { askForNotices, onFamilyNews } from '@/services/notices/familyPoll';
+import { askForNotices, followSittings, onFamilyNews } from '@/services/notices/familyPoll';
 import { toMessage, type NoticeMessage } from '@/services/notices/message';
-import { planReminders, wantedKinds } from '@/services/notices/plannedReminders';
+import { planReminders } from '@/services/notices/plannedReminders';
 import { pushGateway } from '@/services/notices/pushGateway';
 import { systemNotices, type NoticePermission } from '@/services/notices/systemNotices';
 import { queryClient, queryKeys } from '@/services/queryClient';
@@ -82,16 +82,16 @@ export function useNoticePermission(): NoticePermissionControls {
 
 /** Runs for as long as a parent is signed in. */
 export function useNoticeDelivery(): void {
-  const hasChild = Boolean(useChildren().data?.length);
+  const children = useChildren().data;
+  const hasChild = Boolean(children?.length);
   const { permission } = useNoticePermission();
   const denied = permission === 'denied';
-  const wanted = useQuery({ ...meQuery, select: (me) => wantedKinds(me).map(({ pref }) => pref) }).data;
+  const prefs = useQuery(meQuery).data?.prefs;
 
-  // Under the children's key, it runs again when one is linked, is set work or ends a paper, and when the app returns.
+  // Under the children's key, it runs again when one is set work or ends a paper, and when the app returns.
   useQuery({
-    queryKey: [...queryKeys.children, 'planned-reminders', permission, wanted],
-    queryFn: () => planReminders().then(() => null),
-    enabled: permission !== undefined && wanted !== undefined,
+    queryKey: [...queryKeys.children, 'planned-reminders', permission, prefs, children],
+    queryFn: permission && prefs && children ? () => planReminders({ prefs, children }).then(() => null) : skipToken,
   });
 
   useEffect(() => {
@@ -101,6 +101,10 @@ export function useNoticeDelivery(): void {
       useNoticeBanners.setState({ messages: [] });
     };
   }, []);
+
+  // A stall's banner goes as soon as the child works again.
+  const hasStall = useNoticeBanners(({ messages }) => messages.some(({ type }) => type === 'stalled'));
+  useEffect(() => (hasStall ? followSittings() : undefined), [hasStall]);
 
   // The system's question waits until there is a child to hear about.
   useEffect(() => {

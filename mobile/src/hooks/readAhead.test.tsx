@@ -10,7 +10,8 @@ import { useReadAhead } from './readAhead';
 import { useFreshRecords } from './stamps';
 
 const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const screensOf = (childId) => ['today', 'progress', 'challenges'].map((part) => `/children/${childId}/${part}`);
+const screensOf = (childId) =>
+  ['today', 'homework', 'progress', 'challenges'].map((part) => `/children/${childId}/${part}`);
 const MIAS = [...screensOf('mia'), '/attempts/sat/report'];
 const QUESTIONS = ['/questions/trial.1', '/questions/trial.2'];
 
@@ -101,4 +102,14 @@ it('waits out the rush of a trial’s start, but not for a first reading', async
   change('mia');
   expect(await readIn(29_000)).toEqual([]);
   expect(await readIn(130_000)).toEqual(MIAS);
+});
+
+it('reads nothing while a trial’s paper is being sat', async () => {
+  await readIn();
+  replies['GET /sittings'] = { sittings: [{ attemptId: 'open', trial: { id: 'saturday' } }] };
+  change('mia');
+  expect(await readIn(60_000)).toEqual([]);
+  replies['GET /sittings'] = { sittings: [] };
+  change('mia');
+  expect(await readIn()).toEqual(MIAS);
 });

@@ -1,4 +1,5 @@
 import type { FetchQueryOptions } from '@tanstack/react-query';
+import type { Sitting } from '@tracker/core/contract/live';
 import type { ChildStamps, NoticesReply } from '@tracker/core/contract/notices';
 import type { Report } from '@tracker/core/contract/report';
 import type { TodayReply } from '@tracker/core/contract/today';
@@ -15,6 +16,7 @@ import { pause } from '@/services/pause';
 import { keptOffline, queryClient, queryKeys } from '@/services/queryClient';
 import { serverNow } from '@/services/serverClock';
 
+import { homeworkQuery } from './homework';
 import { progressQuery } from './progress';
 import { keptQuestion, questionQuery, reportQuery } from './reports';
 import { challengesQuery, todayQuery } from './today';
@@ -43,6 +45,9 @@ const trialsOf = ({ childId }: ChildStamps): TodayReply['trials'] =>
     queryClient.getQueryData<TodayReply>(todayQuery(childId).queryKey)?.trials) ??
   [];
 
+const isTrialBeingSat = (): boolean =>
+  queryClient.getQueryData<Sitting[]>(queryKeys.sittings)?.some(({ trial }) => trial) ?? false;
+
 /** The kept reply if it is current, or else a fresh one. What the server withholds is passed over. */
 async function read<Reply>(query: FetchQueryOptions<Reply>, signal: AbortSignal): Promise<Reply | undefined> {
   if (queryClient.getQueryCache().find(query)?.isStaleByTime(TRUSTED_FOR) ?? true) await pause(BETWEEN_CALLS);
@@ -56,6 +61,7 @@ async function read<Reply>(query: FetchQueryOptions<Reply>, signal: AbortSignal)
 /** Gives the latest reports, newest first. */
 async function readScreens({ childId, signal }: Reading): Promise<Report[]> {
   const today = await read(todayQuery(childId), signal);
+  await read(homeworkQuery(childId), signal);
   await read(progressQuery(childId), signal);
   await read(challengesQuery(childId), signal);
   const reports: Report[] = [];
@@ -112,6 +118,8 @@ export function useReadAhead(): void {
     async function catchUp(): Promise<void> {
       while (!leaving.signal.aborted && !family.every(isRead)) {
         await pause(readAheadAfter(family.flatMap(trialsOf), serverNow()));
+        // Its hand-in would outdate the reading.
+        if (isTrialBeingSat()) return;
         await readFamily(family, leaving.signal);
       }
     }

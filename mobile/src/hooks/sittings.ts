@@ -2,8 +2,10 @@ import { queryOptions, useQuery, type QueryFilters, type UseQueryResult } from '
 import type { Sitting, SittingsReply } from '@tracker/core/contract/live';
 import type { Report } from '@tracker/core/contract/report';
 import { advanceLive } from '@tracker/core/rules/live';
+import { useEffect } from 'react';
 
 import { api } from '@/services/http';
+import { followSittings } from '@/services/notices/familyPoll';
 import { queryClient, queryKeys } from '@/services/queryClient';
 
 import { useScreenInView } from './presence';
@@ -55,5 +57,7 @@ export function useRetakeWatch(): void {
 
 /** The open attempts of every linked child, as the server last vouched for them. Like Live, they are never kept offline. */
 export function useSittings(): UseQueryResult<Sitting[]> {
-  return useQuery({ ...sittingsQuery, enabled: useScreenInView() });
+  const inView = useScreenInView();
+  useEffect(() => (inView ? followSittings() : undefined), [inView]);
+  return useQuery({ ...sittingsQuery, enabled: inView });
 }

@@ -71,12 +71,13 @@ it('on a retake, on any screen, drops that paper’s questions and marks that ch
   expect(recordsOf('leo', 'siblings').map(isStale)).toEqual([false, false, false]);
 });
 
-it('fetches changed sittings only once a screen shows them', async () => {
+it('hears of and fetches changed sittings only once a screen shows them', async () => {
   await open();
+  calls.length = 0;
   sittings = [{ ...liveReply([]), attemptId: 'a1' }];
   family.stamps.mia.sittings = 2;
   await pass(500);
-  expect(callsTo('/sittings')).toHaveLength(1);
+  expect(calls).toEqual([]);
   screen.rerender(
     <App>
       <LiveBanners />
@@ -86,10 +87,16 @@ it('fetches changed sittings only once a screen shows them', async () => {
   expect(screen.getByText('Mia is sitting a paper')).toBeOnTheScreen();
 });
 
-it('fetches the children again when one is unlinked', async () => {
+it.each([
+  ['unlinked', () => delete family.stamps.leo],
+  ['renamed', () => (family.stamps.leo = { sittings: 1, records: 2, details: 2 })],
+])('fetches the children again when one is %s, but not for new work', async (_name, change) => {
   await open();
   queryClient.setQueryData(queryKeys.children, []);
-  delete family.stamps.leo;
+  family.stamps.mia.records = 2;
+  await pass(500);
+  expect(isStale(queryKeys.children)).toBe(false);
+  change();
   await pass(500);
   expect(isStale(queryKeys.children)).toBe(true);
 });

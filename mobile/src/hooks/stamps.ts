@@ -18,11 +18,12 @@ async function markStale(filters: QueryFilters): Promise<void> {
   await Promise.all(queryClient.getQueryCache().findAll(filters).map(mark));
 }
 
-/** All that is fetched about these children. A report or question counts unless it is known to be a sibling's. */
+/** All that is fetched about these children but their list. A report or question counts unless it is known to be a sibling's. */
 function recordsOf(childIds: unknown[]): QueryFilters {
   return {
     predicate: ({ queryKey: [scope, id, part], state }) => {
-      if (scope !== 'attempt') return scope === 'children' || (scope === 'child' && childIds.includes(id));
+      if (scope === 'children') return id !== undefined;
+      if (scope !== 'attempt') return scope === 'child' && childIds.includes(id);
       // Live has its own poll, except while a trial's paper waits for its results.
       if (part === 'live') return Boolean((state.data as Live | undefined)?.trialProgress);
       const report = queryClient.getQueryData<Report>(queryKeys.report(String(id)));
@@ -33,11 +34,13 @@ function recordsOf(childIds: unknown[]): QueryFilters {
 
 async function followStamps(before: ChildStamps[] | undefined, reply: NoticesReply): Promise<void> {
   const after = reply.children;
-  const changed = (stamp: 'records' | 'sittings'): string[] =>
+  const changed = (stamp: 'details' | 'records' | 'sittings'): string[] =>
     after
       .filter((child) => child[stamp] !== before?.find(({ childId }) => childId === child.childId)?.[stamp])
       .map(({ childId }) => childId);
-  const hasNewRecords = changed('records').length > 0 || before?.length !== after.length;
+  const hasNewDetails = changed('details').length > 0 || before?.length !== after.length;
+  if (hasNewDetails) void markStale({ queryKey: queryKeys.children, exact: true });
+  const hasNewRecords = hasNewDetails || changed('records').length > 0;
   if (hasNewRecords) void markStale(recordsOf(changed('records')));
   if (hasNewRecords || changed('sittings').length > 0) await markStale({ queryKey: queryKeys.sittings });
   else confirmSittings(Date.parse(reply.serverNow));

@@ -6,9 +6,11 @@ export function familyServer() {
   const server = { notices: [], stamps: { mia: { sittings: 1, records: 1 } }, isDead: false, answer };
   const stamp = () => JSON.stringify(server.stamps);
 
-  async function answer({ params: { after = 0, wait = 0, seen = stamp() }, signal, timeout }) {
+  async function answer({ params: { after = 0, wait = 0, seen = stamp(), sittings = true }, signal, timeout }) {
     const askedAt = Date.now();
-    const isHeld = () => Date.now() - askedAt < wait * 1000 && server.notices.length <= after && seen === stamp();
+    const followed = (text) => (sittings ? text : text.replace(/"sittings":\d+/g, ''));
+    const isHeld = () =>
+      Date.now() - askedAt < wait * 1000 && server.notices.length <= after && followed(seen) === followed(stamp());
     while (server.isDead || isHeld()) {
       await new Promise((resolve) => setTimeout(resolve, 100));
       if (signal?.aborted) throw new CanceledError();

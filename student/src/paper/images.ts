@@ -1,5 +1,6 @@
 import { escaped, replaceImages } from '@tracker/core/design/question-html';
 import { backOff } from '@tracker/core/rules/back-off';
+import { imagesAheadAfter } from '@tracker/core/rules/read-ahead';
 import { Refused, type Api } from '../api';
 import type { Copies } from '../copies';
 import { pause } from '../retry';
@@ -20,6 +21,9 @@ export class Images {
   private readonly waiting = new Set<string>();
   /** `data:` URIs by address; null for one that the server refused. */
   private readonly loaded = new Map<string, string | null>();
+  private fetchers = 0;
+  /** Until then, only those on the screen are fetched. */
+  private isFetchingAhead = false;
 
   constructor(
     private readonly sitting: Sitting,
@@ -37,12 +41,18 @@ export class Images {
 
   async load(): Promise<void> {
     await Promise.all([...this.addresses].map((address) => this.lookForCopy(address)));
-    await Promise.all(Array.from({ length: AT_ONCE }, () => this.fetchInTurn()));
+    this.fetchMore();
+    await pause(imagesAheadAfter(this.sitting.sheet.trialId !== null));
+    this.isFetchingAhead = true;
+    this.fetchMore();
   }
 
   /** Fills the frames under `root` whenever it gains some. */
   watch(root: HTMLElement, signal: AbortSignal): void {
-    const observer = new MutationObserver(() => this.fillFrames());
+    const observer = new MutationObserver(() => {
+      this.fillFrames();
+      this.fetchMore();
+    });
     observer.observe(root, { childList: true, subtree: true });
     signal.addEventListener('abort', () => observer.disconnect());
   }
@@ -68,8 +78,17 @@ export class Images {
 
   /** Those on the screen go first. */
   private takeNext(): string | undefined {
-    const inTurn = [...emptyFrames().map(({ dataset }) => dataset.address ?? ''), ...this.waiting];
+    const inTurn = [
+      ...emptyFrames().map(({ dataset }) => dataset.address ?? ''),
+      ...(this.isFetchingAhead ? this.waiting : []),
+    ];
     return inTurn.find((address) => this.waiting.delete(address));
+  }
+
+  private fetchMore(): void {
+    for (; this.waiting.size > 0 && this.fetchers < AT_ONCE; this.fetchers += 1) {
+      void this.fetchInTurn().finally(() => (this.fetchers -= 1));
+    }
   }
 
   private async fetchInTurn(): Promise<void> {

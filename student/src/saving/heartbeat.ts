@@ -44,10 +44,14 @@ export class Heartbeat {
   private async run(): Promise<void> {
     let failures = 0;
     let last: Pulse | undefined;
+    // Until the paper comes into sight, which would cut a call short.
+    await pause(SECOND, this.turn.signal);
+    // A paper that has just been started needs no proof that the server is there.
+    let isInTouch = this.sitting.sheet.lastSeq === 0;
     while (!this.sitting.isOver) {
       const { signal } = (this.turn = new AbortController());
       // After any break the first call is answered at once, which shows that the server is back.
-      const wait = last && this.showReminder ? LIMITS.waitSeconds : 0;
+      const wait = isInTouch && this.showReminder ? LIMITS.waitSeconds : 0;
       const after = Math.max(this.sitting.sheet.lastSeq, last?.lastSeq ?? 0);
       const cutOffAt = this.sitting.sheet.cutOffAt ?? undefined;
       const query = { wait, after, cutOffAt, reminder: last?.reminders.at(-1)?.id };
@@ -64,6 +68,7 @@ export class Heartbeat {
         failures = 0;
       }
       if (signal.aborted) last = undefined;
+      isInTouch = last !== undefined;
     }
   }
 

@@ -1,11 +1,12 @@
-import { Refused, type Api } from '../api';
+import { Refused } from '../api';
 import { assign, button, setText } from '../dom';
+import type { Papers } from '../papers';
 import { keepTrying, retryNow } from '../retry';
 
 export type Start = (assignmentId: string, say: (text: string) => void) => Promise<void>;
 
 /** A start whose reply was lost has set the clock running, so it is repeated until the child chooses something else. */
-export function starter(api: Api, screen: AbortSignal): Start {
+export function starter(papers: Papers, screen: AbortSignal): Start {
   let latest = new AbortController();
   screen.addEventListener('abort', () => latest.abort());
   return async (assignmentId, say) => {
@@ -14,7 +15,7 @@ export function starter(api: Api, screen: AbortSignal): Start {
     signal.addEventListener('abort', () => say(''));
     const onFailure = (): void => say('No connection. This page keeps trying to start the paper.');
     try {
-      const { attemptId } = await keepTrying(() => api.start(assignmentId), { signal, onFailure });
+      const attemptId = await keepTrying(() => papers.start(assignmentId), { signal, onFailure });
       if (!signal.aborted) location.hash = `paper=${attemptId}`;
     } catch (error) {
       if (!(error instanceof Refused)) return;

@@ -1,7 +1,7 @@
 import type { WorkReply } from '@tracker/core/contract/student';
 import type { ChildTrial } from '@tracker/core/contract/trials';
 import { SECOND } from '@tracker/core/rules/time';
-import { Refused, type Api } from '../api';
+import { Refused } from '../api';
 import { element, every, redrawn, showScreen } from '../dom';
 import { stillTrue, type Ending } from '../endings';
 import { versionsLeftOut } from '../handed-in-screen';
@@ -20,7 +20,6 @@ import { stageAt } from './trial-stage';
 const TICK_EVERY = SECOND / 4;
 
 interface WorkScreen {
-  api: Api;
   papers: Papers;
   signal: AbortSignal;
   /** A child at a college computer has nothing left to sit or to send. */
@@ -66,9 +65,9 @@ async function keepFresh(
 
 /** Runs until `signal` aborts. */
 export function showWork(first: WorkReply, screen: WorkScreen): void {
-  const { api, papers, signal } = screen;
+  const { papers, signal } = screen;
   const isAtCollege = currentSeat() !== null;
-  const start = starter(api, signal);
+  const start = starter(papers, signal);
   const cards = new Map<string, TrialCard>();
   let trials: ChildTrial[] = [];
   let ending: Ending | undefined;

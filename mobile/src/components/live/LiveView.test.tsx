@@ -55,6 +55,16 @@ it('ticks between polls, and redraws only the current cell', async () => {
   expect(new Set(described.mock.calls.map(([question]) => question.index))).toEqual(new Set([2]));
 });
 
+it('stays live on replies that say only that nothing has changed', async () => {
+  const server = await watch(30, () => liveReply([view(0, 1)]));
+  const { revision, serverNow } = queryClient.getQueryData(queryKeys.attempt('a1', 'live'));
+  server.reply = () => ({ revision, serverNow: iso(Date.now()) });
+  await pass(15_200);
+  expect(screen.getByLabelText('Question 1: 0:45, current, not answered, 1 visit')).toBeOnTheScreen();
+  expect(screen.queryByText(/Reconnecting/)).toBeNull();
+  expect(server.calls.at(-1).params).toEqual({ after: revision, wholeAt: Date.parse(serverNow) });
+});
+
 it('turns from working to idle a minute after the last sign of work', async () => {
   await watch(58, () => liveReply([view(0, 1)]));
   expect(screen.getByTestId('presence')).toHaveTextContent('Working');

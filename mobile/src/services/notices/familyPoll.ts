@@ -30,6 +30,16 @@ export function askForNotices(params: Partial<NoticesQuery>, signal?: AbortSigna
 
 const listeners = new Set<Listener>();
 let stopPolling: (() => void) | undefined;
+let sittingFollowers = 0;
+/** Set while the latest poll would sleep through a child's answers. */
+let catchUpOnSittings: (() => void) | undefined;
+
+/** Only while something shows an open paper does each answer in it end the poll. Returns a function that stops this. */
+export function followSittings(): () => void {
+  sittingFollowers += 1;
+  catchUpOnSittings?.();
+  return () => void (sittingFollowers -= 1);
+}
 
 function startPolling(): () => void {
   let after: number | undefined;
@@ -46,7 +56,9 @@ function startPolling(): () => void {
     while (!signal.aborted) {
       try {
         // Catching up is never held, so that it shows at once whether the server can be reached.
-        const reply = await askForNotices({ after, visible, ...(seen && { seen, wait: WAIT_SECONDS }) }, signal);
+        const holding = seen ? { seen, wait: WAIT_SECONDS, sittings: sittingFollowers > 0 } : undefined;
+        catchUpOnSittings = holding?.sittings === false ? restart : undefined;
+        const reply = await askForNotices({ after, visible, ...holding }, signal);
         if (signal.aborted) return;
         const answered = after;
         [after, seen, failures] = [reply.cursor, reply.stamp, 0];
@@ -64,6 +76,7 @@ function startPolling(): () => void {
 
   const halt = (): void => {
     run.abort();
+    catchUpOnSittings = undefined;
     useFamilyPoll.setState({ status: 'catching_up' });
   };
   const restart = (): void => {

@@ -55,12 +55,17 @@ const KINDS = [
   { pref: 'paperStarted', remindersIn: trialReminders },
 ] as const;
 
-export const wantedKinds = ({ prefs }: Me): (typeof KINDS)[number][] => KINDS.filter(({ pref }) => prefs[pref]);
+type Family = Pick<Me, 'prefs'> & ChildrenReply;
 
-async function wantedReminders(): Promise<Reminder[]> {
+async function fetchFamily(): Promise<Family> {
+  const [{ prefs }, { children }] = await Promise.all([api.get<Me>('/me'), api.get<ChildrenReply>('/children')]);
+  return { prefs, children };
+}
+
+async function wantedReminders(known: Family | undefined): Promise<Reminder[]> {
   if ((await systemNotices.permission()) !== 'granted') return [];
-  const [me, { children }] = await Promise.all([api.get<Me>('/me'), api.get<ChildrenReply>('/children')]);
-  const kinds = wantedKinds(me);
+  const { prefs, children } = known ?? (await fetchFamily());
+  const kinds = KINDS.filter(({ pref }) => prefs[pref]);
   if (kinds.length === 0) return [];
   const remindersFor = async (child: Child): Promise<Reminder[]> => {
     const today = await api.get<TodayReply>(path`/children/${child.id}/today`);
@@ -70,9 +75,9 @@ async function wantedReminders(): Promise<Reminder[]> {
 }
 
 /** Hands reminders to the system ahead of time, since the app may be closed then, and withdraws outdated ones. */
-export async function planReminders(): Promise<void> {
+export async function planReminders(family?: Family): Promise<void> {
   if (!systemNotices.canSchedule) return;
-  const wanted = await wantedReminders();
+  const wanted = await wantedReminders(family);
   await withLedger(async (ledger) => {
     const now = serverNow();
     const scheduled: Record<string, number> = {};

@@ -21,7 +21,7 @@ import { useSittings } from './sittings';
 export type Connection = 'live' | 'reconnecting' | 'offline';
 
 const POLL = 2 * SECOND;
-/** The server holds a poll for four seconds at most, so a longer silence is the connection's, never the child's. */
+/** The server holds a poll for three seconds at most, so a longer silence is the connection's, never the child's. */
 const SILENCE_LIMIT = 6 * SECOND;
 /** Several reads a second keep the displayed second within a blink of the server's. */
 const CLOCK_READ_MS = 200;

@@ -53,6 +53,17 @@ async function reviewBanners(): Promise<void> {
   await Promise.all(ids.filter((id) => !current.has(id)).map(systemNotices.dismiss));
 }
 
+/** A start's banner stays true until a child's records change, and a whole room's are up together. */
+function reviewBannersOnNews(): () => void {
+  let known: string | undefined;
+  return onFamilyNews(async ({ children }) => {
+    const records = children.map((child) => child.records).join();
+    const areAllStarts = useNoticeBanners.getState().messages.every(({ type }) => type === 'paper_started');
+    if (!areAllStarts || records !== known) await reviewBanners();
+    known = records;
+  });
+}
+
 async function register(): Promise<void> {
   const token = await pushGateway.register();
   await queryClient.invalidateQueries({ queryKey: permissionKey });
@@ -91,11 +102,14 @@ export function useNoticeDelivery(): void {
   // Under the children's key, it runs again when one is set work or ends a paper, and when the app returns.
   useQuery({
     queryKey: [...queryKeys.children, 'planned-reminders', permission, prefs, children],
-    queryFn: permission && prefs && children ? () => planReminders({ prefs, children }).then(() => null) : skipToken,
+    queryFn:
+      permission && prefs && children
+        ? ({ signal }) => planReminders({ prefs, children }, signal).then(() => null)
+        : skipToken,
   });
 
   useEffect(() => {
-    const stops = [onFamilyNews(reviewBanners), pushGateway.onReceive(receive), systemNotices.onOpen(openNotice)];
+    const stops = [reviewBannersOnNews(), pushGateway.onReceive(receive), systemNotices.onOpen(openNotice)];
     return () => {
       stops.forEach((stop) => stop());
       useNoticeBanners.setState({ messages: [] });

@@ -19,6 +19,7 @@ import { serverNow } from '@/services/serverClock';
 import { homeworkQuery } from './homework';
 import { progressQuery } from './progress';
 import { keptQuestion, questionQuery, reportQuery } from './reports';
+import { refreshSittings } from './sittings';
 import { challengesQuery, todayQuery } from './today';
 
 /** A new week or term changes no stamp. */
@@ -40,13 +41,15 @@ function isRead({ childId, records }: ChildStamps): boolean {
 }
 
 /** A first reading does not wait for that child's trial, since until then there is nothing to show offline. */
-const trialsOf = ({ childId }: ChildStamps): TodayReply['trials'] =>
-  (queryClient.getQueryData<ReadAheadMark>(markKey(childId)) &&
-    queryClient.getQueryData<TodayReply>(todayQuery(childId).queryKey)?.trials) ??
-  [];
+const hasBeenRead = ({ childId }: ChildStamps): boolean => queryClient.getQueryData(markKey(childId)) !== undefined;
 
-const isTrialBeingSat = (): boolean =>
-  queryClient.getQueryData<Sitting[]>(queryKeys.sittings)?.some(({ trial }) => trial) ?? false;
+const trialsOf = ({ childId }: ChildStamps): TodayReply['trials'] =>
+  queryClient.getQueryData<TodayReply>(todayQuery(childId).queryKey)?.trials ?? [];
+
+async function isTrialBeingSat(): Promise<boolean> {
+  if (queryClient.getQueryState(queryKeys.sittings)?.error) await refreshSittings();
+  return queryClient.getQueryData<Sitting[]>(queryKeys.sittings)?.some(({ trial }) => trial) ?? false;
+}
 
 /** The kept reply if it is current, or else a fresh one. What the server withholds is passed over. */
 async function read<Reply>(query: FetchQueryOptions<Reply>, signal: AbortSignal): Promise<Reply | undefined> {
@@ -117,9 +120,9 @@ export function useReadAhead(): void {
 
     async function catchUp(): Promise<void> {
       while (!leaving.signal.aborted && !family.every(isRead)) {
-        await pause(readAheadAfter(family.flatMap(trialsOf), serverNow()));
+        await pause(readAheadAfter(family.filter(hasBeenRead).flatMap(trialsOf), serverNow()));
         // Its hand-in would outdate the reading.
-        if (isTrialBeingSat()) return;
+        if (family.every(hasBeenRead) && (await isTrialBeingSat())) return;
         await readFamily(family, leaving.signal);
       }
     }

@@ -10,7 +10,7 @@ const EVERY: Record<TrialStage['kind'], number> = {
   ready: MINUTE,
   sitting: 15 * SECOND,
   missed: 15 * SECOND,
-  done: SLOWEST,
+  done: 2 * MINUTE,
 };
 
 /** How long the list of work stands before it is fetched again. Pages that opened together drift apart. */

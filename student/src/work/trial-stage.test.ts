@@ -44,6 +44,7 @@ it.each([
   ['next later', NINE - DAY, [225, 375]],
   ['next later', NINE - MINUTE, [45, 75]],
   ['done missed', NINE + HOUR, [11.25, 18.75]],
+  ['done done', NINE + HOUR, [90, 150]],
 ])('asks again slowly, and not in step with other pages, with "%s" at %i', (statuses, now, seconds) => {
   const after = (chance) => askAgainAfter({ trials: [trialOf(statuses)] }, now, () => chance) / SECOND;
   expect([after(0), after(1)]).toEqual(seconds);

@@ -39,17 +39,23 @@ interface TodayTrialsProps {
 /** Every trial that has started, and the next to come. */
 export function TodayTrials({ child, today, failing, refetch }: TodayTrialsProps): ReactNode {
   const inView = useScreenInView();
-  const heardAt = Date.parse(today.serverNow);
-  const now = Math.max(useServerNow(inView ? SECOND : null), heardAt);
-  const isPollFailing = useFamilyPoll(({ status }) => status === 'failing');
-  const isInTouch = useOnline() && !failing && !isPollFailing;
+  const repliedAt = Date.parse(today.serverNow);
+  const now = Math.max(useServerNow(inView ? SECOND : null), repliedAt);
+  const poll = useFamilyPoll(({ status }) => status);
+  const isInTouch = useOnline() && !failing && poll !== 'failing';
   const tell = sydneyTime(today.sydneyOffsets, now);
 
-  // No stamp changes when a trial opens or a child's time to start runs out.
-  const needsNews = inView && today.trials.some((trial) => isOvertaken(trial, heardAt, now));
+  /** The poll would have told of a start, so a whole college need not ask again at the moment of opening. */
+  function heardAt(trial: ChildTrial): number {
+    const opensAt = Date.parse(trial.opensAt);
+    return isInTouch && poll === 'current' && opensAt <= now ? Math.max(repliedAt, opensAt) : repliedAt;
+  }
+
+  // No stamp changes when a child's time to start runs out.
+  const needsNews = inView && today.trials.some((trial) => isOvertaken(trial, heardAt(trial), now));
   useEffect(() => {
     if (needsNews) refetch({ cancelRefetch: false });
-  }, [needsNews, heardAt, refetch]);
+  }, [needsNews, repliedAt, refetch]);
 
   const [, ...further] = today.trials.filter(({ opensAt }) => Date.parse(opensAt) > now);
   const isReleased = ({ releasedAt }: ChildTrial): number => Number(releasedAt !== null);
@@ -59,7 +65,7 @@ export function TodayTrials({ child, today, failing, refetch }: TodayTrialsProps
     .sort((a, b) => isDistant(a) - isDistant(b) || isReleased(a) - isReleased(b));
 
   return shown.map((trial) => {
-    const { label, onPress } = linkOf(trial, child.id, heardAt);
+    const { label, onPress } = linkOf(trial, child.id, heardAt(trial));
     return isDistant(trial) ? (
       <LinkCard
         key={trial.id}
@@ -71,7 +77,14 @@ export function TodayTrials({ child, today, failing, refetch }: TodayTrialsProps
       />
     ) : (
       <Tappable key={trial.id} onPress={onPress}>
-        <TrialCard trial={trial} name={child.firstName} heardAt={heardAt} now={now} isInTouch={isInTouch} tell={tell}>
+        <TrialCard
+          trial={trial}
+          name={child.firstName}
+          heardAt={heardAt(trial)}
+          now={now}
+          isInTouch={isInTouch}
+          tell={tell}
+        >
           <CardLink label={label} />
         </TrialCard>
       </Tappable>

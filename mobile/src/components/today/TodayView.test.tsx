@@ -4,6 +4,7 @@ import { sydneyOffsets } from '@tracker/core/rules/sydney';
 import { DAY, HOUR, iso, MINUTE } from '@tracker/core/rules/time';
 import { router } from 'expo-router';
 
+import { useFamilyPoll } from '@/services/notices/familyPoll';
 import { queryClient, queryKeys } from '@/services/queryClient';
 import { timeOfDay } from '@/services/timeOfDay';
 import { done, homeworkReply, task } from '@/testing/homework';
@@ -114,6 +115,18 @@ describe('a trial', () => {
     show(() => ({ sydneyOffsets: sydneyOffsets([now]), trials: trialsNow(), ...fields }));
     await pass(10);
   }
+
+  it('opens with no call while the poll is in touch', async () => {
+    useFamilyPoll.setState({ status: 'current' });
+    const trialsNow = jest.fn(() => [childTrial(now + 5000, [])]);
+    await showTrials(trialsNow);
+    await pass(6000);
+    expect(screen.getByText('Mia hasn’t started yet')).toBeOnTheScreen();
+    expect(trialsNow).toHaveBeenCalledTimes(1);
+    act(() => useFamilyPoll.setState({ status: 'catching_up' }));
+    await pass(10);
+    expect(trialsNow).toHaveBeenCalledTimes(2);
+  });
 
   it('counts down to the next one, opens, and is missed, with no word from the poll', async () => {
     await showTrials(() => [

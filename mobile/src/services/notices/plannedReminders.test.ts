@@ -53,6 +53,16 @@ beforeEach(() => {
   });
 });
 
+it('schedules nothing from a plan that was replaced on the way', async () => {
+  const replaced = new AbortController();
+  const planning = planReminders({ prefs: server, children: [sampleChild] }, replaced.signal);
+  replaced.abort();
+  await planning;
+  expect(scheduledTimes()).toEqual([]);
+  await planReminders({ prefs: server, children: [sampleChild] });
+  expect(scheduledTimes()).toHaveLength(1);
+});
+
 it('schedules one reminder for Saturday by the server’s clock, and leaves out the server’s copy', async () => {
   await planReminders();
   await planReminders();

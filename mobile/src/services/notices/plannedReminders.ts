@@ -75,10 +75,12 @@ async function wantedReminders(known: Family | undefined): Promise<Reminder[]> {
 }
 
 /** Hands reminders to the system ahead of time, since the app may be closed then, and withdraws outdated ones. */
-export async function planReminders(family?: Family): Promise<void> {
+export async function planReminders(family?: Family, signal?: AbortSignal): Promise<void> {
   if (!systemNotices.canSchedule) return;
   const wanted = await wantedReminders(family);
   await withLedger(async (ledger) => {
+    // A later plan has replaced this one.
+    if (signal?.aborted) return;
     const now = serverNow();
     const scheduled: Record<string, number> = {};
     for (const [id, at] of Object.entries(ledger.scheduled)) {

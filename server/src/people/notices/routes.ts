@@ -26,7 +26,7 @@ export const noticeRoutes: Routes = (app, { store, clock }) => {
     },
     async ({ parentId, query: { after, wait, seen, visible, sittings } }, reply) => {
       const followed = (stamp: string): string => (sittings ? stamp : withoutSittings(stamp));
-      const { stamp, children, latestNoticeId } = await reply.hold({
+      const held = await reply.hold({
         seconds: wait,
         async read() {
           const family = await stampsOf(parentId);
@@ -40,6 +40,8 @@ export const noticeRoutes: Routes = (app, { store, clock }) => {
         hasNews: (family, first) =>
           family.latestNoticeId > (after ?? 0) || followed(family.stamp) !== followed(seen ?? first.stamp),
       });
+      // It may have slept through answers, and a stamp must be true as of `serverNow`.
+      const { stamp, children, latestNoticeId } = sittings ? held : await stampsOf(parentId);
       const rows = latestNoticeId > (after ?? 0) ? await listNotices(store.db, parentId, after) : [];
       const cursor = rows.at(-1)?.id ?? after ?? 0;
       if (visible === undefined && rows.some(({ mailDueAt }) => mailDueAt))

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Child } from '@tracker/core/contract/children';
 import { childBody } from '@tracker/core/contract/course';
 import type { Db, Row } from '../../platform/db/tables';
@@ -35,17 +36,22 @@ export interface RosterOutcome {
 
 async function loadEnrolled(db: Db, classes: Classes): Promise<Map<string, Enrolled>> {
   const classById = new Map(classes.map((each) => [each.id, each]));
+  // SQLite answers without a turn of the event loop, and each of these reads is long.
+  await setImmediate();
   const children = await db
     .selectFrom('children')
     .select(['id', 'firstName', 'nickname', 'yearLevel', 'track'])
     .execute();
+  await setImmediate();
   const enrolled = new Map<string, Enrolled>();
   await mapPaced(children, (child) => enrolled.set(child.id, { ...child, classes: [] }));
+  await setImmediate();
   const spells = await db
     .selectFrom('memberships')
     .select(['childId', 'classId'])
     .where('leftAt', 'is', null)
     .execute();
+  await setImmediate();
   for (const { childId, classId } of spells) {
     const inClass = classById.get(classId);
     if (inClass) enrolled.get(childId)?.classes.push(inClass);

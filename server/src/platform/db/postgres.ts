@@ -21,7 +21,9 @@ const LONGEST_STATEMENT = 6 * SECOND;
 const KEPT_IDLE = HOUR;
 
 /** The default suits spinning disks, and would read whole tables for a batch of fifty keys. */
-const PLANNING = '-c random_page_cost=1.1';
+const PLANNING = 'set random_page_cost = 1.1';
+/** A server that freezes in a write would otherwise keep the lock from the others for ever. */
+const WRITING = "set idle_in_transaction_session_timeout = '60s'";
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -59,8 +61,10 @@ function listen(
   };
 }
 
-function openPool(options: pg.PoolConfig): Db {
-  const pool = new pg.Pool({ Client: PreparingClient, ...options })
+/** `settings` are statements, since start-up options would replace the college's own, and a pooler may refuse them. */
+function openPool(options: pg.PoolConfig, settings = [PLANNING]): Db {
+  const onConnect = (client: pg.ClientBase): unknown => client.query(settings.join(';'));
+  const pool = new pg.Pool({ Client: PreparingClient, onConnect, ...options })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
@@ -86,15 +90,9 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
 };
 
 export function openPostgres(connectionString: string, changes: Changes): Engine {
-  const options = { connectionString, types, options: PLANNING, ...TIMEOUTS };
+  const options = { connectionString, types, ...TIMEOUTS };
   const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT, idleTimeoutMillis: KEPT_IDLE });
-  // A server that freezes in a write would otherwise keep the lock from the others for ever.
-  const writer = openPool({
-    ...options,
-    max: 1,
-    query_timeout: LONGEST_STATEMENT,
-    idle_in_transaction_session_timeout: 60 * SECOND,
-  });
+  const writer = openPool({ ...options, max: 1, query_timeout: LONGEST_STATEMENT }, [PLANNING, WRITING]);
   const thisServer = randomUUID();
   const stopListening = listen(
     options,

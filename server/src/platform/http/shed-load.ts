@@ -21,6 +21,19 @@ export const READS_AT_ONCE = 24;
 /** The app gives up at 15 s. */
 export const LONGEST_WAIT = 12 * SECOND;
 
+/** A longer turn of the event loop means that more urgent work is queuing. */
+const CALM_TURN_MS = 25;
+const GIVES_WAY_FOR = 6 * SECOND;
+
+/** Always waits one turn, since SQLite never yields by itself. */
+async function waitForCalm(atLatest: number): Promise<void> {
+  let askedAt: number;
+  do {
+    askedAt = performance.now();
+    await new Promise<void>(inNextTurn);
+  } while (performance.now() - askedAt > CALM_TURN_MS && performance.now() < atLatest);
+}
+
 /**
  * Puts children before parents. A parent's reads take turns, a few at a time, so they get only the time that answers and
  * Live leave, and one that has waited too long is refused. Past `maxPolls` open polls, a parent's is refused at once.
@@ -43,12 +56,12 @@ export function shedLoad(app: App, maxPolls: number): void {
     const isParents = config?.caller === 'parent' && !config.isPoll && (method === 'GET' || method === 'HEAD');
     if (!isParents && !config?.isLong) return;
     route.handler = function (request, reply) {
-      const refuseFrom = isParents ? performance.now() + LONGEST_WAIT : Infinity;
+      const arrivedAt = performance.now();
+      const refuseFrom = isParents ? arrivedAt + LONGEST_WAIT : Infinity;
       const inTurn = isParents ? parents : children;
       return inTurn(async () => {
         if (reply.raw.closed || performance.now() > refuseFrom) throw BUSY;
-        // SQLite never yields by itself.
-        await new Promise<void>(inNextTurn);
+        await waitForCalm(arrivedAt + (isParents ? GIVES_WAY_FOR : 0));
         return handler.call(this, request, reply);
       });
     };

@@ -13,8 +13,8 @@ import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
 const HOLD_SECONDS = 2;
-/** The app gives up at six. */
-const LONGEST_HOLD_SECONDS = 4;
+/** Half of the time after which the app gives up. */
+const LONGEST_HOLD_SECONDS = 3;
 const QUIET_REPLIES_PER_SECOND = 250;
 /** Typical times move with no change to the attempt. */
 export const WHOLE_EVERY = 20 * SECOND;
@@ -69,7 +69,7 @@ export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
       serializerCompiler: () => JSON.stringify,
       schema: {
         summary:
-          'An attempt as it stands; with `after`, held until it passes that revision or for two seconds (four in a crowd)',
+          'An attempt as it stands; with `after`, held until it passes that revision or for two seconds (three in a crowd)',
         params: idParams,
         querystring: liveQuery,
         response: { 200: liveReply.or(unchangedReply) },

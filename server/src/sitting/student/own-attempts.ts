@@ -1,3 +1,4 @@
+import { LOST_AFTER } from '@tracker/core/rules/contact';
 import { SECOND } from '@tracker/core/rules/time';
 import { batched, batchedByKey } from '../../platform/db/batched';
 import { notFound } from '../../platform/http/refusal';
@@ -29,7 +30,13 @@ export function createOwnAttempts({ store, clock }: Services): OwnAttempts {
     (ids: readonly string[]) =>
       store.write(async (write) => {
         const called = write.db.selectFrom('attempts').select('id').where('id', 'in', ids);
-        const regained = await called.where((eb) => eb('isUnheard', '=', 1).or('heardAt', 'is', null)).execute();
+        const regained = await called
+          .where((eb) =>
+            eb('isUnheard', '=', 1)
+              .or('heardAt', 'is', null)
+              .or('heardAt', '<=', write.now - LOST_AFTER),
+          )
+          .execute();
         await write.db
           .updateTable('attempts')
           .set({ heardAt: write.now, isUnheard: 0 })

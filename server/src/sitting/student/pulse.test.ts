@@ -49,12 +49,13 @@ it("wakes the parent's poll as contact is lost and regained, and not for an ordi
     [25, pulse],
     [40, college.server.sweep],
     [0, pulse],
+    [40, pulse],
   ]) {
     college.clock.advance(wait * SECOND);
     await act();
     stamps.push(await stamp());
   }
-  expect(stamps.slice(1).map((each, before) => each !== stamps[before])).toEqual([false, true, true]);
+  expect(stamps.slice(1).map((each, before) => each !== stamps[before])).toEqual([false, true, true, true]);
 });
 
 it("holds a pulse through the page's own events, until another page's or a new reminder", async () => {

@@ -75,7 +75,8 @@ export const boards: Migration = async (changes) => {
     'alter table children add "formerNickname" text',
     'alter table children add "isRenameUnseen" integer not null default 0',
     `create index attempts_by_trial_paper on attempts (
-      "trialId", "paperId", "submittedAt", "childId", score, "outOf", "isFirst", id) where "trialId" is not null`,
+      "trialId", "paperId", "submittedAt", "childId", score, "outOf", "isFirst", id)
+      where "trialId" is not null and "submittedAt" is not null`,
   );
   await replaceRealNames(changes);
 };

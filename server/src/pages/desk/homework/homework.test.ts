@@ -127,8 +127,11 @@ it('gives no work a day that has passed, and asks before one far ahead or one th
 });
 
 it('leads a trial test to exam conditions unless it is asked for as homework', async () => {
-  const { stored, desk } = await openWeek();
+  const { college, stored, desk } = await openWeek();
   expect(await desk.submit(SET, { paperId: 'trial' })).toBe('/desk/set-trial?paper=trial');
+  await college.paper('second', 'A');
+  const { markup } = await desk.get(await desk.submit(SET, { paperId: ['trial', 'second'] }));
+  expect(markup.match(/value="(trial|second)"\s+selected/g)).toHaveLength(2);
   const mixed = await desk.post(SET, { ...WORK, paperId: ['maths', 'trial'] });
   expect(mixed.faultBeside('paperId')).toContain('Paper trial is a trial test');
   expect(await stored()).toEqual([]);

@@ -60,7 +60,8 @@ const paperOptions = ({ papers }: Offer): Option[] =>
   }));
 
 const isTrial = ({ kind }: ListedPaper): boolean => kind === 'trial';
-const trialUrl = ({ id }: ListedPaper): string => `${SET_TRIAL}?${new URLSearchParams({ paper: id })}`;
+const trialUrl = (...papers: ListedPaper[]): string =>
+  `${SET_TRIAL}?${new URLSearchParams({ paper: papers.map(({ id }) => id).join(' ') })}`;
 
 function trialField({ staff, papers }: Offer, form: FormState): Content {
   const hint = isOffice(staff)
@@ -95,7 +96,7 @@ function trialInstead({ staff, papers }: Offer, typed: Typed): Done | undefined 
   const trial = ticked.find(isTrial);
   if (!trial || typed.asHomework === 'yes') return undefined;
   if (isOffice(staff) && ticked.every(isTrial)) {
-    return { to: trialUrl(trial), note: 'Nothing is set yet. A trial test is set here, under exam conditions.' };
+    return { to: trialUrl(...ticked), note: 'Nothing is set yet. A trial test is set here, under exam conditions.' };
   }
   throw invalid(`${trial.title} is a trial test. Untick it, or choose below to set it as ordinary homework.`).about(
     'paperId',

@@ -50,11 +50,14 @@ const factsOf = ({ title, classIds, paperIds, opensAt, closesAt, releaseAt, remi
   { says: `Reminders are now ${reminders ? 'allowed' : 'off'}.` },
 ];
 
+const paperValues = (paperIds: readonly string[]): Typed =>
+  Object.fromEntries(PAPER_FIELDS.map((name, slot) => [name, paperIds[slot]]));
+
 function valuesOf(plan: TrialBody): Typed {
   const shown = TIMES.filter((name) => name !== 'releaseAt' || plan.releaseAt !== plan.closesAt);
   return {
     ...{ title: plan.title, classIds: plan.classIds, reminders: plan.reminders && 'on', ...seenValues(factsOf(plan)) },
-    ...Object.fromEntries(PAPER_FIELDS.map((name, slot) => [name, plan.paperIds[slot]])),
+    ...paperValues(plan.paperIds),
     ...Object.fromEntries(shown.map((name) => [name, sydneyWallTime(Date.parse(plan[name] ?? ''))])),
   };
 }
@@ -155,19 +158,21 @@ export const trialFormPages: Routes = (app, { store }) => {
         listPapers(db),
         stored && planOf(db, stored),
       ]);
-      const chosen = papers.find((paper) => paper.id === query.paper);
+      const chosenIds = query.paper?.split(' ') ?? [];
+      const chosen = papers.find((paper) => paper.id === chosenIds[0]);
       const courseId = (stored ?? chosen)?.courseId;
       const fits = (each: { courseId: string }): boolean => each.courseId === (courseId ?? each.courseId);
       const usable = papers.filter(
         (paper) => fits(paper) && (paper.kind !== 'challenge' || plan?.paperIds.includes(paper.id)),
       );
       return {
-        ...{ stored, plan, chosen },
+        ...{ stored, plan, chosen, chosenIds },
         classes: classes.filter((each) => (fits(each) && isRunning(each)) || plan?.classIds.includes(each.id)),
         papers: usable.sort((a, b) => Number(b.kind === 'trial') - Number(a.kind === 'trial')),
       };
     },
-    values: ({ plan, chosen }) => (plan ? valuesOf(plan) : { id: randomUUID(), paperIds: chosen?.id, reminders: 'on' }),
+    values: ({ plan, chosenIds }) =>
+      plan ? valuesOf(plan) : { id: randomUUID(), ...paperValues(chosenIds), reminders: 'on' },
     draw({ stored, chosen, classes, papers }, form) {
       const lack = !stored && (classes.length === 0 ? NO_CLASS : papers.length === 0 && NO_PAPER);
       const buttons = stored

@@ -6,6 +6,8 @@ import { wallClock } from '@tracker/core/rules/wall-clock';
 import { nearMomentText, unbroken } from '@/components/homework/wording';
 import { timeOfDay } from '@/services/timeOfDay';
 
+const UNBROKEN_SPACE = '\u00a0';
+
 /** Puts an instant into words that can follow "by", "from" or "until". */
 export type TellTime = (instant: string) => string;
 
@@ -73,7 +75,10 @@ export function stageWords(trial: ChildTrial, stage: TrialStage, { name, now, te
         note: `It can be started until ${tell(stage.paper.startBy ?? trial.closesAt)}.`,
       };
     case 'sitting': {
-      const place = placeInText({ position: stage.position, paperCount: trial.papers.length });
+      const place = placeInText({ position: stage.position, paperCount: trial.papers.length }).replaceAll(
+        ' ',
+        UNBROKEN_SPACE,
+      );
       return isCurrent ? { title: `${name} is on ${place}` } : lastHeard(`${name} was on ${place}`);
     }
     case 'between':

@@ -4,10 +4,10 @@ import { LIMITS } from './limits';
 
 export const attemptBody = z.object({ childId: id, paperId: id, assignmentId: id.nullish(), startedAt: instantInput });
 
-export const eventType = z.enum(['question_view', 'answer', 'flag', 'active', 'idle', 'submit']);
+const eventType = z.enum(['question_view', 'answer', 'flag', 'active', 'idle', 'submit']);
 const questionIndex = z.int().min(1).max(LIMITS.questionsPerPaper);
 
-export const eventBody = z
+const eventBody = z
   .object({
     seq: z.int32().min(1),
     at: instantInput,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { assignmentType, attemptState, day, dayInput, instant, paperKind, subject } from './common';
 import { trialPlace } from './trials';
 
-export const homeworkStatus = z.enum(['to_do', 'in_progress', 'done', 'overdue']);
+const homeworkStatus = z.enum(['to_do', 'in_progress', 'done', 'overdue']);
 
 const homeworkItem = z.object({
   assignmentId: z.string(),

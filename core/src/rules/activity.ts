@@ -3,7 +3,7 @@ import type { AttemptState, ChoiceKey } from '../contract/common';
 import { runClock, type PaperClock } from './paper-clock';
 import { MINUTE } from './time';
 
-export const IDLE_AFTER = MINUTE;
+const IDLE_AFTER = MINUTE;
 export const STALLED_AFTER = 5 * MINUTE;
 export const ABANDONED_AFTER = 60 * MINUTE;
 

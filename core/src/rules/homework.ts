@@ -61,7 +61,7 @@ export interface TaskAttempt {
   submittedAt: number | null;
 }
 
-export const bySubmission = (a: TaskAttempt, b: TaskAttempt): number =>
+const bySubmission = (a: TaskAttempt, b: TaskAttempt): number =>
   (a.submittedAt ?? 0) - (b.submittedAt ?? 0) || (a.id < b.id ? -1 : 1);
 
 /** The first finished attempt, or else the latest open one. An abandoned attempt counts as none. */

@@ -2,7 +2,7 @@ import type { AbandonedAttempt, Progress, ProgressAttempt, ProgressQuery, Trend 
 import { divideHalfUp, percentInTenths, type Result } from './marking';
 
 /** The trend compares this many of the latest results with as many before them. */
-export const TREND_SPAN = 3;
+const TREND_SPAN = 3;
 const FLAT_WITHIN_TENTHS = 30;
 
 export type ProgressFigures = Pick<Progress, 'markedCount' | 'passedCount' | 'average' | 'passRate' | 'trend'>;

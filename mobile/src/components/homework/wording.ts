@@ -32,14 +32,14 @@ export const nearMomentText = (moment: WallClock, today: string): string =>
   moment.day === today ? timeText(moment.time) : momentText(moment, today);
 
 /** "Opens at 4:00 pm", "Opens tomorrow", "Opens Thursday", or from a week ahead "Opens Thu 25 Mar". */
-export function opensText({ day, time }: WallClock, today: string): string {
+function opensText({ day, time }: WallClock, today: string): string {
   const wait = daysBetween(today, day);
   if (wait === 0) return `Opens at ${timeText(time)}`;
   if (wait === 1) return 'Opens tomorrow';
   return `Opens ${wait < 7 ? dayjs(day).format('dddd') : shortDate(day, today)}`;
 }
 
-export function minutesText(minutes: number): string {
+function minutesText(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
 }

@@ -16,7 +16,7 @@ import { cellLooks } from './cellLooks';
 import { questionFacts } from './wording';
 
 /** Each side of a cell, so that neighbours stand twice this apart. */
-export const CELL_INSET = 2.5;
+const CELL_INSET = 2.5;
 export const CELL_TEXT_SCALE = 1.5;
 
 interface QuestionCellProps {

@@ -1,6 +1,6 @@
 import type { PaperCells, PaperRow } from './paper-sheet';
 
-export const SAME_CHOICES = 'Same as above';
+const SAME_CHOICES = 'Same as above';
 
 export const SAMPLE_ROWS: PaperCells[] = [
   {

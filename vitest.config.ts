@@ -1,6 +1,17 @@
+import { existsSync, statfsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 import { chromiumPath, findOnPath } from './e2e/src/harness/chromium.ts';
+
+const IN_MEMORY = '/dev/shm';
+const ROOM_NEEDED = 2 ** 30;
+
+// SQLite syncs every write, and Chromium shares memory through temporary files. No test cuts the machine's power.
+if (existsSync(IN_MEMORY)) {
+  const { bavail, bsize } = statfsSync(IN_MEMORY);
+  if (bavail * bsize > ROOM_NEEDED) process.env.TMPDIR = IN_MEMORY;
+}
 
 const shared = {
   testTimeout: 120_000,
@@ -11,7 +22,7 @@ const shared = {
 };
 const withoutDatabase = ['server/src/platform/{rich-text,spreadsheets}/*.test.ts', 'server/src/platform/*.test.ts'];
 const server = { include: ['server/src/**/*.test.ts'], exclude: withoutDatabase };
-const browser = { setupFiles: 'e2e/src/harness/each-file.ts', ...shared };
+const browser = { env: { TEST_PORTS: 'reused' }, ...shared };
 const behindProxy = ['e2e/src/proxy/*.test.ts'];
 
 const projects = [
@@ -38,10 +49,24 @@ const missing = {
 
 for (const reason of Object.values(missing)) if (reason) console.warn(reason);
 
+/** On a first run Vitest takes a file's length for its time, and would end on these short, slow ones with a core idle. */
+const SLOW = /server\/src\/(faults|cli|backup)\/|sample-college/;
+
+class SlowFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const isSlow = ({ moduleId }: TestSpecification): number => Number(SLOW.test(moduleId));
+    // A project's files stay together, or its workers would be started again.
+    return (await super.sort(files)).sort(
+      (a, b) => a.project.name.localeCompare(b.project.name) || isSlow(b) - isSlow(a),
+    );
+  }
+}
+
 export default defineConfig({
   test: {
-    // More workers than cores, since many tests wait on real polls and timers.
-    maxWorkers: Math.min(availableParallelism() + 3, 8),
+    // One more than the cores, since tests wait on real polls. Each further worker would load and warm up a server.
+    maxWorkers: Math.min(availableParallelism() + 1, 8),
+    sequence: { sequencer: SlowFirst },
     projects: projects.filter(({ name }) => !missing[name]).map((test) => ({ test })),
   },
 });

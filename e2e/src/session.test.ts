@@ -2,7 +2,7 @@ import { DAY, MINUTE, SECOND } from '@tracker/core/rules/time';
 import { client } from '@tracker/server/testing/client';
 import { expect, it } from 'vitest';
 import { axeFaults } from './harness/axe';
-import { openApp, signIn } from './harness/browser';
+import { openApp, signIn, TABS_APART } from './harness/browser';
 import { beginSitting, button, openMiasFamily } from './harness/sitting';
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -97,7 +97,7 @@ it('shares one refresh between simultaneous 401s', async () => {
 
 it('keeps two tabs signed in as the refresh token rotates', async () => {
   const { college, parent } = await openMiasFamily();
-  const first = await openApp(college, parent);
+  const first = await openApp(college, parent, '/', TABS_APART);
   const second = await first.context().newPage();
   await second.goto(`${college.url}/app`);
   await button(second, /Mia/).waitFor();

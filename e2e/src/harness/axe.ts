@@ -20,6 +20,14 @@ async function settle() {
   }
 }
 
+/** axe pauses between its rules, and misreads an element that leaves the page meanwhile, so it is then run again. */
+async function findViolations(options) {
+  for (;;) {
+    const { violations } = await window.axe.run({ ...options, elementRef: true });
+    if (violations.every(({ nodes }) => nodes.every(({ element }) => element.isConnected))) return violations;
+  }
+}
+
 /** axe's serious and critical faults on the page as it stands, light and dark: `expect(await axeFaults(page)).toEqual([])`. */
 export async function axeFaults(page) {
   // Evaluated, since the pages' content security policy refuses an added script.
@@ -34,8 +42,7 @@ export async function axeFaults(page) {
       resultTypes: ['violations'],
       ...(colorScheme === 'dark' && { runOnly: COLOUR_RULES }),
     };
-    const { violations } = await page.evaluate((asked) => window.axe.run(asked), options);
-    for (const { id, impact, nodes } of violations) {
+    for (const { id, impact, nodes } of await page.evaluate(findViolations, options)) {
       if (impact !== 'serious' && impact !== 'critical') continue;
       faults.push(...nodes.map((node) => `${colorScheme} ${id}: ${node.html.slice(0, 300)} ${node.failureSummary}`));
     }

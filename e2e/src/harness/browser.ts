@@ -1,26 +1,17 @@
 import { openCollege, PASSWORD } from '@tracker/server/testing/college';
-import { chromium } from 'playwright-core';
-import { onTestFinished } from 'vitest';
-import { LAUNCH, PHONE } from './chromium';
+import { borrowProfile, newProfile } from './profiles';
 
-let launched;
+/** For a test of two tabs at once, which in a borrowed profile would share a process and so take turns. */
+export const TABS_APART = { tabsApart: true };
 
-export async function closeBrowser() {
-  await (await launched)?.close();
-  launched = undefined;
-}
-
-function browser() {
-  launched ??= chromium.launch(LAUNCH);
-  return launched;
-}
-
-/** A page in a profile of its own, the size of a phone, closed when the test ends. Options are Playwright's. */
-export async function openPage(options = {}) {
-  const context = await (await browser()).newContext({ ...PHONE, serviceWorkers: 'block', ...options });
-  context.setDefaultTimeout(30_000);
-  onTestFinished(() => context.close());
-  return context.newPage();
+/** A page in an empty profile, the size of a phone, closed when the test ends. Options are Playwright's. */
+export async function openPage({ tabsApart = false, ...options } = {}) {
+  // Any other option is fixed when a profile is made.
+  if (tabsApart || Object.keys(options).some((name) => name !== 'viewport'))
+    return (await newProfile(options)).newPage();
+  const page = await (await borrowProfile()).newPage();
+  if (options.viewport) await page.setViewportSize(options.viewport);
+  return page;
 }
 
 /** A college whose clock runs, as a browser's does; `college.clock.advance` still jumps it. */

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from 'playwright-core';
 
 /** The first of these programs that is on `PATH`. */
 export const findOnPath = (...names: string[]): string | undefined =>
@@ -35,15 +36,24 @@ const UNWANTED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-export const LAUNCH = {
+const launchOptions = (unwanted: string[] = [], args: string[] = []): LaunchOptions => ({
   executablePath: chromiumPath,
   args: [
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
-    `--disable-features=${UNWANTED_FEATURES.join()}`,
+    `--disable-features=${[...UNWANTED_FEATURES, ...unwanted].join()}`,
+    ...args,
   ],
-};
+});
+
+export const LAUNCH = launchOptions();
+
+/** A profile's pages share one process, whatever their port, and it compiles each script once. */
+export const LAUNCH_WARM = launchOptions(
+  ['OriginIsolationHeader', 'OriginKeyedProcessesByDefault', 'ScriptStreaming'],
+  ['--process-per-site', '--js-flags=--no-flush-bytecode'],
+);
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-AU', timezoneId: 'Australia/Sydney' };

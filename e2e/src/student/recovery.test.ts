@@ -1,6 +1,6 @@
 import { HOUR } from '@tracker/core/rules/time';
 import { describe, expect, it } from 'vitest';
-import { openPage } from '../harness/browser';
+import { openPage, TABS_APART } from '../harness/browser';
 import { choose, openQuestion, pickWork, pressSubmit, submitPaper, untilSaved, writingBox } from '../harness/student';
 import { heading, openClassroom } from './set-up';
 
@@ -60,7 +60,7 @@ it.each([
   ['tabs', (page) => page.context().newPage()],
   ['devices', () => openPage()],
 ])('two %s on one attempt lose no answer, and both see it submitted', async (_name, openSecond) => {
-  const { college, page, picks } = await openClassroom();
+  const { college, page, picks } = await openClassroom(TABS_APART);
   const { link } = await college.student('kid');
   const second = await openSecond(page);
   for (const each of [page, second]) await each.goto(link);

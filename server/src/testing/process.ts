@@ -16,8 +16,7 @@ export interface ServerProcess {
 }
 
 /** Below the range that outgoing connections use, so that none takes the port before its server does. */
-export async function freePort(): Promise<number> {
-  const port = randomInt(12_000, 32_000);
+export async function freePort(port = randomInt(12_000, 32_000)): Promise<number> {
   const probe = createServer().listen(port, '127.0.0.1');
   const [listening] = await Promise.allSettled([once(probe, 'listening')]);
   if (listening.status === 'rejected') return freePort();

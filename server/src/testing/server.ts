@@ -7,6 +7,7 @@ import { loadConfig } from '../platform/config';
 import { sqliteFile } from '../platform/db/sqlite';
 import { openStore } from '../platform/db/store';
 import { openServices, startServer } from '../server';
+import { client } from './client';
 import { borrowDatabase } from './database';
 import { DIST_DIR, freePort } from './process';
 
@@ -31,10 +32,19 @@ export function testClock(at, running = false) {
 /** Settings for an empty server on this project's engine, cleaned up when the test ends. */
 export const emptyServerEnv = () => serverEnv('empty');
 
+const sparePorts = [];
+
+/** A browser keeps compiled script by its address, so in its projects a test's server follows the last onto its port. */
+async function borrowPort() {
+  const port = await freePort(sparePorts.pop());
+  if (process.env.TEST_PORTS === 'reused') onTestFinished(() => void sparePorts.push(port));
+  return port;
+}
+
 async function serverEnv(kind) {
   const database = await borrowDatabase(kind);
   onTestFinished(database.drop);
-  return { PORT: String(await freePort()), DATA_DIR: scratchDir(), DATABASE_URL: database.url, COURSE_KEY };
+  return { PORT: String(await borrowPort()), DATA_DIR: scratchDir(), DATABASE_URL: database.url, COURSE_KEY };
 }
 
 let migratedFile;
@@ -69,8 +79,8 @@ export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = f
       server.services = await openServices(config, clock, DIST_DIR);
       const stream = { write: (line) => server.log.push(line) };
       server.app = await startServer(server.services, { level: 'warn', stream });
-      // After a restart, `fetch` may still hold a connection that it has not seen close.
-      await vi.waitFor(async () => (await fetch(`${server.url}/health`)).text(), { timeout: 20_000 });
+      // After a restart, a client may still hold a connection that it has not seen close.
+      await vi.waitFor(() => client(server.url).send('GET', '/health'), { timeout: 20_000 });
     },
     async stop() {
       const closed = server.app.close();

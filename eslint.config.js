@@ -65,6 +65,8 @@ export default defineConfig(
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TESTS,
     rules: {
+      // tsc finds the same faults in these files, and the rule would parse every library that they import.
+      'import/namespace': 'off',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

@@ -11,7 +11,7 @@ export interface PreparedImage {
   bytes: Buffer;
 }
 
-const shrinkApart = runApart<SentImage, PreparedImage>(new URL('image-shrinker', import.meta.url), ({ name }) =>
+const shrinkApart = runApart<SentImage, PreparedImage>('image-shrinker', ({ name }) =>
   tooLarge(`"${name}" takes too much memory to open. Save a smaller copy, and upload that.`),
 );
 

@@ -1,5 +1,4 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { extname } from 'node:path';
 import { SECOND } from '@tracker/core/rules/time';
 import pLimit from 'p-limit';
 import { Refusal } from '../http/refusal';
@@ -10,13 +9,9 @@ const LONGEST = 120 * SECOND;
 /** Long enough for an upload's next image to find it. */
 const KEPT_FOR = SECOND;
 
-const EXTENSION = extname(import.meta.url);
-const FLAGS = [
-  `--max-old-space-size=${HEAP_MEGABYTES}`,
-  '--max-semi-space-size=4',
-  // Tests run the source.
-  ...(EXTENSION === '.ts' ? ['--import=tsx'] : []),
-];
+const FLAGS = [`--max-old-space-size=${HEAP_MEGABYTES}`, '--max-semi-space-size=4'];
+/** Tests run this file's source, but start the built tasks too: compiling one at every start would treble its time. */
+const BUILT = new URL(import.meta.url.endsWith('.ts') ? '../../../../dist/' : './', import.meta.url);
 
 /** One task at a time, of whatever kind, so that uploads that arrive together need no more memory than one. */
 const inTurn = pLimit(1);
@@ -43,7 +38,7 @@ function ask<Output>(child: ChildProcess, input: object): Promise<Outcome<Output
  * memory or time is refused with `tooMuch`.
  */
 export function runApart<Input extends object, Output>(
-  entry: URL,
+  entry: string,
   tooMuch: (input: Input) => Refusal,
 ): (input: Input) => Promise<Output> {
   let child: ChildProcess | undefined;
@@ -53,7 +48,12 @@ export function runApart<Input extends object, Output>(
       clearTimeout(idle);
       if (!child?.connected) {
         const env = { PATH: process.env.PATH, MALLOC_ARENA_MAX: '1' };
-        child = fork(new URL(entry + EXTENSION), { execArgv: FLAGS, env, serialization: 'advanced', stdio: 'ignore' });
+        child = fork(new URL(`${entry}.js`, BUILT), {
+          execArgv: FLAGS,
+          env,
+          serialization: 'advanced',
+          stdio: 'ignore',
+        });
       }
       const asked = child;
       child = undefined;

@@ -8,7 +8,7 @@ export type { Table, TableRow, TableShape } from './parse-table';
 /** Text of this size is read in less time than a process takes to start. A workbook of any size may unpack to far more. */
 const SHORT_TEXT_BYTES = 32 * 1024;
 
-const parseApart = runApart<TableFile, Table<string>>(new URL('table-reader', import.meta.url), () =>
+const parseApart = runApart<TableFile, Table<string>>('table-reader', () =>
   tooLarge('This file holds too much to open. Copy the columns that are needed to a new sheet, and upload that.'),
 );
 

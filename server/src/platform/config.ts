@@ -7,6 +7,8 @@ import { newSecret } from './secrets';
 export interface Storage {
   dataDir: string;
   databaseUrl: string | undefined;
+  /** The most connections on which PostgreSQL is read at once, if not the driver's ten. */
+  readers?: number;
 }
 
 export interface Config extends Storage {

@@ -56,16 +56,17 @@ const RESETS = {
  * makes the whole cluster write to disk, and stalls every other worker. A `migrated` one may already have its tables.
  */
 export async function borrowDatabase(kind: keyof typeof spares): Promise<ScratchDatabase> {
-  const database = spares[kind].pop() ?? (await createDatabase());
-  const { url } = database;
-  if (!url) return database;
-  return {
-    url,
-    async drop() {
-      await runOnPostgres(url, DISCONNECT + RESETS[kind]);
-      spares[kind].push(database);
-    },
+  const spare = spares[kind].pop();
+  if (spare) return spare;
+  const database = await createDatabase();
+  if (!database.url) return database;
+  // Kept from test to test, since a new connection must first read the definition of every table.
+  const cleaner = new pg.Pool({ connectionString: database.url, allowExitOnIdle: true }).on('error', () => {});
+  database.drop = async () => {
+    await cleaner.query(DISCONNECT + RESETS[kind]);
+    spares[kind].push(database);
   };
+  return database;
 }
 
 export async function dropDatabasesOfRun(adminUrl: string): Promise<void> {

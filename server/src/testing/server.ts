@@ -67,6 +67,8 @@ async function migratedServerEnv() {
 export async function startTestServer({ at = '2027-03-10T05:00:00Z', running = false, env = {} } = {}) {
   const hasOwnStorage = 'DATA_DIR' in env || 'DATABASE_URL' in env;
   const config = loadConfig({ ...(await (hasOwnStorage ? emptyServerEnv() : migratedServerEnv())), ...env });
+  // The jobs start together, so each would open a connection, and that is most of PostgreSQL's work in a short test.
+  if (!hasOwnStorage) config.readers = 2;
   const clock = testClock(at, running);
   const server = {
     url: `http://127.0.0.1:${config.port}`,

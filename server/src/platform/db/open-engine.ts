@@ -4,8 +4,8 @@ import type { Engine } from './engine';
 import { openPostgres } from './postgres';
 import { openSqlite, sqliteFile } from './sqlite';
 
-export const openEngine = ({ databaseUrl, dataDir }: Storage, changes = new Changes()): Engine =>
-  databaseUrl ? openPostgres(databaseUrl, changes) : openSqlite(sqliteFile(dataDir));
+export const openEngine = ({ databaseUrl, dataDir, readers }: Storage, changes = new Changes()): Engine =>
+  databaseUrl ? openPostgres(databaseUrl, changes, readers) : openSqlite(sqliteFile(dataDir));
 
 /** Names the setting to look at, and never the address, which can hold a password. */
 export function unopenable({ databaseUrl }: Storage, error: unknown): StartupError {

@@ -89,9 +89,9 @@ const tiesOf: Engine['tiesOf'] = async (transaction, table) => {
   };
 };
 
-export function openPostgres(connectionString: string, changes: Changes): Engine {
+export function openPostgres(connectionString: string, changes: Changes, readers?: number): Engine {
   const options = { connectionString, types, ...TIMEOUTS };
-  const db = openPool({ ...options, query_timeout: LONGEST_STATEMENT, idleTimeoutMillis: KEPT_IDLE });
+  const db = openPool({ ...options, max: readers, query_timeout: LONGEST_STATEMENT, idleTimeoutMillis: KEPT_IDLE });
   const writer = openPool({ ...options, max: 1, query_timeout: LONGEST_STATEMENT }, [PLANNING, WRITING]);
   const thisServer = randomUUID();
   const stopListening = listen(

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@tracker/core/contract/limits';
 import { MINUTE } from '@tracker/core/rules/time';
-import fastify, { type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyPluginAsync, type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import type { ZodType } from 'zod';
@@ -79,6 +79,10 @@ export async function buildApp(services: ParentServices, logger: FastifyServerOp
     await sql`select 1`.execute(services.store.db);
     return { status: 'ok' };
   });
-  for (const routes of FEATURES) app.register(async (scope) => routes(scope.withTypeProvider(), services));
+  for (const routes of FEATURES) {
+    const plugin: FastifyPluginAsync = async (scope) => routes(scope.withTypeProvider(), services);
+    // Fastify would otherwise search every loaded module for the plugin's name.
+    app.register(Object.assign(plugin, { [Symbol.for('fastify.display-name')]: routes.name }));
+  }
   return app;
 }

@@ -19,6 +19,8 @@ const shared = {
   expect: { poll: { timeout: 30_000, interval: 100 } },
   // A worker loads the server once for all its files. Each test still has a server and a database of its own.
   isolate: false,
+  // Each project would otherwise compile the server again.
+  experimental: { fsModuleCache: true },
 };
 const withoutDatabase = ['server/src/platform/{rich-text,spreadsheets}/*.test.ts', 'server/src/platform/*.test.ts'];
 const server = { include: ['server/src/**/*.test.ts'], exclude: withoutDatabase };

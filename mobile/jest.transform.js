@@ -1,10 +1,29 @@
 const { createTransformer } = require('babel-jest');
+const sucrase = require('sucrase');
 
-const babelFor = (platform) => createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+const babelFor = (platform) =>
+  createTransformer({ caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } });
+
+const syntaxOf = (path) => [/\.tsx?$/.test(path) ? 'typescript' : 'flow', ...(path.endsWith('.ts') ? [] : ['jsx'])];
+
+/** A twentieth of Babel's time. Gives nothing for the newer Flow syntax, which Sucrase cannot read. */
+function transformLibrary(source, path) {
+  try {
+    return sucrase.transform(source, {
+      transforms: [...syntaxOf(path), 'imports', 'jest'],
+      jsxRuntime: 'automatic',
+      jsxImportSource: 'react-native-css-interop',
+      production: true,
+      disableESTransforms: true,
+    });
+  } catch {
+    return undefined;
+  }
+}
 
 /**
- * The presets' own transform, with one cache for both. Most of a cold run goes on transforming React Native, and outside
- * production the platform changes only the files that read `process.env.EXPO_OS`.
+ * The presets' own transform for the app's code, and a quicker one for its libraries, with one cache for both presets:
+ * outside production, the platform changes only the files that read `process.env.EXPO_OS`.
  */
 exports.createTransformer = ({ platform }) => {
   const [own, shared] = [babelFor(platform), babelFor('ios')];
@@ -14,7 +33,10 @@ exports.createTransformer = ({ platform }) => {
     getCacheKey: (source, path, options) =>
       isOwn(source)
         ? own.getCacheKey(source, path, { ...options, configString: platform })
-        : shared.getCacheKey(source, path, { ...options, configString: '' }),
-    process: (source, path, options) => (isOwn(source) ? own : shared).process(source, path, options),
+        : shared.getCacheKey(source, path, { ...options, configString: sucrase.getVersion() }),
+    process: (source, path, options) =>
+      isOwn(source)
+        ? own.process(source, path, options)
+        : (path.includes('node_modules') && transformLibrary(source, path)) || shared.process(source, path, options),
   };
 };

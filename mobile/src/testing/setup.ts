@@ -38,6 +38,11 @@ jest.mock('expo-router', () => ({
   useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
 }));
 
+// NativeWind reads this for every element, and the getter would go through Jest's resolver each time.
+Object.defineProperty(require('react-native'), 'Platform', { value: require('react-native').Platform });
+// React records a stack for every element that it makes, and Jest would have each be a hundred calls deep.
+Error.stackTraceLimit = 10;
+
 notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 // Collection timers would keep Jest waiting for five minutes.
 const { queries, mutations } = queryClient.getDefaultOptions();

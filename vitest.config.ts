@@ -24,12 +24,14 @@ const shared = {
 };
 const withoutDatabase = ['server/src/platform/{rich-text,spreadsheets}/*.test.ts', 'server/src/platform/*.test.ts'];
 const server = { include: ['server/src/**/*.test.ts'], exclude: withoutDatabase };
+/** These speak to a server, and one engine is enough for them. */
+const clients = ['student/src/{saving/*,code-refusal}.test.ts', 'demo/src/sample-college.test.ts'];
 const browser = { env: { TEST_PORTS: 'reused' }, ...shared };
 const behindProxy = ['e2e/src/proxy/*.test.ts'];
 
 const projects = [
-  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts', ...withoutDatabase], ...shared },
-  { name: 'sqlite', ...server, ...shared },
+  { name: 'rules', include: ['{core,student,demo}/src/**/*.test.ts', ...withoutDatabase], exclude: clients, ...shared },
+  { name: 'sqlite', ...server, include: [...server.include, ...clients], ...shared },
   {
     name: 'postgres',
     ...server,

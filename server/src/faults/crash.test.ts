@@ -38,14 +38,14 @@ function sitter(name, acknowledged) {
 
 it(`loses no acknowledged event and repeats no notice over ${KILLS} kills`, { timeout: 600_000 }, async () => {
   const env = await emptyServerEnv();
-  const first = await spawnCollege(env);
+  const command = await quickServeCommand();
+  const first = await spawnCollege(env, command);
   await first.college.setUp();
   await first.college.child('kid');
   await first.college.paper('trial', 'AB', { kind: 'challenge' });
   await first.college.parent('parent@example.com', 'kid');
   await first.running.stop('SIGKILL');
 
-  const command = await quickServeCommand();
   const acknowledged = [];
   const sitters = Array.from({ length: SITTERS }, (_, n) => sitter(`sitter${n}`, acknowledged));
   for (const lifetime of fc.sample(fc.integer({ min: 0, max: 60 }), { seed: ENGINE_SEED, numRuns: KILLS })) {

@@ -20,13 +20,8 @@ async function settle() {
   }
 }
 
-/** axe pauses between its rules, and misreads an element that leaves the page meanwhile, so it is then run again. */
-async function findViolations(options) {
-  for (;;) {
-    const { violations } = await window.axe.run({ ...options, elementRef: true });
-    if (violations.every(({ nodes }) => nodes.every(({ element }) => element.isConnected))) return violations;
-  }
-}
+/** The rest of axe's report is large, and slow to carry out of the page. */
+const findViolations = async (options) => (await window.axe.run(options)).violations;
 
 /** axe's serious and critical faults on the page as it stands, light and dark: `expect(await axeFaults(page)).toEqual([])`. */
 export async function axeFaults(page) {

@@ -99,5 +99,7 @@ it('makes, in the benchmark, the calls that the real app and student page make t
   await Promise.all([nudge(page), playedPage.handIn().then(() => playedPage.findNextPaper('trial-1'))]);
   await page.getByText('Paper 2 of 2 is ready.').waitFor();
   await expectSameCalls(/work\?trial/, kinds);
+  // The app asks for one whole reply if its other poll tells of the hand-in after Live has.
+  real.polls.delete('GET /attempts/:id/live?after');
   expect(sorted(played.polls)).toEqual(sorted(real.polls));
 });

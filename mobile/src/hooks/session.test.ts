@@ -28,7 +28,7 @@ async function refuseRefresh(code) {
 }
 
 beforeEach(async () => {
-  answerCalls({});
+  answerCalls({ 'POST /auth/revoke': {} });
   writeTokens({ ...sampleTokens, signOutToken: 'sign-out-1' });
   await restart();
 });
@@ -69,6 +69,18 @@ it.each([
   expect(calls[0].body).toEqual({ token });
 });
 
+it('keeps trying to end a sign-in while only the server is away', async () => {
+  jest.useFakeTimers();
+  writeTokens(sampleTokens);
+  answerCalls({});
+  signOut();
+  await jest.advanceTimersByTimeAsync(60_000);
+  const calls = answerCalls({ 'POST /auth/revoke': {} });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(calls.map(({ body }) => body)).toEqual([{ token: 'refresh-1' }]);
+  jest.useRealTimers();
+});
+
 describe('a deleted account', () => {
   beforeEach(() => AsyncStorage.setItem('tracker.tourSeen', sampleMe.id));
 
@@ -92,6 +104,8 @@ describe('a deleted account', () => {
 
   it('is forgotten at a sign-out while its request waits, and the server is still told', async () => {
     queryClient.setQueryData(['me'], { ...sampleMe, deletionRequestedAt: '2027-03-10T05:00:00Z' });
+    jest.useFakeTimers();
+    answerCalls({});
     signOut();
     await waitFor(async () => expect(await stored()).not.toContain('parent-1'));
     expect(await stored()).toContain('sign-out-1');

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { Tokens } from '@tracker/core/contract/accounts';
 
+import { isPassing, retryDelay, toApiError } from './apiError';
 import { postAnonymously } from './http';
 
 /** Each sign-out that the server has yet to hear of is a key of its own, so that tabs cannot overwrite each other's. */
@@ -15,7 +16,17 @@ async function sendSignOuts(): Promise<void> {
   }
 }
 
-const trySending = (): void => void sendSignOuts().catch(() => undefined);
+let retry: ReturnType<typeof setTimeout> | undefined;
+
+/** A network is often announced before it works, and nothing announces that the server is back. */
+function trySending(failures = 0): void {
+  clearTimeout(retry);
+  sendSignOuts().catch((cause: unknown) => {
+    const error = toApiError(cause);
+    clearTimeout(retry);
+    if (isPassing(error)) retry = setTimeout(() => trySending(failures + 1), retryDelay(failures + 1, error));
+  });
+}
 
 /** Ends a sign-in on the server, now or when it can next be reached. The first release stored no sign-out token. */
 export async function endOnServer({ signOutToken, refreshToken }: Tokens): Promise<void> {

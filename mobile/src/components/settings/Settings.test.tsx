@@ -66,6 +66,8 @@ it('keeps the confirmation open when a deletion request fails', async () => {
 });
 
 it('signs out even when the server cannot be reached', async () => {
+  // It goes on trying, which must end with the test.
+  jest.useFakeTimers();
   answerCalls({});
   renderPart(<Settings />);
   await press('Sign out');

@@ -1,7 +1,7 @@
 import { iso, MINUTE } from '@tracker/core/rules/time';
 import { turnsAt } from '@tracker/core/rules/trial';
 
-const SUBJECTS = ['reading', 'maths', 'thinking', 'writing'];
+const PAPER_ORDER = ['reading', 'maths', 'thinking', 'writing'];
 
 export const trialPlace = (position, fields?) => ({
   id: 'sat',
@@ -17,13 +17,13 @@ export const trialPlace = (position, fields?) => ({
  */
 export function childTrial(opensAt, handIns = [], fields = {}) {
   const times = { opensAt, closesAt: opensAt + 30 * MINUTE, closedAt: null };
-  const sat = SUBJECTS.map((_, slot) => (slot < handIns.length ? { submittedAt: handIns[slot] } : undefined));
+  const sat = PAPER_ORDER.map((_, slot) => (slot < handIns.length ? { submittedAt: handIns[slot] } : undefined));
   return {
     ...{ id: 'sat', title: 'Sample trial', opensAt: iso(opensAt), closesAt: iso(times.closesAt) },
     ...{ releaseAt: iso(opensAt + 240 * MINUTE), releasedAt: null, extraMinutes: 0, ...fields },
     papers: turnsAt(times, sat, null, Date.now()).map(({ status, startBy }, slot) => ({
-      ...{ assignmentId: SUBJECTS[slot], paperId: SUBJECTS[slot], title: `Sample ${SUBJECTS[slot]}` },
-      ...{ subject: SUBJECTS[slot], questionCount: 30, allowedSeconds: 2400, status },
+      ...{ assignmentId: PAPER_ORDER[slot], paperId: PAPER_ORDER[slot], title: `Sample ${PAPER_ORDER[slot]}` },
+      ...{ subject: PAPER_ORDER[slot], questionCount: 30, allowedSeconds: 2400, status },
       ...{ attemptId: sat[slot] ? `a${slot + 1}` : null, startBy: startBy && iso(startBy) },
     })),
   };

@@ -21,5 +21,4 @@ export function readAheadAfter(
 const IMAGES_WITHIN = 30 * SECOND;
 
 /** How long the student page waits to fetch the images that are not yet on its screen. A trial's room starts together. */
-export const imagesAheadAfter = (isInTrial: boolean, random: () => number = Math.random): number =>
-  isInTrial ? random() * IMAGES_WITHIN : 0;
+export const imagesAheadAfter = (isInTrial: boolean): number => (isInTrial ? Math.random() * IMAGES_WITHIN : 0);

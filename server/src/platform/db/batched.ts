@@ -5,7 +5,7 @@ import { inNextTurn } from '../next-turn';
 import { prepared } from './prepared';
 import type { Db } from './tables';
 
-const LARGEST_BATCH = 500;
+export const LARGEST_BATCH = 500;
 /** Once calls overlap, batches start at least this far apart; a stream of tiny ones would take a whole core. */
 const BUSY_SPACING_MS = 5;
 

@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 import { groupBy } from '../group-by';
+import { LARGEST_BATCH } from './batched';
 import type { Db } from './tables';
 
 interface Ask<Given> {
@@ -28,7 +29,8 @@ export function together<Found, Given extends unknown[]>(
 
   const loaders = new WeakMap<Db, DataLoader<Ask<Given>, Found[]>>();
   return (db, key, ...given) => {
-    const loader = loaders.get(db) ?? new DataLoader((asks) => readAll(db, asks), { cache: false, maxBatchSize: 500 });
+    const loader =
+      loaders.get(db) ?? new DataLoader((asks) => readAll(db, asks), { cache: false, maxBatchSize: LARGEST_BATCH });
     loaders.set(db, loader);
     return loader.load({ key, given });
   };

@@ -5,10 +5,9 @@ import { selectTrials } from '../../catalogue/trials/queries';
 import type { AttemptRevision, LinkedAttempt, ParentRoutes } from '../../people/access';
 import { batched, batchedByKey } from '../../platform/db/batched';
 import type { Db } from '../../platform/db/tables';
-import { groupBy } from '../../platform/group-by';
 import { listReminders } from '../reminders/queries';
 import { describeTrials } from '../work/child-trials';
-import { listTasksByChild, type Task } from '../work/list-tasks';
+import { listTasks } from '../work/list-tasks';
 import { describeLive } from './describe-live';
 import { listSittings } from './list-sittings';
 
@@ -31,13 +30,12 @@ interface Seat {
 }
 
 /** A whole room's parents watch the break between two papers. */
-async function listProgress(db: Db, seats: readonly Seat[], now: number): Promise<Live['trialProgress'][]> {
-  const tasksIn = new Map<string, Map<string, Task[]>>();
-  for (const [id, group] of groupBy(seats, ({ trialId }) => trialId)) {
-    const childIds = group.map(({ childId }) => childId);
-    tasksIn.set(id, await listTasksByChild(db, childIds, now, { trial: { id } }));
-  }
-  return seats.map(({ childId, trialId }) => describeTrials(tasksIn.get(trialId)?.get(childId) ?? [])[0] ?? null);
+function listProgress(db: Db, seats: readonly Seat[], now: number): Promise<Live['trialProgress'][]> {
+  const readings = seats.map(async ({ childId, trialId }) => {
+    const tasks = await listTasks(db, childId, now, { trial: { id: trialId } });
+    return describeTrials(tasks)[0] ?? null;
+  });
+  return Promise.all(readings);
 }
 
 export const liveRoutes: ParentRoutes = (app, { store, access, clock }) => {
